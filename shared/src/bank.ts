@@ -1,0 +1,73 @@
+export const TRACKS = ['student', 'newGrad', 'residency', 'experienced'] as const;
+export type Track = (typeof TRACKS)[number];
+
+export const CATEGORIES = ['common', 'behavioral', 'clinical', 'ethics', 'specialty'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export interface Criterion {
+  id: string;
+  label: string;
+  description: string;
+  weight: number;
+}
+
+export interface BankCriterion extends Criterion {
+  /** Replaces `description` for each track. */
+  trackDescriptions?: Record<Track, string>;
+}
+
+export interface Question {
+  id: string;
+  category: Category;
+  packId: string | null;
+  tracks: Track[];
+  prompt: string;
+  model: string;
+  sharper: string;
+  sharperMove: string;
+  /** Each is a trap, then `PANEL_HEARS`, then what the panel hears. */
+  avoid: string[];
+  studentVersion: string;
+  newGradVersion: string;
+  residencyVersion: string;
+  experiencedVersion: string;
+  makeover: { weak: string; improved: string };
+  rubric: BankCriterion[];
+  isPremium: boolean;
+  isSample: boolean;
+}
+
+export const PANEL_HEARS = ' The panel hears: ';
+
+export interface Pack {
+  id: string;
+  title: string;
+  /** What a profile stores as its specialty. */
+  specialty: string;
+  isPremium: boolean;
+  questionIds: string[];
+}
+
+export interface ResumeSection {
+  title: string;
+  tips: string[];
+}
+
+export interface ConfidenceScript {
+  moment: string;
+  say: string;
+  why: string;
+}
+
+export interface Bank {
+  version: string;
+  questions: Question[];
+  packs: Pack[];
+  paths: Record<Track, string[]>;
+  resumeTips: ResumeSection[];
+  confidenceScripts: ConfidenceScript[];
+}
+
+export function roleVersion(question: Question, track: Track): string {
+  return question[`${track}Version`];
+}
