@@ -1,0 +1,8 @@
+- { id: med-surg, title: Med-surg and telemetry }
+- { id: icu, title: ICU }
+- { id: emergency, title: Emergency }
+- { id: labor-delivery, title: Labor and delivery }
+- { id: pediatrics, title: Pediatrics and NICU }
+- { id: perioperative, title: Perioperative }
+- { id: mental-health, title: Mental health }
+- { id: oncology, title: Oncology and hospice }
