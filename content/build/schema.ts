@@ -10,7 +10,8 @@ const UNKNOWN = 'has an unknown field: ${unknown}';
 function words(min: number, max: number): StringSchema<string> {
   return string()
     .required()
-    .test('words', (value = '', { createError }) => {
+    .test('words', (value: string | undefined, { createError }) => {
+      if (value === undefined) return true;
       const count = countWords(value);
       return (
         (count >= min && count <= max) ||
