@@ -1,0 +1,24 @@
+import { ERROR_STATUS, type Refusal } from '@nursing/shared/review';
+import type { FastifyError, FastifyReply } from 'fastify';
+import { describeWithoutMessage, type Log } from '../log';
+import { ReviewError } from '../services/review-error';
+
+export const STATUS = { ...ERROR_STATUS, not_found: 404, internal: 500 } as const;
+
+type Failure = Refusal<keyof typeof STATUS>;
+
+export function sendFailure(reply: FastifyReply, { code, message }: Failure): FastifyReply {
+  return reply.code(STATUS[code]).send({ error: { code, message } });
+}
+
+/** Only a `ReviewError`'s message is passed on or logged. Others, such as a JSON parser's, can quote the body. */
+export function failureOf(error: unknown, log: Log): Failure {
+  if (error instanceof ReviewError) return error;
+  const { code, statusCode = 500 } = Object(error) as Partial<FastifyError>;
+  if (statusCode === 413) return { code: 'too_large', message: 'The body can be up to 64 KB.' };
+  if (code?.startsWith('FST_ERR_CTP'))
+    return { code: 'invalid_request', message: 'The body must be JSON, sent as application/json.' };
+  if (statusCode < 500) return { code: 'invalid_request', message: 'The request could not be read.' };
+  log(`Unexpected ${describeWithoutMessage(error)}`);
+  return { code: 'internal', message: 'Something went wrong on the server.' };
+}
