@@ -1,0 +1,110 @@
+prompt: >-
+  What certifications do you hold, and which ones do you plan to earn?
+tracks: [newGrad, residency, experienced]
+model: >-
+  I have my RN license and a current BLS card, which is good for another eighteen months. I also completed the
+  stroke scale training on my own this summer, because your posting said the unit takes stroke patients. It's
+  already changed how I assess. I used to write that someone seemed weaker, and now I can say which limb
+  drifts and by how much. I don't have ACLS yet. I understand you require it within six months, and I'd like
+  to take it around month four, after your rhythm course, so that I understand the algorithms when I'm
+  learning them. I've been doing ten practice strips a day to get ready. Further out, I want the progressive
+  care certification, since it matches the patients on this floor. That one requires bedside hours I haven't
+  worked yet, so I'm aiming for the end of my second year. I keep my renewal dates in my phone with a
+  three-month warning.
+sharper: >-
+  Today I hold BLS and a stroke scale certificate, both current, along with my license. The stroke training
+  was my own idea after a practicum shift when all I could tell a provider was that my patient seemed weaker.
+  I never want to make that call again, and now I can describe exactly what's changed. I choose each course
+  that way, by the moment I want to be ready for. The next such moment is a monitor alarm on your unit, so I'm
+  working through practice strips daily and would take ACLS by month four, inside your six-month requirement.
+  Then comes being the nurse that others ask, which is why I'd sit for the progressive care exam once I've
+  earned the bedside hours, around the end of year two.
+sharperMove: >-
+  It ties each credential to a bedside moment it prepares the candidate for.
+avoid:
+  - trap: Listing a lapsed card as though it were current
+    panelHears: Credentialing will find it, and then we'll doubt the rest.
+  - trap: Reeling off initials with no context
+    panelHears: You collect cards, and we can't tell what you do with them.
+  - trap: Promising a specialty certification in your first months
+    panelHears: You haven't read the eligibility rules.
+  - trap: Saying you'll get whatever is required
+    panelHears: You have no plan of your own.
+versions:
+  student: >-
+    I hold a current BLS card and I'm on the state's nurse aide registry. The aide training is where I learned
+    safe transfers, and I use that on every clinical day. Nursing certifications have to wait until I'm
+    licensed, so for now I'm taking what's open to students. I've signed up for a bleeding control class next
+    month, because I'm interested in emergency care and want to be useful with my hands. My BLS comes up for
+    renewal in the spring, and I've already booked it so there's no gap during the externship.
+  newGrad: >-
+    My BLS is current, and I finished the neonatal resuscitation course in my last semester. It made me much
+    more deliberate about checking the warmer and the equipment before every birth I attended. I haven't taken
+    fetal monitoring yet. Your posting asks for it during orientation, so I've started the textbook and would
+    take the first class available. The inpatient obstetric certification is my longer goal because labor is
+    where I want to stay. It takes two years of specialty experience, so I'd plan on testing in my third year.
+  residency: >-
+    BLS is the only one I have so far, and I renewed it last month. The feedback manikin showed I was leaning
+    on the chest between compressions, which I've corrected. I saw that your pediatric residency includes PALS
+    at around six months, and I'd like to take it on that schedule, once I've assessed enough children for it
+    to mean something. Beforehand I'd ask my preceptor to run me through mock codes and tell me where I
+    hesitate. After the program, when I have the hours, I want the pediatric nurse certification, since
+    children are my long-term plan.
+  experienced: >-
+    I've held my CCRN for four years and just renewed it, and my BLS and ACLS are current. Studying for it
+    sharpened my hemodynamics. Not long after, I recognized a pattern that suggested tamponade in a post-op
+    patient and had the surgeon at the bedside before he arrested. He did well. I've since run a study group
+    on my unit, and five colleagues have passed. Next is the cardiac surgery subspecialty exam, since that's
+    most of your population. I already have the hours and plan to sit for it within the year.
+makeover:
+  weak: >-
+    I have my CPR, I think it's still good. I don't really have any of the other ones yet. I did look at the
+    ACLS book once. I'd be open to getting whatever you need me to get, as long as the hospital pays for it.
+  improved: >-
+    My BLS is current through next summer, and I checked the card before I came. That class taught me to call
+    for help and start compressions without waiting for someone senior. It's my only certification so far.
+    Your unit requires ACLS in the first year, so I've begun the manual and would like to test by my sixth
+    month. After that I'm aiming for med-surg certification, because it covers the range of patients you see.
+    I'll need about two years of practice to qualify, and I'd ask then about your exam support.
+rubric:
+  - id: current
+    label: Is exact about what you hold
+    weight: 0.3
+    ten:
+      - Name the certifications you hold now
+      - Say whether they are current
+    zero: Is vague or unsure about your own credentials
+    fails:
+      - Claiming a certification you admit is expired or was never earned
+  - id: purpose
+    label: Links training to patients
+    weight: 0.3
+    ten:
+      - Say how a course or certification improved your practice
+      - Say why your next one suits this specialty
+    zero: Lists initials with no link to patient care
+  - id: plan
+    label: Has a plan for your level
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Name a course open to students that you will take
+          - Recognize that nursing certifications come after licensure
+        zero: Has no next step or plans one that students cannot take
+      newGrad:
+        ten:
+          - Say when you will complete the training this unit requires
+          - Plan specialty certification for after you have the practice hours
+        zero: Waits to be told or sets an impossible date
+      residency:
+        ten:
+          - Fit your next course into the residency's schedule
+          - Say how you will use coaching or practice to prepare
+        zero: Makes no link between credentials and the residency
+      experienced:
+        ten:
+          - Name a specialty certification you hold or have scheduled
+          - Give a clinical decision that your advanced knowledge improved
+          - Say how you help colleagues learn or get certified
+        zero: Has only basic credentials and no specialty plan

@@ -1,0 +1,114 @@
+prompt: >-
+  Where do you see yourself in five years?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In five years I'd like to be a certified med-surg nurse who precepts on this floor. The first year is about
+  getting safe and steady: finishing orientation, handling a full assignment and knowing when to call for
+  help. I don't want to pile much on top of that. In the second year I'd join your skin care committee,
+  because wounds were the thing I kept reading about in school when nobody had assigned it. Once I have the
+  practice hours, I'll sit for the certification exam, probably early in year three. Then I'd ask to take the
+  preceptor class. I tutored pharmacology for two years and loved watching something click for a classmate, so
+  I think I'd be good at it once I have enough to teach. I saw that your clinical ladder rewards those same
+  steps, which is partly why I applied. You'd end up with someone who can help train your next group of new
+  nurses.
+sharper: >-
+  I'd like to be the nurse on this floor people fetch when a wound doesn't look right. Wounds are what I read
+  about in school for fun. To get there, year one is just for becoming safe with a full assignment. In year
+  two I'd join your skin care committee and help with the audits. I'd take the med-surg certification once I
+  have the hours, and by year five I'd hope to be precepting and teaching skin assessment to your new hires.
+  I've checked that against your clinical ladder, and the steps line up. If I'm on course, you'll be able to
+  tell at my first annual review, because I'll be finishing my shifts on time and I'll have asked to spend a
+  day with your wound nurse.
+sharperMove: >-
+  It offers a first-year checkpoint that the manager could really hold the candidate to.
+avoid:
+  - trap: Announcing you'll leave for graduate school as soon as you can
+    panelHears: Our orientation is a box on your application.
+  - trap: Saying you just go with the flow
+    panelHears: You may drift out as easily as you drifted in.
+  - trap: Wanting the manager's job in two years
+    panelHears: You underestimate how much there is to learn at the bedside.
+  - trap: Promising to stay forever
+    panelHears: You're saying what you think we want.
+versions:
+  student: >-
+    Five years from now I hope to be a pediatric nurse with about four years behind me. First I have to finish
+    my last three semesters and pass the NCLEX. I'd use this externship to get comfortable with children of
+    different ages, since my only real practice so far is coaching swim lessons, and that's where I found out
+    I love working with kids. If it goes well, I'd stay on as a tech during senior year and apply to your
+    residency. You'd be hiring a new graduate who already knows the unit and its routines.
+  newGrad: >-
+    I'd like to be a strong cardiac nurse, still at the bedside and starting to take charge shifts. Rhythms
+    were the first thing in school that felt like a puzzle I wanted to solve. My first year goes to the
+    basics, meaning a safe four-patient assignment and your dysrhythmia course. After that comes advanced life
+    support, then certification around year three. Graduate school may come someday, though I have no date for
+    it. Your unit has both medical and post-procedure patients, so there's five years of learning here, and
+    you'd gain another night nurse who can read a difficult strip.
+  residency: >-
+    I see myself on this ICU, certified, and mentoring a resident of my own. I'm drawn to critical care
+    because I like knowing two patients in depth. The residency year comes first, and my goal for it is to
+    manage a stable ventilated patient confidently, using the monthly check-ins to find my gaps. In year two
+    I'd carry my residency project onto your practice council so it doesn't fade after the presentation. I'd
+    aim for the CCRN in year three. By five, I'd like to be giving new people the same start you gave me.
+  experienced: >-
+    I want to be a unit educator who still takes patients. After seven years in the emergency department, the
+    shifts I go home happiest from are those when I've precepted. I built our triage refresher, and our
+    under-triage rate fell in the audits that followed. Here, I'd spend the first year earning credibility on
+    the floor, then start a part-time master's in education while I keep working. Your department is hiring a
+    lot of new graduates. By year five I'd like to be leading their skills training, with more of them still
+    here after two years as my measure.
+makeover:
+  weak: >-
+    I'm not totally sure, honestly. Hopefully still in nursing. I liked the diabetes stuff in school, so maybe
+    something with that, or maybe I'll go back to school or travel. I like to keep my options open and see
+    what comes up.
+  improved: >-
+    I'd like to be this unit's go-to nurse for diabetes teaching. It was my favorite part of school, because a
+    half hour of good teaching can keep someone out of the hospital. My first year, I'll concentrate on
+    managing a full assignment safely. In the second I'd take your diabetes resource nurse class, and by the
+    fourth I hope to have a certification. If I go back to school, it'll be part time while I work. So many of
+    your patients go home new to insulin that I could do all that growing here, and take some teaching load
+    off the team.
+rubric:
+  - id: direction
+    label: Has a direction
+    weight: 0.3
+    ten:
+      - Name a nursing role or skill you want in five years
+      - Say why that goal interests you
+    zero: Has no goal in nursing
+    fails:
+      - Promising to stay while admitting you secretly plan to quit
+  - id: steps
+    label: Sets realistic steps
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Put finishing school and getting licensed in your plan
+          - Say how this job prepares you for the next step
+        zero: Skips over school and licensure
+      newGrad:
+        ten:
+          - Make safe basic practice your first-year goal
+          - Name a later step such as certification or precepting
+          - Give a rough time for that step
+        zero: Jumps to an advanced role with no steps between
+      residency:
+        ten:
+          - Name a goal for the residency year
+          - Name a step you will take after the residency ends
+        zero: Leaves the residency out of the plan
+      experienced:
+        ten:
+          - Build the plan on something you have already achieved as a nurse
+          - Name a leadership, teaching or expert role you will take on
+          - Say what result you want that role to deliver
+        zero: Offers only the goals of a beginner
+  - id: mutual
+    label: Includes this employer
+    weight: 0.3
+    ten:
+      - Show how you could grow toward the goal here
+      - Say what the unit would gain
+    zero: Treats the job as a short stop on the way elsewhere

@@ -1,0 +1,111 @@
+prompt: >-
+  What's your greatest strength as a nurse, and when have you seen it make a difference?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  My biggest strength is follow-through. If I start something for a patient, I keep track of it until it's
+  actually finished. I draw a small box on my report sheet for anything I'm waiting on, and I go down the
+  empty boxes every hour. During my practicum, a patient had a repeat potassium ordered for noon. At one
+  o'clock that box was still empty, so I called the lab and learned the sample had never arrived. I told my
+  preceptor, we redrew it, and it came back lower than the morning's. She had me call the provider, and he got
+  his replacement that afternoon. Otherwise the night shift would have discovered it. My preceptor mentioned
+  it in my final evaluation, and she started drawing the boxes herself. On a telemetry floor like yours, with
+  labs and tests pending on nearly everyone, I think that habit would keep things from slipping between
+  shifts.
+sharper: >-
+  My preceptor wrote in my final evaluation, "I never had to ask whether it got done." So I'd say
+  follow-through. Anything I'm waiting on gets an empty box on my report sheet, and I check the boxes hourly.
+  One day a noon potassium still hadn't resulted by one, and when I phoned, the lab had no sample. I told her,
+  we redrew it, and the level had dropped further. I called the provider with her beside me, and the patient
+  was treated that afternoon. I'm still slower than an experienced nurse at plenty of things. But on a
+  telemetry floor, where nearly everyone has something pending, whoever takes report from me will know exactly
+  what's finished and what's still open.
+sharperMove: >-
+  It lets a preceptor's own words make the claim, which is easier to believe than self-praise.
+avoid:
+  - trap: Listing five or six adjectives
+    panelHears: None of them will be remembered, and none was proved.
+  - trap: Saying you're compassionate and stopping
+    panelHears: We assume that of every nurse who applies.
+  - trap: Choosing a strength that has no use at the bedside
+    panelHears: You haven't pictured yourself doing this job.
+  - trap: Proving it by making coworkers look careless
+    panelHears: You'd be hard to share a shift with.
+versions:
+  student: >-
+    I'm good at getting anxious people to talk. In my med-surg rotation, a woman kept refusing to get up after
+    surgery, and everyone assumed it was pain. While I made her bed I asked what worried her most, and she
+    said she thought her incision would split open. I passed that to her nurse, who explained how it was
+    closed and showed her how to brace it. She walked before lunch. Externs spend a lot of time on baths and
+    walks, so I'd have plenty of chances to hear those things and get them to the nurse.
+  newGrad: >-
+    I stay calm, and it makes me useful. On my last practicum shift a patient turned sweaty and confused while
+    we were talking. I felt my own pulse jump, but I called for my preceptor, checked his blood sugar and had
+    the number ready when she came in. We followed the low glucose protocol, and he was himself again in
+    fifteen minutes. She told me afterward that my voice never changed. Your unit gets a lot of unplanned
+    admissions, and I think a level head will help me ask for the right help quickly.
+  residency: >-
+    I'm quick to use a correction. An instructor once told me I was staring at the pump and ignoring the arm
+    it was running into. From that day I started every IV check at the skin and traced back. Two weeks later I
+    found a cool, puffy site before any alarm went off, and my nurse and I stopped the infusion while the
+    swelling was still small. A residency is a year of being corrected by preceptors and educators. I think
+    you'd find you rarely have to tell me something twice.
+  experienced: >-
+    Recognizing decline early is what colleagues come to me for. Last winter I had a post-op patient whose
+    numbers were all technically acceptable, but his breathing had crept up over three checks and he'd become
+    restless. I called a rapid response on that trend. He had a leak, and he was back in surgery before he
+    went into shock. I turned the case into a ten-minute huddle lesson, and our newer nurses began calling
+    sooner. You've said half your night staff has under two years, so I'd expect to be their second pair of
+    eyes.
+makeover:
+  weak: >-
+    I'd say I'm organized, caring, a team player and a fast learner. People always tell me I'm really
+    organized. I had a good system in clinicals, and I just try to give a hundred percent in everything I do.
+  improved: >-
+    Organization is my strongest point. After report I lay the shift out by the hour and mark whatever can't
+    be late. In my practicum, that showed me a patient's Parkinson's medication was due while he'd be
+    downstairs for a scan. I raised it with my preceptor, and we had the scan moved back half an hour. He got
+    his medication on time and was still able to walk with therapy that afternoon. Your patients are off the
+    floor for tests all day, so I'd be using that kind of planning on every shift.
+rubric:
+  - id: claim
+    label: Names one useful strength
+    weight: 0.3
+    ten:
+      - Name one main strength
+      - Say how it would help in this job
+    zero: Lists several traits with no link to the job
+  - id: proof
+    label: Proves it
+    weight: 0.3
+    ten:
+      - Describe one specific time you used the strength
+      - Say what changed because of it
+    zero: Makes the claim with no example
+    fails:
+      - Boasting about skipping safety checks to save time
+      - Taking credit for work you admit someone else did
+  - id: level
+    label: Shows it at your level
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Show the strength helping a patient, classmate or customer
+          - Say how you worked with the nurse or person in charge
+        zero: Shows no benefit to anyone else
+      newGrad:
+        ten:
+          - Show the strength making a patient's care safer
+          - Say when you brought in your preceptor or a provider
+        zero: Never connects the strength to safe patient care
+      residency:
+        ten:
+          - Show how feedback or practice built the strength
+          - Say how it will help you learn in a residency
+        zero: Treats the strength as finished, with nothing to learn
+      experienced:
+        ten:
+          - Show the strength in a clinical decision you made yourself
+          - Give the patient outcome of that decision
+          - Say how you build the same strength in other nurses
+        zero: Gives an example with no independent nursing judgment

@@ -1,0 +1,110 @@
+prompt: >-
+  This position includes nights, every other weekend and a holiday rotation. How do you feel about that?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  Yes, I can work that schedule, holidays included. I asked for nights in my final practicum because I knew
+  that's where I'd probably start, and I did twelve of them. The first week I tried to run errands during the
+  day and felt awful by four in the morning. After that I treated sleep like an appointment. I have blackout
+  curtains, my phone goes off from nine to four, and I stop coffee halfway through the shift. My family
+  already knows some holidays will get celebrated on a different day. I also learned that nights have fewer
+  people around, so I'd find out at the start of each shift who my charge nurse is and which provider is
+  covering, and I wouldn't sit on a concern until morning. If I were ever too tired to be safe, I'd tell the
+  charge nurse. I do have one commitment, a family wedding in the fall, and I'd put that request in early.
+sharper: >-
+  Yes to all three, and I've tested it. I requested nights for my practicum and worked twelve, including a
+  holiday weekend. My low point is four in the morning, so I've planned around that hour. I eat something
+  beforehand, walk a lap, and slow down deliberately on any medication that's due. If I still felt foggy, I'd
+  tell the charge nurse. At home I sleep from nine to four in a dark room, and my sister has agreed to take
+  the dog on work days. Since there are fewer people to ask at night, I write down my charge nurse and the
+  covering provider before I see my first patient, and I call when I'm worried. My only conflict this year is
+  one weekend for a wedding, which I can give you today.
+sharperMove: >-
+  It names the hour when fatigue really hits and shows a safety plan for it.
+avoid:
+  - trap: Saying yes while planning to ask for days right away
+    panelHears: We'll be filling this same opening in three months.
+  - trap: Boasting that you hardly need sleep
+    panelHears: You don't see fatigue as a patient safety risk.
+  - trap: Saying you like nights because they're quiet
+    panelHears: You expect less work and haven't seen our nights.
+  - trap: Explaining your whole home life
+    panelHears: We only needed to know whether you can work the shifts.
+versions:
+  student: >-
+    Weekends and holidays suit me well, and I can do nights all summer. Once classes start, I can work Friday
+    and Saturday nights, but I can't do Sunday night, because I have clinical Monday morning and wouldn't be
+    safe for it. I've worked overnight at a group home, so I know I need a dark room and a solid seven hours
+    afterward. My ride is arranged for either shift. I get my school calendar about six weeks ahead, and I'd
+    hand it to your scheduler the same day so nobody's left covering for me.
+  newGrad: >-
+    I applied expecting nights, and I'm available for the weekend and holiday rotation too. I haven't worked
+    overnight as a nurse, so I asked two friends who do. On their advice I'll group my shifts together and nap
+    before the first one, and I've moved my bed to the quiet side of the apartment. I can take the bus if I'm
+    too sleepy to drive. Being new, I'd lean on the charge nurse whenever something looked off, and I'm
+    prepared to wake a provider. If the adjustment were affecting my work, you'd hear it from me early.
+  residency: >-
+    I can commit to nights, weekends and my share of holidays. I did bakery shifts that started at two, so I
+    know my body needs the same sleep hours every day, and my household is used to it. The piece I'd plan with
+    you is the residency seminars, since they're in the daytime. I'd ask not to be scheduled the night before,
+    because I want to be awake for them. I'd also set up a regular morning check-in with the educator as I
+    come off shift, so I keep getting feedback even though our hours barely overlap.
+  experienced: >-
+    That schedule works for me, and I prefer nights. I've done them for five years, two as charge. I cap
+    myself at three in a row and turn down overtime when I haven't slept, and my arrangements at home are long
+    settled. With fewer people in the building you have to decide early, so I round on the sickest patients by
+    ten and get orders before a problem grows. I also started a break buddy system so our newer nurses really
+    left the floor, and missed breaks dropped by half. For holidays, I usually volunteer for New Year's.
+makeover:
+  weak: >-
+    I mean, nobody loves nights, but I guess I could try it if that's what's open. I stayed up late a lot in
+    school, so I'd probably be fine. How long does it usually take to get moved to days?
+  improved: >-
+    I can work nights and the full weekend and holiday rotation. I may want days eventually, but I'm applying
+    for this schedule and expect to be on it a good while. Late nights in school taught me that I make
+    careless mistakes on short sleep, so I've blocked out eight hours after each shift and my roommate has
+    agreed to keep the place quiet. Overnight I'd take questions to the charge nurse as they come up, and I'd
+    tell her if I ever felt too worn out to work safely.
+rubric:
+  - id: availability
+    label: Answers plainly
+    weight: 0.35
+    ten:
+      - Say clearly whether you can work nights
+      - Say clearly whether you can work weekends and holidays
+    zero: Dodges the question or agrees only grudgingly
+    fails:
+      - Agreeing to shifts while planning to call in sick for them
+  - id: readiness
+    label: Has a workable plan
+    weight: 0.3
+    ten:
+      - Describe how you will get enough sleep
+      - Name an arrangement at home or for travel that makes it work
+    zero: Assumes it will be fine with no plan
+    fails:
+      - Caring for patients while knowingly too exhausted or impaired to be safe
+  - id: offhours
+    label: Thinks ahead for your role
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Say how the shifts fit around classes and clinicals
+          - Offer to share your school schedule early
+        zero: Overlooks the clash with school
+      newGrad:
+        ten:
+          - Name who you would go to for help at night
+          - Say you would speak up if tiredness affected your work
+        zero: Gives no thought to being new with fewer people around
+      residency:
+        ten:
+          - Say how you will fit residency classes around the shifts
+          - Say how you will keep getting feedback on nights
+        zero: Forgets that the residency has its own schedule
+      experienced:
+        ten:
+          - Cite your record of working off shifts as a nurse
+          - Describe how you make clinical decisions with fewer resources
+          - Say how you support other staff on those shifts
+        zero: Shows no judgment or leadership on off shifts

@@ -1,0 +1,111 @@
+prompt: >-
+  Nursing takes a lot out of people. How do you handle stress and keep from burning out?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  I've learned what my warning signs are. I get short with people at home, and I lie awake replaying the
+  shift. Both showed up during my practicum, in a week when we lost a patient and I was also studying for
+  finals. The next shift I had three things due at once and caught myself reading the same label over and
+  over. I stopped, took a few slow breaths and told my preceptor I was overloaded. We sorted out what couldn't
+  wait, she took the discharge, and everything got done safely. Later I talked with her about the death, which
+  I'd been avoiding, and I slept properly that night. So on shift, my rule is to pause and say something
+  early. Outside work, I swim three mornings a week and have dinner with my brother on Sundays, and those stay
+  on the calendar even when I'm busy. If the bad sleep lasted more than a couple of weeks, I'd call the
+  employee assistance program.
+sharper: >-
+  I use a rule, because I'm a poor judge of myself when I'm tired. Three bad nights of replaying a shift means
+  I talk to someone. Two weeks means I book a counselor. My brother knows the rule and holds me to it. I made
+  it during my practicum, after a patient died in the same week as finals. I told everyone I was fine until I
+  found myself rereading one label again and again. I stopped, told my preceptor I was overloaded, and we
+  reordered the work and handed off a discharge. Talking with her about the death afterward is what let me
+  sleep. Most weeks, swimming and a real lunch break are all I need, and the rule is there for the weeks when
+  they aren't.
+sharperMove: >-
+  It sets a definite threshold for getting help, so the plan works even when judgment is tired.
+avoid:
+  - trap: Saying you never get stressed
+    panelHears: You either don't notice it or won't tell us.
+  - trap: Offering only the word self-care
+    panelHears: There's no real habit behind that.
+  - trap: Joking that you need wine after every shift
+    panelHears: We now have a concern we didn't have before.
+  - trap: Saying you put your head down and push through
+    panelHears: You'll go silent just when your patients need you to get help.
+versions:
+  student: >-
+    When I'm stressed I stop eating and start making lists of my lists. Last semester I had two exams and an
+    aide shift with call lights going everywhere, and I could feel myself spinning. I took one breath in the
+    hallway and asked the nurse which patient she needed me with first. That was all it took to get moving
+    again. I've since kept Saturday mornings free for pickup soccer, whatever's due. I also saw our campus
+    counselor a couple of times during finals, and I'd go back without any embarrassment.
+  newGrad: >-
+    My tell is that I start rushing. In my last rotation an admission arrived in the middle of my medication
+    pass, and I noticed I was nearly jogging. I stood still, finished with the patient in front of me and
+    asked the charge nurse if someone could settle the new one. She said yes right away. To recover, I walk
+    for twenty minutes before I drive home, and I don't read work messages on days off. Two classmates and I
+    have a standing call each week, where we talk about how we're doing and leave patient details out.
+  residency: >-
+    I expect the first year to be hard, so I've looked at what worked in school. My sign of trouble is going
+    quiet and skipping meals. When that happened in my critical care rotation, my instructor told me I seemed
+    to treat every correction as a verdict. I started writing down one thing to fix and one that went well,
+    then closing the notebook and going to the climbing gym. It helped a great deal. In residency I'd bring
+    the rough shifts to my cohort debriefs, and I'd tell my mentor as soon as I noticed myself withdrawing.
+  experienced: >-
+    I came close to burning out in my fourth year. I knew because I'd begun thinking of patients as tasks. I
+    saw a counselor, stopped picking up extra shifts and got back into my garden, and those limits have held
+    for five years. On a heavy day I rank the work again and redistribute it before anyone's drowning. As
+    charge I watch for the nurse who's stopped taking lunch, and I cover her patients so she goes. I also
+    started ten-minute debriefs after deaths. Two nurses have told me those are the reason they stayed.
+makeover:
+  weak: >-
+    I actually work pretty well under pressure, so stress doesn't get to me much. There was one crazy day in
+    clinicals, but I just kept going. When I get home I watch TV or take the dog out and try not to think
+    about it.
+  improved: >-
+    I can look calm while I'm getting stressed, so I watch for a tight jaw and forgetting small things. One
+    clinical day I had two patients back from procedures at once, and I realized I'd left my notes somewhere.
+    I paused, told my preceptor I couldn't watch both properly, and she took one while I did the other's
+    checks. Both were assessed on time. At home, a long walk with my dog after every shift is how I wind down.
+    When a day is still bothering me after that, I talk it over with my old clinical instructor.
+rubric:
+  - id: awareness
+    label: Knows your own signs
+    weight: 0.3
+    ten:
+      - Name a sign that tells you stress is building
+      - Describe a real time you were under strain
+    zero: Claims never to feel stress
+  - id: recovery
+    label: Recovers in healthy ways
+    weight: 0.35
+    ten:
+      - Name a regular habit that helps you recover
+      - Name a person or service you turn to for support
+    zero: Has no habit or support and just pushes through
+    fails:
+      - Using alcohol or drugs to get through a shift
+      - Taking your stress out on patients
+  - id: onshift
+    label: Handles it at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Say how you steady yourself in a busy moment
+          - Ask the nurse or instructor for help when overloaded
+        zero: Struggles alone without telling anyone
+      newGrad:
+        ten:
+          - Pause and decide what comes first when a shift piles up
+          - Tell your preceptor or charge nurse when you are overloaded
+        zero: Speeds up and tells nobody
+      residency:
+        ten:
+          - Describe a coping change you made after feedback or reflection
+          - Say how you will use your cohort or mentor for support
+        zero: Plans to get through the first year alone
+      experienced:
+        ten:
+          - Describe how you reprioritize or delegate on a heavy shift
+          - Say how you spot strain in other nurses
+          - Describe something you did to reduce your team's stress
+        zero: Speaks only of your own coping with nothing for the team

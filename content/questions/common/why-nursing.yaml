@@ -1,0 +1,109 @@
+prompt: >-
+  What made you choose nursing?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  My grandfather came home after a stroke when I was nineteen, and none of us knew what we were doing. A home
+  health nurse spent an hour in our kitchen showing us how to position him for meals and what a wet-sounding
+  cough could mean. When she left, we weren't scared to feed him anymore. I wanted to know what she knew, and
+  I wanted to be able to hand it to people like that. I got my aide certificate first to be sure I could do
+  the unglamorous parts, and I found I didn't mind them. Then in my final practicum I taught a woman to empty
+  her husband's surgical drain, with my preceptor listening. Her hands shook the first time. By the third try
+  she was telling me the steps, and she said she felt ready to take him home. Teaching is still what keeps me
+  in this, so I start it early in a stay and I always ask people to show it back to me.
+sharper: >-
+  I chose nursing because of an hour in my family's kitchen. My grandfather was just home from a stroke, and a
+  visiting nurse taught us to feed him safely. We went from terrified to capable, and I wanted to be able to
+  do that for people. I'll admit I pictured every day being like that one. Working as an aide showed me the
+  real proportions: a lot of lifting, cleaning and charting, and some patients who don't want your help. I
+  applied to school anyway. In my practicum, with my preceptor nearby, I coached a frightened wife through
+  emptying a surgical drain until she could talk me through it herself. That was twenty minutes of a hard
+  twelve-hour shift, and it was enough. I now plan my day so the teaching gets done before the discharge rush.
+sharperMove: >-
+  It admits the early picture was idealized and shows the choice surviving the real work.
+avoid:
+  - trap: Saying only that you've always wanted to help people
+    panelHears: So does everyone in the building. Why nursing?
+  - trap: Telling a long story of a relative's illness
+    panelHears: We learned about your family and very little about you.
+  - trap: Calling it a fallback from medical school
+    panelHears: You may leave as soon as the first choice opens up.
+  - trap: Leading with three-day weeks and job security
+    panelHears: The first hard month may outweigh your reasons.
+versions:
+  student: >-
+    I started college in biology and took a job transporting patients to pay rent. I kept noticing that the
+    nurse was the one who knew both the lab results and what the patient was afraid of. I wanted a job with
+    both halves, so I changed majors. In my first rotation, I was helping a man shave when he told me he
+    didn't understand his test that afternoon. I got his nurse, and watched him relax as she explained it.
+    Since then I pull up a chair whenever I can, because that's when people tell you things.
+  newGrad: >-
+    I was a summer lifeguard, and I liked being the one who spotted trouble early. Nursing is the profession
+    where you do that all day, with much more science behind it. I knew I'd chosen well during my practicum,
+    when a patient seemed sleepier than she had at breakfast. I counted her breathing, found it slow and
+    called my preceptor right in. She was treated quickly and was talking with her son by lunch. I still love
+    the watching part of this work, and it's why I lay eyes on every patient before I sit down to chart.
+  residency: >-
+    As a kid I interpreted at my mother's appointments, and it was always a nurse who stopped to see whether
+    we'd really understood. I went into nursing to be that person. Clinicals showed me that caring about it
+    doesn't make you good at it. My instructor pointed out that I gave a new diabetes patient ten facts in
+    five minutes. I went back with two, through the hospital interpreter, and he could repeat both. I keep my
+    teaching small now, and in residency I want to learn to do it well with a full assignment.
+  experienced: >-
+    Honestly, I picked nursing at twenty because I liked physiology and wanted to use it on real people.
+    Eleven years in, what keeps me is how much a nurse can change by being there all day. I had a heart
+    failure patient on his third admission, and over a bath I learned he skipped his water pill because he
+    drove a bus. I took that to the cardiologist, they retimed it, and he stayed home the rest of the year. I
+    now ask everyone what their day looks like, and I teach each of my orientees to ask it too.
+makeover:
+  weak: >-
+    I've just always wanted to help people. My aunt is a nurse and she seems to like it, and I was in the
+    hospital once as a teenager. It's a stable career with a lot of options, so it made sense for me.
+  improved: >-
+    When I was fifteen I spent a week in the hospital with a ruptured appendix. The night nurse explained
+    everything before she did it, and hers were the only shifts when I slept. I asked my aunt, who's a nurse,
+    whether that could be learned, and she said it was half the job. I chose nursing to learn it. In my
+    practicum, a man was dreading his dressing change, so with my preceptor there I talked him through each
+    step before I touched him. He got through it and asked for me the next day. I explain first with every
+    patient now.
+rubric:
+  - id: origin
+    label: Has a personal reason
+    weight: 0.35
+    ten:
+      - Describe the experience that drew you to nursing
+      - Name the part of a nurse's work that appeals to you
+    zero: Says only that you want to help people or need a stable job
+    fails:
+      - Saying you want the job for access to drugs or private records
+  - id: tested
+    label: Has tested the choice
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Describe a moment in school, work or volunteering that confirmed your choice
+          - Say what you did in that moment
+        zero: Gives no experience beyond the wish to be a nurse
+      newGrad:
+        ten:
+          - Describe care you gave a patient that confirmed your choice
+          - Say how it helped the patient or family
+        zero: Gives no example of your own patient care
+      residency:
+        ten:
+          - Describe something clinical training taught you about the work
+          - Name what you want to get better at in residency
+        zero: Shows no learning since choosing nursing
+      experienced:
+        ten:
+          - Say what has kept you in nursing over the years
+          - Describe a patient outcome your own nursing judgment changed
+          - Say how you pass that on to other nurses
+        zero: Talks only about why you went to nursing school
+  - id: today
+    label: Carries it into practice
+    weight: 0.3
+    ten:
+      - Say what still motivates you about the work
+      - Name a habit with patients that comes from that motive
+    zero: Never connects the reason to how you care for patients
