@@ -1,0 +1,108 @@
+prompt:
+  Describe a time when a miscommunication affected a patient's care, or nearly did. What did you do about it?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In my preceptorship I asked an aide to "keep an eye on" a patient's blood pressure after a medication
+  change. I meant recheck it in thirty minutes and tell me. She took it to mean the usual noon vitals, which
+  was perfectly reasonable. An hour and a half later I went looking for the number, and there wasn't one. I
+  went straight in and took it myself. It was low, and he was lightheaded when he sat up. I kept him in bed,
+  told my preceptor about both the pressure and the delay, and we called the provider, who adjusted his
+  medications. He was fine by afternoon. Then I found the aide and told her the gap was mine, because I hadn't
+  given her a time or a number to report. Now I say exactly what I need, by when, and what reading should
+  bring someone to find me. I ask to hear it back, and I set my own reminder too.
+sharper: >-
+  Here's what I said to an aide in my preceptorship: "Can you keep an eye on his pressure?" I meant a recheck
+  in thirty minutes after a new medication. She heard routine vitals at noon. When I realized, I took it
+  myself, found it low, and kept him in bed while my preceptor and I called the provider. His medications were
+  adjusted and he was fine. I told the aide it was my wording that failed. And here's what I said to her the
+  very next day about another patient: "Please take her pressure at ten, and come get me right away if the top
+  number's under a hundred or she's dizzy. What have you got written down?" She read it back, and a few
+  minutes after ten she came and found me. That second version takes about six seconds longer, and it's the
+  only way I delegate now.
+sharperMove: It sets the vague words beside the precise ones, so the panel hears the improvement.
+avoid:
+  - trap: Telling a story in which the other shift simply forgot to tell you.
+    panelHears: You see communication as everyone else's job.
+  - trap: Concluding only that communication is key.
+    panelHears: You never worked out what actually broke.
+  - trap: Explaining the mix-up and leaving out the patient.
+    panelHears: You cared more about who said what than about the harm.
+versions:
+  student: >-
+    In clinical I told a nurse that my patient's temperature was 101 while she was counting pills, and she
+    said "mm-hm." I assumed she'd heard. Half an hour later nothing had happened, so I went back, waited until
+    she looked up, and told her again, including when I'd taken it. She hadn't registered it at all. She
+    assessed him and called the provider, and he was started on treatment. I'd picked a bad moment and never
+    confirmed. Now I get the nurse's attention first and wait until she repeats the number.
+  newGrad: >-
+    During my practicum, the recovery room nurse said my patient had "had something for pain," and I didn't
+    ask what or when. It wasn't charted yet. As my preceptor and I were getting out his next dose, I noticed
+    how drowsy he was. We held it, checked his breathing and oxygen, and I called back. He'd had an opioid
+    just before transport. We monitored him closely, informed the provider and reported the gap, and he woke
+    up fine. I now ask for the name and time of the last dose in every handoff and read it back.
+  residency: >-
+    I told a patient she could have "clear liquids" before her test, and she drank orange juice with pulp,
+    because to her that was a liquid. I told my preceptor immediately, we notified the department, and the
+    test was done later that day. I apologized to her. My preceptor's feedback was that I use hospital words
+    without noticing. I started naming actual drinks and asking patients to tell me what they'll order. In
+    residency I'd like someone to listen to my instructions now and then and flag the jargon.
+  experienced: >-
+    A surgeon told me on rounds to expect a blood thinner to restart, and each service assumed the other would
+    order it. I'd passed it on in report as though it were settled. Two days later I saw it was still on hold.
+    I assessed the patient for clots, got both physicians on one call, and had it ordered. He was unharmed,
+    and we told him. After filing a report, I worked with pharmacy to add held medications, each with a named
+    owner, to our rounds checklist. I also read back who's ordering what before a team walks away.
+makeover:
+  weak: >-
+    One time night shift didn't really make it clear that a patient needed a weight before breakfast, so it
+    didn't get done on time and the doctor was annoyed. It wasn't anybody's fault exactly. It just shows that
+    communication is key in healthcare.
+  improved: >-
+    In my practicum the night nurse said a heart failure patient's weight was "taken care of." She meant she'd
+    asked the aide, and I assumed it was done. When the provider needed it to decide on his diuretic, there
+    was nothing there. I weighed him right away, listened to his lungs and told my preceptor. He was up three
+    pounds, so I called the provider with that and explained the delay. He got his treatment about an hour
+    late and did well. I should have asked for the number, so now I confirm each result during report and
+    repeat back what's still outstanding.
+rubric:
+  - id: cause
+    label: Finds what broke
+    weight: 0.3
+    ten:
+      - Say exactly what message was missed or misunderstood
+      - Explain how it happened without blaming someone else
+    zero: Blames others or stays vague about the mix-up
+    fails:
+      - Hiding a communication error that put a patient at risk
+      - Charting that you notified someone when you did not
+  - id: repair
+    label: Repairs it at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Get the correct information to the nurse promptly
+          - Make sure the nurse has heard and can act on it
+        zero: Assumes someone else will sort it out
+      newGrad:
+        ten:
+          - Check the patient as soon as you discover the gap
+          - Tell your preceptor or the provider what was missed
+        zero: Clears up the message but never checks the patient
+      residency:
+        ten:
+          - Use feedback on how you communicate
+          - Name a communication skill you want coached in residency
+        zero: Seeks no feedback on their own communication
+      experienced:
+        ten:
+          - Bring the people involved together to correct the plan
+          - Improve a handoff or rounding process for the whole unit
+        zero: Fixes one message and leaves the process as it was
+  - id: prevention
+    label: Closes the loop now
+    weight: 0.35
+    ten:
+      - Say how things turned out for the patient
+      - Describe how you now confirm that a message was understood
+    zero: Only says that communication is important

@@ -1,0 +1,108 @@
+prompt: Describe a conflict you had with a coworker or classmate. What did you do about it?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In my final practicum, an aide and I got crosswise over blood sugars. I kept asking her for them while she
+  was in the middle of baths, and one morning she said, in the hallway, that I could get them myself. I was
+  stung, but insulin was due, so I did the checks first. After lunch I asked if we could talk in the break
+  room. I said I felt like we were working against each other and asked what mornings looked like from her
+  side. She had twelve patients, and I'd been bringing her requests one at a time. I hadn't seen that, and I
+  apologized. I explained that I needed the readings close to when trays came. We agreed to meet for two
+  minutes after report and split the list. I told my preceptor the plan and asked if I'd missed anything. Our
+  sugars were on time for the rest of the practicum, and that aide became the person I learned the most from.
+sharper: >-
+  An aide in my practicum once told me, in the hallway, to get my own blood sugars. I did, since insulin was
+  due, and later I asked her for five minutes in private. I'd thought about my first sentence, and it was, "I
+  think I'm making your mornings harder, and I'd like to know how." Her shoulders came down right away. She
+  said, "You've stopped me four times today, and I've got twelve people to get up." She was right, so I
+  apologized. Then I said, "What I need is the readings just before trays. What would make that doable?" She
+  suggested splitting the list after report. I checked that with my preceptor, and we started the next day. We
+  didn't have another late insulin, and by my last week she was saving me a seat at lunch.
+sharperMove:
+  It quotes the actual words of the private talk, so the panel can hear how you would sound with their staff.
+avoid:
+  - trap: Claiming you get along with everyone and have never had a conflict.
+    panelHears: You avoid hard conversations and let resentment build.
+  - trap: Spending most of the answer proving the other person was lazy.
+    panelHears: This is how you'll talk about us someday.
+  - trap: Going to the manager over a small irritation before talking to the person.
+    panelHears: Every disagreement will land on the manager's desk.
+versions:
+  student: >-
+    My clinical partner and I were sharing a patient, and she kept doing the hands-on care before I got there.
+    I was getting resentful, so I caught her alone after post-conference and said I was missing practice I
+    needed. She was surprised. She'd thought I was hanging back because I was nervous, and honestly I had been
+    slow to step up. We agreed to divide the tasks each morning before going in and to swap the next week. We
+    both got our skills signed off, and we still study together.
+  newGrad: >-
+    While I was precepting as a senior, a night nurse kept cutting off my report and sighing. I asked my
+    preceptor how she'd approach it, and then I spoke to the nurse privately before shift change. I asked what
+    she needed that I wasn't giving her. She said I buried the urgent things under history, and she had early
+    medications to pass. That was fair. We agreed I'd open with what was due in the first hour and she'd hold
+    questions to the end. Handoffs got shorter and a lot friendlier.
+  residency: >-
+    On our community health project, a classmate rewrote my section without asking, and I sent a sharp message
+    to the group chat. My instructor told me I'd had a fair point and picked the worst place to make it. So I
+    met him for coffee, apologized and listened. His scholarship depended on that grade. We agreed to suggest
+    edits and let the writer decide, and we finished on good terms. I've kept disagreements off text since
+    then, and I'd want to do the same with a cohort I'll be leaning on all year.
+  experienced: >-
+    An emergency nurse and I had a running fight over admissions arriving at shift change. After one tense
+    call, I walked down on my break and asked to talk somewhere quiet. She showed me her waiting room, and I
+    admitted I'd been stalling report. I explained that patients were landing with no nurse free to assess
+    them. We worked out a heads-up call and a named receiving nurse, then took it to both managers together.
+    Both units adopted it, the arguments mostly stopped, and she and I now call each other directly.
+makeover:
+  weak: >-
+    There was a girl I worked with who always took really long breaks, and it left me with all the call
+    lights. I'm not big on drama, so I mostly just did the work. We talked at some point and it got better. I
+    think communication is really important.
+  improved: >-
+    When I worked as an aide, my hall partner's breaks kept running long, and I was covering twenty residents'
+    call lights alone. I asked the charge nurse for advice, and she suggested I start with my partner. So I
+    talked to her privately and asked what was going on. She'd been calling her son's sitter at bedtime. I
+    admitted I should've spoken up weeks earlier. We agreed she'd take her break after evening care, when the
+    hall was quiet, and tell me before leaving. The lights got answered, and we worked together happily for
+    another year.
+rubric:
+  - id: direct
+    label: Talks to the person
+    weight: 0.35
+    ten:
+      - Say what the disagreement was about
+      - Talk with the other person directly and in private
+      - Describe the other person's side fairly
+    zero: Avoids the person or only complains about them
+    fails:
+      - Getting back at a coworker through threats, rumors or sabotage
+      - Refusing to help a patient because of a dispute with a coworker
+  - id: resolution
+    label: Works it out at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Say plainly what you needed from the other person
+          - Agree on a simple way to share the work
+        zero: Gives in silently or expects an instructor to fix it
+      newGrad:
+        ten:
+          - Agree on a specific change that keeps patient care running smoothly
+          - Ask a preceptor or charge nurse for advice while handling it yourself
+        zero: Reaches no agreement or asks someone else to have the talk
+      residency:
+        ten:
+          - Use feedback on how you handled the conflict
+          - Say how you will handle disagreements with your cohort or unit
+        zero: Takes no lesson about their own way of handling conflict
+      experienced:
+        ten:
+          - Find the unit or workflow problem that caused the conflict
+          - Lead a fix that other staff also use
+        zero: Smooths it over and leaves the cause in place for the team
+  - id: repair
+    label: Repairs the relationship
+    weight: 0.3
+    ten:
+      - Admit your own part in the conflict
+      - Say how the two of you worked together afterward
+    zero: Puts all the blame on the other person and ends on bad terms

@@ -1,0 +1,112 @@
+prompt:
+  Tell me about a time you cared for someone whose culture, language or beliefs were different from your own.
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In my practicum I cared for a new mother who spoke Mandarin, and report said she was refusing fluids and
+  barely eating. Her husband offered to translate, but I called a medical interpreter so she could speak for
+  herself. I asked what was important to her in recovering from a birth. She explained that in her family you
+  avoid anything cold for the first month, and we'd been bringing her ice water and salads. She was actually
+  very thirsty. I'd been ready to teach her about hydration, which she didn't need at all. I brought hot
+  water, checked with my preceptor that her diet order allowed food from home, and her mother came in with
+  soup. She didn't want an ice pack either, so we went over her other options for pain. I put her preferences
+  in the care plan. By evening she was drinking plenty, and I've learned to ask before I write down that
+  someone refused.
+sharper: >-
+  A new mother in my practicum was charted as refusing fluids. Through a medical interpreter, I asked what
+  mattered to her after a birth, and she said her family avoids anything cold. We'd only offered ice water. I
+  brought it hot, cleared food from home with my preceptor and updated the care plan, and she drank all
+  evening. The part I think about most came two weeks later. I had another Mandarin-speaking mother, and I
+  proudly walked in with hot water. She laughed and asked for ice, and said that was her grandmother's thing.
+  I'd taken one woman's wishes and turned them into a rule about a billion people. So what I kept from that
+  first patient is the question. I ask everyone, including people who look and sound like me, whether there's
+  anything about their customs or beliefs that I should know.
+sharperMove:
+  It adds a second patient who wanted the opposite, showing that you ask each person and don't generalize.
+avoid:
+  - trap: Saying you treat everyone exactly the same.
+    panelHears: You won't notice when someone needs something different.
+  - trap: Explaining what people from that culture are like.
+    panelHears: You've swapped the patient for a stereotype.
+  - trap: Getting by with gestures or having a child translate.
+    panelHears: You'll put accuracy, privacy and consent at risk.
+versions:
+  student: >-
+    During clinical, a Sikh patient stiffened when I reached toward his turban to help him wash. I stopped,
+    apologized and asked how he'd like it handled. He explained that it's part of his faith and he only wanted
+    it removed in private, with his son helping. I checked with his nurse, and we moved his bath to the
+    afternoon when his son visited. I passed that on so she could add it to his plan. He was relaxed with me
+    after that. I now ask before touching anything a patient is wearing.
+  newGrad: >-
+    A Muslim patient with diabetes told me in my practicum that he planned to fast for Ramadan after
+    discharge. My first thought was to talk him out of it, but I asked what it meant to him and how he'd
+    managed before. Then I brought it to my preceptor and the provider, who went over the risks and adjusted
+    his medication plan. We reviewed checking his sugar and when he'd need to break the fast. He said he'd
+    always hidden it from his doctors. I learned that people tell you more when you're curious.
+  residency: >-
+    I thought my school Spanish was good enough for a patient from Guatemala, and she smiled at everything I
+    said. My preceptor noticed she never asked a question, and told me to ask what language she preferred. It
+    was Mam. With a qualified interpreter, we learned she hadn't understood why she was there. We went through
+    it all again, and she had plenty to ask. I now check preferred language first and leave interpreting to
+    interpreters. In residency I want to learn about the communities you serve and get better at teaching
+    through an interpreter.
+  experienced: >-
+    I had a patient who was a Jehovah's Witness, with a falling hemoglobin, and some staff kept pressing her
+    about transfusion. I spoke with her alone and asked what she would and wouldn't accept. I'd assumed it was
+    all or nothing, but she was open to several treatments. I got the physician, pharmacy and the lab together
+    on a blood conservation plan, including smaller tubes, and told the team at huddle that her informed
+    decision stood. She recovered slowly and thanked us for listening. We now use that preference checklist
+    for anyone who declines blood.
+makeover:
+  weak: >-
+    I've worked with all kinds of people and I treat everybody the same. I had a Jewish patient once who
+    wouldn't use his call light on Saturday, which was different. I was respectful about it and we made it
+    work. I don't judge anyone.
+  improved: >-
+    In my practicum I found a patient in pain who hadn't called all morning. I asked why, and he explained
+    that he observes the Sabbath and preferred not to press the call button unless it was an emergency. I
+    asked what would work for him. With my preceptor's agreement, I checked on him every half hour, set his
+    lights and bed how he wanted, and made sure he'd call for anything urgent. I passed the plan to the next
+    shift. His pain stayed controlled, and he thanked me for asking. I'd assumed a quiet call light meant a
+    comfortable patient.
+rubric:
+  - id: asking
+    label: Asks the patient
+    weight: 0.35
+    ten:
+      - Ask the patient about their own needs, language or beliefs
+      - Say what you learned about your own assumptions or habits
+    zero: Stereotypes the patient or claims to treat everyone identically
+    fails:
+      - Refusing care or mocking a patient over their culture or beliefs
+      - Using a child to interpret consent when an interpreter is available
+  - id: adapting
+    label: Adapts the care
+    weight: 0.35
+    ten:
+      - Describe a specific change you made to respect the patient's needs
+      - Say how the change helped the patient
+    zero: Expects the patient to fit the usual routine
+  - id: team
+    label: Follows through at your level
+    weight: 0.3
+    byTrack:
+      student:
+        ten:
+          - Pass the patient's preferences to the nurse
+          - Check with the nurse before changing the routine
+        zero: Keeps the patient's wishes from the nurse
+      newGrad:
+        ten:
+          - Check that the change is safe with the patient's orders or care team
+          - Use resources such as an interpreter, the provider or the care plan
+        zero: Improvises alone without checking safety
+      residency:
+        ten:
+          - Use feedback to correct a blind spot
+          - Name what you want to learn about caring for different communities
+        zero: Believes there is nothing more to learn
+      experienced:
+        ten:
+          - Work out a plan with other disciplines that honors the patient's values
+          - Guide other staff in respecting the patient's wishes
+        zero: Makes a small personal adjustment and leaves the team unchanged

@@ -1,0 +1,108 @@
+prompt: Tell me about a time you disagreed with a physician or other provider about a patient's care.
+tracks: [newGrad, residency, experienced]
+model: >-
+  In my practicum, a resident wrote discharge orders for a woman recovering from pneumonia. Her oxygen level
+  was fine in bed, but when I walked her to the bathroom it dropped to 86 percent and she had to hold the
+  wall. She lived alone, up a flight of stairs. I got her settled, rechecked it, and showed my preceptor, who
+  agreed I should call. The resident said her morning numbers looked good and he wanted to go ahead. I said,
+  "I understand, and at rest they are. I'm concerned about what happens when she moves. Could we get a formal
+  walking test before she leaves?" My preceptor and I had already agreed we'd go to the charge nurse and the
+  attending if he said no. He ordered it, and she stayed another day and went home with oxygen. I documented
+  the call and thanked him. He'd only ever seen her lying down, so I had information he didn't.
+sharper: >-
+  A resident wanted to discharge my practicum patient after pneumonia, and I didn't think she was ready. She'd
+  dropped to 86 percent walking to the bathroom, and she lived alone up a flight of stairs. I confirmed it
+  with my preceptor, and we agreed to go to the attending if we had to. When I called, he said her numbers
+  looked good. I realized we could trade numbers all day, so I said, "I'm concerned, and I think you'd want to
+  see this. Do you have three minutes to walk with us?" He came up. With the monitor on and a chair right
+  behind her, she got about twenty feet before she needed to sit. He canceled the discharge himself and
+  ordered a home oxygen evaluation. I charted it and thanked him for coming, and later that week he stopped to
+  ask me how another patient was walking.
+sharperMove: It invites the provider to the bedside, turning two opinions into one finding they both saw.
+avoid:
+  - trap: Saying the doctor knows best, so you do what's ordered.
+    panelHears: You wouldn't stop an unsafe order from reaching the patient.
+  - trap: Telling it as the day you showed up an arrogant doctor.
+    panelHears: Winning mattered more to you than the patient did.
+  - trap: Offering only a bad feeling, with no findings or request.
+    panelHears: Your calls will be easy to dismiss.
+versions:
+  student: >-
+    On my medical rotation, I heard the team say my patient could move up to a regular diet. I'd just helped
+    him with breakfast, and he'd coughed after every sip and sounded gurgly. Questioning the order wasn't my
+    call, so I paused the meal and told his nurse and my instructor exactly what I'd seen. The nurse assessed
+    him and had me describe it to the physician, and I politely asked if his swallowing could be checked
+    first. Speech therapy saw him that afternoon and recommended thickened liquids.
+  newGrad: >-
+    During my preceptorship, a patient had fluids running overnight, and by morning she had new crackles and
+    was up four pounds. The provider's plan was to continue them. I had my preceptor listen too, then I called
+    with the findings and asked if he'd reevaluate the rate. He explained that he was worried about her
+    kidneys, which I hadn't considered. I said I was still concerned about her breathing and asked him to come
+    listen. We'd have involved the charge nurse next, but he came, stopped the fluids, and she was breathing
+    easier by evening.
+  residency: >-
+    I thought a post-op patient's pain plan wasn't working, but on rounds I only said he seemed uncomfortable,
+    and the surgeon moved on. My preceptor told me I'd hinted and never asked. We rehearsed, and I called back
+    with her listening. I said his pain had stayed at eight after two doses and he couldn't take a deep
+    breath, and I asked for a reassessment. The surgeon examined him and changed the plan, and he walked that
+    evening. I want to practice those calls in residency until I can be that direct the first time.
+  experienced: >-
+    One night my bowel surgery patient had a climbing heart rate, a firm belly and falling urine output. The
+    covering resident felt it was pain and wanted to wait for morning. I laid out the trend, said I was
+    worried about a leak, and asked for a bedside exam. When he declined, I told him respectfully that I was
+    calling the attending and rapid response. She was in surgery within two hours and recovered. I talked it
+    through with him later that week, and I use the case to teach our newer nurses the chain of command.
+makeover:
+  weak: >-
+    A doctor once ordered a sleeping pill for an older patient and I didn't really think it was a good idea.
+    Doctors don't always know the patients like we do. I mentioned it and I think it got changed later. You
+    have to speak up sometimes.
+  improved: >-
+    In my practicum, a covering doctor ordered a sleeping pill for an older man who'd been confused and nearly
+    fallen after taking it the night before. I checked the notes with my preceptor, and we called before
+    giving it. I said, "I'm concerned because of how he reacted last night. Could we try something else?" She
+    hadn't seen that note and had only been told he couldn't sleep. If she'd insisted, we would have held it
+    and gone to the charge nurse. She canceled it, we grouped his care to keep the night quiet, and he woke up
+    clearheaded.
+rubric:
+  - id: evidence
+    label: Makes a clear case
+    weight: 0.35
+    ten:
+      - Give the patient findings that made you disagree
+      - Make a specific, respectful request to the provider
+    zero: Stays silent or argues with no facts
+    fails:
+      - Carrying out an order you know is dangerous
+      - Changing a treatment on your own without an order or protocol
+  - id: escalation
+    label: Follows through at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Take your concern to the assigned nurse or instructor
+          - Leave decisions about the order to licensed staff
+        zero: Keeps the concern private or challenges the order alone
+      newGrad:
+        ten:
+          - Confirm your concern with a preceptor or charge nurse
+          - Say who you would go to next if the provider said no
+        zero: Drops the concern at the first no
+      residency:
+        ten:
+          - Use a preceptor's coaching to speak up to the provider
+          - Name what you want to practice about talking with providers
+        zero: Lets others speak and shows no wish to learn how
+      experienced:
+        ten:
+          - Go up the chain of command yourself when the risk remains
+          - Follow up with the provider or team after the disagreement
+        zero: Hands the concern to another nurse and steps away
+  - id: outcome
+    label: Keeps it about the patient
+    weight: 0.3
+    ten:
+      - Describe the provider's view without insulting them
+      - Say what happened to the patient in the end
+    zero: Tells it as a contest and leaves out the patient

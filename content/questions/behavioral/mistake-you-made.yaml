@@ -1,0 +1,108 @@
+prompt: Tell us about a mistake you made at work or in clinical. What happened next?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In my preceptorship I hung an IV antibiotic, got called to another patient, and left without opening the
+  clamp on the secondary line. I found the bag still full an hour later. My stomach dropped, because this was
+  a woman with a kidney infection who needed it on time. I checked her vital signs, which hadn't changed, and
+  went straight to my preceptor and said, "I didn't open the clamp, and her dose is late." We started it,
+  notified the provider, and had pharmacy retime the next one. I told the patient what I'd done and
+  apologized. Then I charted the actual time it ran and filled out a safety report. She did fine, but that was
+  my error, and the interruption doesn't excuse it. Since then I trace the line from bag to patient and watch
+  the right chamber drip before I leave the bedside.
+sharper: >-
+  I made a patient's antibiotic an hour late. I hung it during my preceptorship, got called away, and never
+  opened the secondary clamp. When I saw the full bag, I checked her vital signs and told my preceptor
+  immediately. We started the dose, notified the provider, and asked pharmacy to retime the next. I apologized
+  to the patient, charted the real time and filed a safety report. She was all right. I decided I'd never
+  again leave an infusion until I'd watched the correct chamber drip, and I asked my preceptor to spot-check
+  me. About three weeks later, someone called my name from the door just as I hung a bag. I said I needed ten
+  seconds, looked up, and nothing was dripping. It was the clamp again, and this time that patient got his
+  dose on schedule.
+sharperMove: It proves the new habit works by showing a later moment when it stopped the same error.
+avoid:
+  - trap: Saying you can't think of any mistakes.
+    panelHears: You either don't notice your errors or don't report them.
+  - trap: Explaining that it was really the fault of staffing or pharmacy.
+    panelHears: You'll defend yourself first when something goes wrong.
+  - trap: Saying you fixed it quietly, since no harm was done.
+    panelHears: You decide for yourself which errors we get to know about.
+  - trap: Offering "I'm more careful now" as the lesson.
+    panelHears: Nothing in your routine has changed.
+versions:
+  student: >-
+    As an aide, I gave a breakfast tray to a man who wasn't supposed to eat before a procedure. I'd gone by
+    yesterday's list, and that was my fault. When I spotted the sign, he'd had half his toast. I made sure he
+    felt okay, asked him to stop, and told his nurse right away what he'd eaten and when. She called the team,
+    and they moved him to the afternoon. I apologized to him and helped with the report. Now I confirm diets
+    with the nurse before I pass a single tray.
+  newGrad: >-
+    In my senior practicum I charted a set of vital signs on the wrong patient, because I had two records
+    open. I noticed twenty minutes later and told my preceptor immediately. We rechecked both patients and
+    confirmed nobody had been treated based on those numbers. She showed me how to correct the entry by
+    policy, with the original still visible, and I filed a safety report. I was embarrassed, since one of them
+    had blood pressure medicine due. I now keep one chart open at a time and match it to the wristband.
+  residency: >-
+    I forgot to reset a bed alarm after walking a confused patient, and my preceptor found him standing by
+    himself. I told her on the spot that I'd left it off. We checked him over, he wasn't hurt, and I wrote the
+    report. In our debrief she pointed out that I leave rooms already thinking about the next task. So I began
+    stopping at the door to check alarm, bed height and call light. In residency I'd like my preceptor to
+    watch how I handle interruptions, since that's where I slip.
+  experienced: >-
+    I gave a beta blocker to a patient whose heart rate was below the hold parameter. I'd relied on an earlier
+    reading. As soon as I saw the monitor I assessed him, called the provider and told my charge nurse. We
+    watched him closely, and he stayed free of symptoms. I disclosed it to him and filed the report. I now
+    take my own pulse and pressure right before those medications. I also presented the error at our staff
+    meeting and worked with informatics to show the time of the last vitals on the medication screen.
+makeover:
+  weak: >-
+    One time a urine collection had to be restarted because some got thrown out. It was a really busy day and
+    there wasn't a good sign up. It wasn't a huge deal and the nurse knew about it. Everybody makes mistakes,
+    and I'm more careful now.
+  improved: >-
+    In clinical I emptied a urinal for a patient who was on a 24-hour urine collection. It had been in report,
+    and I forgot. I realized as I was washing my hands and told my preceptor right then. We checked that the
+    delay wouldn't hold up any treatment, notified the provider and the lab, and restarted the collection. I
+    apologized to the patient, because I'd cost him most of a day, and I completed a safety report. Now I
+    circle every collection on my report sheet and post the bathroom sign myself at the start of the shift.
+rubric:
+  - id: ownership
+    label: Owns it
+    weight: 0.35
+    ten:
+      - Name one real mistake and say plainly that it was yours
+      - Say that you told someone responsible right away
+    zero: Claims to make no mistakes or blames others
+    fails:
+      - Hiding an error or lying about it
+      - Falsifying the chart to cover a mistake
+  - id: follow-through
+    label: Puts it right at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Give the nurse or instructor the facts of what happened
+          - Let the nurse decide what the patient needs next
+        zero: Tries to fix it alone without the nurse
+      newGrad:
+        ten:
+          - Check how the mistake affected the patient
+          - File a safety report or correct the record by policy
+        zero: Moves on without checking the patient or reporting
+      residency:
+        ten:
+          - Go over the mistake with a preceptor or instructor to find its cause
+          - Say what you want watched or coached during residency
+        zero: Avoids talking it over and asks for no coaching
+      experienced:
+        ten:
+          - Assess the patient and notify the provider yourself
+          - Use the mistake to teach coworkers or fix a unit process
+        zero: Leaves the follow-up to another nurse and shares no lesson
+  - id: habit
+    label: Changes a habit
+    weight: 0.3
+    ten:
+      - Say what led you to make the mistake
+      - Name the specific check or habit you use now
+    zero: Only promises to be more careful

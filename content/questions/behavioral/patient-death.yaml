@@ -1,0 +1,106 @@
+prompt: Tell us about a time a patient you cared for died. How did you handle it, then and afterward?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  My first was a man on comfort care during my preceptorship. I'd had him for three shifts, and on the last
+  one his breathing began to pause. I got my preceptor, and we assessed him and gave the medication ordered
+  for air hunger. His wife was frightened by the sound, so I explained that it was an expected change and that
+  his face looked relaxed. I lowered the rail so she could hold him. After he died, my preceptor walked me
+  through the notifications, and we gave his wife all the time she wanted. I talked to him while we washed
+  him. Then I took five minutes in the break room and cried, and I made sure my head was clear before I gave
+  anyone else a medication. I was sad for several days. I talked it over with my instructor and went for some
+  long walks. I still think about him, and I'm glad I was there.
+sharper: >-
+  The first patient I lost was on comfort care, and I'd had him three shifts. When his breathing changed, my
+  preceptor and I treated his air hunger as ordered, and I explained to his wife what she was seeing. She was
+  standing against the wall with her purse on. I remembered her saying that she'd rubbed lotion on his hands
+  every night since his stroke, so I brought her a chair and the lotion. She was doing that when he died. She
+  told me afterward that she'd been afraid she would only get to watch. We gave her time, made the calls and
+  washed him. I cried in the break room while my preceptor covered, then went back to my other patients, and I
+  talked with my instructor that week. Now I ask families early what they usually do for the person, so I can
+  offer it back to them at the end.
+sharperMove: It uses one remembered detail to give the family a part in the goodbye.
+avoid:
+  - trap: Saying death is part of the job and doesn't affect you.
+    panelHears: You're either detached or storing it all up.
+  - trap: Talking only about how devastated you were.
+    panelHears: The family may have ended up comforting you.
+  - trap: Inventing a death because you haven't been present for one.
+    panelHears: The details don't hold up, and an honest near example would have been fine.
+versions:
+  student: >-
+    A resident I'd helped for a year as an aide died on hospice during my shift. I'd noticed her hands turning
+    mottled and told the nurse, who assessed her and called the family. Until they came, I kept her lips moist
+    and played the hymns she liked. Afterward I helped the nurse bathe her and put on her blue cardigan, and I
+    brought her daughter a chair. It hit me the next day, when I passed her place at breakfast. I talked with
+    the nurse about it, and going to our facility's remembrance helped.
+  newGrad: >-
+    In my practicum, a patient I'd talked with that morning arrested and couldn't be revived. After the
+    physician spoke with his son, my preceptor and I followed the policy on what had to stay in place, cleaned
+    his face, and prepared the son for what he'd see. I stayed while he said goodbye. Another nurse watched
+    our other patients, and I checked on each of them once I was steady. I kept wondering what I'd missed, so
+    I went to the debrief and asked. Hearing the team go through it let me sleep.
+  residency: >-
+    I haven't been in the room at the moment of death yet. The closest was a woman I cared for through her
+    last two days, who died overnight. I'd kept her turned and comfortable and listened to her husband's
+    stories. Seeing the empty bed shook me, and I said nothing until my preceptor asked. She told me that
+    keeping it in is a habit to break early, so I talked, and it helped. In residency I'd like to have an
+    experienced nurse beside me for my first death, and I'll use the cohort's debriefs.
+  experienced: >-
+    A young father died on our unit after a month with us. That morning I could see he had hours, so I got his
+    comfort orders adjusted, told his wife it was time to bring the children, and arranged for child life to
+    make handprints. He died peacefully with them on the bed. I led the team in a moment of silence and took a
+    newer nurse's patients for a while, then set up a debrief. I have kids the same age, so that one followed
+    me home, and I used our employee counseling twice.
+makeover:
+  weak: >-
+    I had an older lady pass away during clinical. It was sad, but she was on comfort care so it was expected.
+    We did what we needed to do and moved on to the other patients. I'm pretty good at leaving work at work.
+  improved: >-
+    An older woman on comfort care died during my practicum, with her niece on the way. My preceptor and I had
+    kept her comfortable with the ordered medication, and I held her hand so she wasn't alone. We made the
+    required calls, then washed her and brushed her hair. When the niece arrived, I told her it had been
+    peaceful and sat with her a few minutes. I took a short break before going back to my other patients. It
+    made me sadder than I'd expected, and talking with my preceptor at the end of the shift helped me set it
+    down.
+rubric:
+  - id: dignity
+    label: Cares for patient and family
+    weight: 0.35
+    ten:
+      - Describe something you did for the patient's comfort or dignity
+      - Describe how you supported the people close to the patient
+    zero: Treats the death as a task and leaves out the people
+    fails:
+      - Ignoring a patient's documented end-of-life wishes
+      - Posting about a patient's death on social media
+  - id: role
+    label: Carries your part
+    weight: 0.3
+    byTrack:
+      student:
+        ten:
+          - Tell the nurse about changes you notice
+          - Help with care under the nurse's direction
+        zero: Avoids the room or acts without the nurse
+      newGrad:
+        ten:
+          - Follow comfort orders or after-death steps with a preceptor's support
+          - Steady yourself before returning to your other patients
+        zero: Loses track of nursing duties and asks for no help
+      residency:
+        ten:
+          - Say what a preceptor or instructor taught you about facing death
+          - Name the end-of-life support or practice you want in residency
+        zero: Sees no need to learn more about end-of-life care
+      experienced:
+        ten:
+          - Anticipate needs and coordinate the end-of-life care yourself
+          - Support other staff after the death
+        zero: Only assists and overlooks the team
+  - id: coping
+    label: Copes honestly
+    weight: 0.35
+    ten:
+      - Say honestly how the death affected you
+      - Name a healthy way you worked through it
+    zero: Claims to feel nothing or has no way to cope

@@ -1,0 +1,107 @@
+prompt: Describe a time you had to make a decision quickly, without all the information you wanted.
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  In my preceptorship I'd started a new IV antibiotic, and about five minutes in, the patient said her lips
+  felt funny and began scratching her neck. She had no listed allergies, and my preceptor was down the hall. I
+  didn't know whether it was a reaction or nerves. What I did know was that pausing an antibiotic for a few
+  minutes costs very little, and letting it run during anaphylaxis could cost her airway. So I stopped the
+  infusion, stayed with her and hit the staff assist button. I checked her breathing and got a set of vitals.
+  By the time my preceptor came in, there were hives on her chest and a faint wheeze, and we called rapid
+  response. She got epinephrine under the protocol and was comfortable within half an hour. We added the
+  allergy to her record. Even if it had turned out to be nothing, I'd be comfortable with that decision.
+sharper: >-
+  Five minutes into a new antibiotic, my practicum patient said her lips felt funny. She had no known
+  allergies, no rash yet, and my preceptor wasn't in the room. I stopped the infusion, called for help and
+  checked her airway and vitals, because a short pause was harmless and waiting might not be. Hives and a
+  wheeze followed, rapid response treated her, and she recovered. It looked like a snap decision, but I'd
+  really made it before I hung the bag. With any first dose, I ask myself what the worst reaction would look
+  like and what I'd do in the first ten seconds. That's why I was still in the room, and why I'd asked her to
+  tell me about anything odd, however small. She said later that she wouldn't have mentioned her lips
+  otherwise.
+sharperMove: It shows the preparation behind the speed, so the good call looks repeatable.
+avoid:
+  - trap: Saying you just went with your gut.
+    panelHears: You can't explain your reasoning, so we can't trust it.
+  - trap: Showing off a decision that was outside your scope.
+    panelHears: Under pressure you'll act beyond your license.
+  - trap: Choosing a story in which someone else made the call.
+    panelHears: You may freeze when it's your turn.
+versions:
+  student: >-
+    I was walking a patient in the hall during clinical when she went pale and stopped answering me. I didn't
+    know why, and her room was twenty feet away. I decided we wouldn't try for it, since a fall was the
+    biggest danger. I used the gait belt to ease her down to the floor, protected her head and shouted for the
+    nurse. I stayed and described what I'd seen. Her blood pressure had dropped, and she came around quickly
+    without a scratch. The nurse said trying to make it back is how people get hurt.
+  newGrad: >-
+    In my practicum, a patient who'd been chatting at breakfast was slurring his words at ten. He'd had pain
+    medicine, so it might have been only that. I asked him to smile, and one side lagged. Stroke treatment
+    depends on time, so I called the alert right away and sent the aide for my preceptor. While the team came,
+    I checked his blood sugar and vitals and wrote down when I'd last seen him normal. He was in the scanner
+    within fifteen minutes, had a clot removed, and got most of his speech back.
+  residency: >-
+    During my capstone, I saw a visitor about to give water to a drowsy patient just back from a throat
+    procedure. I didn't know if he'd been cleared to drink. Waiting a minute couldn't hurt him and choking
+    could, so I asked her to stop and got my preceptor. His gag reflex hadn't returned, and he drank safely an
+    hour later. In our debrief she said the call was right, but I should have known his orders before he
+    arrived. I want to use residency simulations to get better at thinking that one step ahead.
+  experienced: >-
+    A few hours after a heart catheterization, my patient complained of back pain. His groin site looked
+    perfect and I had no new labs, but his heart rate was up and his pressure was drifting down. It could have
+    been from lying flat. I treated it as internal bleeding, because that was the possibility that couldn't
+    wait. I called rapid response, had one nurse start a second line per protocol and another page cardiology,
+    and asked for a stat scan. It showed a retroperitoneal bleed. He was repaired that night and went home
+    four days later.
+makeover:
+  weak: >-
+    I'm good at thinking on my feet. One time a diabetic patient was acting kind of off, and I just had a
+    feeling, so I jumped in and we took care of it. Everything turned out fine. In nursing you have to trust
+    your instincts.
+  improved: >-
+    I was on my way to another room in my practicum when I noticed a patient with diabetes was sweaty and
+    fumbling his words. I didn't know if he'd eaten after his insulin. The other task could wait and a low
+    sugar couldn't, so I stayed, called for my preceptor and checked his glucose. It was low. He was awake and
+    swallowing safely, so we gave juice under the protocol and rechecked in fifteen minutes. He was back to
+    himself by then. His tray had never come, and we let the provider know.
+rubric:
+  - id: reasoning
+    label: Explains the thinking
+    weight: 0.35
+    ten:
+      - Say what you noticed that called for a fast decision
+      - Explain why your choice was safer than waiting
+    zero: Credits instinct and gives no reasons
+    fails:
+      - Giving a medication without an order or protocol
+      - Ignoring signs of an emergency to avoid looking foolish
+  - id: action
+    label: Acts at your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Take a simple safety step that a student or aide may take
+          - Call for the nurse at once
+        zero: Freezes or tries to treat the patient alone
+      newGrad:
+        ten:
+          - Take the first safe nursing action and assess the patient
+          - Call a preceptor or emergency team without delay
+        zero: Waits for certainty before acting or calling
+      residency:
+        ten:
+          - Review your decision afterward with a preceptor or instructor
+          - Say how you want to sharpen your judgment in residency
+        zero: Never looks back at the decision
+      experienced:
+        ten:
+          - Name the serious complication you suspected from your own assessment
+          - Direct other staff and request the next steps in treatment
+        zero: Only calls for help and waits to be told what to do
+  - id: result
+    label: Owns the call
+    weight: 0.3
+    ten:
+      - State the decision that you yourself made
+      - Say what happened as a result
+    zero: Describes someone else's decision or gives no outcome
