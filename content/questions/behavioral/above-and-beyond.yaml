@@ -18,8 +18,7 @@ sharper: >-
   cheered when she crossed the stage. That night he finished his dinner. Most days the answer to my question
   is smaller, like decent coffee or a call to whoever's feeding the cat. I can usually do something about it,
   even with a full assignment.
-sharperMove:
-  It traces the kind act to a question asked of every patient, so the panel sees a habit they can count on.
+sharperMove: It traces the kind act to a question asked of every patient, so the panel sees a habit they can count on.
 avoid:
   - trap: Describing giving a patient money, a ride home or your phone number.
     panelHears: You don't recognize professional boundaries.

@@ -1,5 +1,4 @@
-prompt:
-  Tell us about a time you had to adapt to a big change at work or school, especially one you didn't choose.
+prompt: Tell us about a time you had to adapt to a big change at work or school, especially one you didn't choose.
 tracks: [student, newGrad, residency, experienced]
 model: >-
   A week before my final practicum, my placement on a day-shift surgical unit fell through, and I was moved to
@@ -18,8 +17,7 @@ sharper: >-
   practiced the exams in the lab, moved my sleep, and asked my preceptor to check my findings until they
   reliably matched hers. That took about a month, and soon afterward I picked up a new arm drift and got her
   right away. I'd make the same two lists the first time you float me or change the charting system.
-sharperMove:
-  It gives a reusable method, separating what carries over from what is new, and applies it to this job.
+sharperMove: It gives a reusable method, separating what carries over from what is new, and applies it to this job.
 avoid:
   - trap: Saying you just go with the flow.
     panelHears: You have no method for learning something new.

@@ -1,5 +1,4 @@
-prompt:
-  Describe a time when a miscommunication affected a patient's care, or nearly did. What did you do about it?
+prompt: Describe a time when a miscommunication affected a patient's care, or nearly did. What did you do about it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
   In my preceptorship I asked an aide to "keep an eye on" a patient's blood pressure after a medication

@@ -17,8 +17,7 @@ sharper: >-
   apologized. Then I said, "What I need is the readings just before trays. What would make that doable?" She
   suggested splitting the list after report. I checked that with my preceptor, and we started the next day. We
   didn't have another late insulin, and by my last week she was saving me a seat at lunch.
-sharperMove:
-  It quotes the actual words of the private talk, so the panel can hear how you would sound with their staff.
+sharperMove: It quotes the actual words of the private talk, so the panel can hear how you would sound with their staff.
 avoid:
   - trap: Claiming you get along with everyone and have never had a conflict.
     panelHears: You avoid hard conversations and let resentment build.

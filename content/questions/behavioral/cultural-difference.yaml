@@ -1,5 +1,4 @@
-prompt:
-  Tell me about a time you cared for someone whose culture, language or beliefs were different from your own.
+prompt: Tell me about a time you cared for someone whose culture, language or beliefs were different from your own.
 tracks: [student, newGrad, residency, experienced]
 model: >-
   In my practicum I cared for a new mother who spoke Mandarin, and report said she was refusing fluids and
@@ -20,8 +19,7 @@ sharper: >-
   I'd taken one woman's wishes and turned them into a rule about a billion people. So what I kept from that
   first patient is the question. I ask everyone, including people who look and sound like me, whether there's
   anything about their customs or beliefs that I should know.
-sharperMove:
-  It adds a second patient who wanted the opposite, showing that you ask each person and don't generalize.
+sharperMove: It adds a second patient who wanted the opposite, showing that you ask each person and don't generalize.
 avoid:
   - trap: Saying you treat everyone exactly the same.
     panelHears: You won't notice when someone needs something different.

@@ -19,8 +19,7 @@ sharper: >-
   That evening I left the word noncompliant out of my handoff. I told the night nurse that he was private
   about toileting and would take the pill if it came early. When I got back in the morning, she said he'd been
   her easiest patient.
-sharperMove:
-  It carries the discovery into handoff, so the patient loses the label and the next nurse benefits too.
+sharperMove: It carries the discovery into handoff, so the patient loses the label and the next nurse benefits too.
 avoid:
   - trap: Calling the patient crazy, drug-seeking or a frequent flyer.
     panelHears: You label people, and the label will shape your care.

@@ -19,8 +19,7 @@ sharper: >-
   each shift raised removal at huddle. Catheter days dropped by a third within the quarter, and the next year
   we had two infections. It's on the charge sheet now and still audited monthly. If I hadn't been measuring,
   I'd have gone on believing in that poster.
-sharperMove:
-  It admits a first attempt that the data proved wrong, which makes the final result more believable.
+sharperMove: It admits a first attempt that the data proved wrong, which makes the final result more believable.
 avoid:
   - trap: Naming committees you sat on.
     panelHears: You attended, and someone else did the improving.

@@ -1,5 +1,4 @@
-prompt:
-  Tell us about a time you precepted a nurse who was struggling. How did you help, and how did it turn out?
+prompt: Tell us about a time you precepted a nurse who was struggling. How did you help, and how did it turn out?
 tracks: [experienced]
 model: >-
   I precepted a new grad who, at week six, was still finishing morning medications near eleven. Before

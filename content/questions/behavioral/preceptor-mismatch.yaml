@@ -1,5 +1,4 @@
-prompt:
-  Tell us about a time a preceptor's or instructor's teaching style didn't work for you. What did you do?
+prompt: Tell us about a time a preceptor's or instructor's teaching style didn't work for you. What did you do?
 tracks: [residency]
 model: >-
   My capstone preceptor was an excellent nurse who taught by quizzing me at the bedside. With a patient

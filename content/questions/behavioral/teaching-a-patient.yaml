@@ -1,5 +1,4 @@
-prompt:
-  Tell me about a time you taught a patient or family member something they were struggling to understand.
+prompt: Tell me about a time you taught a patient or family member something they were struggling to understand.
 tracks: [student, newGrad, residency, experienced]
 model: >-
   In my preceptorship I had a truck driver going home on insulin for the first time. He'd been given the
