@@ -1,0 +1,106 @@
+prompt: >-
+  You're asked to do a procedure you've never done before, and the unit is busy. What do you do?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  I'd say right away that I haven't done it, and that I'd like to learn. Then I'd find out how soon the
+  patient needs it. If it's urgent, someone who's competent should do it now, and I'll watch or cover their
+  call lights. If there's time, I'd check the order, read the hospital's procedure and gather the supplies,
+  and then ask my charge nurse or preceptor to be at the bedside while I do it. That happened in my practicum
+  with a nasogastric tube. I'd only placed one in a manikin, and my preceptor was swamped. The patient was
+  stable, so we agreed on fifteen minutes. I read the policy, set everything up and talked her through my
+  steps outside the door. She stood beside me and corrected my angle once, and the X-ray confirmed placement.
+  I wouldn't do a skill alone until I'd been checked off on it, however busy we were.
+sharper: >-
+  I'd be upfront that it's new to me, and I'd make it easy for someone to help. On a busy unit, "Can you teach
+  me this?" sounds like half an hour that nobody has. So I'd first ask whether the patient can wait. If they
+  can't, a competent nurse does it now. If they can, I'd read the policy, set up, and go to my charge nurse
+  with an offer. In my practicum it was, "I've never placed a nasogastric tube in a patient. I've reviewed the
+  procedure and everything's at the bedside. I need ten minutes of you watching, and I'll do your next two
+  blood sugars in exchange." She came right then. The patient got the tube on time with an expert at my elbow,
+  and I got my first supervised attempt toward being signed off.
+sharperMove: Turns the request for help into a small, prepared offer that a busy colleague can accept.
+avoid:
+  - trap: Saying you'd watch a quick video and give it a try
+    panelHears: You'd practice on a patient unsupervised to avoid looking new.
+  - trap: Saying you'd refuse, and stopping there
+    panelHears: You're safe, but the patient still needs the procedure and you still can't do it.
+  - trap: Claiming you pick things up so fast that it's never a problem
+    panelHears: You don't notice where your competence ends.
+versions:
+  student: >-
+    I'd tell the nurse I haven't done it, and check with my instructor whether students are allowed to. On my
+    surgical rotation, a nurse in a hurry asked me to pull a drain. I said I hadn't been checked off and
+    couldn't do it without my instructor, but I could bring the supplies. The patient was waiting on it to go
+    home, so the nurse removed it while I watched. I read the hospital's procedure that afternoon, and the
+    next week I took one out with my instructor standing beside me.
+  newGrad: >-
+    I'd say, "I haven't done that yet. Can you watch me?" Near the end of my preceptorship, a central line
+    dressing was due, and I'd only changed one in lab. It was still intact, so it could safely wait half an
+    hour. I read the policy, got two kits, and asked the charge nurse to supervise. She caught my sleeve
+    drifting over the sterile field, which I'd never have noticed alone. If it had been urgent, I'd have asked
+    her to do it. I'd want to be signed off before doing one on my own.
+  residency: >-
+    I expect this to happen weekly in my first year, and I'd say so plainly each time. I'd ask if the patient
+    can wait, review the policy, and have my preceptor at the bedside. In my capstone I kept a card of skills
+    I hadn't done and showed it to the charge nurse every morning. That's how I got to do trach care three
+    times, and by the third I'd fixed what she'd told me about securing the ties. I'd bring the same card to
+    your residency and work through it with the educator.
+  experienced: >-
+    It still happens after eight years, and I say so. Last fall we admitted a man with a tunneled pleural
+    catheter I'd never drained. He was breathing comfortably, so I had time to read our policy and the
+    manufacturer's instructions, and I asked an oncology nurse to come down and supervise. Had he been in
+    distress, she'd have done it. Since nobody on my floor knew the device, I brought two newer nurses in to
+    watch, and asked our educator to add it to skills day. We now have six people validated on it.
+makeover:
+  weak: >-
+    I'm a hands-on learner and I love trying new things. In clinicals I got asked to do a catheter when I
+    hadn't done one, and it ended up going fine. I think you just have to stay positive and not be afraid to
+    ask questions if you need to.
+  improved: >-
+    In clinicals I was asked to insert a urinary catheter, and I told the nurse I'd never done one on a
+    patient. I asked if it could wait ten minutes, and since the patient wasn't in pain, it could. I read the
+    hospital's procedure, collected the kit and had the nurse supervise every step. If it had been urgent, I'd
+    have asked her to do it while I watched. I'd handle a new skill the same way here, and keep asking for
+    supervision until I'm signed off.
+rubric:
+  - id: honesty
+    label: Is honest and prepares
+    weight: 0.35
+    ten:
+      - Say openly that you have not done the procedure before
+      - Read the facility's policy or procedure before doing it
+    zero: Hides the inexperience or prepares in no way
+    fails:
+      - Performing an unfamiliar procedure alone without training or supervision
+      - Claiming to be trained in a skill you have never learned
+  - id: patient-need
+    label: Keeps the patient's care on time
+    weight: 0.25
+    ten:
+      - Consider how urgently the patient needs the procedure
+      - Have a competent nurse do it if it cannot wait
+    zero: Declines and leaves the patient's need unmet
+  - id: learning
+    label: Learns it safely for your role
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Check whether a student is allowed to do the task
+          - Do it only with your instructor or nurse beside you
+        zero: Agrees to anything a staff member asks
+      newGrad:
+        ten:
+          - Ask an experienced nurse to supervise you at the bedside
+          - Get signed off before doing it on your own
+        zero: Mentions no supervision
+      residency:
+        ten:
+          - Have your preceptor supervise your first attempt
+          - Describe how you will seek out the skills you still lack
+        zero: Waits for new skills to come along
+      experienced:
+        ten:
+          - Find an expert on the procedure to supervise you
+          - Help other nurses on the unit learn it too
+        zero: Relies on years of experience in place of training

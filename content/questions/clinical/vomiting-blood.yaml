@@ -1,0 +1,109 @@
+prompt: >-
+  You walk in and find your patient vomiting a large amount of bright red blood. What do you do?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  The airway comes first. I'd pull on gloves, sit the patient up and forward, or roll them on their side if
+  they're faint or drowsy, and get the suction going. At the same time I'd call a rapid response and my charge
+  nurse from the room, since that much fresh blood can become shock very quickly. Then I'd get vitals, looking
+  for a fast pulse, falling pressure, clammy skin or confusion, and put on oxygen per protocol if they need
+  it. I'd make sure the IV works and get a second large one started, because I'm expecting orders for fluids,
+  a blood count and a type and crossmatch. Nothing goes by mouth. I'd keep the basin so the team can see it,
+  and tell them roughly how much there was and whether the patient's on a blood thinner or has liver disease.
+  It's terrifying to see your own blood like that, so I'd keep telling them I'm staying and help is coming.
+sharper: >-
+  I'd glove up, get the patient leaning forward or on their side, turn on suction and call a rapid response
+  without leaving. Then vitals, oxygen if needed, two good IVs and nothing by mouth. What I'd be careful about
+  is being reassured by the first numbers. Blood pressure can hold until someone's lost a lot, a beta blocker
+  can hide the fast pulse, and the first hemoglobin often looks fine because it hasn't had time to fall. So
+  I'd cycle vitals every few minutes and watch the patient's skin and alertness as closely as the monitor. If
+  they're getting sleepy, I'd say so out loud, because that's both shock and an airway they can't protect. I'd
+  give the team my estimate of the volume, mention any anticoagulant, and ask about getting blood ready while
+  the pressure is still decent.
+sharperMove: Explains why normal early numbers can hide a large bleed, and what you'd watch instead.
+avoid:
+  - trap: Laying the patient flat on their back to help the blood pressure
+    panelHears: You'd trade a bleed for an aspiration.
+  - trap: Starting with clean linens and something for nausea
+    panelHears: You see a mess and a symptom where the panel sees a hemorrhage.
+  - trap: Listing possible diagnoses before taking any action
+    panelHears: You're answering an exam question while the patient loses blood.
+versions:
+  student: >-
+    I'd press the emergency button and yell for the nurse, then get gloves on and help the patient lean
+    forward or turn on their side so they don't choke. I wouldn't leave. I'd start a blood pressure and pulse,
+    because I know they could go into shock. On my first rotation I emptied a basin of dark vomit before the
+    nurse had seen it, and she explained why she'd needed to. So I'd save it, tell her how much came up and
+    when, and then fetch whatever she asked for.
+  newGrad: >-
+    I'd turn the patient on their side, suction their mouth and call rapid response from the bedside. I've
+    only seen it once, in a man with cirrhosis during my preceptorship, and I was surprised how fast his
+    pressure fell. So I'd get vitals right away and keep repeating them for signs of shock. I'd check his IV
+    and ask my charge nurse to start a second, because that's no time for me to need three tries. I'd keep him
+    from drinking anything, expect labs and blood to be ordered, and report how much he'd lost.
+  residency: >-
+    I'd position them to protect the airway, start suction, and call for rapid response and my preceptor. Next
+    I'd check pulse and pressure for shock and note how much blood there is. I've never managed a real
+    hemorrhage. In our simulation I reached for the suction and found it wasn't connected, and the
+    instructor's feedback changed how I check a room at the start of the day. What I want from residency is
+    practice with the next part, getting large IVs in and emergency blood hung, with someone experienced
+    watching my hands.
+  experienced: >-
+    I take the head of the bed, with the patient on their side and suction on, and I send people for things.
+    One calls rapid response, one starts a second large IV and draws a type and crossmatch under protocol, and
+    one cycles vitals for shock. We had this last spring with a woman on a heparin drip. I stopped the
+    infusion per protocol, told the provider how much she'd lost, and asked for emergency blood and a GI
+    consult on that first call. She had blood running in fifteen minutes and her ulcer clipped that night.
+makeover:
+  weak: >-
+    That would be scary, but I'm not squeamish. I worked in a nursing home and I've dealt with a lot of
+    vomiting. I'd grab a basin and some towels, reassure the patient and call for help. It's probably a GI
+    bleed, so they'd most likely need a scope.
+  improved: >-
+    Working in a nursing home taught me to get anyone who's vomiting upright or onto their side, so I'd do
+    that first and have suction ready. With this much blood, I'd call a rapid response from the room. I'd
+    check pulse and blood pressure for shock, keep the patient from eating or drinking, and make sure there's
+    good IV access for fluids or blood. I'd save the basin and tell the team how much is in it. The scope may
+    come later, but my job is keeping them breathing and perfusing until then.
+rubric:
+  - id: airway
+    label: Protects the airway
+    weight: 0.3
+    ten:
+      - Sit the patient forward or turn them on their side
+      - Keep the airway clear, such as with suction
+    zero: Does nothing to keep the patient from choking
+    fails:
+      - Keeping a vomiting patient flat on their back
+      - Cleaning up and moving on without reporting the bleeding
+  - id: blood-loss
+    label: Gauges the blood loss
+    weight: 0.3
+    ten:
+      - Check pulse and blood pressure for signs of shock
+      - Note how much blood the patient has lost
+    zero: Takes no vital signs and ignores the amount
+  - id: response
+    label: Responds for your role
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Call for the nurse or emergency help at once
+          - Stay with the patient until help arrives
+        zero: Handles it alone or leaves to look for someone
+      newGrad:
+        ten:
+          - Call rapid response or the provider from the bedside
+          - Make sure there is good IV access for fluids or blood
+        zero: Makes no urgent call and prepares nothing
+      residency:
+        ten:
+          - Call rapid response and your preceptor at once
+          - Name a skill for managing bleeding that you want to practice
+        zero: Tries to manage a hemorrhage without help
+      experienced:
+        ten:
+          - Direct coworkers to call for help and get large IV access
+          - Ask the provider for what is needed next, such as blood
+          - Address any blood thinner the patient is receiving
+        zero: Calls for help and then only waits for instructions

@@ -1,0 +1,111 @@
+prompt: >-
+  An older patient who was sharp this morning is now confused, pulling at her IV and trying to climb out of
+  bed. A coworker suggests restraints. What do you do?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  I'd stay with her, lower the bed and speak calmly, from the front, telling her who I am and where she is.
+  Confusion that comes on in hours is delirium until proven otherwise, and it usually has a medical cause. So
+  I'd check her vitals, oxygen and blood sugar, look for stroke signs, and see whether she's in pain,
+  constipated or has a full bladder. I'd review what medications she's had. Then I'd tell my charge nurse and
+  call the provider to report it as a sudden change in mental status. To my coworker I'd say, "Let's try a few
+  things first, because tying her down will probably scare her more." I'd take her to the toilet, get her
+  glasses and hearing aids on, cover the IV with a sleeve, and ask for a sitter or a family member. Restraints
+  would be a last resort if she's in immediate danger, with an order and close checks.
+sharper: >-
+  I'd stay, keep my voice low, and treat it as delirium. That means vitals, oxygen, sugar, a stroke check and
+  a call to the provider about a sudden change, with my charge nurse in the loop. Before anyone got
+  restraints, which are a last resort, I'd ask her, "Where are you trying to go?" People who climb out of bed
+  usually have a reason. In my practicum, a woman kept telling us she had to let the dog out. My preceptor
+  wondered if someone else needed to go, and we scanned her bladder. It was very full, and she'd been given an
+  antihistamine for itching at noon. Once the bladder was drained and the provider stopped that drug, she
+  slept. So I'd ask, then try the toilet, her glasses, a sleeve over the IV and somebody to sit with her.
+sharperMove: Reads the climbing as an unmet need and shows how one question led to the cause.
+avoid:
+  - trap: Calling it sundowning or assuming she has dementia
+    panelHears: You'd miss hypoxia, infection or a stroke in someone who was clear this morning.
+  - trap: Going straight to restraints or asking for a sedative
+    panelHears: You want her quiet, and both can make delirium worse.
+  - trap: Arguing with her until she agrees she's in the hospital
+    panelHears: You'll turn a frightened patient into a combative one.
+versions:
+  student: >-
+    I'd stay beside her so she doesn't fall, and call the nurse to say that she was clear this morning and
+    isn't now. That could be delirium, and the nurse needs to assess her. Restraints aren't my decision, and I
+    wouldn't put them on. I've done a lot of one-to-one sitting as an aide, and what works for me is getting
+    down to eye level, offering the bathroom and giving the hands something to do. One lady folded the same
+    washcloths for an hour and forgot all about her IV. I'd get vitals once she's calmer.
+  newGrad: >-
+    I'd stay with her and ask my coworker to get the vitals machine before we talk about restraints. In my
+    preceptorship, a man who started pulling off his gown turned out to have a saturation of 85, so I check
+    oxygen, sugar and temperature first. I'd call the provider and be clear that this is new since morning.
+    Meanwhile I'd reorient her gently, wrap the IV, and ask my charge nurse about a sitter or a room near the
+    desk. If nothing else kept her safe, restraints would need an order and frequent checks.
+  residency: >-
+    I'd keep her from falling, talk to her quietly, and get my preceptor, because sudden confusion needs a
+    workup and a call to the provider. We'd check oxygen, sugar and her bladder, and try company and toileting
+    ahead of restraints. In a simulation I kept correcting a confused patient, and the actor told me afterward
+    it felt like being cross-examined. I've learned to answer the fear first. I'd like training on your
+    delirium screening tool during residency, especially for the quiet, sleepy patients, since I suspect those
+    are the ones I'd miss.
+  experienced: >-
+    I'd put an aide with her, screen for delirium and look for the cause, checking oxygen, glucose, infection,
+    retention and new drugs. I'd explain to my coworker that restraints tend to prolong it, and show her what
+    to try. With a recent hip patient, I found a sleep aid and undertreated pain. I asked the provider to stop
+    the one and schedule acetaminophen for the other, and had her daughter stay over. She cleared in two days,
+    unrestrained. I've since gotten our night shift to cluster care so older patients sleep, and our restraint
+    use is down by more than half.
+makeover:
+  weak: >-
+    I don't really like using restraints. I worked in memory care, and a lot of older people get like that in
+    the evening. I'm very patient, so I'd talk to her nicely and put the bed alarm on, and see if she settled
+    down after a while.
+  improved: >-
+    Working in memory care taught me the difference between someone's usual confusion and a sudden change, and
+    she was sharp this morning. I'd treat it as delirium and check her oxygen, vitals, blood sugar and
+    bladder, then call the provider about it. I'd stay with her, talk calmly, offer the toilet and cover the
+    IV. I'd ask my charge nurse for a sitter, and tell my coworker that restraints are a last resort, since
+    they'd likely frighten her and make it worse.
+rubric:
+  - id: cause
+    label: Looks for the cause
+    weight: 0.35
+    ten:
+      - Treat the sudden confusion as a medical change, such as delirium
+      - Check for causes such as low oxygen, infection, a full bladder or medications
+    zero: Puts it down to age or dementia
+  - id: least-restrictive
+    label: Keeps her safe gently
+    weight: 0.35
+    ten:
+      - Keep someone with her so she does not fall
+      - Try a calming measure, such as reassurance, toileting or family
+      - Keep restraints as a last resort
+    zero: Turns first to restraints or sedation
+    fails:
+      - Restraining or sedating her for staff convenience
+      - Threatening her or handling her roughly
+  - id: escalation
+    label: Escalates for your role
+    weight: 0.3
+    byTrack:
+      student:
+        ten:
+          - Tell the nurse right away that the confusion is new
+          - Leave any decision about restraints to the nurse
+        zero: Manages her alone and never reports the change
+      newGrad:
+        ten:
+          - Report the sudden change to the provider
+          - Involve the charge nurse in keeping her safe
+        zero: Waits to see whether she settles
+      residency:
+        ten:
+          - Involve your preceptor and the provider
+          - Name a delirium care skill you want to build
+        zero: Follows the coworker's lead without asking anyone
+      experienced:
+        ten:
+          - Recommend specific changes to her medications or care plan
+          - Coach coworkers on alternatives to restraints
+          - Describe a step that prevents delirium on your unit
+        zero: Reports the behavior and proposes nothing

@@ -1,0 +1,112 @@
+prompt: >-
+  Your patient is going home today after his third heart failure admission this year. He says he's heard it
+  all before. How do you handle his discharge?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  He probably has heard it all, so I'd sit down and ask him what happens at home. I'd say, "Walk me through
+  the week before you came in." I'm listening for whether he can afford his pills, who does the cooking, and
+  whether he has a scale and a ride. Then I'd teach to that gap and keep the rest short. He needs to weigh
+  himself every morning, know which medications changed, and go easy on salt. He should call for a gain of
+  about three pounds in a day or five in a week, or whatever his provider set, and call 911 for chest pain or
+  trouble breathing at rest. I'd have him tell me what he'd do if the scale jumped on a Saturday. For any
+  barrier I found, I'd bring in the case manager or pharmacist before he leaves, and make sure he has an
+  appointment within a week. If he still seemed short of breath, I'd call the provider before he went
+  anywhere.
+sharper: >-
+  I'd agree with him, and ask which part is hardest to live with. I tried that in my practicum with a man who
+  could recite the whole booklet. He told me he skipped his water pill on workdays, because he drove a
+  delivery route and couldn't get to a bathroom. Three rounds of teaching had never touched that. I called the
+  provider, who moved the dose to when he gets home, and the case manager booked his follow-up for his day
+  off. Then I asked him to pick one more thing he'd really do, and he chose weighing himself while the coffee
+  brewed. We wrote his discharge weight on a card, along with the number that means call the clinic. I had him
+  explain it to me, including when breathlessness means 911. It took fifteen minutes, and he did most of the
+  talking.
+sharperMove: Uncovers the one practical reason the plan keeps failing and gets the plan changed to fit.
+avoid:
+  - trap: Calling him noncompliant or a frequent flyer
+    panelHears: You've settled on blame and won't find the real reason.
+  - trap: Going through the same packet again, more firmly
+    panelHears: You'd repeat what has already failed twice.
+  - trap: Taking him at his word and just getting the signature
+    panelHears: You're clearing a bed, and he'll be back in it next month.
+versions:
+  student: >-
+    The discharge teaching is the nurse's, but students often have more time to listen. I'd ask him what a
+    normal day at home is like. While I was helping one heart failure patient pack, she mentioned she couldn't
+    see the numbers on her scale, so she'd quit using it. I told her nurse before she left, and they got her
+    one that talks. With the nurse's okay, I'd go over morning weights and have him tell me when he'd call
+    about swelling or breathing. Any questions about his pills, I'd take back to her.
+  newGrad: >-
+    I'd ask him to teach me, since he's heard it, and listen for what's missing. A patient in my capstone knew
+    all about weights and salt, but when we went through her list, she admitted she'd never filled the newest
+    prescription because of the copay. I didn't know how to fix that, so I asked my preceptor, and we got the
+    pharmacist and case manager in before lunch. I'd do that for him, confirm a follow-up visit within the
+    week, and check that he can tell me which weight gain or breathing change means a call.
+  residency: >-
+    I'd ask what makes it hard at home, focus on daily weights, his medications and when to call, and have him
+    say it back. I used to lecture. A preceptor pointed out that I'd talked for twelve minutes and the patient
+    had said four words, so I've been practicing open questions. I don't know yet what help is out there for
+    someone who can't afford food or pills, so I'd bring my preceptor and the case manager in. During
+    residency I'd like a day in your heart failure clinic, to see what goes wrong after people leave us.
+  experienced: >-
+    Three admissions tells me our plan doesn't fit his life, so I'd ask about it and read the last two
+    discharges. One man of mine was living in a motel with only a microwave, eating canned soup. I told the
+    hospitalist he wasn't ready and asked for a day. I pulled in the dietitian and social worker, got his
+    medications delivered to the bedside, and set up home health and a clinic visit. He showed me his weight
+    log and his call numbers before leaving. He stayed out eight months, and we now screen every readmission
+    for food and housing.
+makeover:
+  weak: >-
+    Some patients just aren't ready to change, but you still have to educate them. I had a man like that on my
+    cardiac rotation who loved his deli sandwiches. I'd go over the heart failure packet again, stress how
+    serious it is, and document that teaching was done.
+  improved: >-
+    I had a man like that on my cardiac rotation who lived on deli sandwiches. When I finally asked why, he
+    said his wife had died and he'd never learned to cook. So I'd start by asking this patient what gets in
+    the way at home. I'd keep the teaching to morning weights, his medications and calling for a quick gain or
+    worse breathing, and have him say it back. I'd ask the case manager about things like delivered meals, and
+    make sure his follow-up visit is booked before he leaves.
+rubric:
+  - id: barriers
+    label: Finds out why he comes back
+    weight: 0.3
+    ten:
+      - Ask him what gets in the way at home
+      - Consider a practical barrier, such as cost, food or transportation
+    zero: Blames him or repeats the same lecture
+    fails:
+      - Charting discharge teaching that you did not give
+      - Sending him home with worsening breathing without telling anyone
+  - id: teaching
+    label: Teaches what keeps him home
+    weight: 0.35
+    ten:
+      - Cover weighing himself every day
+      - Tell him which changes mean he should call for help
+      - Have him explain the plan back to you
+    zero: Hands over the packet with no specific teaching
+  - id: follow-up
+    label: Sets up support for your role
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Tell the nurse about any barrier he mentions
+          - Reinforce the nurse's teaching and refer medication questions to the nurse
+        zero: Does the discharge alone or never passes on what he said
+      newGrad:
+        ten:
+          - Bring in a case manager, pharmacist or other help for his barriers
+          - Confirm that he has a follow-up appointment soon
+        zero: Sends him home with no support or follow-up
+      residency:
+        ten:
+          - Ask your preceptor or case manager to help with his barriers
+          - Name a discharge teaching skill you are working on
+        zero: Uses no help and has no learning goal
+      experienced:
+        ten:
+          - Ask the provider to change a discharge plan that will not work
+          - Coordinate services such as home health before he leaves
+          - Give a result, such as a readmission you helped prevent
+        zero: Completes the standard discharge without questioning it

@@ -1,0 +1,111 @@
+prompt: >-
+  A lot of applicants see med-surg as a stepping stone. Why do you want to work on a med-surg and telemetry
+  unit?
+tracks: [student, newGrad, residency, experienced]
+sample: true
+model: >-
+  I did my practicum on a med-surg telemetry floor, and it was the rotation where I never looked at the clock.
+  In one shift I'd have a fresh colon resection, someone in alcohol withdrawal and a man learning to use
+  insulin, and I liked having to think differently behind each door. I also liked having people long enough to
+  see them change. I had that man three days running. On the first he wouldn't look at the pen, and on the
+  third he was showing his wife how to prime it. I know it's hard work, with five patients, constant
+  admissions and discharges, and someone who can get very sick while you're next door. That's the skill I
+  want, though, noticing early which one of the five is changing. In my first year I want to get solid at that
+  and at reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd like to earn my
+  med-surg certification here.
+sharper: >-
+  I can tell you the moment I chose it. In my practicum, my preceptor walked out of a room and said, "He's
+  getting sick." His vitals were normal. He'd just stopped complaining about the food and didn't want the game
+  on. She called the surgeon, and by evening they'd found a leak from his bowel surgery. She had four other
+  patients that day, and she caught it because she'd known him for three shifts. I think that's a specialty,
+  and it's the one I want to be good at. I know the price is a heavy assignment and a lot of turnover in the
+  beds. So my first year is about assessment and rhythms, and asking nurses like her what they saw that I
+  didn't. I'd like to certify, and eventually be the one on this floor who says it first.
+sharperMove: Uses one witnessed moment to show med-surg as a specialty worth staying in, which answers the stepping-stone doubt.
+avoid:
+  - trap: Saying you want a year of basics before the ICU
+    panelHears: They'll pay to train you, and you'll leave as you become useful.
+  - trap: Saying everyone told you to start in med-surg
+    panelHears: You didn't choose them.
+  - trap: Calling it a lower-stress place to learn
+    panelHears: You haven't seen a five-patient assignment on a bad day.
+versions:
+  student: >-
+    My first rotation was on a medical floor, and I was surprised how much I loved the ordinary care. I spent
+    most of one morning helping a woman with pneumonia wash up and get to the chair, and she told me it was
+    the first time she'd felt like a person all week. I saw how stretched the nurses were, too. As an extern I
+    want to get quick and reliable with vitals, mobility and hygiene on lots of different patients, and to
+    learn from the nurses which changes they want to hear about immediately.
+  newGrad: >-
+    I like patients who have five things going on at once. My favorite in school came in for a foot infection,
+    and also had heart failure, bad kidneys and nobody at home, so every decision tugged on another one.
+    Getting him safely discharged felt like real nursing to me. I know I'll be carrying several patients like
+    that and that I'll be slow at first. My goals for the year are to manage a full assignment safely and pass
+    the rhythm course, with plenty of questions for your charge nurses, and I plan to stay and certify.
+  residency: >-
+    I worked two years as a tech on a telemetry floor, so I've seen the call lights and the short-staffed
+    Sundays, and I still want it. I like that people arrive frightened and most of them walk out. The new
+    nurses who did well there had structured teaching, which is why your residency's rhythm classes and
+    monthly case reviews appeal to me. My capstone feedback was that my assessments were good and my
+    prioritizing was slow, so that's my first goal. I'd love to do my residency project on getting older
+    patients walking sooner.
+  experienced: >-
+    I've had seven years in med-surg and two invitations to move to the ICU, and I've stayed because I like
+    keeping people out of it. Last month I noticed a post-op patient's breathing creeping up over three
+    checks, pushed for a workup, and we treated her pneumonia without a transfer. The load is heavy, and doing
+    it well takes a team. I'm certified, I've precepted nine nurses, and I led a walking program that cut our
+    surgical length of stay by half a day. Your unit has more cardiac patients than mine, and I'd like to
+    bring that work to them.
+makeover:
+  weak: >-
+    I think med-surg is a great foundation, and all my instructors said it's the best place to start. You see
+    a little bit of everything and you learn time management. I had a good rotation on a surgical floor, and
+    it would open a lot of doors for me.
+  improved: >-
+    On my surgical rotation I had the same woman for three days after a bowel resection, and I went from
+    helping her sit up to walking her to the elevator. I want more of that, and I like that the next room
+    holds something completely different. I saw how hard it is to keep five patients straight while admissions
+    keep coming. In my first year I want to get good at spotting who's changing, with your experienced nurses
+    checking my thinking, and then stay and work toward certification.
+rubric:
+  - id: motive
+    label: Chooses med-surg for itself
+    weight: 0.4
+    ten:
+      - Name what you like about med-surg patients or work
+      - Back it with a specific patient or moment you experienced
+    zero: Calls it a foundation or a stepping stone and nothing more
+    fails:
+      - Admitting you would lie about your plans to get the job
+      - Sharing a patient's name or other identifying details
+  - id: realism
+    label: Knows what the work takes
+    weight: 0.25
+    ten:
+      - Acknowledge a real demand of the unit, such as a heavy patient load
+      - Show that med-surg takes skill, such as noticing early changes
+    zero: Describes the unit as easy or basic
+  - id: future
+    label: Has a plan that fits your level
+    weight: 0.35
+    byTrack:
+      student:
+        ten:
+          - Name bedside skills you want to practice as an extern
+          - Say what you hope to learn from the unit's nurses
+        zero: Only wants the job for a resume
+      newGrad:
+        ten:
+          - Name a skill you want to build in your first year
+          - Show that you intend to stay and grow on the unit
+        zero: Talks mainly about the next job
+      residency:
+        ten:
+          - Link a part of the residency to your med-surg goals
+          - Name a learning goal that came from feedback
+        zero: Would take any unit that has a residency
+      experienced:
+        ten:
+          - Give a result you achieved for patients or your unit
+          - Say what you would add to the team, such as precepting or leading projects
+        zero: Talks only about what they hope to learn
