@@ -1,15 +1,15 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { catalogOf } from '@nursing/shared/bank';
 import { compileBank } from './compile';
 
-const OUTPUT = fileURLToPath(new URL('../../frontend/assets/question-bank.json', import.meta.url));
+const ASSETS = new URL('../../frontend/assets/', import.meta.url);
 const [filter = ''] = process.argv.slice(2);
 const { bank, mistakes } = compileBank(fileURLToPath(new URL('..', import.meta.url)));
 
 if (mistakes.length === 0) {
-  mkdirSync(path.dirname(OUTPUT), { recursive: true });
-  writeFileSync(OUTPUT, JSON.stringify(bank));
+  writeFileSync(new URL('question-bank.json', ASSETS), JSON.stringify(bank));
+  writeFileSync(new URL('question-catalog.json', ASSETS), JSON.stringify(catalogOf(bank)));
   console.log(
     `Question bank ${bank.version}: ${bank.questions.length} questions, ${bank.packs.length} packs.`,
   );

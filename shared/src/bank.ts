@@ -71,3 +71,27 @@ export interface Bank {
 export function roleVersion(question: Question, track: Track): string {
   return question[`${track}Version`];
 }
+
+/** What lists and rules need of a question. */
+export type QuestionSummary = Pick<Question, 'id' | 'category' | 'packId' | 'tracks' | 'prompt' | 'isSample'>;
+
+/** The bank without its coaching text: small enough to load with the first screen. */
+export interface Catalog extends Pick<Bank, 'version' | 'packs' | 'paths'> {
+  questions: QuestionSummary[];
+}
+
+export function catalogOf({ version, questions, packs, paths }: Bank): Catalog {
+  return {
+    version,
+    packs,
+    paths,
+    questions: questions.map(({ id, category, packId, tracks, prompt, isSample }) => ({
+      id,
+      category,
+      packId,
+      tracks,
+      prompt,
+      isSample,
+    })),
+  };
+}

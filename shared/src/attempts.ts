@@ -1,0 +1,89 @@
+import type { Question, Track } from './bank';
+import type { Attempt } from './records';
+import { overallScore, rubricFor } from './rubric';
+
+export function newAttempt(
+  id: string,
+  question: Question,
+  track: Track,
+  source: Attempt['source'],
+  now: Date,
+): Attempt {
+  return {
+    id,
+    questionId: question.id,
+    prompt: question.prompt,
+    rubric: rubricFor(question, track),
+    text: '',
+    status: 'draft',
+    failure: null,
+    score: null,
+    criterionScores: [],
+    worked: [],
+    improve: [],
+    rewrite: null,
+    safetyConcern: null,
+    selfRating: null,
+    flagged: false,
+    source,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+}
+
+/**
+ * An attempt after an edit. A failed one whose text is unchanged stays as it was, so that Retry repeats the very
+ * request that the server may have counted. Any other takes the current prompt and rubric.
+ */
+export function withText(
+  attempt: Attempt,
+  text: string,
+  current: Pick<Attempt, 'prompt' | 'rubric'>,
+  now: Date,
+): Attempt {
+  if (attempt.text === text && (attempt.status === 'failed' || attempt.selfRating)) return attempt;
+  const { prompt, rubric } = current;
+  return {
+    ...attempt,
+    text,
+    prompt,
+    rubric,
+    status: 'draft',
+    failure: null,
+    selfRating: null,
+    updatedAt: now.toISOString(),
+  };
+}
+
+/** A draft that is still being written: neither sent nor rated. */
+export function isUnfinished({ status, selfRating }: Attempt): boolean {
+  return status === 'draft' && selfRating === null;
+}
+
+export function selfScore({ rubric, selfRating }: Attempt): number | null {
+  return selfRating && overallScore(rubric, selfRating);
+}
+
+export function newestFirst(a: { updatedAt: string }, b: { updatedAt: string }): number {
+  return a.updatedAt < b.updatedAt ? 1 : a.updatedAt > b.updatedAt ? -1 : 0;
+}
+
+/** The graded attempt at the same question that came just before this one. */
+export function previousGraded(attempts: readonly Attempt[], attempt: Attempt): Attempt | undefined {
+  return attempts
+    .filter(
+      ({ questionId, status, updatedAt }) =>
+        questionId === attempt.questionId && status === 'graded' && updatedAt < attempt.updatedAt,
+    )
+    .sort(newestFirst)[0];
+}
+
+/** The best AI score for each question that has one. */
+export function bestScores(attempts: readonly Attempt[]): Map<string, number> {
+  const best = new Map<string, number>();
+  for (const { questionId, status, score } of attempts) {
+    if (status === 'graded' && score !== null)
+      best.set(questionId, Math.max(score, best.get(questionId) ?? 0));
+  }
+  return best;
+}

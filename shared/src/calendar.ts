@@ -1,0 +1,25 @@
+const DAY_MS = 86_400_000;
+const formats = new Map<string | undefined, Intl.DateTimeFormat>();
+
+/** The "YYYY-MM-DD" that a wall calendar in `timeZone` shows at `moment`. */
+export function dayAt(moment: Date, timeZone: string | undefined): string {
+  const format =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  formats.set(timeZone, format);
+  const [month, day, year] = format.format(moment).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Calendar arithmetic, done in UTC where no day is 23 or 25 hours long. */
+export function addDays(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
+export function firstOfNextMonth(day: string): string {
+  return `${monthOf(addDays(`${monthOf(day)}-28`, 4))}-01`;
+}
