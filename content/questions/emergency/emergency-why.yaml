@@ -1,0 +1,103 @@
+prompt: Why the emergency department? What do you think the job is like on an ordinary day?
+tracks: [student, newGrad, residency, experienced]
+model: >-
+  I like meeting someone before there's a diagnosis. In my practicum, a man came in because he felt a little off, and while
+  I was hooking him up I noticed he kept dropping his phone from his left hand. I got my preceptor, she called a stroke
+  alert, and he was in the scanner ten minutes later. That was one hour out of twelve shifts, though. An ordinary day was
+  belly pain, falls, someone in a mental health crisis, and admitted patients waiting all day for a bed upstairs. I liked
+  those patients too, and I like that we take whoever comes. I kept up by stopping every half hour to ask myself who was
+  sickest and who I hadn't seen. I'm good at earning trust quickly, after years of bartending. I'm still slow at IVs and
+  I've had little time with children, so I'd ask for every stick and some pediatric shifts during orientation.
+sharper: >-
+  I'll tell you about my least exciting practicum shift, because it's the one that decided me. We had two admitted patients
+  boarding in the hall, a man sleeping off alcohol, and a woman with a toothache who had no dentist. No traumas. I kept
+  them straight with a list that I re-sorted by urgency every half hour. On one of those rounds the sleeping man was
+  harder to wake, so I got my preceptor, and his sugar was low. We fixed it, and I spent the next twenty minutes finding
+  a dental clinic with a sliding scale. I drove home happy. I like that anybody can walk in and that I have to keep
+  looking, even when the story seems obvious. I bring that habit of rechecking and an easy way with strangers. My IV
+  skills need work, so I'd ask to be called for every start while I'm orienting.
+sharperMove: It proves the fit with a dull shift the candidate loved, which answers both halves of the question at once.
+avoid:
+  - trap: Calling yourself an adrenaline junkie
+    panelHears: You will be bored by most of our patients, and they will notice.
+  - trap: Saying you like that patients leave quickly
+    panelHears: You have not heard about boarding and may neglect the ones who stay.
+  - trap: Complaining about people who come in for minor things
+    panelHears: You are cynical before your first shift.
+versions:
+  student: >-
+    I volunteer in an ER, mostly stocking and handing out blankets. One night I sat with an older man who'd come in alone
+    after a fall, and I watched his nurse figure out in three questions that he hadn't been eating. I want to learn to size
+    people up like that. I know most days are crowded, with long waits and patients in the halls. I manage by writing down
+    every request and asking the nurse which comes first. As an extern I could do vitals, ECGs and transport under
+    supervision, and I'd love to get quicker at telling who's really sick.
+  newGrad: >-
+    I was an EMT for two years, and I always wanted to know what happened after the handoff. Once I brought in a dizzy woman
+    I'd thought was fine, and the nurse found a slow GI bleed before I'd finished my paperwork. That's the skill I'm after.
+    I know an ordinary shift is a lot of workups, psych holds and waiting on beds. I bring a quick first assessment and a
+    level head. I'm used to one patient at a time, though, so I'm practicing re-ranking four after every new result, and
+    I'll ask my preceptor to check my order.
+  residency: >-
+    On one clinical day I cared for a baby with croup, a farmer with a crushed finger and a teenager who was suicidal, and
+    I loved having to become a different nurse for each. I also saw the hallway full of boarders, and how the nurses
+    regrouped at the board every hour to sort out priorities. That range is too wide to pick up by luck, which is why I
+    want a residency that teaches by chief complaint and adds patients gradually. In a year I'd like to carry a full
+    assignment safely and have my pediatric life support done.
+  experienced: >-
+    After five years on telemetry, I've found my best work happens in the first ten minutes of a problem. A visitor once
+    slumped in our hallway, and with no chart to go on I found a pulse in the thirties, got the pads on and directed the
+    response until the team came. He went home with a pacemaker. I've floated down to care for your boarders, so I know
+    the ordinary day, and I'm used to re-sorting five patients by who's sickest. I'd bring rhythm skills, charge experience
+    and a knack for getting admissions upstairs. Children would be new, and I'd want proper training there.
+makeover:
+  weak: >-
+    I love a fast pace and I get bored easily, so the ER is perfect for me. You never know what's going to come through the
+    door. My day there in clinical just flew by, and I think I'd get to see a little bit of everything.
+  improved: >-
+    My clinical day in the ER flew by, and what I remember is a woman who came in for heartburn and turned out to have a
+    bad gallbladder. I loved starting from one complaint and working it out. The rest of the day was ordinary, with
+    sprains, fevers and two patients waiting hours for beds. I kept track by checking after every task who needed me most.
+    I'm good at switching gears without dropping things. My focused assessments are still too slow, so I'd ask my
+    preceptor to watch a few each shift and show me what to trim.
+rubric:
+  - id: reason
+    label: Gives a real reason
+    weight: 0.3
+    ten:
+      - Name what draws you to emergency patients beyond excitement
+      - Describe a real patient or shift that showed you this
+    zero: Talks only about adrenaline or getting bored
+    fails:
+      - Saying that some patients do not deserve emergency care
+  - id: realism
+    label: Knows the ordinary day
+    weight: 0.3
+    ten:
+      - Name routine emergency work, such as boarding, minor complaints or mental health care
+      - Say how you keep track of changing priorities
+    zero: Pictures nothing but traumas and codes
+  - id: level
+    label: Shows fit for your level
+    weight: 0.4
+    byTrack:
+      student:
+        ten:
+          - Name tasks you can do under supervision, such as vital signs or transport
+          - Say what you hope to learn from emergency nurses
+        zero: Expects to triage or treat patients alone
+      newGrad:
+        ten:
+          - Name a strength that suits emergency work
+          - Name an emergency skill you need to build
+          - Say how you will build it
+        zero: Shows no sense of what a new nurse has to learn
+      residency:
+        ten:
+          - Say why a structured program suits learning emergency nursing
+          - Set a specific goal for your first year in the department
+        zero: Mentions neither the program nor a goal
+      experienced:
+        ten:
+          - Describe an urgent situation you handled as the nurse and how it ended
+          - Say what you add to the team, such as charge or precepting experience
+        zero: Gives no example of independent nursing under pressure
