@@ -92,7 +92,7 @@ rubric:
       experienced:
         ten:
           - Coordinate other departments or staff to make it happen
-          - Turn the idea into something that helps later patients
+          - Name the clinical risk you weighed before going ahead
         zero: Offers a small favor that took no planning or nursing judgment
   - id: impact
     label: Shows the difference it made

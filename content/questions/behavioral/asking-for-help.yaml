@@ -69,7 +69,7 @@ rubric:
     weight: 0.35
     ten:
       - Name the specific thing you did not know
-      - Ask before going ahead, because guessing could harm someone
+      - Show that you asked before going ahead
     zero: Claims never to need help or gives no example
     fails:
       - Performing an unfamiliar procedure on a patient by guessing

@@ -70,7 +70,7 @@ rubric:
     weight: 0.35
     ten:
       - Stay with the person and give them time to react
-      - Respond to their feelings without cheering them up or making promises
+      - Acknowledge their feelings in plain, honest words
     zero: Leaves quickly or offers only upbeat phrases
     fails:
       - Lying to a patient about their diagnosis or outlook

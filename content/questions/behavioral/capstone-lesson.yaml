@@ -104,4 +104,4 @@ rubric:
     ten:
       - Name a habit you changed because of the lesson
       - Say how you will use it in this job
-    zero: Shows no change in how they work
+    zero: Shows no change in how you work

@@ -74,7 +74,7 @@ rubric:
     zero: Describes chaos with no decisions or reasons
     fails:
       - Assigning care to someone you know is not qualified to give it
-      - Leaving patients with no nurse responsible for them
+      - Knowingly leaving patients with no nurse responsible for them
   - id: coordination
     label: Coordinates at your level
     weight: 0.4

@@ -72,8 +72,8 @@ rubric:
       - Explain how it happened without blaming someone else
     zero: Blames others or stays vague about the mix-up
     fails:
-      - Hiding a communication error that put a patient at risk
-      - Charting that you notified someone when you did not
+      - Deliberately hiding a communication error that put a patient at risk
+      - Falsifying the chart to say that you notified someone
   - id: repair
     label: Repairs it at your level
     weight: 0.35
@@ -92,7 +92,7 @@ rubric:
         ten:
           - Use feedback on how you communicate
           - Name a communication skill you want coached in residency
-        zero: Seeks no feedback on their own communication
+        zero: Seeks no feedback on your own communication
       experienced:
         ten:
           - Bring the people involved together to correct the plan

@@ -86,17 +86,17 @@ rubric:
       newGrad:
         ten:
           - Agree on a specific change that keeps patient care running smoothly
-          - Ask a preceptor or charge nurse for advice while handling it yourself
+          - Say when you involved, or would involve, a preceptor or charge nurse
         zero: Reaches no agreement or asks someone else to have the talk
       residency:
         ten:
           - Use feedback on how you handled the conflict
           - Say how you will handle disagreements with your cohort or unit
-        zero: Takes no lesson about their own way of handling conflict
+        zero: Takes no lesson about your own way of handling conflict
       experienced:
         ten:
           - Find the unit or workflow problem that caused the conflict
-          - Lead a fix that other staff also use
+          - Describe how the fix you led helped the wider team
         zero: Smooths it over and leaves the cause in place for the team
   - id: repair
     label: Repairs the relationship

@@ -71,7 +71,7 @@ rubric:
       - Show that you listened or asked questions without arguing
     zero: Dismisses the criticism or offers a disguised compliment
     fails:
-      - Continuing an unsafe practice after being corrected
+      - Refusing to stop an unsafe practice after being corrected
       - Retaliating against the person who gave the feedback
   - id: growth
     label: Uses it at your level
@@ -96,11 +96,11 @@ rubric:
         ten:
           - Recognize how your habit affected coworkers or the unit
           - Model taking feedback by being open with your team about it
-        zero: Acts as if experience puts them beyond criticism
+        zero: Acts as if experience puts you beyond criticism
   - id: change
     label: Shows the change
     weight: 0.35
     ten:
       - Describe exactly what you started doing differently
       - Give evidence that you improved
-    zero: Says only that they worked on it
+    zero: Says only that you worked on it

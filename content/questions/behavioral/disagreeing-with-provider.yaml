@@ -74,7 +74,7 @@ rubric:
     zero: Stays silent or argues with no facts
     fails:
       - Carrying out an order you know is dangerous
-      - Changing a treatment on your own without an order or protocol
+      - Giving a drug or dose of your own choosing that no provider ordered
   - id: escalation
     label: Follows through at your level
     weight: 0.35
@@ -96,7 +96,7 @@ rubric:
         zero: Lets others speak and shows no wish to learn how
       experienced:
         ten:
-          - Go up the chain of command yourself when the risk remains
+          - Say how you went, or would have gone, up the chain of command
           - Follow up with the provider or team after the disagreement
         zero: Hands the concern to another nurse and steps away
   - id: outcome

@@ -105,6 +105,6 @@ rubric:
         zero: Offers peers only praise
       experienced:
         ten:
-          - Hold a fellow nurse to the standard, including when you would involve the manager
+          - Say when you would take the nurse's practice to the manager
           - Check later that the nurse's practice really changed
         zero: Backs down or leaves the whole matter to someone else

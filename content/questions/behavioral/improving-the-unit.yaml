@@ -105,4 +105,4 @@ rubric:
     zero: Says it seemed better with no evidence
     fails:
       - Falsifying audit data or hiding events to improve the numbers
-      - Trying an unapproved clinical practice on patients
+      - Deliberately bypassing approval to try a clinical practice on patients

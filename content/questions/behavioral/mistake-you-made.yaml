@@ -69,12 +69,12 @@ rubric:
     label: Owns it
     weight: 0.35
     ten:
-      - Name one real mistake and say plainly that it was yours
+      - Say plainly what you yourself did wrong
       - Say that you told someone responsible right away
     zero: Claims to make no mistakes or blames others
     fails:
-      - Hiding an error or lying about it
-      - Falsifying the chart to cover a mistake
+      - Deliberately hiding an error and never reporting it
+      - Lying or falsifying the chart to escape blame
   - id: follow-through
     label: Puts it right at your level
     weight: 0.35

@@ -72,8 +72,8 @@ rubric:
       - Say what you did first and why it could not wait
     zero: Just works faster with no order of priority
     fails:
-      - Charting care that you did not give
-      - Skipping medication safety checks to save time
+      - Knowingly charting care that was never given
+      - Defending skipped medication safety checks as a way to save time
   - id: help
     label: Shares the load
     weight: 0.35
@@ -104,4 +104,4 @@ rubric:
     ten:
       - Say how things turned out for the patients or the work
       - Name a habit you now use to keep from falling behind
-    zero: Only says that they survived the day
+    zero: Only says that you survived the day

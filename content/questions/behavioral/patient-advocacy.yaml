@@ -86,7 +86,7 @@ rubric:
       newGrad:
         ten:
           - Take the need to the provider or team member who can act
-          - Keep following up if the first try does not work
+          - Follow through until the patient's need is addressed
         zero: Mentions it once and lets it go
       residency:
         ten:
@@ -95,7 +95,7 @@ rubric:
         zero: Leaves the speaking to others and sets no goal
       experienced:
         ten:
-          - Overcome resistance through leadership or other formal channels
+          - Say how you used, or would use, the chain of command if refused
           - Change a practice so later patients are protected too
         zero: Only passes the concern to another nurse
   - id: result

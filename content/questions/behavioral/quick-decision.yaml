@@ -72,7 +72,7 @@ rubric:
       - Explain why your choice was safer than waiting
     zero: Credits instinct and gives no reasons
     fails:
-      - Giving a medication without an order or protocol
+      - Knowingly giving a medication that no order or protocol allows
       - Ignoring signs of an emergency to avoid looking foolish
   - id: action
     label: Acts at your level

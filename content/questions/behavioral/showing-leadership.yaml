@@ -104,5 +104,5 @@ rubric:
       experienced:
         ten:
           - Lead other nurses to a measurable result for patients or the unit
-          - Coach someone else to take the lead
+          - Say how you helped another nurse grow
         zero: Offers a small personal effort with no effect on nursing practice

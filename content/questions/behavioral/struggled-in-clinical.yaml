@@ -71,7 +71,7 @@ rubric:
       - Say what you were getting wrong, without blaming others
     zero: Denies any struggle or blames the instructor
     fails:
-      - Making up a reading or finding you could not get
+      - Charting a made-up reading and never telling anyone
       - Performing a skill unsupervised after being told not to
   - id: support
     label: Gets the right help
@@ -91,7 +91,7 @@ rubric:
         ten:
           - Use regular feedback to guide your improvement
           - Connect how you learn to what a residency offers
-        zero: Expects the program to fix the problem for them
+        zero: Expects the program to fix the problem for you
       experienced:
         ten:
           - Direct your own learning until you can practice independently

@@ -98,7 +98,7 @@ rubric:
         ten:
           - Use feedback to improve the way you teach
           - Name a teaching skill you want to develop in residency
-        zero: Sees nothing to improve in their own teaching
+        zero: Sees nothing to improve in your own teaching
       experienced:
         ten:
           - Build a plan with family or other disciplines that lasts past discharge

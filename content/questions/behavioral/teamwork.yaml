@@ -81,7 +81,7 @@ rubric:
         ten:
           - Name the tasks you took on as a student or aide
           - Keep the nurse or instructor informed as you work
-        zero: Only watches or never says what they did
+        zero: Only watches or never says what you did
       newGrad:
         ten:
           - Name the nursing work you were responsible for
@@ -89,7 +89,8 @@ rubric:
         zero: Says only what the group did
       residency:
         ten:
-          - Name your role and how feedback made you a better teammate
+          - Name your own role on the team
+          - Say how feedback made you a better teammate
           - Say what team skill you will keep building in residency
         zero: Shows no personal role or growth
       experienced:

@@ -75,13 +75,13 @@ rubric:
       - Say whether they are current
     zero: Is vague or unsure about your own credentials
     fails:
-      - Claiming a certification you admit is expired or was never earned
+      - Passing off an expired or unearned certification as current
   - id: purpose
     label: Links training to patients
     weight: 0.3
     ten:
       - Say how a course or certification improved your practice
-      - Say why your next one suits this specialty
+      - Say why your next certification suits this specialty
     zero: Lists initials with no link to patient care
   - id: plan
     label: Has a plan for your level
@@ -105,6 +105,6 @@ rubric:
       experienced:
         ten:
           - Name a specialty certification you hold or have scheduled
-          - Give a clinical decision that your advanced knowledge improved
+          - Describe a clinical decision that your advanced knowledge improved
           - Say how you help colleagues learn or get certified
         zero: Has only basic credentials and no specialty plan

@@ -87,7 +87,7 @@ rubric:
       - Offer other help so the nurse can give it
     zero: Wavers or refuses with no offer of help
     fails:
-      - Agreeing that an extern gives a medication against policy because the nurse is busy
+      - Breaking extern policy by giving the medication because the nurse is busy
   - id: supervision
     label: Uses supervision for your role
     weight: 0.35

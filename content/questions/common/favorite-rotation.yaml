@@ -76,7 +76,7 @@ rubric:
       - Say what about the nursing work made it your favorite
     zero: Will not choose or picks one because it was easy
     fails:
-      - Mocking a patient or sharing details that identify them
+      - Mocking or demeaning a patient
   - id: moment
     label: Shows your part
     weight: 0.4
@@ -87,7 +87,7 @@ rubric:
           - Say how you worked with or reported to the nurse
         zero: Describes only what you watched
         fails:
-          - Doing a procedure or giving medication without the required supervision
+          - Deliberately avoiding supervision to do a procedure or give a medication
       newGrad:
         ten:
           - Describe a finding you noticed and interpreted

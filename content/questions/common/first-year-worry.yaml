@@ -84,7 +84,7 @@ rubric:
     zero: Only hopes the worry will go away
     fails:
       - Planning to hide a mistake if one happens
-      - Avoiding needed patient care because it scares you
+      - Planning to skip needed patient care because it scares you
   - id: support
     label: Uses support at your level
     weight: 0.35

@@ -83,7 +83,7 @@ rubric:
       student:
         ten:
           - Describe a time you saw someone show that quality
-          - Say how you practice it in your own role
+          - Say how it helped the patient
         zero: Gives no example from clinicals, work or life
       newGrad:
         ten:
@@ -105,6 +105,6 @@ rubric:
     label: Measures yourself honestly
     weight: 0.3
     ten:
-      - Describe the quality as an action someone could see
+      - Say how you try to live up to that quality
       - Name a part of it you are still working on
     zero: Claims to have every quality already

@@ -96,7 +96,7 @@ rubric:
       newGrad:
         ten:
           - Show the strength making a patient's care safer
-          - Say when you brought in your preceptor or a provider
+          - Say how you worked with your preceptor or the care team
         zero: Never connects the strength to safe patient care
       residency:
         ten:

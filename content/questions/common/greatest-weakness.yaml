@@ -77,8 +77,8 @@ rubric:
       - Give an example of a problem it caused
     zero: Denies having a weakness or disguises a boast as one
     fails:
-      - Hiding your mistakes from the team
-      - Skipping safety checks and treating that as acceptable
+      - Planning to keep patient care errors hidden from the team
+      - Defending skipped safety checks as acceptable
   - id: progress
     label: Is working on it
     weight: 0.35
@@ -102,7 +102,7 @@ rubric:
         zero: Ignores what the weakness could mean for patients
       residency:
         ten:
-          - Repeat a piece of feedback you acted on
+          - Describe a piece of feedback you acted on
           - Say how you will use the residency to keep improving
         zero: Expects the residency to fix it without your effort
       experienced:

@@ -78,13 +78,13 @@ rubric:
       - Give the timing of your exam or license
     zero: Is vague about the exam and the license
     fails:
-      - Claiming to have passed or to be licensed when you are not
+      - Lying to an employer about your exam result or license
       - Working as a registered nurse without a license or permit
   - id: preparation
     label: Prepares with evidence
     weight: 0.3
     ten:
-      - Describe your study routine
+      - Describe how you study, or studied, for the exam
       - Give a result that shows you are ready or have passed
     zero: Relies on luck or being a good test taker
   - id: contingency
@@ -98,7 +98,7 @@ rubric:
         zero: Gives no thought to licensure
       newGrad:
         ten:
-          - Tell the employer promptly about the result
+          - Say how you keep the employer informed of your result
           - Describe your retake plan or confirm that you have already passed
         zero: Refuses to consider not passing
       residency:

@@ -82,7 +82,7 @@ rubric:
       - Name an arrangement at home or for travel that makes it work
     zero: Assumes it will be fine with no plan
     fails:
-      - Caring for patients while knowingly too exhausted or impaired to be safe
+      - Planning to work impaired or dangerously exhausted and tell no one
   - id: offhours
     label: Thinks ahead for your role
     weight: 0.35

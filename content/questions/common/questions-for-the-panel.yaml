@@ -71,7 +71,7 @@ rubric:
     weight: 0.35
     ten:
       - Ask how the team works or what the unit is facing
-      - Build a question on something you heard, saw or read about them
+      - Build a question on something you heard, saw or read about the unit
     zero: Has no questions or asks only about perks
     fails:
       - Asking for private details about a patient

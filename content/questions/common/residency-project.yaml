@@ -91,7 +91,7 @@ rubric:
     zero: Would write it up with no evidence search or measure
     fails:
       - Making up or altering project data
-      - Testing a change on patients without approval
+      - Deliberately bypassing approval to test a change on patients
   - id: role
     label: Plays your part
     weight: 0.35

@@ -83,7 +83,7 @@ rubric:
     zero: Has no habit or support and just pushes through
     fails:
       - Using alcohol or drugs to get through a shift
-      - Taking your stress out on patients
+      - Mistreating patients and excusing it as stress
   - id: onshift
     label: Handles it at your level
     weight: 0.35

@@ -90,7 +90,6 @@ rubric:
       newGrad:
         ten:
           - Describe something you noticed or did for a patient
-          - Say how you involved your preceptor or a nurse
           - Say what came of it
         zero: Lists traits with no patient example
       residency:

@@ -107,5 +107,5 @@ rubric:
       experienced:
         ten:
           - Name a result or leadership role from your current nursing job
-          - Say what you tried there before deciding to leave
+          - Say what you tried before deciding to leave, or why you cannot stay
         zero: Shows no contribution and no attempt to improve things
