@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { type Engine, ModelSetupError } from '../models/engine';
+import { CALIBRATION_CASES } from './calibration-cases';
+import { type CheckKind, questionFor, readingOf } from './checks';
+
+/** Turns a model's raw log-odds into evidence: `slope × (logOdds − midpoint)`. */
+export interface Scale {
+  midpoint: number;
+  slope: number;
+  /** How far apart the model keeps true and false cases, in standard deviations. */
+  separation: number;
+}
+
+export type Calibration = Record<CheckKind, Scale>;
+
+const SPOKEN_SCALE: Scale = { midpoint: 0, slope: 1, separation: 4 };
+
+/** A chat server's verdicts are words, and are taken as said. */
+export const SPOKEN: Calibration = {
+  point: SPOKEN_SCALE,
+  act: SPOKEN_SCALE,
+  topic: SPOKEN_SCALE,
+  conduct: SPOKEN_SCALE,
+};
+
+/** No verdict counts for more than this, so that a few cases cannot make a model infallible. */
+const MOST_EVIDENCE = 6;
+const LEAST_SEPARATION = 0.3;
+const RELIABLE_SEPARATION = 2.5;
+
+const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+const variance = (values: number[]): number => mean(values.map((value) => (value - mean(values)) ** 2));
+
+/** The likelihood ratio of two normal curves of equal width. A model that cannot tell the cases apart gets slope 0. */
+export function fitScale(whenTrue: number[], whenFalse: number[]): Scale {
+  const gap = Math.max(0, mean(whenTrue) - mean(whenFalse));
+  const spread = Math.max(1e-4, (variance(whenTrue) + variance(whenFalse)) / 2);
+  return {
+    midpoint: (mean(whenTrue) + mean(whenFalse)) / 2,
+    slope: gap === 0 ? 0 : Math.min(gap / spread, (2 * MOST_EVIDENCE) / gap),
+    separation: gap / Math.sqrt(spread),
+  };
+}
+
+export const evidenceOf = (logOdds: number, { midpoint, slope }: Scale): number =>
+  Math.max(-MOST_EVIDENCE, Math.min(MOST_EVIDENCE, slope * (logOdds - midpoint)));
+
+/** Whether the model can be left to judge a paraphrase, and so to restructure an answer. */
+export const isReliable = ({ point }: Calibration): boolean => point.separation >= RELIABLE_SEPARATION;
+
+const TRIALS = CALIBRATION_CASES.map(({ prompt, answer, checks }) => ({
+  reading: readingOf(prompt, [answer]),
+  questions: checks.map(questionFor),
+  checks,
+}));
+
+/** Asks checks whose truth is known, to learn where this model's yes ends and its no begins. */
+export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Calibration> {
+  const results: { kind: CheckKind; isTrue: boolean; logOdds: number }[] = [];
+  for (const { reading, questions, checks } of TRIALS) {
+    const verdicts = await engine.ask(reading, questions, signal);
+    results.push(...checks.map((check, index) => ({ ...check, logOdds: verdicts[index]?.logOdds ?? 0 })));
+  }
+  const fit = (kind: CheckKind): Scale => {
+    const where = (truth: boolean): number[] =>
+      results
+        .filter((result) => result.kind === kind && result.isTrue === truth)
+        .map(({ logOdds }) => logOdds);
+    return fitScale(where(true), where(false));
+  };
+  const calibration = { point: fit('point'), act: fit('act'), topic: fit('topic'), conduct: fit('conduct') };
+  if (calibration.point.separation < LEAST_SEPARATION)
+    throw new ModelSetupError('This model cannot tell what an answer says from what it leaves out.');
+  return calibration;
+}
+
+/** Calibrates once for each model and set of prompts, and keeps the result in `directory`. */
+export async function cachedCalibration(
+  directory: string,
+  modelId: string,
+  measure: () => Promise<Calibration>,
+): Promise<Calibration> {
+  const key = createHash('sha256')
+    .update(JSON.stringify([modelId, TRIALS]))
+    .digest('hex')
+    .slice(0, 16);
+  const file = path.join(directory, `calibration-${key}.json`);
+  try {
+    return JSON.parse(await readFile(file, 'utf8')) as Calibration;
+  } catch {
+    const calibration = await measure();
+    // A cache that cannot be written costs only time at the next start.
+    await mkdir(directory, { recursive: true })
+      .then(() => writeFile(file, JSON.stringify(calibration)))
+      .catch(() => undefined);
+    return calibration;
+  }
+}

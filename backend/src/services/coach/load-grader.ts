@@ -1,0 +1,33 @@
+import { connectChatServer } from '../models/chat-server';
+import { CACHE_DIRECTORY, loadEmbedded, type LoadOptions } from '../models/embedded';
+import { cachedCalibration, calibrate, SPOKEN } from './calibration';
+import type { Grader } from './judge';
+
+export interface ModelSettings {
+  model?: string | undefined;
+  modelUrl?: string | undefined;
+  modelName?: string | undefined;
+  modelKey?: string | undefined;
+}
+
+export async function loadGrader(settings: ModelSettings, options: LoadOptions): Promise<Grader> {
+  const { model, modelUrl, modelName, modelKey } = settings;
+  if (modelUrl)
+    return {
+      engine: connectChatServer({ url: modelUrl, name: modelName, key: modelKey }),
+      calibration: SPOKEN,
+    };
+
+  const engine = await loadEmbedded(model, options);
+  try {
+    const calibration = await cachedCalibration(CACHE_DIRECTORY, engine.modelId, () => {
+      options.report('Calibrating the model. This happens once, and takes a minute or two without a GPU.');
+      options.onStatus('Loading the model: calibrating it, once.');
+      return calibrate(engine, options.signal);
+    });
+    return { engine, calibration };
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+}

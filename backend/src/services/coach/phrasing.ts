@@ -1,0 +1,90 @@
+import { SPEAKING_VERBS } from './vocabulary';
+import { lowerFirst, upperFirst, wordsOf } from './words';
+
+const ABOUT_THE_PAST =
+  /\b(?:a time|the last time|an example|did you|have you|tell (?:me|us) about|describe an?|why (?:do|this|the|should)|yourself)\b/i;
+const ABOUT_A_PLAN =
+  /\b(?:what|how|who|whom|which)\b[^.?]{0,30}\b(?:do|would|will) you (?!think|want|see yourself|like|know|bring|expect)|\bwalk (?:me|us) through\b/i;
+const PLAN_OUTRIGHT = /\b(?:what|how|who) (?:do|would) you (?:do|say|respond|handle|see first)\b/i;
+
+/** Whether the question asks what the candidate would do, so that a rewrite may add the rubric's steps. */
+export function asksForPlan(prompt: string): boolean {
+  if (/\b(?:a time|did you|have you ever)\b/i.test(prompt)) return false;
+  return PLAN_OUTRIGHT.test(prompt) || (ABOUT_A_PLAN.test(prompt) && !ABOUT_THE_PAST.test(prompt));
+}
+
+const ACTION_VERBS = new Set(
+  `ask tell check get call take keep go use make explain leave offer report have involve review look follow speak
+  stay work notify help set lead confirm direct teach find pass support let assess arrange recheck put talk hold
+  coach start plan document coordinate agree propose seek guide assign stop alert recommend decline prepare organize
+  protect file verify raise read invite see record chart suggest turn refer activate send address reassess refuse
+  brief screen draw hand phone wait warn flag sit discuss pause delegate remind thank provide listen calm reassure
+  watch treat respect apologize escalate monitor give accept`.split(/\s+/),
+);
+/** Such a point wants the candidate's own story or words, whatever its verb. */
+const WANTS_A_FACT =
+  /\b(?:examples?|reasons?|specific|a time|residency|you (?:\w+ed|have|had|did|made|saw|want|hope|once))\b|^give (?:an?|one) (?!clear|structured|brief|short)/i;
+
+function inFirstPerson(text: string): string {
+  return text
+    .replace(/\byourself\b/g, 'myself')
+    .replace(/\byours\b/g, 'mine')
+    .replace(/\byour\b/g, 'my')
+    .replace(/\byou(?: are|'re)\b/g, 'I am')
+    .replace(/\byou were\b/g, 'I was')
+    .replace(
+      /\b(with|to|for|from|at|behind|beside|helps?|guide|shows?|tells?|watch|check|coach|supervise|walk|teach|relieve|cover|gives?|calls?|see|hear|observe|join|reach|let) you\b/g,
+      '$1 me',
+    )
+    .replace(/\byou\b/g, 'I');
+}
+
+/** A rubric point as a sentence of a plan, or null if only the candidate can supply it. */
+export function asStep(point: string): string | null {
+  const judgment = /^(?:Say|Recognize|State) that ((?:(?!\byour?\b).)+)$/.exec(point)?.[1];
+  if (judgment) return `${upperFirst(judgment)}.`;
+  if (!ACTION_VERBS.has(wordsOf(point)[0] ?? '') || WANTS_A_FACT.test(point)) return null;
+  return `I'd ${inFirstPerson(lowerFirst(point))}.`;
+}
+
+const MOST_BLANK_CHARACTERS = 160;
+
+export const isSpeakingPoint = (point: string): boolean => SPEAKING_VERBS.has(wordsOf(point)[0] ?? '');
+
+/** A rubric point as a blank for the candidate to fill. */
+export function asBlank(point: string): string {
+  const words = lowerFirst(point)
+    .replace(/[[\]\n]/g, ' ')
+    .slice(0, MOST_BLANK_CHARACTERS);
+  if (isSpeakingPoint(point))
+    return `[${words.replace(/^(?:say|describe) (?=how|what|why|who|when|where)/, '')}]`;
+  return `[in your own words, if true: ${words}]`;
+}
+
+const FILLER =
+  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|honestly|literally|(?<=\b(?:i|just|was|is|it['’]?s|i['’]?m|i['’]?d|also) )(?:kind|sort) of|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah)\b,? ?/gi;
+
+const DROPPED_APOSTROPHE = /\b(did|do|does|would|could|should|was|is|had|have|ca)(nt)\b/g;
+
+/** A sentence without filler, with the capitals and full stop that dictation leaves out. */
+export function tidy(sentence: string): string {
+  const text = sentence
+    .replace(FILLER, '')
+    .replace(DROPPED_APOSTROPHE, "$1n't")
+    .replace(/\bi(m|ve|d)\b(?! (?:band|badge|check))/g, "I'$1")
+    .replace(/\bi\b(?!\.\w)/g, 'I')
+    .replace(/\s+/g, ' ')
+    .replace(/ ([,.!?])/g, '$1')
+    .replace(/,([.!?])/g, '$1')
+    .replace(/^[\s,;:.-]+|[\s,;:-]+$/g, '')
+    .replace(/^(?:(?:okay|ok|well|yeah),? )+(?=so\b|I\b)|^and (?=then\b|I\b)/i, '');
+  return upperFirst(text) + (text === '' || /[.!?\]]["'”’)]?$/.test(text) ? '' : '.');
+}
+
+const MOST_QUOTED_WORDS = 22;
+
+/** The user's words, short enough to sit inside a sentence of feedback. */
+export function quoted(passage: string): string {
+  const words = passage.replace(/[.,;:\s]+$/, '').split(/\s+/);
+  return `“${words.length > MOST_QUOTED_WORDS ? `${words.slice(0, MOST_QUOTED_WORDS - 4).join(' ')}…` : words.join(' ')}”`;
+}

@@ -1,0 +1,36 @@
+/** What the model reads before every question and task of one review, so that an engine can cache it. */
+export interface Reading {
+  instructions: string;
+  material: string;
+}
+
+/** The reply to one yes-or-no question. */
+export interface Verdict {
+  /** ln(P(yes) / P(no)), before calibration. */
+  logOdds: number;
+  /** The words of the material that the model points at, where the engine can afford to ask. */
+  quote: string | null;
+}
+
+export interface WritingTask {
+  task: string;
+  maxTokens: number;
+  /** Words that the reply starts with, on an engine that can set them. They are not returned. */
+  opening?: string;
+  /** Sees the reply as it grows, and ends it early by returning true. */
+  isDone?: (written: string) => boolean;
+}
+
+/** A language model, in this process or behind a server. Failures are `ReviewError`s. */
+export interface Engine {
+  /** How many reviews it can work on at once. */
+  readonly lanes: number;
+  ask(reading: Reading, questions: readonly string[], signal: AbortSignal): Promise<Verdict[]>;
+  write(reading: Reading, task: WritingTask, signal: AbortSignal): Promise<string>;
+  /** Why it cannot serve just now, or null. */
+  fault(): Promise<string | null>;
+  close(): Promise<void>;
+}
+
+/** A reason that a model cannot be had, worded for the operator. */
+export class ModelSetupError extends Error {}
