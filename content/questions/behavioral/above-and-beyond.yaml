@@ -20,11 +20,11 @@ sharper: >-
   even with a full assignment.
 sharperMove: It traces the kind act to a question asked of every patient, so the panel sees a habit they can count on.
 avoid:
-  - trap: Describing giving a patient money, a ride home or your phone number.
+  - trap: Describing giving a patient money, a ride home or your phone number
     panelHears: You don't recognize professional boundaries.
-  - trap: Offering routine care, like answering call lights quickly, as the example.
+  - trap: Offering routine care, like answering call lights quickly, as the example
     panelHears: You think the basics are extra.
-  - trap: Boasting about skipped breaks and hours off the clock.
+  - trap: Boasting about skipped breaks and hours off the clock
     panelHears: You're a burnout risk and a timekeeping problem.
 versions:
   student: >-
@@ -47,10 +47,11 @@ versions:
     hospital can do if you know who to ask, and I want to learn those resources early in residency.
   experienced: >-
     A woman who'd been with us for two months told me she'd forgotten what outside smelled like. She had a
-    trach and needed oxygen, so everyone assumed it was impossible. I got the provider's approval, lined up
-    respiratory therapy and emergency equipment, and arranged for a colleague to cover my other patient. We
-    spent fifteen minutes in the courtyard. She slept that night and started taking part in her weaning trials
-    again. I wrote up what we'd done as a checklist, and our long-stay patients now get offered the same trip.
+    trach and needed oxygen, so everyone assumed it was impossible. The real risk was a plugged airway far
+    from the unit. I got the provider's approval, lined up respiratory therapy and emergency equipment, and
+    arranged for a colleague to cover my other patient. We spent fifteen minutes in the courtyard. She slept
+    that night and started taking part in her weaning trials again. Two newer nurses have since asked me to
+    help them plan the same trip.
 makeover:
   weak: >-
     I always go above and beyond, because I treat every patient like family. There was one lady who didn't

@@ -7,8 +7,8 @@ model: >-
   things I should know before I came. She said neuro checks, swallow precautions and seizure safety, so I
   practiced those in the lab and shifted my sleep over several days. For the first two weeks I asked her to
   repeat my neuro exams behind me, so that no patient depended on a skill I was still learning. By the fourth
-  week our findings matched, and one night I was the one who noticed a new arm drift. I ended up loving that
-  floor, and I'm far less attached to my own plans than I was.
+  week our findings matched, and one night I was the one who noticed a new arm drift and called her in. I
+  ended up loving that floor, and I'm far less attached to my own plans than I was.
 sharper: >-
   My practicum was switched at the last minute from surgical days to neuro nights. I was disappointed, so to
   get moving I made two lists, what would carry over and what wouldn't. Medication safety, report and basic
@@ -19,11 +19,11 @@ sharper: >-
   right away. I'd make the same two lists the first time you float me or change the charting system.
 sharperMove: It gives a reusable method, separating what carries over from what is new, and applies it to this job.
 avoid:
-  - trap: Saying you just go with the flow.
+  - trap: Saying you just go with the flow
     panelHears: You have no method for learning something new.
-  - trap: Dwelling on why the old way was better.
+  - trap: Dwelling on why the old way was better
     panelHears: You'll lead the grumbling at our next rollout.
-  - trap: Describing a shortcut that let you avoid the new process.
+  - trap: Describing a shortcut that let you avoid the new process
     panelHears: You'll bypass safeguards you find annoying.
 versions:
   student: >-

@@ -1,15 +1,15 @@
 prompt: Tell me about a time you didn't know how to do something and had to ask for help.
 tracks: [student, newGrad, residency]
 model: >-
-  In my practicum I was assigned a patient with a chest tube, and I'd only ever seen one on a manikin. During
-  my assessment I saw bubbling in one of the chambers and couldn't remember whether that was expected. My
-  preceptor had just told someone how independent I was getting, so I really didn't want to ask. But guessing
-  about someone's lung wasn't an option. I checked that he was breathing comfortably and his oxygen level was
-  steady, left the system alone, and called her right then. I said, "He looks stable, but there's constant
-  bubbling in the water seal, and I don't know how to tell if it's a leak. Will you look with me?" We traced
-  the tubing and found a loose connection. She secured it and we updated the provider. That night I read the
-  policy, and on the next shift I did the whole check while she watched. Now I tell my preceptor right after
-  report what I haven't done before.
+  Until my practicum, I'd only ever seen a chest tube on a manikin, and then I was assigned a patient who had
+  one. During my assessment I saw bubbling in one of the chambers and couldn't remember whether that was
+  expected. My preceptor had just told someone how independent I was getting, so I really didn't want to ask.
+  But guessing about someone's lung wasn't an option. I checked that he was breathing comfortably and his
+  oxygen level was steady, left the system alone, and called her right then. I said, "He looks stable, but
+  there's constant bubbling in the water seal, and I don't know how to tell if it's a leak. Will you look with
+  me?" We traced the tubing and found a loose connection. She secured it and we updated the provider. That
+  night I read the policy, and on the next shift I did the whole check while she watched. Now I tell my
+  preceptor right after report what I haven't done before.
 sharper: >-
   I had my first real chest tube in my practicum, and I saw constant bubbling that I didn't know how to
   interpret. I hated to ask, but I made sure the patient's breathing and oxygen were fine and called my
@@ -21,11 +21,11 @@ sharper: >-
   way that leaves me able to do it next time.
 sharperMove: It asks to be talked through the task, turning a rescue into a skill you keep.
 avoid:
-  - trap: Saying you prefer to figure things out on your own.
+  - trap: Saying you prefer to figure things out on your own
     panelHears: You'll experiment on a patient before admitting a gap.
-  - trap: Saying you ask about absolutely everything, just to be safe.
+  - trap: Saying you ask about absolutely everything, just to be safe
     panelHears: You may never begin thinking for yourself.
-  - trap: Ending the story when someone else takes over.
+  - trap: Ending the story when someone else takes over
     panelHears: You got the task done and learned nothing.
 versions:
   student: >-
@@ -35,11 +35,11 @@ versions:
     me and explained where his leg needed to be. I wrote the steps down, and that afternoon I guided the
     transfer while she supervised. He got to the chair safely both times.
   newGrad: >-
-    During my preceptorship, a patient with one IV had two medications due together, and I didn't know if they
-    could share a line. I checked the compatibility reference first, and it said the data were uncertain. I
-    wasn't going to risk it, so before hanging either I told my preceptor what I'd found and called the
-    pharmacist. He said to run them separately with a flush between, and told me which should go first. Both
-    went in on time. I now check compatibility when I plan my morning, and I call pharmacy without hesitating.
+    A patient of mine with one IV had two medications due together, and I didn't know if they could share a
+    line. I checked the compatibility reference first, and it said the data were uncertain. I wasn't going to
+    risk it, so before hanging either I told my preceptor what I'd found and called the pharmacist. He said to
+    run them separately with a flush between, and told me which should go first. Both went in on time. I now
+    check compatibility when I plan my morning, and I call pharmacy without hesitating.
   residency: >-
     I couldn't read telemetry strips nearly as well as my capstone unit expected, and I knew I could miss
     something that mattered. In the first week I told my preceptor and asked her to verify every strip. She

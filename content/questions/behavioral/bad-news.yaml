@@ -1,15 +1,15 @@
 prompt: Tell me about a time you supported a patient or family who had just received bad news.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  During my practicum, a physician told my patient that the mass in her pancreas was cancer. She thanked him
-  politely, and when he left she just stared at her lunch. I asked my preceptor to cover my other patients for
-  a bit, closed the door and sat down. I said, "That was a lot to hear," and then I stayed quiet. After a few
-  minutes she cried. When she was ready, I asked what she'd understood, and she said she hadn't heard anything
-  after the word cancer. She asked me how long she had. I told her honestly that I didn't know, and that it
-  was an important question for her doctor. I asked who she wanted with her, and we called her sister. We
-  wrote her questions down, and I arranged for the physician to come back once the sister arrived. That
-  evening she told me she felt less like she was falling. I made sure the night nurse knew what she'd been
-  told.
+  I was in the room when a physician told my practicum patient that the mass in her pancreas was cancer. She
+  thanked him politely, and when he left she just stared at her lunch. I asked my preceptor to cover my other
+  patients for a bit, closed the door and sat down. I said, "That was a lot to hear," and then I stayed quiet.
+  After a few minutes she cried. When she was ready, I asked what she'd understood, and she said she hadn't
+  heard anything after the word cancer. She asked me how long she had. I told her honestly that I didn't know,
+  and that it was an important question for her doctor. I asked who she wanted with her, and we called her
+  sister. We wrote her questions down, and I arranged for the physician to come back once the sister arrived.
+  That evening she told me she felt less like she was falling. I made sure the night nurse knew what she'd
+  been told.
 sharper: >-
   My practicum patient had just been told she had pancreatic cancer. I got my other patients covered, sat down
   beside her and let it be quiet. I asked what she'd understood, and she said only the one word. Then she
@@ -21,11 +21,11 @@ sharper: >-
   husband, and she was able to listen to the plan.
 sharperMove: It asks what lies behind the hardest question and finds a fear the team can act on.
 avoid:
-  - trap: Telling the patient that everything will be okay.
+  - trap: Telling the patient that everything will be okay
     panelHears: You'll make promises to ease your own discomfort.
-  - trap: Describing how you gave the diagnosis or guessed at the prognosis.
+  - trap: Describing how you gave the diagnosis or guessed at the prognosis
     panelHears: You don't know where your role ends.
-  - trap: Saying you left right away to give them space, without asking.
+  - trap: Saying you left right away to give them space, without asking
     panelHears: You get out of the room when feelings run high.
 versions:
   student: >-
@@ -45,8 +45,8 @@ versions:
     nervous, and she went blank. My preceptor told me later to sit down and count to ten before saying
     anything. That afternoon I tried it. In the silence she said she didn't know how to tell their kids. I
     didn't promise anything, and I asked if she'd like the social worker to help her plan it. She said yes and
-    finally took her coat off. I'd like more practice with these conversations in residency, ideally in
-    simulation.
+    finally took her coat off. Your residency's simulations with actors are where I'd practice that silence
+    next.
   experienced: >-
     I knew a patient's scan showed that his cancer had spread, and the team planned to tell him on morning
     rounds. I asked them to wait an hour for his wife and to bring palliative care. I got my patients covered

@@ -9,8 +9,9 @@ model: >-
   had climbed steadily from the sixties. I went back in and really looked. She was breathing faster, hadn't
   touched her tray, and said she just felt off. I called the surgeon with my preceptor beside me, and it
   turned out to be an early abscess, which they drained that day. For the rest of the capstone I reviewed a
-  full day of trends on each patient before going in, and I caught a falling urine output that way on my own.
-  On your unit I'd start every shift like that, and I'd speak up about a drift even when nothing's turned red.
+  full day of trends on each patient before going in, and that's how I caught and reported a falling urine
+  output. On your unit I'd start every shift like that, and I'd speak up about a drift even when nothing's
+  turned red.
 sharper: >-
   The most important thing I learned was to ask, "Compared to what?" In my surgical capstone I reported a
   heart rate of 96 as normal, and my preceptor had me open the graph. It had been climbing from the sixties
@@ -22,11 +23,11 @@ sharper: >-
   still getting filled in as my load goes up.
 sharperMove: It names where the lesson is still untested and plans for that in orientation.
 avoid:
-  - trap: Reciting your hours and a list of skills you performed.
+  - trap: Reciting your hours and a list of skills you performed
     panelHears: You collected tasks and didn't reflect on any of them.
-  - trap: Answering "time management" with no story behind it.
+  - trap: Answering "time management" with no story behind it
     panelHears: This is the same answer the last five candidates gave.
-  - trap: Saying you were basically working on your own by the end.
+  - trap: Saying you were basically working on your own by the end
     panelHears: You overrate your readiness and may resist orientation.
 versions:
   student: >-

@@ -21,11 +21,11 @@ sharper: >-
   arresting. Nothing else was missed that night. With a more seasoned crew, I'd have made the opposite choice.
 sharperMove: It centers on one unpopular trade-off and says what would have changed the decision.
 avoid:
-  - trap: Describing how you took a full load and did everyone's tasks too.
+  - trap: Describing how you took a full load and did everyone's tasks too
     panelHears: Nobody was watching the unit as a whole.
-  - trap: Dividing patients evenly by number or by hallway.
+  - trap: Dividing patients evenly by number or by hallway
     panelHears: You don't match acuity to skill.
-  - trap: Making the supervisor or the emergency department the villain.
+  - trap: Making the supervisor or the emergency department the villain
     panelHears: You'll fight other departments when we need you to negotiate.
 versions:
   student: >-
@@ -74,7 +74,7 @@ rubric:
     zero: Describes chaos with no decisions or reasons
     fails:
       - Assigning care to someone you know is not qualified to give it
-      - Knowingly leaving patients with no nurse responsible for them
+      - Choosing to leave patients with no nurse responsible for them
   - id: coordination
     label: Coordinates at your level
     weight: 0.4

@@ -1,14 +1,14 @@
 prompt: Describe a time when a miscommunication affected a patient's care, or nearly did. What did you do about it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I asked an aide to "keep an eye on" a patient's blood pressure after a medication
-  change. I meant recheck it in thirty minutes and tell me. She took it to mean the usual noon vitals, which
-  was perfectly reasonable. An hour and a half later I went looking for the number, and there wasn't one. I
-  went straight in and took it myself. It was low, and he was lightheaded when he sat up. I kept him in bed,
-  told my preceptor about both the pressure and the delay, and we called the provider, who adjusted his
-  medications. He was fine by afternoon. Then I found the aide and told her the gap was mine, because I hadn't
-  given her a time or a number to report. Now I say exactly what I need, by when, and what reading should
-  bring someone to find me. I ask to hear it back, and I set my own reminder too.
+  The unclear message was mine. As a senior student, I asked an aide to "keep an eye on" a patient's blood
+  pressure after a medication change. I meant recheck it in thirty minutes and tell me. She took it to mean
+  the usual noon vitals, which was perfectly reasonable. An hour and a half later I went looking for the
+  number, and there wasn't one. I went straight in and took it myself. It was low, and he was lightheaded when
+  he sat up. I kept him in bed, told my preceptor about both the pressure and the delay, and we called the
+  provider, who adjusted his medications. He was fine by afternoon. Then I found the aide and told her the gap
+  was mine, because I hadn't given her a time or a number to report. Now I say exactly what I need, by when,
+  and what reading should bring someone to find me. I ask to hear it back, and I set my own reminder too.
 sharper: >-
   Here's what I said to an aide in my preceptorship: "Can you keep an eye on his pressure?" I meant a recheck
   in thirty minutes after a new medication. She heard routine vitals at noon. When I realized, I took it
@@ -20,11 +20,11 @@ sharper: >-
   only way I delegate now.
 sharperMove: It sets the vague words beside the precise ones, so the panel hears the improvement.
 avoid:
-  - trap: Telling a story in which the other shift simply forgot to tell you.
+  - trap: Telling a story in which the other shift simply forgot to tell you
     panelHears: You see communication as everyone else's job.
-  - trap: Concluding only that communication is key.
+  - trap: Concluding only that communication is key
     panelHears: You never worked out what actually broke.
-  - trap: Explaining the mix-up and leaving out the patient.
+  - trap: Explaining the mix-up and leaving out the patient
     panelHears: You cared more about who said what than about the harm.
 versions:
   student: >-
@@ -34,17 +34,17 @@ versions:
     assessed him and called the provider, and he was started on treatment. I'd picked a bad moment and never
     confirmed. Now I get the nurse's attention first and wait until she repeats the number.
   newGrad: >-
-    During my practicum, the recovery room nurse said my patient had "had something for pain," and I didn't
-    ask what or when. It wasn't charted yet. As my preceptor and I were getting out his next dose, I noticed
-    how drowsy he was. We held it, checked his breathing and oxygen, and I called back. He'd had an opioid
-    just before transport. We monitored him closely, informed the provider and reported the gap, and he woke
-    up fine. I now ask for the name and time of the last dose in every handoff and read it back.
+    The recovery room nurse said my patient had "had something for pain," and I didn't ask what or when. It
+    wasn't charted yet. As my preceptor and I were getting out his next dose, I noticed how drowsy he was. We
+    held it, checked his breathing and oxygen, and I called back. He'd had an opioid just before transport. We
+    monitored him closely, informed the provider and reported the gap, and he woke up fine. I now ask for the
+    name and time of the last dose in every handoff and read it back.
   residency: >-
     I told a patient she could have "clear liquids" before her test, and she drank orange juice with pulp,
     because to her that was a liquid. I told my preceptor immediately, we notified the department, and the
     test was done later that day. I apologized to her. My preceptor's feedback was that I use hospital words
-    without noticing. I started naming actual drinks and asking patients to tell me what they'll order. In
-    residency I'd like someone to listen to my instructions now and then and flag the jargon.
+    without noticing. I started naming actual drinks and asking patients to tell me what they'll order. Jargon
+    is hard to hear in yourself, so I'd ask my residency preceptor to listen in and flag mine.
   experienced: >-
     A surgeon told me on rounds to expect a blood thinner to restart, and each service assumed the other would
     order it. I'd passed it on in report as though it were settled. Two days later I saw it was still on hold.
@@ -60,7 +60,7 @@ makeover:
     In my practicum the night nurse said a heart failure patient's weight was "taken care of." She meant she'd
     asked the aide, and I assumed it was done. When the provider needed it to decide on his diuretic, there
     was nothing there. I weighed him right away, listened to his lungs and told my preceptor. He was up three
-    pounds, so I called the provider with that and explained the delay. He got his treatment about an hour
+    pounds, so we called the provider with that and explained the delay. He got his treatment about an hour
     late and did well. I should have asked for the number, so now I confirm each result during report and
     repeat back what's still outstanding.
 rubric:
@@ -72,7 +72,7 @@ rubric:
       - Explain how it happened without blaming someone else
     zero: Blames others or stays vague about the mix-up
     fails:
-      - Deliberately hiding a communication error that put a patient at risk
+      - Covering up a communication error that put a patient at risk
       - Falsifying the chart to say that you notified someone
   - id: repair
     label: Repairs it at your level

@@ -1,14 +1,14 @@
 prompt: Describe a conflict you had with a coworker or classmate. What did you do about it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my final practicum, an aide and I got crosswise over blood sugars. I kept asking her for them while she
-  was in the middle of baths, and one morning she said, in the hallway, that I could get them myself. I was
-  stung, but insulin was due, so I did the checks first. After lunch I asked if we could talk in the break
-  room. I said I felt like we were working against each other and asked what mornings looked like from her
-  side. She had twelve patients, and I'd been bringing her requests one at a time. I hadn't seen that, and I
-  apologized. I explained that I needed the readings close to when trays came. We agreed to meet for two
-  minutes after report and split the list. I told my preceptor the plan and asked if I'd missed anything. Our
-  sugars were on time for the rest of the practicum, and that aide became the person I learned the most from.
+  An aide on my practicum unit and I got crosswise over blood sugars. I kept asking her for them while she was
+  in the middle of baths, and one morning she said, in the hallway, that I could get them myself. I was stung,
+  but insulin was due, so I did the checks first. After lunch I asked if we could talk in the break room. I
+  said I felt like we were working against each other and asked what mornings looked like from her side. She
+  had twelve patients, and I'd been bringing her requests one at a time. I hadn't seen that, and I apologized.
+  I explained that I needed the readings close to when trays came. We agreed to meet for two minutes after
+  report and split the list. I told my preceptor the plan and asked if I'd missed anything. Our sugars were on
+  time for the rest of the practicum, and that aide became the person I learned the most from.
 sharper: >-
   An aide in my practicum once told me, in the hallway, to get my own blood sugars. I did, since insulin was
   due, and later I asked her for five minutes in private. I'd thought about my first sentence, and it was, "I
@@ -19,11 +19,11 @@ sharper: >-
   didn't have another late insulin, and by my last week she was saving me a seat at lunch.
 sharperMove: It quotes the actual words of the private talk, so the panel can hear how you would sound with their staff.
 avoid:
-  - trap: Claiming you get along with everyone and have never had a conflict.
+  - trap: Claiming you get along with everyone and have never had a conflict
     panelHears: You avoid hard conversations and let resentment build.
-  - trap: Spending most of the answer proving the other person was lazy.
+  - trap: Spending most of the answer proving the other person was lazy
     panelHears: This is how you'll talk about us someday.
-  - trap: Going to the manager over a small irritation before talking to the person.
+  - trap: Going to the manager over a small irritation before talking to the person
     panelHears: Every disagreement will land on the manager's desk.
 versions:
   student: >-
@@ -33,11 +33,11 @@ versions:
     slow to step up. We agreed to divide the tasks each morning before going in and to swap the next week. We
     both got our skills signed off, and we still study together.
   newGrad: >-
-    While I was precepting as a senior, a night nurse kept cutting off my report and sighing. I asked my
-    preceptor how she'd approach it, and then I spoke to the nurse privately before shift change. I asked what
-    she needed that I wasn't giving her. She said I buried the urgent things under history, and she had early
-    medications to pass. That was fair. We agreed I'd open with what was due in the first hour and she'd hold
-    questions to the end. Handoffs got shorter and a lot friendlier.
+    A night nurse on my practicum unit kept cutting off my report and sighing. I asked my preceptor how she'd
+    approach it, and then I spoke to the nurse privately before shift change. I asked what she needed that I
+    wasn't giving her. She said I buried the urgent things under history, and she had early medications to
+    pass. That was fair. We agreed I'd open with what was due in the first hour and she'd hold questions to
+    the end. Handoffs got shorter and a lot friendlier.
   residency: >-
     On our community health project, a classmate rewrote my section without asking, and I sent a sharp message
     to the group chat. My instructor told me I'd had a fair point and picked the worst place to make it. So I

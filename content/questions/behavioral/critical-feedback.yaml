@@ -19,11 +19,11 @@ sharper: >-
   me. My final evaluation named judgment as a strength, and I'm much less afraid of being corrected.
 sharperMove: It names the fear underneath the habit, which shows real self-knowledge.
 avoid:
-  - trap: Choosing a compliment in disguise, like being told you care too much.
+  - trap: Choosing a compliment in disguise, like being told you care too much
     panelHears: You can't admit a real shortcoming.
-  - trap: Explaining why the feedback was unfair.
+  - trap: Explaining why the feedback was unfair
     panelHears: Every correction in orientation will become a debate.
-  - trap: Stopping at "I took it on board."
+  - trap: Stopping at "I took it on board"
     panelHears: You nodded and kept doing the same thing.
 versions:
   student: >-
@@ -42,8 +42,8 @@ versions:
     An instructor told me I answered every correction with an explanation, and that people would eventually
     stop teaching me. My first impulse was to explain, which proved her point. I thanked her and started
     writing feedback down before saying anything, then asking one question about it. I also began requesting
-    one thing to improve after each shift. My capstone preceptor later called me easy to coach. In residency
-    I'd like a short weekly check-in with one goal attached, because I've seen how quickly I improve that way.
+    one thing to improve after each shift. My capstone preceptor later called me easy to coach. Give me a
+    short weekly check-in with one goal attached, and I think you'll see the same in your program.
   experienced: >-
     In a peer review, two newer nurses said I was intimidating to give report to. That was painful, since I
     saw myself as their resource. I asked my manager to observe, and she saw me firing off questions while

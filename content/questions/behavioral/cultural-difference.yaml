@@ -1,15 +1,14 @@
 prompt: Tell me about a time you cared for someone whose culture, language or beliefs were different from your own.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my practicum I cared for a new mother who spoke Mandarin, and report said she was refusing fluids and
-  barely eating. Her husband offered to translate, but I called a medical interpreter so she could speak for
-  herself. I asked what was important to her in recovering from a birth. She explained that in her family you
-  avoid anything cold for the first month, and we'd been bringing her ice water and salads. She was actually
-  very thirsty. I'd been ready to teach her about hydration, which she didn't need at all. I brought hot
-  water, checked with my preceptor that her diet order allowed food from home, and her mother came in with
-  soup. She didn't want an ice pack either, so we went over her other options for pain. I put her preferences
-  in the care plan. By evening she was drinking plenty, and I've learned to ask before I write down that
-  someone refused.
+  Report said my postpartum patient, who spoke Mandarin, was refusing fluids and barely eating. Her husband
+  offered to interpret, but I called a medical interpreter so she could speak for herself. I asked what was
+  important to her in recovering from a birth. She explained that in her family you avoid anything cold for
+  the first month, and we'd been bringing her ice water and salads. She was actually very thirsty. I'd been
+  ready to teach her about hydration, which she didn't need at all. I brought hot water, checked with my
+  preceptor that her diet order allowed food from home, and her mother came in with soup. She didn't want an
+  ice pack either, so we went over her other options for pain. I put her preferences in the care plan. By
+  evening she was drinking plenty, and I've learned to ask before I write down that someone refused.
 sharper: >-
   A new mother in my practicum was charted as refusing fluids. Through a medical interpreter, I asked what
   mattered to her after a birth, and she said her family avoids anything cold. We'd only offered ice water. I
@@ -21,11 +20,11 @@ sharper: >-
   anything about their customs or beliefs that I should know.
 sharperMove: It adds a second patient who wanted the opposite, showing that you ask each person and don't generalize.
 avoid:
-  - trap: Saying you treat everyone exactly the same.
+  - trap: Saying you treat everyone exactly the same
     panelHears: You won't notice when someone needs something different.
-  - trap: Explaining what people from that culture are like.
+  - trap: Explaining what people from that culture are like
     panelHears: You've swapped the patient for a stereotype.
-  - trap: Getting by with gestures or having a child translate.
+  - trap: Getting by with gestures or having a child translate
     panelHears: You'll put accuracy, privacy and consent at risk.
 versions:
   student: >-
@@ -45,8 +44,8 @@ versions:
     said. My preceptor noticed she never asked a question, and told me to ask what language she preferred. It
     was Mam. With a qualified interpreter, we learned she hadn't understood why she was there. We went through
     it all again, and she had plenty to ask. I now check preferred language first and leave interpreting to
-    interpreters. In residency I want to learn about the communities you serve and get better at teaching
-    through an interpreter.
+    interpreters. Teaching through an interpreter is still awkward for me, and with the communities you serve,
+    it belongs on my first-year learning plan.
   experienced: >-
     I had a patient who was a Jehovah's Witness, with a falling hemoglobin, and some staff kept pressing her
     about transfusion. I spoke with her alone and asked what she would and wouldn't accept. I'd assumed it was

@@ -2,14 +2,14 @@ prompt: Tell me about a time you cared for a difficult patient. How did you hand
 tracks: [student, newGrad, residency, experienced]
 sample: true
 model: >-
-  During my preceptorship I had a man with heart failure who'd refused his evening diuretic two days running
-  and snapped at anyone who brought it up. When he told me to get out, I kept my voice low, said I could see
-  he was fed up, and asked if I could come back in ten minutes. Then I sat down and asked what bothered him
-  about that pill. It turned out it kept him up all night, and once he hadn't made it to the bathroom. He was
+  The one I think of is a man with heart failure who'd refused his evening diuretic two days running and
+  snapped at anyone who brought it up. When he told me to get out, I kept my voice low, said I could see he
+  was fed up, and asked if I could come back in ten minutes. Then I sat down and asked what bothered him about
+  that pill. It turned out it kept him up all night, and once he hadn't made it to the bathroom. He was
   humiliated. I checked his lungs and his weight, explained why the fluid worried me, and told him it was
   still his choice. I talked it over with my preceptor, and we asked the provider about earlier timing. She
   moved it to the afternoon, and I put a urinal within reach. He took it that day and the next, and he finally
-  slept. Now when someone refuses, I ask why before I start explaining.
+  slept. Two days of explaining had done less than one question.
 sharper: >-
   In report I was told my heart failure patient was noncompliant and rude. He'd refused his evening diuretic
   twice, and he threw me out for mentioning it. I'll admit I wanted to chart the refusal and stay away. I took
@@ -21,13 +21,13 @@ sharper: >-
   her easiest patient.
 sharperMove: It carries the discovery into handoff, so the patient loses the label and the next nurse benefits too.
 avoid:
-  - trap: Calling the patient crazy, drug-seeking or a frequent flyer.
+  - trap: Calling the patient crazy, drug-seeking or a frequent flyer
     panelHears: You label people, and the label will shape your care.
-  - trap: Saying you've never found any patient difficult.
+  - trap: Saying you've never found any patient difficult
     panelHears: You have had little patient contact or aren't being candid.
-  - trap: Ending the story with getting your assignment changed.
+  - trap: Ending the story with getting your assignment changed
     panelHears: Your coworkers will inherit everyone you don't get along with.
-  - trap: Presenting putting up with threats as good patient care.
+  - trap: Presenting putting up with threats as good patient care
     panelHears: You won't set a limit or call for help before someone gets hurt.
 versions:
   student: >-
@@ -46,8 +46,8 @@ versions:
     A young man with a leg wound swore at me when I came to do his dressing, and I answered by reciting why it
     mattered. That made it worse. My preceptor suggested I try one question and then keep quiet. I went back
     and calmly asked what the last change had been like. Someone had pulled the packing out dry. We timed it
-    after his pain medicine and let him call the pauses, and he got through it. I'd like more de-escalation
-    practice in residency, because explaining is still my first reflex.
+    after his pain medicine and let him call the pauses, and he got through it. Explaining is still my first
+    reflex, which makes de-escalation the residency class I need most.
   experienced: >-
     We had a long-stay patient with a spinal cord injury who cursed at staff and refused turns, and people had
     started avoiding him. I asked to be his primary nurse. I told him evenly that the name-calling had to

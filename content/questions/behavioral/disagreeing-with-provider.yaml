@@ -1,30 +1,30 @@
 prompt: Tell me about a time you disagreed with a physician or other provider about a patient's care.
 tracks: [newGrad, residency, experienced]
 model: >-
-  In my practicum, a resident wrote discharge orders for a woman recovering from pneumonia. Her oxygen level
-  was fine in bed, but when I walked her to the bathroom it dropped to 86 percent and she had to hold the
-  wall. She lived alone, up a flight of stairs. I got her settled, rechecked it, and showed my preceptor, who
-  agreed I should call. The resident said her morning numbers looked good and he wanted to go ahead. I said,
-  "I understand, and at rest they are. I'm concerned about what happens when she moves. Could we get a formal
-  walking test before she leaves?" My preceptor and I had already agreed we'd go to the charge nurse and the
-  attending if he said no. He ordered it, and she stayed another day and went home with oxygen. I documented
-  the call and thanked him. He'd only ever seen her lying down, so I had information he didn't.
+  It was over a discharge. A resident had written the orders for a woman recovering from pneumonia. Her oxygen
+  level was fine in bed, but when I walked her to the bathroom it dropped to 86 percent and she had to hold
+  the wall. She lived alone, up a flight of stairs. I got her settled, rechecked it, and showed my preceptor,
+  who agreed I should call. The resident said her morning numbers looked good and he wanted to go ahead. I
+  said, "I understand, and at rest they are. I'm concerned about what happens when she moves. Could we get a
+  formal walking test before she leaves?" My preceptor and I had already agreed we'd go to the charge nurse
+  and the attending if he said no. He ordered it, and she stayed another day and went home with oxygen. I
+  documented the call and thanked him. He'd only ever seen her lying down, so I had information he didn't.
 sharper: >-
   A resident wanted to discharge my practicum patient after pneumonia, and I didn't think she was ready. She'd
   dropped to 86 percent walking to the bathroom, and she lived alone up a flight of stairs. I confirmed it
   with my preceptor, and we agreed to go to the attending if we had to. When I called, he said her numbers
   looked good. I realized we could trade numbers all day, so I said, "I'm concerned, and I think you'd want to
-  see this. Do you have three minutes to walk with us?" He came up. With the monitor on and a chair right
-  behind her, she got about twenty feet before she needed to sit. He canceled the discharge himself and
-  ordered a home oxygen evaluation. I charted it and thanked him for coming, and later that week he stopped to
-  ask me how another patient was walking.
+  see this. Do you have three minutes to watch her walk?" He came up. With her okay, oxygen at hand and a
+  chair right behind her, she got about twenty feet before she needed to sit. He canceled the discharge
+  himself and ordered a home oxygen evaluation. I charted it and thanked him for coming, and later that week
+  he stopped to ask me how another patient was walking.
 sharperMove: It invites the provider to the bedside, turning two opinions into one finding they both saw.
 avoid:
-  - trap: Saying the doctor knows best, so you do what's ordered.
+  - trap: Saying the doctor knows best, so you do what's ordered
     panelHears: You wouldn't stop an unsafe order from reaching the patient.
-  - trap: Telling it as the day you showed up an arrogant doctor.
+  - trap: Telling it as the day you showed up an arrogant doctor
     panelHears: Winning mattered more to you than the patient did.
-  - trap: Offering only a bad feeling, with no findings or request.
+  - trap: Offering only a bad feeling, with no findings or request
     panelHears: Your calls will be easy to dismiss.
 versions:
   student: >-
@@ -34,12 +34,12 @@ versions:
     him and had me describe it to the physician, and I politely asked if his swallowing could be checked
     first. Speech therapy saw him that afternoon and recommended thickened liquids.
   newGrad: >-
-    During my preceptorship, a patient had fluids running overnight, and by morning she had new crackles and
-    was up four pounds. The provider's plan was to continue them. I had my preceptor listen too, then I called
-    with the findings and asked if he'd reevaluate the rate. He explained that he was worried about her
-    kidneys, which I hadn't considered. I said I was still concerned about her breathing and asked him to come
-    listen. We'd have involved the charge nurse next, but he came, stopped the fluids, and she was breathing
-    easier by evening.
+    One of my capstone patients had fluids running overnight, and by morning she had new crackles and was up
+    four pounds. The provider's plan was to continue them. I had my preceptor listen too, then I called with
+    the findings and asked if he'd reevaluate the rate. He explained that he was worried about her kidneys,
+    which I hadn't considered. I said I was still concerned about her breathing and asked him to come listen.
+    We'd have involved the charge nurse next, but he came, stopped the fluids, and she was breathing easier by
+    evening.
   residency: >-
     I thought a post-op patient's pain plan wasn't working, but on rounds I only said he seemed uncomfortable,
     and the surgeon moved on. My preceptor told me I'd hinted and never asked. We rehearsed, and I called back

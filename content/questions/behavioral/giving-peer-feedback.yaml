@@ -21,11 +21,11 @@ sharper: >-
   pulled me aside about something I'd missed.
 sharperMove: It plays out the moment of pushback and shows you holding the point without heat.
 avoid:
-  - trap: Dropping hints or sending a reminder to the whole unit.
+  - trap: Dropping hints or sending a reminder to the whole unit
     panelHears: You can't say a hard thing to one person.
-  - trap: Taking pride in being blunt and calling people out at the desk.
+  - trap: Taking pride in being blunt and calling people out at the desk
     panelHears: You may be the reason new nurses leave.
-  - trap: Describing the person's attitude with no specific behavior.
+  - trap: Describing the person's attitude with no specific behavior
     panelHears: Your feedback is a judgment nobody can act on.
 versions:
   student: >-
@@ -35,11 +35,11 @@ versions:
     to save those talks for post-conference. I said our instructor needed to know, and we went together. She
     was embarrassed, but it never happened again.
   newGrad: >-
-    In my practicum I saw another senior student connect a flush without scrubbing the hub. I quietly handed
-    her a swab and a new syringe before she went further. Afterward, in the supply room, I told her what I'd
-    seen and that it could cause a bloodstream infection, and asked what had happened. She said she rushes
-    when patients watch her. We told her preceptor, and agreed we'd both count the scrub out loud. I'd have
-    gone to our instructor if it continued, but the next week I heard her counting.
+    In my practicum I saw another senior student about to connect a flush without scrubbing the hub. I quietly
+    stopped her and handed her a swab. Afterward, in the supply room, I told her what I'd seen and that it
+    could cause a bloodstream infection, and asked what had happened. She said she rushes when patients watch
+    her. We told her preceptor, and agreed we'd both count the scrub out loud. I'd have gone to our instructor
+    if it continued, but the next week I heard her counting.
   residency: >-
     I was assigned to evaluate my lab partner and wrote "great job," even though she'd skipped the patient
     identifiers. My instructor told me that kind of niceness would hurt somebody one day. So I went back to my

@@ -20,11 +20,11 @@ sharper: >-
   foolish, I take it as my cue to call.
 sharperMove: It narrows a dramatic night to the one moment of choice, where the panel can see your character.
 avoid:
-  - trap: Telling the goriest story you have, with no part for yourself.
+  - trap: Telling the goriest story you have, with no part for yourself
     panelHears: You were a spectator and you enjoy the drama.
-  - trap: Choosing something minor, like a long day on your feet.
+  - trap: Choosing something minor, like a long day on your feet
     panelHears: You haven't been tested, or you won't tell us about it.
-  - trap: Picking an event you still can't talk about steadily.
+  - trap: Picking an event you still can't talk about steadily
     panelHears: You may not have had support in working through it.
 versions:
   student: >-
@@ -34,17 +34,18 @@ versions:
     me how to respond to the feeling. I'd say, "You miss him. How did you two meet?" She usually settled
     within minutes. I learned to ask for guidance before I'm at my wit's end.
   newGrad: >-
-    In my practicum I helped with daily dressing changes for a burn patient about my own age. Causing that
-    much pain was awful for me. On the second day he was shaking before we'd even started, and I told my
-    preceptor I didn't think we should go on with the same plan. We paused and called the provider, who
-    changed his premedication, and he was able to get through it talking about baseball. I debriefed with my
-    instructor that week. I found out that my distress can be useful information if I say it out loud.
+    Helping with daily dressing changes for a burn patient about my own age was the hardest. Causing that much
+    pain was awful for me. On the second day he was shaking before we'd even started, and I told my preceptor
+    I didn't think we should go on with the same plan. We paused and called the provider, who changed his
+    premedication, and he was able to get through it talking about baseball. I debriefed with my instructor
+    that week. I found out that my distress can be useful information if I say it out loud.
   residency: >-
     On my pediatric rotation I cared for a toddler whose injuries were being investigated as abuse, with the
     parents in the room. I was so angry that I could barely look at them. I stepped out and told my
-    instructor. She reminded me that the report was made, and that my job was good care and objective notes. I
-    went back and included them in his bath, and he calmed down and ate. I learned I can act fairly while
-    feeling a lot. I want a residency with regular debriefing, so I keep getting better at that.
+    instructor. She reminded me that the report was made, and that my job was good care and objective notes.
+    With the nurse's okay, I went back and included them in his bath, and he calmed down and ate. I learned I
+    can act fairly while feeling a lot. I want a residency with regular debriefing, so I keep getting better
+    at that.
   experienced: >-
     We spent three weeks giving aggressive treatment to a woman who was clearly dying, while her sons couldn't
     agree on stopping. The hard part was feeling that my care was hurting her, and watching younger nurses ask

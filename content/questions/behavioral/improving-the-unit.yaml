@@ -21,11 +21,11 @@ sharper: >-
   I'd have gone on believing in that poster.
 sharperMove: It admits a first attempt that the data proved wrong, which makes the final result more believable.
 avoid:
-  - trap: Naming committees you sat on.
+  - trap: Naming committees you sat on
     panelHears: You attended, and someone else did the improving.
-  - trap: Saying everyone felt it was better, with nothing counted.
+  - trap: Saying everyone felt it was better, with nothing counted
     panelHears: You don't know whether it worked.
-  - trap: Changing a clinical practice on your own because approval was slow.
+  - trap: Changing a clinical practice on your own because approval was slow
     panelHears: You'll create risk with good intentions.
 versions:
   student: >-
@@ -105,4 +105,4 @@ rubric:
     zero: Says it seemed better with no evidence
     fails:
       - Falsifying audit data or hiding events to improve the numbers
-      - Deliberately bypassing approval to try a clinical practice on patients
+      - Bypassing approval on purpose to try a clinical practice on patients

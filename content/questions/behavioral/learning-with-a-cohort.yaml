@@ -23,11 +23,11 @@ sharper: >-
   seminar, and I'd want their honest read on how I handle pressure.
 sharperMove: It shows you being first to admit a struggle, which is what makes a cohort useful.
 avoid:
-  - trap: Saying you learn best alone and end up doing all the group's work.
+  - trap: Saying you learn best alone and end up doing all the group's work
     panelHears: You'll sit through our seminars with your arms crossed.
-  - trap: Describing the cohort only as friends to vent with.
+  - trap: Describing the cohort only as friends to vent with
     panelHears: You want the comfort and haven't thought about the learning.
-  - trap: Pointing out that you were the strongest in the group.
+  - trap: Pointing out that you were the strongest in the group
     panelHears: You'll compete with the other residents and hide your gaps.
 versions:
   student: >-

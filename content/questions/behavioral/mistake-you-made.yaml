@@ -1,17 +1,17 @@
 prompt: Tell us about a mistake you made at work or in clinical. What happened next?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I hung an IV antibiotic, got called to another patient, and left without opening the
-  clamp on the secondary line. I found the bag still full an hour later. My stomach dropped, because this was
-  a woman with a kidney infection who needed it on time. I checked her vital signs, which hadn't changed, and
-  went straight to my preceptor and said, "I didn't open the clamp, and her dose is late." We started it,
-  notified the provider, and had pharmacy retime the next one. I told the patient what I'd done and
-  apologized. Then I charted the actual time it ran and filled out a safety report. She did fine, but that was
-  my error, and the interruption doesn't excuse it. Since then I trace the line from bag to patient and watch
-  the right chamber drip before I leave the bedside.
+  It was an IV antibiotic in my preceptorship. My preceptor checked it with me and I hung it, but I got called
+  away and left without opening the clamp on the secondary line. I found the bag still full an hour later. My
+  stomach dropped, because this was a woman with a kidney infection who needed it on time. I checked her vital
+  signs, which hadn't changed, and went straight to my preceptor and said, "I didn't open the clamp, and her
+  dose is late." We started it, notified the provider, and had pharmacy retime the next one. I told the
+  patient what I'd done and apologized. Then I charted the actual time it ran and filled out a safety report.
+  She did fine, but that was my error, and the interruption doesn't excuse it. Since then I trace the line
+  from bag to patient and watch the right chamber drip before I leave the bedside.
 sharper: >-
-  I made a patient's antibiotic an hour late. I hung it during my preceptorship, got called away, and never
-  opened the secondary clamp. When I saw the full bag, I checked her vital signs and told my preceptor
+  I made a patient's antibiotic an hour late. I hung it after my preceptor checked it, got called away, and
+  never opened the secondary clamp. When I saw the full bag, I checked her vital signs and told my preceptor
   immediately. We started the dose, notified the provider, and asked pharmacy to retime the next. I apologized
   to the patient, charted the real time and filed a safety report. She was all right. I decided I'd never
   again leave an infusion until I'd watched the correct chamber drip, and I asked my preceptor to spot-check
@@ -20,13 +20,13 @@ sharper: >-
   dose on schedule.
 sharperMove: It proves the new habit works by showing a later moment when it stopped the same error.
 avoid:
-  - trap: Saying you can't think of any mistakes.
+  - trap: Saying you can't think of any mistakes
     panelHears: You either don't notice your errors or don't report them.
-  - trap: Explaining that it was really the fault of staffing or pharmacy.
+  - trap: Explaining that it was really the fault of staffing or pharmacy
     panelHears: You'll defend yourself first when something goes wrong.
-  - trap: Saying you fixed it quietly, since no harm was done.
+  - trap: Saying you fixed it quietly, since no harm was done
     panelHears: You decide for yourself which errors we get to know about.
-  - trap: Offering "I'm more careful now" as the lesson.
+  - trap: Offering "I'm more careful now" as the lesson
     panelHears: Nothing in your routine has changed.
 versions:
   student: >-
@@ -45,13 +45,13 @@ versions:
     I forgot to reset a bed alarm after walking a confused patient, and my preceptor found him standing by
     himself. I told her on the spot that I'd left it off. We checked him over, he wasn't hurt, and I wrote the
     report. In our debrief she pointed out that I leave rooms already thinking about the next task. So I began
-    stopping at the door to check alarm, bed height and call light. In residency I'd like my preceptor to
-    watch how I handle interruptions, since that's where I slip.
+    stopping at the door to check alarm, bed height and call light. Interruptions are where I slip, and my
+    residency preceptor would hear that from me on day one so she could watch for it.
   experienced: >-
     I gave a beta blocker to a patient whose heart rate was below the hold parameter. I'd relied on an earlier
     reading. As soon as I saw the monitor I assessed him, called the provider and told my charge nurse. We
-    watched him closely, and he stayed free of symptoms. I disclosed it to him and filed the report. I now
-    take my own pulse and pressure right before those medications. I also presented the error at our staff
+    watched him closely, and he stayed free of symptoms. I disclosed it to him and filed the report. I now get
+    a fresh pulse and pressure myself right before those medications. I also presented the error at our staff
     meeting and worked with informatics to show the time of the last vitals on the medication screen.
 makeover:
   weak: >-
@@ -73,7 +73,7 @@ rubric:
       - Say that you told someone responsible right away
     zero: Claims to make no mistakes or blames others
     fails:
-      - Deliberately hiding an error and never reporting it
+      - Covering up an error and never reporting it
       - Lying or falsifying the chart to escape blame
   - id: follow-through
     label: Puts it right at your level

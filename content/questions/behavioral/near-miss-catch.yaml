@@ -20,11 +20,11 @@ sharper: >-
   something now, I ask who else it could be heading toward.
 sharperMove: It asks who else the same error could reach, which protects a second patient.
 avoid:
-  - trap: Making the story about how careless a coworker was.
+  - trap: Making the story about how careless a coworker was
     panelHears: People will hide their errors from you.
-  - trap: Saying there was nothing to report because nothing happened.
+  - trap: Saying there was nothing to report because nothing happened
     panelHears: The same trap will be waiting for the next nurse.
-  - trap: Putting the catch down to luck or a gut feeling.
+  - trap: Putting the catch down to luck or a gut feeling
     panelHears: You have no routine that would catch it twice.
 versions:
   student: >-

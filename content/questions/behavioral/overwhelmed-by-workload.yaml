@@ -20,11 +20,11 @@ sharper: >-
   for three more weeks without another jam like that.
 sharperMove: It traces the pileup to its start and sets a definite trigger for speaking up next time.
 avoid:
-  - trap: Saying you never get overwhelmed.
+  - trap: Saying you never get overwhelmed
     panelHears: You won't tell anyone when you're sinking.
-  - trap: Solving it by skipping lunch and moving faster.
+  - trap: Solving it by skipping lunch and moving faster
     panelHears: You have no way of deciding what matters most.
-  - trap: Turning the answer into a complaint about staffing.
+  - trap: Turning the answer into a complaint about staffing
     panelHears: We still don't know what you did for those patients.
 versions:
   student: >-
@@ -43,8 +43,8 @@ versions:
     When I moved from two patients to three, I tried doing everything in the order it came up, and by ten I
     was badly behind. I told my preceptor. She had me sort my list into now, this hour and this shift, and I
     saw that a blood sugar recheck mattered far more than the linens I was carrying. I did that first and
-    caught up by lunch. I still use her three columns. In residency I want to work on delegating, since I tend
-    to hang on to tasks an aide could take.
+    caught up by lunch. I still use her three columns. The column I'm missing is what an aide could take, so
+    delegating would be my first residency goal.
   experienced: >-
     We were down two nurses one night, and I had six patients when one began bleeding from the GI tract. He
     had to be my only job. I called rapid response, told the charge nurse the assignment was unsafe, and
@@ -72,7 +72,7 @@ rubric:
       - Say what you did first and why it could not wait
     zero: Just works faster with no order of priority
     fails:
-      - Knowingly charting care that was never given
+      - Falsifying the chart to show care that was never given
       - Defending skipped medication safety checks as a way to save time
   - id: help
     label: Shares the load

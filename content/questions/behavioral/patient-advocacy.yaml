@@ -1,15 +1,15 @@
 prompt: Give me an example of a time you advocated for a patient.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I cared for a woman who was scheduled for a feeding tube the next morning. While I was
-  doing her mouth care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the
-  consent because her sons wanted it, and she didn't know she could say no or what the other choices were. She
-  was completely clear-minded. I told her it was her decision and asked if I could share what she'd said. I
-  went to my preceptor, and then I called the physician and said, "She's told me she doesn't want this, and
-  I'm asking you to talk with her before it goes ahead." He was reluctant, since the consent was signed, so I
-  read him her exact words. He came that afternoon, and I stayed while she asked her questions. She chose to
-  wait and keep working with speech therapy. I'd have been just as satisfied if she'd chosen the tube, as long
-  as she was the one choosing.
+  One of my capstone patients was scheduled for a feeding tube the next morning. While I was doing her mouth
+  care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the consent because
+  her sons wanted it, and she didn't know she could say no or what the other choices were. She was completely
+  clear-minded. I told her it was her decision and asked if I could share what she'd said. I went to my
+  preceptor, and with her on the line I told the physician, "My patient says she doesn't want this, and I'm
+  asking you to talk with her before it goes ahead." He was reluctant, since the consent was signed, so I read
+  him the patient's exact words. He came that afternoon, and I stayed while she asked her questions. She chose
+  to wait and keep working with speech therapy. I'd have been just as satisfied if she'd chosen the tube, as
+  long as she was the one choosing.
 sharper: >-
   A patient in my preceptorship told me she'd only agreed to a feeding tube to please her sons. She was fully
   alert and didn't know she could refuse. With her permission I told my preceptor, then asked the physician to
@@ -21,31 +21,31 @@ sharper: >-
   her own.
 sharperMove: It helps the patient speak for herself, so the advocacy outlasts the shift.
 avoid:
-  - trap: Saying you advocate for all your patients every day, with no story.
+  - trap: Saying you advocate for all your patients every day, with no story
     panelHears: You know the word and may never have done it.
-  - trap: Pushing for what you thought best without asking the patient.
+  - trap: Pushing for what you thought best without asking the patient
     panelHears: You confuse your preferences with theirs.
-  - trap: Casting the rest of the team as people who didn't care.
+  - trap: Casting the rest of the team as people who didn't care
     panelHears: You'll make enemies of the people you need to persuade.
 versions:
   student: >-
     A man I cared for in clinical couldn't speak after his stroke, and his chart said he had no pain. But he
     grimaced and gripped the rail each time we turned him. I asked yes-or-no questions, and he nodded that his
     hip hurt and he wanted help. I told his nurse exactly what I'd seen and asked if she'd come watch a turn.
-    She was swamped, so I checked again and told my instructor too. The nurse assessed him and got an order
-    for scheduled pain relief. The next week he was sitting up for therapy.
+    She was swamped, so I checked again and told my instructor too. The nurse assessed him, and the provider
+    examined the hip and ordered scheduled pain relief. The next week he was sitting up for therapy.
   newGrad: >-
     While I was going over discharge papers in my practicum, a patient told me quietly that she wouldn't be
     filling her blood thinner, because it cost more than her rent. She wanted to take it and was embarrassed
-    to say so. I told my preceptor, then called the provider and asked that we not discharge her until she had
+    to say so. My preceptor and I called the provider, and I asked that we not discharge her until she had
     something she could afford. When case management didn't call back, I walked down to their office. They
     found an assistance program, and she left with a month's supply in her bag.
   residency: >-
     A patient with sickle cell disease told me his usual pain plan wasn't being followed and that he felt
     nobody believed him. I mentioned it on rounds so softly that it got passed over. My preceptor told me to
-    bring evidence and end with a question. I found the plan from his hematologist, paged the resident with
-    her, and asked if we could use it. It was ordered, and he finally slept. I want residency to build my
-    confidence in rounds, so the next patient doesn't have to wait for my second try.
+    bring evidence and end with a question. I found the plan from his hematologist, paged the resident with my
+    preceptor beside me, and asked if we could use it. It was ordered, and he finally slept. I want residency
+    to build my confidence in rounds, so the next patient doesn't have to wait for my second try.
   experienced: >-
     A Deaf patient had spent two days communicating by scribbled notes, and she told me she wanted an
     in-person interpreter before her surgery. The video unit kept freezing. Scheduling said nobody was

@@ -20,12 +20,12 @@ sharper: >-
   offer it back to them at the end.
 sharperMove: It uses one remembered detail to give the family a part in the goodbye.
 avoid:
-  - trap: Saying death is part of the job and doesn't affect you.
+  - trap: Saying death is part of the job and doesn't affect you
     panelHears: You're either detached or storing it all up.
-  - trap: Talking only about how devastated you were.
+  - trap: Talking only about how devastated you were
     panelHears: The family may have ended up comforting you.
-  - trap: Inventing a death because you haven't been present for one.
-    panelHears: The details don't hold up, and an honest near example would have been fine.
+  - trap: Inventing a death because you haven't been present for one
+    panelHears: You'd rather make something up than admit what you haven't done.
 versions:
   student: >-
     A resident I'd helped for a year as an aide died on hospice during my shift. I'd noticed her hands turning
@@ -34,7 +34,7 @@ versions:
     brought her daughter a chair. It hit me the next day, when I passed her place at breakfast. I talked with
     the nurse about it, and going to our facility's remembrance helped.
   newGrad: >-
-    In my practicum, a patient I'd talked with that morning arrested and couldn't be revived. After the
+    Mine was sudden. A patient I'd talked with that morning arrested and couldn't be revived. After the
     physician spoke with his son, my preceptor and I followed the policy on what had to stay in place, cleaned
     his face, and prepared the son for what he'd see. I stayed while he said goodbye. Another nurse watched
     our other patients, and I checked on each of them once I was steady. I kept wondering what I'd missed, so
@@ -43,8 +43,8 @@ versions:
     I haven't been in the room at the moment of death yet. The closest was a woman I cared for through her
     last two days, who died overnight. I'd kept her turned and comfortable and listened to her husband's
     stories. Seeing the empty bed shook me, and I said nothing until my preceptor asked. She told me that
-    keeping it in is a habit to break early, so I talked, and it helped. In residency I'd like to have an
-    experienced nurse beside me for my first death, and I'll use the cohort's debriefs.
+    keeping it in is a habit to break early, so I talked, and it helped. When that first death comes, I'll ask
+    for an experienced nurse beside me and bring it to the cohort's debrief.
   experienced: >-
     A young father died on our unit after a month with us. That morning I could see he had hours, so I got his
     comfort orders adjusted, told his wife it was time to bring the children, and arranged for child life to

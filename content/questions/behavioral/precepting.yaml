@@ -21,11 +21,11 @@ sharper: >-
   asked every orientee that second question since.
 sharperMove: It examines the preceptor's own part in the struggle and changes that too.
 avoid:
-  - trap: Saying that some people just aren't cut out for nursing.
+  - trap: Saying that some people just aren't cut out for nursing
     panelHears: You'll write off the new hires we worked hard to recruit.
-  - trap: Describing how you picked up their work to keep the shift moving.
+  - trap: Describing how you picked up their work to keep the shift moving
     panelHears: Your orientees finish without being able to do the job.
-  - trap: Saving your concerns for the final evaluation.
+  - trap: Saving your concerns for the final evaluation
     panelHears: You avoid honest feedback until it's too late to use.
 versions:
   student: >-

@@ -23,11 +23,11 @@ sharperMove:
   It asks what the preceptor's method is for before requesting a change, which turns a clash into a shared
   goal.
 avoid:
-  - trap: Describing the preceptor as mean, burned out or a bad teacher.
+  - trap: Describing the preceptor as mean, burned out or a bad teacher
     panelHears: Our preceptors will be your next story.
-  - trap: Saying you kept your head down until the rotation ended.
+  - trap: Saying you kept your head down until the rotation ended
     panelHears: You could lose a whole orientation without telling us.
-  - trap: Asking for a new preceptor as your first step.
+  - trap: Asking for a new preceptor as your first step
     panelHears: You expect others to do all the adapting.
 versions:
   student: >-

@@ -1,30 +1,31 @@
 prompt: Describe a time you had to make a decision quickly, without all the information you wanted.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I'd started a new IV antibiotic, and about five minutes in, the patient said her lips
-  felt funny and began scratching her neck. She had no listed allergies, and my preceptor was down the hall. I
-  didn't know whether it was a reaction or nerves. What I did know was that pausing an antibiotic for a few
-  minutes costs very little, and letting it run during anaphylaxis could cost her airway. So I stopped the
-  infusion, stayed with her and hit the staff assist button. I checked her breathing and got a set of vitals.
-  By the time my preceptor came in, there were hives on her chest and a faint wheeze, and we called rapid
-  response. She got epinephrine under the protocol and was comfortable within half an hour. We added the
-  allergy to her record. Even if it had turned out to be nothing, I'd be comfortable with that decision.
+  My preceptor and I had started a new IV antibiotic, and I stayed to watch the first dose. About five minutes
+  in, the patient said her lips felt funny and began scratching her neck. She had no listed allergies, and my
+  preceptor had been called next door. I didn't know whether it was a reaction or nerves. What I did know was
+  that pausing an antibiotic for a few minutes costs very little, and letting it run during anaphylaxis could
+  cost her airway. So I stopped the infusion, stayed with her and hit the staff assist button. I checked her
+  breathing and got a set of vitals. By the time my preceptor came in, there were hives on her chest and a
+  faint wheeze, and we called rapid response. My preceptor gave epinephrine under the protocol without waiting
+  for them, and the patient recovered under close monitoring. We added the allergy to her record. Even if it
+  had turned out to be nothing, I'd be comfortable with that decision.
 sharper: >-
   Five minutes into a new antibiotic, my practicum patient said her lips felt funny. She had no known
   allergies, no rash yet, and my preceptor wasn't in the room. I stopped the infusion, called for help and
   checked her airway and vitals, because a short pause was harmless and waiting might not be. Hives and a
-  wheeze followed, rapid response treated her, and she recovered. It looked like a snap decision, but I'd
-  really made it before I hung the bag. With any first dose, I ask myself what the worst reaction would look
-  like and what I'd do in the first ten seconds. That's why I was still in the room, and why I'd asked her to
-  tell me about anything odd, however small. She said later that she wouldn't have mentioned her lips
-  otherwise.
+  wheeze followed, she got epinephrine under the protocol, and she recovered. It looked like a snap decision,
+  but I'd really made it before we hung the bag. With any first dose, I ask myself what the worst reaction
+  would look like and what I'd do in the first ten seconds. That's why I was still in the room, and why I'd
+  asked her to tell me about anything odd, however small. She said later that she wouldn't have mentioned her
+  lips otherwise.
 sharperMove: It shows the preparation behind the speed, so the good call looks repeatable.
 avoid:
-  - trap: Saying you just went with your gut.
+  - trap: Saying you just went with your gut
     panelHears: You can't explain your reasoning, so we can't trust it.
-  - trap: Showing off a decision that was outside your scope.
+  - trap: Showing off a decision that was outside your scope
     panelHears: Under pressure you'll act beyond your license.
-  - trap: Choosing a story in which someone else made the call.
+  - trap: Choosing a story in which someone else made the call
     panelHears: You may freeze when it's your turn.
 versions:
   student: >-
@@ -34,24 +35,24 @@ versions:
     nurse. I stayed and described what I'd seen. Her blood pressure had dropped, and she came around quickly
     without a scratch. The nurse said trying to make it back is how people get hurt.
   newGrad: >-
-    In my practicum, a patient who'd been chatting at breakfast was slurring his words at ten. He'd had pain
-    medicine, so it might have been only that. I asked him to smile, and one side lagged. Stroke treatment
-    depends on time, so I called the alert right away and sent the aide for my preceptor. While the team came,
-    I checked his blood sugar and vitals and wrote down when I'd last seen him normal. He was in the scanner
-    within fifteen minutes, had a clot removed, and got most of his speech back.
+    A patient who'd been chatting at breakfast was slurring his words at ten. He'd had pain medicine, so it
+    might have been only that. I asked him to smile, and one side lagged. Stroke treatment depends on time, so
+    I called the alert right away and sent the aide for my preceptor. While the team came, I checked his blood
+    sugar and vitals and wrote down when I'd last seen him normal. He was in the scanner within fifteen
+    minutes, had a clot removed, and got most of his speech back.
   residency: >-
     During my capstone, I saw a visitor about to give water to a drowsy patient just back from a throat
     procedure. I didn't know if he'd been cleared to drink. Waiting a minute couldn't hurt him and choking
     could, so I asked her to stop and got my preceptor. His gag reflex hadn't returned, and he drank safely an
     hour later. In our debrief she said the call was right, but I should have known his orders before he
-    arrived. I want to use residency simulations to get better at thinking that one step ahead.
+    arrived. Thinking that one step ahead is what I'd work on in your simulation lab.
   experienced: >-
     A few hours after a heart catheterization, my patient complained of back pain. His groin site looked
     perfect and I had no new labs, but his heart rate was up and his pressure was drifting down. It could have
     been from lying flat. I treated it as internal bleeding, because that was the possibility that couldn't
     wait. I called rapid response, had one nurse start a second line per protocol and another page cardiology,
-    and asked for a stat scan. It showed a retroperitoneal bleed. He was repaired that night and went home
-    four days later.
+    and asked for a stat scan. It showed a retroperitoneal bleed. The artery was repaired that night, and he
+    went home four days later.
 makeover:
   weak: >-
     I'm good at thinking on my feet. One time a diabetic patient was acting kind of off, and I just had a
@@ -72,7 +73,7 @@ rubric:
       - Explain why your choice was safer than waiting
     zero: Credits instinct and gives no reasons
     fails:
-      - Knowingly giving a medication that no order or protocol allows
+      - Giving a medication you know no order or protocol allows
       - Ignoring signs of an emergency to avoid looking foolish
   - id: action
     label: Acts at your level

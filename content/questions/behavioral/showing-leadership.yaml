@@ -20,11 +20,11 @@ sharper: >-
   trusted our reports. The result I'm proudest of is that I did miss a week, and they practiced without me.
 sharperMove: It shows you handing the lead to others, so the improvement no longer depends on you.
 avoid:
-  - trap: Listing titles, like class officer or shift lead.
+  - trap: Listing titles, like class officer or shift lead
     panelHears: You held a position, and we don't know what you did with it.
-  - trap: Describing how you took over and did everything yourself.
+  - trap: Describing how you took over and did everything yourself
     panelHears: Nobody followed you, and you don't trust others.
-  - trap: Saying you're too new to have led anything.
+  - trap: Saying you're too new to have led anything
     panelHears: You wait for permission to be useful.
 versions:
   student: >-
@@ -50,8 +50,8 @@ versions:
     sitting on concerns until morning. I wasn't charge, but I proposed a five-minute huddle at two where
     everyone names the patient who worries them. A couple of veterans thought it was hand-holding, so I asked
     them to be the ones who went and looked. They became its biggest supporters. Over six months our rapid
-    response calls came earlier and unplanned ICU transfers fell by about a third. I've coached two of those
-    first-years to run it.
+    response calls came earlier and unplanned ICU transfers went from fourteen to nine. I've coached two of
+    those first-years to run it.
 makeover:
   weak: >-
     I'm a natural leader and I was vice president of our student nurses association. We did a lot of events,

@@ -20,11 +20,11 @@ sharper: >-
   used the same kind of log for counting apical pulses the next term, and that one only took me four days.
 sharperMove: It measures the gap, so practice targets one fault and the progress can be shown in numbers.
 avoid:
-  - trap: Blaming an instructor who didn't like you.
+  - trap: Blaming an instructor who didn't like you
     panelHears: You'll blame your preceptor next.
-  - trap: Saying clinical has all come easily.
+  - trap: Saying clinical has all come easily
     panelHears: You don't see your own gaps, which is risky in an extern.
-  - trap: Saying you just kept trying until it clicked.
+  - trap: Saying you just kept trying until it clicked
     panelHears: You have no way to get unstuck.
 versions:
   student: >-

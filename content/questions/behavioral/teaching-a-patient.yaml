@@ -1,14 +1,14 @@
 prompt: Tell me about a time you taught a patient or family member something they were struggling to understand.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I had a truck driver going home on insulin for the first time. He'd been given the
-  booklet twice and kept saying he had it, but when I handed him a practice pen, he didn't know which end to
-  open. I asked what he'd taken from the teaching so far. He said he'd stopped listening at the word insulin,
-  because he thought it meant losing his job. So we started there, and I asked the diabetes educator to come
-  talk with him about the rules for drivers. He told me he learns with his hands, so I put the booklet away.
-  We did three short sessions, one each on the meter, the pen and treating a low. With my preceptor watching,
-  he gave his own injection at dinner. Then I asked what he'd do if he got shaky and sweaty, and he told me
-  every step. I charted what he'd mastered and what still needed review.
+  My hardest student was a truck driver going home on insulin for the first time. He'd been given the booklet
+  twice and kept saying he had it, but when I handed him a practice pen, he didn't know which end to open. I
+  asked what he'd taken from the teaching so far. He said he'd stopped listening at the word insulin, because
+  he thought it meant losing his job. So we started there, and I asked the diabetes educator to come talk with
+  him about the rules for drivers. He told me he learns with his hands, so I put the booklet away. We did
+  three short sessions, one each on the meter, the pen and treating a low. With my preceptor watching, he gave
+  his own injection at dinner. Then I asked what he'd do if he got shaky and sweaty, and he told me every
+  step. I charted what he'd mastered and what still needed review.
 sharper: >-
   A truck driver in my preceptorship had been taught about his new insulin twice, and none of it had stuck.
   When I asked why, he said he was too worried about his job to listen, so I brought in the diabetes educator
@@ -16,15 +16,15 @@ sharper: >-
   while my preceptor watched. Then I moved the test out of the hospital. I said, "You're on the highway, it's
   been hours since lunch, and you start sweating. Walk me through it." He said he'd push on to the next truck
   stop. He'd gotten every question right until then, and that answer could have killed him. We went over it
-  again. Before he left, he told me he'd pull over immediately, treat it and recheck, and he'd already asked
-  his wife to put glucose tablets in the cab.
+  again. Before he left, he told me he'd pull over immediately, treat it and stay parked until he'd fully
+  recovered, and he'd already asked his wife to put glucose tablets in the cab.
 sharperMove: It tests understanding with a scene from the patient's own life, which exposes a dangerous gap.
 avoid:
-  - trap: Treating the handout as the teaching.
+  - trap: Treating the handout as the teaching
     panelHears: You finish the task whether or not anyone learned.
-  - trap: Saying the patient nodded and had no questions.
+  - trap: Saying the patient nodded and had no questions
     panelHears: You never found out what they understood.
-  - trap: Calling the patient noncompliant or slow.
+  - trap: Calling the patient noncompliant or slow
     panelHears: You blame the learner when your method doesn't work.
 versions:
   student: >-
@@ -43,8 +43,8 @@ versions:
     My first discharge teaching was twenty minutes on heart failure, and afterward the man couldn't tell me
     one thing. He said it was too much at once. My preceptor pointed out that I'd done all the talking, and
     told me to pick what would keep him safe that week. I went back with just daily weights and when to call.
-    He stepped on the scale, logged the number and explained the call rule in his own words. In residency I'd
-    like to shadow a patient educator and have my teaching observed again.
+    He stepped on the scale, logged the number and explained the call rule in his own words. Choosing what to
+    leave out is the skill I'm after, and I hope the residency year includes time with a patient educator.
   experienced: >-
     A patient on warfarin was admitted for the third time with his levels out of range. I asked him to lay out
     his bottles and show me his routine. He had two strengths and couldn't read either label. I brought in our

@@ -1,14 +1,14 @@
 prompt: Tell me about a time you worked as part of a team to get a good result. What was your part?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my practicum we had a man recovering from a stroke who needed to get out of bed, and for three days it
-  hadn't happened. Therapy would arrive when he was hurting or off at a test. I was the one with him all day,
-  so I asked my preceptor if I could try to line everybody up. I called the physical therapist and agreed on
-  ten o'clock. I asked the aide what she'd noticed, and she told me he was much stronger before his bath, so
-  she moved it to the afternoon. My part was to assess him, give his ordered pain medicine ahead of time with
-  my preceptor, and watch his blood pressure as he stood. I kept everyone posted when his scan time changed.
-  He stood that morning and ate lunch in the chair, and two days later he was accepted to rehab. The aide's
-  tip made the biggest difference, and I said so in rounds.
+  A man recovering from a stroke needed to get out of bed, and for three days it hadn't happened. Therapy
+  would arrive when he was hurting or off at a test. I was the one with him all day, so I asked my preceptor
+  if I could try to line everybody up. I called the physical therapist and agreed on ten o'clock. I asked the
+  aide what she'd noticed, and she told me he was much stronger before his bath, so she moved it to the
+  afternoon. My part was to assess him, give his ordered pain medicine ahead of time with my preceptor, and
+  watch his blood pressure as he stood. I kept everyone posted when his scan time changed. He stood that
+  morning and ate lunch in the chair, and two days later he was accepted to rehab. The aide's tip made the
+  biggest difference, and I said so in rounds.
 sharper: >-
   Three of us each knew one thing about a stroke patient who couldn't get out of bed. The aide knew his bath
   wore him out. The physical therapist knew he had the strength if he wasn't guarding his shoulder. I knew
@@ -20,11 +20,11 @@ sharper: >-
   working after the three of us went home.
 sharperMove: It shows what each person alone knew, making clear why the result needed a team.
 avoid:
-  - trap: Saying "we" from start to finish.
+  - trap: Saying "we" from start to finish
     panelHears: You may have only been in the room.
-  - trap: Telling how you carried a group that did nothing.
+  - trap: Telling how you carried a group that did nothing
     panelHears: You think of teammates as obstacles.
-  - trap: Mentioning only the doctors and nurses.
+  - trap: Mentioning only the doctors and nurses
     panelHears: You overlook the aides and therapists you'll depend on.
 versions:
   student: >-
@@ -34,11 +34,11 @@ versions:
     urinated since lunch. Our housekeeper stayed right behind us disinfecting, which I think is why it never
     spread to the next hall. Everyone was clean, drinking and accounted for by shift change.
   newGrad: >-
-    During my preceptorship, we got two admissions within ten minutes while another nurse was tied up with a
-    sick patient. I told my preceptor my own patients were caught up and offered to take the first set of
-    vitals and safety checks on both. The aide set up the rooms, and the unit clerk chased down the orders.
-    When one admission turned out to have a fever, I told the charge nurse so she could see him first. Both
-    were settled within the hour, and his antibiotic started on time.
+    One evening we got two admissions within ten minutes while another nurse was tied up with a sick patient.
+    I told my preceptor my own patients were caught up and offered to take the first set of vitals and safety
+    checks on both. The aide set up the rooms, and the unit clerk chased down the orders. When one admission
+    turned out to have a fever, I told the charge nurse so she could see him first. Both were settled within
+    the hour, and his antibiotic started on time.
   residency: >-
     In a simulation with pharmacy and medical students, I was the bedside nurse for a patient with sepsis. Our
     first run went badly. I did tasks silently, and the debriefer said nobody knew the cultures had been

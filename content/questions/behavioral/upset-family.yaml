@@ -1,15 +1,15 @@
 prompt: Tell us about a time a family member was angry about a patient's care. What did you do?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my practicum, a patient's daughter came to the desk shouting that her mother had been starved all day.
-  Her mother had been fasting for a procedure that kept getting pushed back. I asked if we could talk by the
-  room, and I let her finish without defending us. I said, "She's been hungry since last night and nobody's
-  told you why. I'm sorry. I'd be upset too." I checked on her mother, who was stable but miserable and glad
-  to have her daughter involved. I said I didn't know the new time, and that I'd be back in fifteen minutes
-  either way. I let my preceptor know and called the procedure area, and it turned out the case had been moved
-  to the next day. We got a diet order from the provider, and I was back in ten minutes with the news and a
-  tray on its way. The daughter apologized for yelling. She'd mostly been scared that her mother had been
-  forgotten.
+  Late one afternoon, my patient's daughter came to the desk shouting that her mother had been starved all
+  day. Her mother had been fasting for a procedure that kept getting pushed back. I asked if we could talk by
+  the room, and I let her finish without defending us. I said, "She's been hungry since last night and
+  nobody's told you why. I'm sorry. I'd be upset too." I checked on her mother, who was stable but miserable
+  and glad to have her daughter involved. I said I didn't know the new time, and that I'd be back in fifteen
+  minutes either way. I let my preceptor know and called the procedure area, and it turned out the case had
+  been moved to the next day. We got a diet order from the provider, and I was back in ten minutes with the
+  news and a tray on its way. The daughter apologized for yelling. She'd mostly been scared that her mother
+  had been forgotten.
 sharper: >-
   A daughter once shouted at me that we'd starved her mother all day for a procedure that never came. I took
   her somewhere quieter and listened to all of it. Then I told her, "You're right. We should have checked on
@@ -21,11 +21,11 @@ sharper: >-
   before anyone has to ask.
 sharperMove: It admits the family was right and fixes the habit that caused the complaint.
 avoid:
-  - trap: Telling the relative to calm down.
+  - trap: Telling the relative to calm down
     panelHears: You'll turn a complaint into a confrontation.
-  - trap: Explaining that you were short-staffed or that it was the last shift's fault.
+  - trap: Explaining that you were short-staffed or that it was the last shift's fault
     panelHears: You make excuses and undermine trust in the team.
-  - trap: Sending them to the manager before hearing them out.
+  - trap: Sending them to the manager before hearing them out
     panelHears: You won't handle any discomfort yourself.
 versions:
   student: >-
@@ -44,8 +44,8 @@ versions:
     On my pediatric rotation, a father blew up after his son's third IV attempt, and I started quoting policy.
     My preceptor stepped in and simply said, "That was awful to watch." Later she told me to name the feeling
     before any facts. When he got angry about a lab draw that afternoon, I listened, said I could see how hard
-    it was, and got numbing cream and child life involved. He held his son through it and thanked us. I'd like
-    to role-play these moments in residency, because I still tense up.
+    it was, and asked my preceptor about numbing cream and child life. He held his son through it and thanked
+    us. I still tense up, so when a residency seminar role-plays an angry parent, I'll volunteer.
   experienced: >-
     As charge, I met with a wife who was threatening to call a lawyer because three doctors had told her three
     different things. I took her to the conference room, listened, and agreed that it wasn't acceptable. With

@@ -16,7 +16,7 @@ sharper: >-
   telling you four months ahead. Study blocks and sleep before clinical days are already on there, and I don't
   sell those hours. I got this careful after last fall, when extra shifts pulled my pharmacology grade down to
   a C at midterm. I talked to my manager, worked what I'd promised, cut back and finished with a B plus, with
-  no call-outs. I'd sooner offer you one shift a week that you can count on than two that I'd start canceling.
+  no call-outs. I'd rather offer you one shift a week that you can count on than two that I'd start canceling.
   If anything on this page changes, you'll know the same day.
 sharperMove: >-
   It arrives with the real calendar and names the conflicts before they happen.
@@ -47,7 +47,7 @@ versions:
     I think of the residency as a job with school attached, so I'd keep my student habits. I'd work my three
     shifts, protect seminar days, and set aside two mornings a week for modules, with no overtime in the first
     six months. In my last year of school I worked weekends, and my advisor pointed out that I left
-    assignments until I was exhausted. I moved studying to the morning and my marks went up. I'd go over my
+    assignments until I was exhausted. I moved studying to the morning and my grades went up. I'd go over my
     workload with the residency coordinator each month, and flag any clash with the unit schedule as soon as
     it's posted.
   experienced: >-

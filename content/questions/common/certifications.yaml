@@ -53,9 +53,10 @@ versions:
   experienced: >-
     I've held my CCRN for four years and just renewed it, and my BLS and ACLS are current. Studying for it
     sharpened my hemodynamics. Not long after, I recognized a pattern that suggested tamponade in a post-op
-    patient and had the surgeon at the bedside before he arrested. He did well. I've since run a study group
-    on my unit, and five colleagues have passed. Next is the cardiac surgery subspecialty exam, since that's
-    most of your population. I already have the hours and plan to sit for it within the year.
+    patient and had the surgeon at the bedside within minutes. The patient went back to surgery and did well.
+    I've since run a study group on my unit, and five colleagues have passed. Next is the cardiac surgery
+    subspecialty exam, since that's most of your population. I already have the hours and plan to sit for it
+    within the year.
 makeover:
   weak: >-
     I have my CPR, I think it's still good. I don't really have any of the other ones yet. I did look at the

@@ -30,7 +30,7 @@ avoid:
   - trap: Asking for a shortened orientation
     panelHears: You'll resist being taught.
   - trap: Dismissing your earlier years as irrelevant
-    panelHears: Then why would we choose you over a new graduate?
+    panelHears: You offer no more than a new graduate would.
 versions:
   student: >-
     My work so far has been in a nursing home, and I'm asking for pediatrics because my school rotation there

@@ -87,7 +87,7 @@ rubric:
           - Say how you worked with or reported to the nurse
         zero: Describes only what you watched
         fails:
-          - Deliberately avoiding supervision to do a procedure or give a medication
+          - Dodging supervision on purpose to do a procedure or give a medication
       newGrad:
         ten:
           - Describe a finding you noticed and interpreted

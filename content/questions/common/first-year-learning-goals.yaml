@@ -11,7 +11,7 @@ model: >-
   response. For that I'd use your simulation days and ask to spend a shift with the rapid response nurse. I'd
   bring all three to my check-ins with the educator, and change them if she sees a more important gap.
 sharper: >-
-  My main goal is to keep my priorities straight when the plan falls apart, since that was the lowest mark on
+  My main goal is to keep my priorities straight when the plan falls apart, since that was the lowest score on
   my capstone evaluation. I know my starting point, because I counted. On my last ten shifts, I had a surprise
   admission on six, and on four of those something important ran late. By six months I want that to be one in
   ten, with a full assignment. To get there I'll stop after each surprise, reorder my list and say it aloud to

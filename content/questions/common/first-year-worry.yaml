@@ -3,22 +3,23 @@ prompt: >-
 tracks: [newGrad]
 model: >-
   Missing the early signs that a patient is getting worse. I'm less afraid of a code, because everyone comes
-  running. It's the slow slide, while I'm busy with four other people, that worries me. In my practicum I took
-  a heart rate of a hundred and four and thought it was close enough to normal. My preceptor pulled up the
-  trend and showed me he'd been in the seventies all night. He was bleeding, and she caught it. I've changed
-  how I work because of that. I write each patient's baseline on my report sheet, and I look at the last day's
-  trend before I accept any number. If something's drifting, or I just feel uneasy, I go back and reassess,
-  then get my preceptor or charge nurse, even if I can't name the problem. I'd call a rapid response and
-  accept being wrong. I don't expect the worry to vanish, but it gets smaller each time I catch something, and
-  I think a bit of it will keep me careful.
+  running. It's the slow slide, while I'm busy with four other people, that worries me. In my practicum a
+  woman asked me for a blanket, and then for another, and I brought them and felt helpful. My preceptor saw
+  the pile and asked why she was so cold. She was having chills at the start of sepsis. She was treated in
+  time, but I'd been in that room twice. So now, when a patient asks for something they didn't need earlier, I
+  ask what's changed and take a set of vital signs. If anything's off, or I just feel uneasy, I get my
+  preceptor or charge nurse right then, even if I can't name the problem. I'd call a rapid response and accept
+  being wrong. I don't expect the worry to vanish, but it gets smaller each time I catch something, and I
+  think a bit of it will keep me careful.
 sharper: >-
   I worry about missing a slow decline, and I've tried to work out exactly when I'd miss it. It would be
   midafternoon, when I'm behind, with a pleasant patient who never uses the call light. That's who it was in
-  my practicum. His heart rate had gone from the seventies to just over a hundred, I thought little of it, and
-  my preceptor recognized a bleed. So my safeguards are aimed at that situation. Baselines go on my report
-  sheet, and after lunch I deliberately go see whoever I've heard from least. If anything has drifted, I
-  reassess and get my charge nurse, whether or not I can explain it. In my last weeks of school that round
-  turned up a new fever. I'm still worried, but now I know what to do about it at two o'clock.
+  my practicum. She apologized for wanting a second blanket, I brought it, and my preceptor recognized the
+  chills of early sepsis. So my safeguard is aimed at that situation. After lunch I deliberately go see
+  whoever I've heard from least, and I take their vital signs myself. If anything has changed, I reassess and
+  get my charge nurse, whether or not I can explain it. In my last weeks of school that round turned up a
+  newly irregular pulse, which we reported. I'm still worried, but now I know what to do about it at two
+  o'clock.
 sharperMove: >-
   It pinpoints the circumstances in which the fear would come true and aims a safeguard at them.
 avoid:

@@ -6,18 +6,18 @@ model: >-
   patients rarely announce that they're getting worse, and honesty matters because a confident guess can hurt
   someone. My preceptor had both. She'd been a nurse for twenty years, and I watched her call the pharmacist
   about a drug she hadn't given in a while, right in front of the patient. He told me later it made him trust
-  her more. I've tried to copy that. Near the end of my practicum, I noticed a chest tube bubbling in a way it
-  hadn't earlier. The patient was breathing comfortably, and I wasn't sure it meant anything. I said exactly
-  that to my preceptor and asked her to come look. We found a loose connection, secured it and let the
-  provider know. I'm still working on the attention part, because when I'm behind I tend to look at my task
-  list more than at the person.
+  her more. I've tried to copy that. Near the end of my practicum, I couldn't find the pulse in a man's foot
+  after his bypass graft, though it had been charted all night. I wasn't sure whether the problem was his leg
+  or my fingers. I said exactly that to my preceptor and asked her to come now. She couldn't get it with the
+  Doppler either, and the surgeon reopened the graft that morning. I'm still working on the attention part,
+  because when I'm behind I tend to look at my task list more than at the person.
 sharper: >-
   I'd judge it by what a nurse does when she's unsure and nobody would find out. Skill and kindness both
   count, but patients depend on us most in that private moment when we could either check or guess. My
   preceptor, twenty years in, would phone the pharmacist in front of a patient without any embarrassment. I
-  had my own turn with a chest tube that was bubbling more than it had that morning. He looked comfortable, I
-  was behind, and it would have been easy to call it normal. I told her I didn't know what I was seeing and
-  asked her to look. It was a loose connection, which we secured and reported. I still feel the temptation
+  had my own turn with a foot pulse I couldn't find after a bypass graft. Everyone before me had charted it, I
+  was behind, and it would have been easy to blame my fingers. I told her I couldn't feel it and needed her
+  right then. The graft had clotted, and the surgeon reopened it in time to save the leg. I still doubt myself
   when I'm rushed, so I'm practicing treating "probably fine" as my cue to check.
 sharperMove: >-
   It replaces a list of virtues with one test that the panel can picture on a shift.
@@ -51,10 +51,11 @@ versions:
     that habit, and I'd use the residency's case discussions to get quicker at it.
   experienced: >-
     A good nurse is willing to be inconvenient for a patient, because sometimes we're the last person who can
-    stop a bad plan. Last spring I had a woman cleared for discharge who got winded just dressing. I walked
-    her, watched her oxygen fall, and told the hospitalist I wasn't comfortable sending her. A scan showed a
-    pulmonary embolism. When I precept, I have new nurses rehearse that exact conversation with me until they
-    can hold their ground politely. My own work in progress is tone, since I can be blunt when I'm worried.
+    stop a bad plan. Last spring transport was at the door to take a woman for a spinal injection, and I saw
+    that she'd had her blood thinner that morning. I kept her on the floor and called the proceduralist, who
+    had a full schedule waiting. He rebooked her, and she had it safely later that week. When I precept, I
+    have new nurses rehearse that kind of call until they can hold their ground politely. My own work in
+    progress is tone, since I can be blunt when I'm worried.
 makeover:
   weak: >-
     A good nurse is caring, compassionate, hardworking and a good communicator. You have to be a good listener

@@ -23,7 +23,7 @@ sharperMove: >-
   It lets a preceptor's own words make the claim, which is easier to believe than self-praise.
 avoid:
   - trap: Listing five or six adjectives
-    panelHears: None of them will be remembered, and none was proved.
+    panelHears: You can describe yourself, but you can't prove any of it.
   - trap: Saying you're compassionate and stopping
     panelHears: We assume that of every nurse who applies.
   - trap: Choosing a strength that has no use at the bedside
@@ -32,17 +32,18 @@ avoid:
     panelHears: You'd be hard to share a shift with.
 versions:
   student: >-
-    I'm good at getting anxious people to talk. In my med-surg rotation, a woman kept refusing to get up after
-    surgery, and everyone assumed it was pain. While I made her bed I asked what worried her most, and she
-    said she thought her incision would split open. I passed that to her nurse, who explained how it was
-    closed and showed her how to brace it. She walked before lunch. Externs spend a lot of time on baths and
-    walks, so I'd have plenty of chances to hear those things and get them to the nurse.
+    I'm good at getting anxious people to talk. In my med-surg rotation, a woman left her water untouched all
+    morning, though she was supposed to be drinking. While I made her bed I asked what was bothering her, and
+    she whispered that she dreaded the bedpan with a roommate listening. I passed that to her nurse, who
+    assessed her and said we could walk her to the bathroom. She finished the pitcher by afternoon. Externs
+    spend a lot of time on baths and walks, so I'd have plenty of chances to hear those things and get them to
+    the nurse.
   newGrad: >-
-    I stay calm, and it makes me useful. On my last practicum shift a patient turned sweaty and confused while
-    we were talking. I felt my own pulse jump, but I called for my preceptor, checked his blood sugar and had
-    the number ready when she came in. We followed the low glucose protocol, and he was himself again in
-    fifteen minutes. She told me afterward that my voice never changed. Your unit gets a lot of unplanned
-    admissions, and I think a level head will help me ask for the right help quickly.
+    I stay calm, and it makes me useful. On my last practicum shift a patient began seizing while we were
+    talking. I felt my own pulse jump, but I called for help, turned him on his side and noted the time. When
+    my preceptor came in, I could tell her how it started and how long it had run. He came through without an
+    injury. She told me afterward that my voice never changed. Your unit gets a lot of unplanned admissions,
+    and I think a level head will help me ask for the right help quickly.
   residency: >-
     I'm quick to use a correction. An instructor once told me I was staring at the pump and ignoring the arm
     it was running into. From that day I started every IV check at the skin and traced back. Two weeks later I
@@ -50,12 +51,12 @@ versions:
     swelling was still small. A residency is a year of being corrected by preceptors and educators. I think
     you'd find you rarely have to tell me something twice.
   experienced: >-
-    Recognizing decline early is what colleagues come to me for. Last winter I had a post-op patient whose
-    numbers were all technically acceptable, but his breathing had crept up over three checks and he'd become
-    restless. I called a rapid response on that trend. He had a leak, and he was back in surgery before he
-    went into shock. I turned the case into a ten-minute huddle lesson, and our newer nurses began calling
-    sooner. You've said half your night staff has under two years, so I'd expect to be their second pair of
-    eyes.
+    Recognizing decline early is what colleagues come to me for. Last winter I had a pancreatitis patient
+    whose numbers were all technically acceptable, but his breathing had crept up over three checks and he'd
+    become restless. I called a rapid response on that trend. His lungs were starting to fail, and he reached
+    intensive care before it became an emergency. I turned the case into a ten-minute huddle lesson, and our
+    newer nurses began calling sooner. You've said half your night staff has under two years, so I'd expect to
+    be their second pair of eyes.
 makeover:
   weak: >-
     I'd say I'm organized, caring, a team player and a fast learner. People always tell me I'm really

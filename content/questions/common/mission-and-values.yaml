@@ -33,11 +33,10 @@ avoid:
 versions:
   student: >-
     Respect is the first value you list, and I saw it when I came for my interview and a transporter stopped
-    to walk a lost visitor to the elevator. It matters to me because my grandmother is nearly deaf, and people
-    talk over her. In clinicals I had a patient everyone thought was confused. I noticed his hearing aid
-    batteries were dead and told the nurse, and once we replaced them he answered every question. As an
-    extern, I'd make sure people have their glasses and hearing aids before anyone starts explaining things to
-    them.
+    to walk a lost visitor to the elevator. It matters to me because my grandmother uses a wheelchair, and
+    people talk over her head. In clinicals I had a man with a severe stutter whose meals were always chosen
+    for him, because it was quicker. I waited while he ordered for himself, and told his nurse that he only
+    needed time. He ate the whole lunch. As an extern, I'd speak to the patient first and let people finish.
   newGrad: >-
     Your values talk about treating families as partners, and you've backed that up with open visiting and a
     family advisory council. I was the family once, during my dad's heart surgery, so I know what being left

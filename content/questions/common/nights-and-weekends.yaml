@@ -53,7 +53,7 @@ versions:
     myself at three in a row and turn down overtime when I haven't slept, and my arrangements at home are long
     settled. With fewer people in the building you have to decide early, so I round on the sickest patients by
     ten and get orders before a problem grows. I also started a break buddy system so our newer nurses really
-    left the floor, and missed breaks dropped by half. For holidays, I usually volunteer for New Year's.
+    left the floor, and a missed break is now rare. For holidays, I usually volunteer for New Year's.
 makeover:
   weak: >-
     I mean, nobody loves nights, but I guess I could try it if that's what's open. I stayed up late a lot in

@@ -27,7 +27,7 @@ avoid:
   - trap: Listing demands with nothing you'll do yourself
     panelHears: You think orientation is something done to you.
   - trap: Answering only that you're a hands-on learner
-    panelHears: So is nearly everyone. What should your preceptor do?
+    panelHears: Nearly everyone says that, and it gives your preceptor nothing to work with.
   - trap: Asking how soon you can be on your own
     panelHears: You value speed over being ready.
 versions:

@@ -26,7 +26,7 @@ avoid:
   - trap: Quoting travel contract rates for a staff job
     panelHears: You don't know this market.
   - trap: Justifying the number with your rent and loans
-    panelHears: Those are real, but they aren't how we set pay.
+    panelHears: You know what you need, but not what your work is worth.
   - trap: Hinting at an offer you don't have
     panelHears: If we call the bluff, we've also learned you'll mislead us.
 versions:

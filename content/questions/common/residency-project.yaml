@@ -4,7 +4,7 @@ prompt: >-
 tracks: [residency]
 model: >-
   I'd like to look at sleep. In my capstone, we woke stable patients at midnight, two and four for separate
-  tasks, and some of the older ones were muddled by morning. My question would be whether grouping overnight
+  tasks, and some of the older ones were confused by morning. My question would be whether grouping overnight
   care for stable older adults reduces wake-ups and delirium, compared with the usual routine. First I'd ask
   the manager and the night staff whether it's a problem here, because the project should matter to the unit.
   Then I'd work with the librarian to find guidelines and systematic reviews. I've only appraised research in
@@ -41,12 +41,12 @@ versions:
     student I couldn't change a routine, so I'd bring what I found to the nurse and the manager. If they
     wanted to try it for a month, I could record the percentage eaten before and after.
   newGrad: >-
-    I'd choose urinary catheters that stay in longer than needed. In my practicum I asked why one was still
-    there, and nobody knew, so my preceptor and I called for an order to remove it. I'd want to know whether a
-    prompt at shift report shortens catheter days. I'd read the national infection prevention guidelines and
-    compare them with the current policy, then take the idea to the educator and manager. We could try it for
-    two months and compare catheter days with the previous two. Removal would still follow an order or the
-    approved protocol.
+    I'd choose compression sleeves that are ordered and never worn. In my practicum I kept finding them
+    hanging on the footboard after a walk, and my preceptor said it was a constant battle. I'd want to know
+    whether a short explanation of blood clots at admission keeps them on longer. I'd read the prevention
+    guidelines and compare them with the current policy, then take the idea to the educator and manager. With
+    their approval, we could try it for two months and compare spot checks with the previous two. Who gets the
+    sleeves would still be decided by the order.
   residency: >-
     My idea is teach-back for new inhalers, since I watched a patient who'd had one for years spray it at the
     roof of his mouth. Does a return demonstration before discharge improve technique? I'd search for
@@ -91,7 +91,7 @@ rubric:
     zero: Would write it up with no evidence search or measure
     fails:
       - Making up or altering project data
-      - Deliberately bypassing approval to test a change on patients
+      - Bypassing approval on purpose to test a change on patients
   - id: role
     label: Plays your part
     weight: 0.35

@@ -56,8 +56,8 @@ versions:
     recommendations to replace peripheral IVs only when clinically indicated, we were still restarting them on
     a schedule. I read the trials behind the change, then took a summary to our practice council with the
     infection prevention nurse. We piloted it with stricter site checks, and I taught both shifts. Restarts
-    fell by about a third with no rise in phlebitis, and the policy was revised. I follow it myself by
-    assessing every site with a light and my fingers.
+    fell from ninety a month to fifty-five, with no rise in phlebitis, and the policy was revised. I follow it
+    myself by assessing every site with a light and my fingers.
 makeover:
   weak: >-
     I just finished school, so everything's still pretty fresh. I follow some nurses online who post good

@@ -3,23 +3,23 @@ prompt: >-
   change?
 tracks: [newGrad]
 model: >-
-  The biggest difference is that nobody will be coming behind me. As a student, if I missed something, the
-  patient's real nurse would catch it. Now the assessment and the follow-up are mine, for four or five people
-  at once. I got a taste of that late in my practicum, when my preceptor stayed at the desk and let me run the
-  assignment. I charted a low urine output and moved on, assuming somehow that she'd deal with it. An hour
-  later she asked what my plan was, and I realized I didn't have one. I went back, assessed him, checked my
-  thinking with her and called the provider. Since then, for every abnormal finding, I make myself say what
-  I'm going to do and when I'll recheck. I've also been practicing with a five-patient report sheet and
-  deciding who I'd see first. I expect to feel slow for months. Being responsible includes knowing when I'm
-  out of my depth, so I'll use my preceptor and charge nurse early.
+  The biggest difference is that the patients will be my responsibility. As a student, if I missed something,
+  the patient's real nurse would catch it. Now the assessment and the follow-up are mine, for four or five
+  people at once. I got a taste of that late in my practicum, when my preceptor stayed at the desk and let me
+  run the assignment. I charted a low urine output and moved on, assuming somehow that she'd deal with it. An
+  hour later she asked what my plan was, and I realized I didn't have one. I went back, assessed him, checked
+  my thinking with her and called the provider while she listened. Since then, for every abnormal finding, I
+  make myself say what I'm going to do and when I'll recheck. I've also been practicing with a five-patient
+  report sheet and deciding who I'd see first. I expect to feel slow for months. Being responsible includes
+  knowing when I'm out of my depth, so I'll use my preceptor and charge nurse early.
 sharper: >-
   As a student, my sentences ended with the finding. As the nurse, they have to end with a plan. I learned
   that when I charted a low urine output in my practicum and moved on, and an hour later my preceptor asked,
-  "So what are we doing about it?" I went back, assessed him and called the provider, and I've practiced the
-  second half of the sentence ever since. Now it sounds like, "His output's low, his pressure's down from this
-  morning, and I think we should call. Do you see it differently?" I rehearse that with case studies, five
-  patients at a time. I'll be slow at first and I'll go to my charge nurse often, but I'll arrive having
-  assessed the patient and with something to propose, because he's my responsibility now.
+  "So what are we doing about it?" I went back, assessed him and called the provider with her, and I've
+  practiced the second half of the sentence ever since. Now it sounds like, "His output's low, his pressure's
+  down from this morning, and I think we should call. Do you see it differently?" I rehearse that with case
+  studies, five patients at a time. I'll be slow at first and I'll go to my charge nurse often, but I'll
+  arrive having assessed the patient and with something to propose, because he's my responsibility now.
 sharperMove: >-
   It lets the panel hear the change by speaking a student's report and then a nurse's.
 avoid:

@@ -23,7 +23,7 @@ sharperMove: >-
   It opens with one memorable trait and makes every later detail support it.
 avoid:
   - trap: Starting with your childhood and going year by year
-    panelHears: This person may not be able to give a short, focused report.
+    panelHears: You may not be able to give a short, focused report.
   - trap: Reading your resume aloud
     panelHears: We already have that page, and we still don't know how you work.
   - trap: Spending the time on family, hobbies or health
@@ -52,10 +52,10 @@ versions:
   experienced: >-
     I've been a nurse for eight years, three in med-surg and five in progressive care, where I'm now relief
     charge and hold my PCCN. I'm good at getting a team to fix the problem everyone's been stepping around.
-    Last year that was overnight falls. I saw that most happened on the way to the bathroom, organized
-    toileting rounds with our techs, and we went from nine falls in a quarter to four. I also precept two new
-    nurses a year. Your step-down unit is adding heart surgery patients, and I'd like to be there while that
-    practice gets built.
+    Last year that was patients going unmonitored when a telemetry battery died. I organized a change-of-shift
+    check with our techs, and we went from nine lapses in a quarter to one. I also precept two new nurses a
+    year. Your step-down unit is adding heart surgery patients, and I'd like to be there while that practice
+    gets built.
 makeover:
   weak: >-
     Well, I grew up around here and I have two dogs. I just finished nursing school, which was a lot. I worked

@@ -45,12 +45,12 @@ versions:
     good reference from the instructor. This time I shadowed first and asked about your preceptors, and your
     twelve-week orientation is what I need.
   residency: >-
-    I was released from a tech position at the end of probation, two years ago. The manager said I got
-    defensive when corrected, and although it stung, she was right. I'd explain myself before the other person
-    had finished. I worked on it with a clinical instructor, and now I write the feedback down, say thank you
-    and ask what better would look like. My last three evaluations list accepting feedback as a strength. I
-    know a residency means daily correction, and I'd ask my preceptor to tell me at once if that old habit
-    shows.
+    I was released from a tech position at the end of probation, two years ago. The manager said I'd run out
+    of time and leave tasks undone without telling anyone, and although it stung, she was right. I was ashamed
+    of being slow. I worked on it with a clinical instructor, who had me give the nurse a status update every
+    two hours, finished or not. My last three evaluations list communication as a strength. A resident is
+    bound to fall behind sometimes, so I'd ask my preceptor to tell me at each weekly review whether she's
+    hearing about it soon enough.
   experienced: >-
     I left a supervisor role after five months, by my own choice. I'd taken it for the advancement without
     asking how the days were spent, and they were nearly all budgets and scheduling. That was my error in

@@ -13,8 +13,8 @@ model: >-
   very glad to get the offer.
 sharper: >-
   You said earlier that your hardest hours are overnight, with confused patients trying to climb out of bed.
-  I've worked about two hundred of those nights as a nursing home aide. I know to check for a full bladder,
-  pain and thirst before anything else, and I can usually get someone settled by walking and talking with
+  I've worked about two hundred of those nights as a nursing home aide. I know to look for a full bladder,
+  pain or thirst and to report anything new, and I can usually get someone settled by walking and talking with
   them. In my practicum that experience told me one woman's confusion was different from her usual, so I took
   her vital signs to my preceptor, and it proved to be an infection. I'm new as a nurse, and there's plenty
   you'll have to teach me. I'll ask before I guess. But on the problem that's wearing your night staff out, I
@@ -34,9 +34,9 @@ versions:
   student: >-
     You've said mornings are when the floor most needs extra hands, and that's when I'm at my best. I've
     opened a coffee shop at five for two years without missing a shift, and I'm used to staying friendly with
-    a line out the door. My clinical instructor also noted that I report things promptly, like a reddened heel
-    I found during a bath and showed the nurse. I'd take vital signs, baths and walks off your nurses' lists,
-    and I'd check with them before anything unfamiliar. I'd love to be your extern this summer.
+    a line out the door. My clinical instructor also noted that I report things promptly, like a missing
+    allergy band I spotted and told the nurse about. I'd take vital signs, baths and walks off your nurses'
+    lists, and I'd check with them before anything unfamiliar. I'd love to be your extern this summer.
   newGrad: >-
     Your unit turns over a lot of surgical patients each day, so you need someone who can teach clearly and
     quickly. I was a middle school teacher for four years. In my practicum I checked a patient's understanding

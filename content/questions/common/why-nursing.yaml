@@ -6,8 +6,8 @@ model: >-
   health nurse spent an hour in our kitchen showing us how to position him for meals and what a wet-sounding
   cough could mean. When she left, we weren't scared to feed him anymore. I wanted to know what she knew, and
   I wanted to be able to hand it to people like that. I got my aide certificate first to be sure I could do
-  the unglamorous parts, and I found I didn't mind them. Then in my final practicum I taught a woman to empty
-  her husband's surgical drain, with my preceptor listening. Her hands shook the first time. By the third try
+  the unglamorous parts, and I found I didn't mind them. Then in my final practicum I taught a woman to change
+  her husband's ostomy pouch, with my preceptor listening. Her hands shook the first time. By the third try
   she was telling me the steps, and she said she felt ready to take him home. Teaching is still what keeps me
   in this, so I start it early in a stay and I always ask people to show it back to me.
 sharper: >-
@@ -16,13 +16,13 @@ sharper: >-
   do that for people. I'll admit I pictured every day being like that one. Working as an aide showed me the
   real proportions: a lot of lifting, cleaning and charting, and some patients who don't want your help. I
   applied to school anyway. In my practicum, with my preceptor nearby, I coached a frightened wife through
-  emptying a surgical drain until she could talk me through it herself. That was twenty minutes of a hard
+  changing an ostomy pouch until she could talk me through it herself. That was twenty minutes of a hard
   twelve-hour shift, and it was enough. I now plan my day so the teaching gets done before the discharge rush.
 sharperMove: >-
   It admits the early picture was idealized and shows the choice surviving the real work.
 avoid:
   - trap: Saying only that you've always wanted to help people
-    panelHears: So does everyone in the building. Why nursing?
+    panelHears: Everyone here wants to help people, and we still don't know why you chose nursing.
   - trap: Telling a long story of a relative's illness
     panelHears: We learned about your family and very little about you.
   - trap: Calling it a fallback from medical school
@@ -45,15 +45,16 @@ versions:
   residency: >-
     As a kid I interpreted at my mother's appointments, and it was always a nurse who stopped to see whether
     we'd really understood. I went into nursing to be that person. Clinicals showed me that caring about it
-    doesn't make you good at it. My instructor pointed out that I gave a new diabetes patient ten facts in
-    five minutes. I went back with two, through the hospital interpreter, and he could repeat both. I keep my
-    teaching small now, and in residency I want to learn to do it well with a full assignment.
+    doesn't make you good at it. My instructor pointed out that I asked "Any questions?" with one hand already
+    on the door. I went back, took a seat and asked again, and the man had four. Those moments are still why
+    I'm here, so I ask it sitting down. What I need from residency is to learn to make that time with a full
+    assignment.
   experienced: >-
     Honestly, I picked nursing at twenty because I liked physiology and wanted to use it on real people.
-    Eleven years in, what keeps me is how much a nurse can change by being there all day. I had a heart
-    failure patient on his third admission, and over a bath I learned he skipped his water pill because he
-    drove a bus. I took that to the cardiologist, they retimed it, and he stayed home the rest of the year. I
-    now ask everyone what their day looks like, and I teach each of my orientees to ask it too.
+    Eleven years in, what keeps me is how much a nurse can change by being there all day. I had a man on his
+    third admission for asthma, and during a late-night talk I learned he'd started sanding floors for a
+    living. I took that to the pulmonologist, his employer moved him off the dust, and he stayed home the rest
+    of the year. I ask everyone what their day looks like, and so does each nurse I've oriented.
 makeover:
   weak: >-
     I've just always wanted to help people. My aunt is a nurse and she seems to like it, and I was in the

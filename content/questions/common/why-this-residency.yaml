@@ -56,9 +56,9 @@ versions:
     After eight years in med-surg, I'm applying to your perioperative program because it takes experienced
     nurses and still teaches the full curriculum. I called two of your graduates, who both said nobody assumed
     they knew sterile technique. I need that, since my gaps are scrubbing, positioning and instruments. What
-    transfers is judgment. I've run charge for four years and led a pre-op checklist change that cut our
-    delayed cases by a third. I could be a steady presence for the new graduates in the cohort, and in time
-    I'd like to precept for the program.
+    transfers is judgment. I've run charge for four years and led a pre-op checklist change that took our
+    delayed cases from six a week to two. I could be a steady presence for the new graduates in the cohort,
+    and in time I'd like to precept for the program.
 makeover:
   weak: >-
     I've heard it's a really good program, and the hospital has a great reputation. I think a residency would
