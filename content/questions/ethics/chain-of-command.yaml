@@ -1,9 +1,24 @@
-prompt: You're worried about a patient, and the provider isn't answering your pages or isn't taking it seriously. How far do you take it, and how?
+prompt: >-
+  You're worried about a patient, and the provider isn't answering your pages or isn't taking it seriously.
+  How far do you take it, and how?
 tracks: [newGrad, residency, experienced]
 model: >-
-  As far as it takes to get someone to the bedside. Say I have a post-op patient whose heart rate keeps climbing and whose belly is getting firmer. I'd get fresh vitals, then call again with the trend and a clear request. "He's gone from the eighties to the one-twenties, I'm worried he's bleeding, and I need you to see him now." If there's no answer in a few minutes, or I'm told to just watch him, I go to my charge nurse. From there it's the senior resident or attending, and the house supervisor if we're still stuck. None of that has to happen before a rapid response. If he meets criteria, or I'm seriously worried, I call it, and with those findings I probably would. I'd stay close and keep reassessing the whole time, and I'd chart each call, the time and the response. I can apologize for waking someone up if he turns out to be fine.
+  As far as it takes to get someone to the bedside. Say I have a post-op patient whose heart rate keeps
+  climbing and whose belly is getting firmer. I'd get fresh vitals, then call again with the trend and a clear
+  request. "He's gone from the eighties to the one-twenties, I'm worried he's bleeding, and I need you to see
+  him now." If there's no answer in a few minutes, or I'm told to just watch him, I go to my charge nurse.
+  From there it's the senior resident or attending, and the house supervisor if we're still stuck. None of
+  that has to happen before a rapid response. If he meets criteria, or I'm seriously worried, I call it, and
+  with those findings I probably would. I'd stay close and keep reassessing the whole time, and I'd chart each
+  call, the time and the response. I can apologize for waking someone up if he turns out to be fine.
 sharper: >-
-  I put a clock on it, because the danger with unanswered pages is that an hour slips by while you feel like you're doing something. With a post-op patient whose heart rate is creeping up, I'd reassess and send, "Rate up thirty since midnight, concerned about bleeding, need you at the bedside. If I haven't heard in ten minutes I'll call the attending." I tell my charge nurse the same deadline, so two of us are watching it. When it passes, I make that call, and then the supervisor's next. Nobody's been blindsided, since I said what I'd do. The clock goes out the window if his pressure drops or he just looks worse, and I call a rapid response on the spot. I keep taking vitals in between, and the chart shows every attempt with its time.
+  I put a clock on it, because the danger with unanswered pages is that an hour slips by while you feel like
+  you're doing something. With a post-op patient whose heart rate is creeping up, I'd reassess and send, "Rate
+  up thirty since midnight, concerned about bleeding, need you at the bedside. If I haven't heard in ten
+  minutes I'll call the attending." I tell my charge nurse the same deadline, so two of us are watching it.
+  When it passes, I make that call, and then the supervisor's next. Nobody's been blindsided, since I said
+  what I'd do. The clock goes out the window if his pressure drops or he just looks worse, and I call a rapid
+  response on the spot. I keep taking vitals in between, and the chart shows every attempt with its time.
 sharperMove: It sets a deadline and announces it, so escalation happens on time and surprises no one.
 avoid:
   - trap: Saying you would keep paging and document every attempt
@@ -14,18 +29,40 @@ avoid:
     panelHears: A provider's mood could decide whether your patient is seen.
 versions:
   student: >-
-    My chain starts with the nurse I'm assigned to. As an aide, I once told a nurse that a resident who always chatted was suddenly hard to wake. She was tied up and said he was probably tired. I took his vitals, found his breathing was fast, and said, "This isn't him, and I need someone to look now." When she couldn't come, I went to the charge nurse, then went back and sat with him. He was sent out with sepsis. In a hospital, I know I can call a rapid response too.
+    My chain starts with the nurse I'm assigned to. As an aide, I once told a nurse that a resident who always
+    chatted was suddenly hard to wake. She was tied up and said he was probably tired. I took his vitals,
+    found his breathing was fast, and said, "This isn't him, and I need someone to look now." When she
+    couldn't come, I went to the charge nurse, then went back and sat with him. He was sent out with sepsis.
+    In a hospital, I know I can call a rapid response too.
   newGrad: >-
-    On a night in my practicum, a man with a new cast had pain that his medication wasn't touching, and his toes were tingling. The intern said to give it time. I rechecked his foot, found it was worse, and went to my preceptor and the charge nurse. We called the orthopedic senior, and I said, "I'm worried about compartment syndrome, please come now." He was in surgery before morning. I charted each check and each call. If nobody had come, I'd have called a rapid response, and I wouldn't need anyone's okay for that.
+    On a night in my practicum, a man with a new cast had pain that his medication wasn't touching, and his
+    toes were tingling. The intern said to give it time. I rechecked his foot, found it was worse, and went to
+    my preceptor and the charge nurse. We called the orthopedic senior, and I said, "I'm worried about
+    compartment syndrome, please come now." He was in surgery before morning. I charted each check and each
+    call. If nobody had come, I'd have called a rapid response, and I wouldn't need anyone's okay for that.
   residency: >-
-    I'd reassess, call again with the numbers and ask directly for a bedside visit, and bring in my preceptor and charge nurse at the same time. After that comes the attending, or a rapid response at any point if the patient's slipping. In a school simulation I paged three times and waited politely while the patient's oxygen fell. Watching the video was painful, and useful. So in my first week I'd want to learn exactly who's next on this unit at night, and I'd ask to practice those calls until I stop hesitating.
+    I'd reassess, call again with the numbers and ask directly for a bedside visit, and bring in my preceptor
+    and charge nurse at the same time. After that comes the attending, or a rapid response at any point if the
+    patient's slipping. In a school simulation I paged three times and waited politely while the patient's
+    oxygen fell. Watching the video was painful, and useful. So in my first week I'd want to learn exactly
+    who's next on this unit at night, and I'd ask to practice those calls until I stop hesitating.
   experienced: >-
-    One of my newer nurses had a patient with falling urine output and new confusion, and the covering provider had told her twice to wait for morning. I assessed him with her, then called back and said, "I think he's septic, and he needs to be seen now." When he declined, I told him I was calling a rapid response and the attending. The patient went to the ICU and recovered. We documented the timeline, and I took it to our medical director. The unit now has a written callback limit, with backup numbers posted.
+    One of my newer nurses had a patient with falling urine output and new confusion, and the covering
+    provider had told her twice to wait for morning. I assessed him with her, then called back and said, "I
+    think he's septic, and he needs to be seen now." When he declined, I told him I was calling a rapid
+    response and the attending. The patient went to the ICU and recovered. We documented the timeline, and I
+    took it to our medical director. The unit now has a written callback limit, with backup numbers posted.
 makeover:
   weak: >-
-    I know doctors are busy, so I try to be patient. If my patient was more short of breath and I hadn't heard back, I'd page again and make a note that I tried. I believe in following the chain of command and being an advocate for my patients.
+    I know doctors are busy, so I try to be patient. If my patient was more short of breath and I hadn't heard
+    back, I'd page again and make a note that I tried. I believe in following the chain of command and being
+    an advocate for my patients.
   improved: >-
-    If my patient's more short of breath and my page goes unanswered, I'd sit her up, recheck her oxygen level and lungs, and try once more with, "She's working harder to breathe and her saturation is dropping. Please come see her now." I'd tell my charge nurse at the same time. After a few minutes of silence we'd call the attending. If she's struggling or meets our criteria, I'd call a rapid response without waiting for anyone. I'd stay with her, keep reassessing, and chart when I called and what came of it.
+    If my patient's more short of breath and my page goes unanswered, I'd sit her up, recheck her oxygen level
+    and lungs, and try once more with, "She's working harder to breathe and her saturation is dropping. Please
+    come see her now." I'd tell my charge nurse at the same time. After a few minutes of silence we'd call the
+    attending. If she's struggling or meets our criteria, I'd call a rapid response without waiting for
+    anyone. I'd stay with her, keep reassessing, and chart when I called and what came of it.
 rubric:
   - id: case
     label: Makes a clear case

@@ -1,9 +1,23 @@
 prompt: Tell us about an ethical dilemma you've faced in patient care. How did you work through it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  In my preceptorship I cared for a man who'd had a stroke and was on thickened liquids. He hated them. He'd nearly stopped drinking, and he kept asking me for one regular cup of coffee. I was torn, because thin liquids could end up in his lungs, and he was also a clear-headed adult telling me what he wanted. I didn't sneak him the coffee. I asked what mattered most to him, and he said mornings with his wife over a real cup were about all he had left. I took that to my preceptor, and then I brought it up on rounds. The provider and the speech therapist went over the risks with him, and he chose to accept them. The order was changed to allow coffee sitting upright, after mouth care, with someone nearby. He started drinking again. I'd assumed the safest option was automatically the right one, and now I ask what a restriction is costing the person.
+  In my preceptorship I cared for a man who'd had a stroke and was on thickened liquids. He hated them. He'd
+  nearly stopped drinking, and he kept asking me for one regular cup of coffee. I was torn, because thin
+  liquids could end up in his lungs, and he was also a clear-headed adult telling me what he wanted. I didn't
+  sneak him the coffee. I asked what mattered most to him, and he said mornings with his wife over a real cup
+  were about all he had left. I took that to my preceptor, and then I brought it up on rounds. The provider
+  and the speech therapist went over the risks with him, and he chose to accept them. The order was changed to
+  allow coffee sitting upright, after mouth care, with someone nearby. He started drinking again. I'd assumed
+  the safest option was automatically the right one, and now I ask what a restriction is costing the person.
 sharper: >-
-  A man I cared for after his stroke wanted regular coffee, and he was on thickened liquids. His right to choose was up against a real chance of pneumonia. The speech therapist was firmly against it, and she had a point. She'd seen his swallow study, and she'd watched patients die after aspirating. So I didn't treat her as the obstacle. I asked him why it mattered, and he said coffee with his wife was the last normal part of his day. After talking with my preceptor, I raised it on rounds and asked her, "If he accepts the risk, what would make it smallest?" She came up with the plan herself, upright and supervised, after mouth care. He heard the risks, agreed, and the provider changed the order. He began drinking again. Since then I try to state the other side's case fairly before I argue mine.
+  A man I cared for after his stroke wanted regular coffee, and he was on thickened liquids. His right to
+  choose was up against a real chance of pneumonia. The speech therapist was firmly against it, and she had a
+  point. She'd seen his swallow study, and she'd watched patients die after aspirating. So I didn't treat her
+  as the obstacle. I asked him why it mattered, and he said coffee with his wife was the last normal part of
+  his day. After talking with my preceptor, I raised it on rounds and asked her, "If he accepts the risk, what
+  would make it smallest?" She came up with the plan herself, upright and supervised, after mouth care. He
+  heard the risks, agreed, and the provider changed the order. He began drinking again. Since then I try to
+  state the other side's case fairly before I argue mine.
 sharperMove: It gives the opposing view its full strength, which proves the dilemma was real.
 avoid:
   - trap: Choosing a story with an obvious right answer, such as catching someone stealing
@@ -14,18 +28,43 @@ avoid:
     panelHears: You stop listening once you think you are right.
 versions:
   student: >-
-    When I was an aide in assisted living, a resident told me she'd fallen the night before and begged me to keep it quiet. She was afraid she'd be moved out of her apartment. I wanted to keep her trust, but she could have been hurt. I listened to what she was scared of, then told her honestly that I had to get the nurse, and I offered to stay while they talked. Her wrist was sprained. She kept her apartment and got a grab bar. I learned never to promise secrecy before I've heard the secret.
+    When I was an aide in assisted living, a resident told me she'd fallen the night before and begged me to
+    keep it quiet. She was afraid she'd be moved out of her apartment. I wanted to keep her trust, but she
+    could have been hurt. I listened to what she was scared of, then told her honestly that I had to get the
+    nurse, and I offered to stay while they talked. Her wrist was sprained. She kept her apartment and got a
+    grab bar. I learned never to promise secrecy before I've heard the secret.
   newGrad: >-
-    In my last rotation, a woman with heart failure told me she was only agreeing to another procedure because her sons wanted it. She'd signed the consent. I felt stuck between respecting her reasons and worrying that it wasn't really her choice. I asked what she'd want if nobody would be upset, and she said to go home. With her permission I talked to my preceptor, then told the cardiologist. He met with her alone and postponed it, and she chose palliative care. I don't take a signature as the end of the conversation anymore.
+    In my last rotation, a woman with heart failure told me she was only agreeing to another procedure because
+    her sons wanted it. She'd signed the consent. I felt stuck between respecting her reasons and worrying
+    that it wasn't really her choice. I asked what she'd want if nobody would be upset, and she said to go
+    home. With her permission I talked to my preceptor, then told the cardiologist. He met with her alone and
+    postponed it, and she chose palliative care. I don't take a signature as the end of the conversation
+    anymore.
   residency: >-
-    During capstone, a patient with dementia cried through every lab draw. Her daughter wanted everything checked daily, and I couldn't tell whether we were protecting her or just frightening her. I asked the daughter what her mom would have said, and she admitted her mom always hated needles. I brought that to my preceptor, and the team cut back to essential labs. In our debrief she pointed out I'd carried the worry for three shifts before speaking. I want to get quicker at that, and it's why the ethics case discussions in a residency appeal to me.
+    During capstone, a patient with dementia cried through every lab draw. Her daughter wanted everything
+    checked daily, and I couldn't tell whether we were protecting her or just frightening her. I asked the
+    daughter what her mom would have said, and she admitted her mom always hated needles. I brought that to my
+    preceptor, and the team cut back to essential labs. In our debrief she pointed out I'd carried the worry
+    for three shifts before speaking. I want to get quicker at that, and it's why the ethics case discussions
+    in a residency appeal to me.
   experienced: >-
-    We had a ventilated patient whose directive declined prolonged life support, and whose wife, his health care agent, couldn't let go. I owed him his wishes, and I didn't want to trample her. I asked her what he'd said when he signed it, then requested an ethics consult and organized a family meeting with palliative care. She asked for two days so their son could fly in, and then chose comfort care. Our newer nurses were struggling, so I led a debrief. I'd waited a week to call ethics, and now I call at the first real disagreement.
+    We had a ventilated patient whose directive declined prolonged life support, and whose wife, his health
+    care agent, couldn't let go. I owed him his wishes, and I didn't want to trample her. I asked her what
+    he'd said when he signed it, then requested an ethics consult and organized a family meeting with
+    palliative care. She asked for two days so their son could fly in, and then chose comfort care. Our newer
+    nurses were struggling, so I led a debrief. I'd waited a week to call ethics, and now I call at the first
+    real disagreement.
 makeover:
   weak: >-
-    I had a patient who wanted to go home even though he kept falling, and everyone thought he should go to rehab. It was a tough situation and there were a lot of opinions. Ethics is a big part of nursing, and I always try to do the right thing.
+    I had a patient who wanted to go home even though he kept falling, and everyone thought he should go to
+    rehab. It was a tough situation and there were a lot of opinions. Ethics is a big part of nursing, and I
+    always try to do the right thing.
   improved: >-
-    A patient who'd fallen three times wanted to go home, and the team wanted rehab. I was caught between keeping him safe and letting a capable man run his own life. I asked what was pulling him home, and it was his dog, who had nobody else. I talked it over with my preceptor and raised it with the case manager and the provider. Once a neighbor agreed to take the dog, he chose a short rehab stay. If he'd still said home, we'd have planned for that. I ask about the reason much earlier now.
+    A patient who'd fallen three times wanted to go home, and the team wanted rehab. I was caught between
+    keeping him safe and letting a capable man run his own life. I asked what was pulling him home, and it was
+    his dog, who had nobody else. I talked it over with my preceptor and raised it with the case manager and
+    the provider. Once a neighbor agreed to take the dog, he chose a short rehab stay. If he'd still said
+    home, we'd have planned for that. I ask about the reason much earlier now.
 rubric:
   - id: conflict
     label: Names a real conflict

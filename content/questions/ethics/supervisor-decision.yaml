@@ -1,9 +1,26 @@
-prompt: Tell us about a time you disagreed with a decision your supervisor, charge nurse or instructor made. What did you do?
+prompt: >-
+  Tell us about a time you disagreed with a decision your supervisor, charge nurse or instructor made. What
+  did you do?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  When I was a tech, our manager moved morning weights to four o'clock so they'd be in before rounds. I thought it was a mistake. I was waking up heart failure patients who'd only just fallen asleep, and standing them on a scale while they were groggy. I did the weights as she'd asked, and I requested ten minutes in her office. I started by asking what was behind the change, and she explained that the cardiologists were adjusting diuretics without a current weight. That was a real problem I hadn't seen. I told her what I was noticing and suggested we weigh people when the lab woke them, about an hour later. She agreed to try it, the weights were still in on time, and patients got woken once. If she'd said no, I'd have kept doing it her way, with extra help for anyone unsteady. If I believed someone was going to get hurt, I'd take it to the next level up.
+  When I was a tech, our manager moved morning weights to four o'clock so they'd be in before rounds. I
+  thought it was a mistake. I was waking up heart failure patients who'd only just fallen asleep, and standing
+  them on a scale while they were groggy. I did the weights as she'd asked, and I requested ten minutes in her
+  office. I started by asking what was behind the change, and she explained that the cardiologists were
+  adjusting diuretics without a current weight. That was a real problem I hadn't seen. I told her what I was
+  noticing and suggested we weigh people when the lab woke them, about an hour later. She agreed to try it,
+  the weights were still in on time, and patients got woken once. If she'd said no, I'd have kept doing it her
+  way, with extra help for anyone unsteady. If I believed someone was going to get hurt, I'd take it to the
+  next level up.
 sharper: >-
-  I'll give you one I lost. As a tech, I disagreed when our manager moved daily weights to four in the morning, because patients were exhausted. I asked to meet privately and started with her reasons. The cardiologists needed weights before they adjusted diuretics. I suggested an hour later, with the lab draw, and she said no, since the lab ran late too often. So I asked myself whether this was unsafe or just something I didn't like. If it were unsafe, I'd go above her and tell her I was going. It wasn't, as long as we steadied people on the scale. So I did it her way, and when other techs grumbled I explained her reason. I also began warning patients at bedtime, which cut the complaints a lot. A few months later she asked my opinion before changing the bath schedule.
+  I'll give you one I lost. As a tech, I disagreed when our manager moved daily weights to four in the
+  morning, because patients were exhausted. I asked to meet privately and started with her reasons. The
+  cardiologists needed weights before they adjusted diuretics. I suggested an hour later, with the lab draw,
+  and she said no, since the lab ran late too often. So I asked myself whether this was unsafe or just
+  something I didn't like. If it were unsafe, I'd go above her and tell her I was going. It wasn't, as long as
+  we steadied people on the scale. So I did it her way, and when other techs grumbled I explained her reason.
+  I also began warning patients at bedtime, which cut the complaints a lot. A few months later she asked my
+  opinion before changing the bath schedule.
 sharperMove: It tells of a disagreement you lost, which shows how you behave when the answer stays no.
 avoid:
   - trap: Claiming that you have never disagreed with a supervisor
@@ -14,18 +31,42 @@ avoid:
     panelHears: This is how you will talk about us.
 versions:
   student: >-
-    My instructor took me off a patient with a new tracheostomy that I'd prepared for all evening, and gave me a much simpler one. I was disappointed, but I took the assignment and did it properly. At lunch I asked her privately about the switch. She said he'd had a bad night and she couldn't supervise me closely enough with seven other students. I explained that I hadn't seen any airway care yet and asked if I could watch the respiratory therapist. She set it up that afternoon, and I understood her call much better.
+    My instructor took me off a patient with a new tracheostomy that I'd prepared for all evening, and gave me
+    a much simpler one. I was disappointed, but I took the assignment and did it properly. At lunch I asked
+    her privately about the switch. She said he'd had a bad night and she couldn't supervise me closely enough
+    with seven other students. I explained that I hadn't seen any airway care yet and asked if I could watch
+    the respiratory therapist. She set it up that afternoon, and I understood her call much better.
   newGrad: >-
-    In my practicum, the charge nurse put a confused new admission at the far end of the hall. I was worried he'd fall where nobody could hear. I caught her away from the desk and asked how she'd chosen it. The close rooms were all being used for isolation. I suggested swapping him with a patient who was going home at noon, and she agreed. Until then I went with her plan, set his bed alarm and charted outside his door. If we'd had no way to keep him safe, I'd have asked to involve the supervisor.
+    In my practicum, the charge nurse put a confused new admission at the far end of the hall. I was worried
+    he'd fall where nobody could hear. I caught her away from the desk and asked how she'd chosen it. The
+    close rooms were all being used for isolation. I suggested swapping him with a patient who was going home
+    at noon, and she agreed. Until then I went with her plan, set his bed alarm and charted outside his door.
+    If we'd had no way to keep him safe, I'd have asked to involve the supervisor.
   residency: >-
-    My capstone preceptor decided to keep me at two patients when I felt ready for four. After the shift I asked her in private what she was seeing. She said my care was good, but my charting ran two hours behind, and more patients would bury me. I explained that I wanted practice prioritizing before I graduated, and proposed adding one as soon as I'd charted on time for two shifts. I stuck with her plan and got there the next week. I'd use my residency check-ins the same way, to ask what's behind a decision about my progress.
+    My capstone preceptor decided to keep me at two patients when I felt ready for four. After the shift I
+    asked her in private what she was seeing. She said my care was good, but my charting ran two hours behind,
+    and more patients would bury me. I explained that I wanted practice prioritizing before I graduated, and
+    proposed adding one as soon as I'd charted on time for two shifts. I stuck with her plan and got there the
+    next week. I'd use my residency check-ins the same way, to ask what's behind a decision about my progress.
   experienced: >-
-    My manager decided to drop our evening resource nurse to meet the budget. I met with her privately and asked what she had to save. Then I brought six weeks of numbers showing that most of our admissions and falls came in the late afternoon, and proposed keeping four of those hours by trimming a quiet morning overlap. She took it to the director, and they approved a trial. While we waited, I backed her decision with the staff and organized a buddy system. The short shift became permanent, and evening overtime went down.
+    My manager decided to drop our evening resource nurse to meet the budget. I met with her privately and
+    asked what she had to save. Then I brought six weeks of numbers showing that most of our admissions and
+    falls came in the late afternoon, and proposed keeping four of those hours by trimming a quiet morning
+    overlap. She took it to the director, and they approved a trial. While we waited, I backed her decision
+    with the staff and organized a buddy system. The short shift became permanent, and evening overtime went
+    down.
 makeover:
   weak: >-
-    My supervisor changed how we did breaks, and nobody liked it. I didn't think it made much sense, but she's the boss, and I'm not someone who makes waves. Eventually it got changed back, so I guess other people felt the same way.
+    My supervisor changed how we did breaks, and nobody liked it. I didn't think it made much sense, but she's
+    the boss, and I'm not someone who makes waves. Eventually it got changed back, so I guess other people
+    felt the same way.
   improved: >-
-    My supervisor started sending two aides to break at once, which left one of us alone with the supper trays and call lights. I followed the schedule and asked to talk in her office. She explained that people had been missing breaks entirely. I told her that residents who needed feeding were getting cold meals, and suggested starting breaks half an hour earlier, one at a time. She tried it, and everyone ate on time, staff included. Had it become a safety problem she wouldn't address, I'd have gone to the director of nursing.
+    My supervisor started sending two aides to break at once, which left one of us alone with the supper trays
+    and call lights. I followed the schedule and asked to talk in her office. She explained that people had
+    been missing breaks entirely. I told her that residents who needed feeding were getting cold meals, and
+    suggested starting breaks half an hour earlier, one at a time. She tried it, and everyone ate on time,
+    staff included. Had it become a safety problem she wouldn't address, I'd have gone to the director of
+    nursing.
 rubric:
   - id: story
     label: Gives a real disagreement

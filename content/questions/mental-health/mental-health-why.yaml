@@ -1,9 +1,22 @@
 prompt: Why do you want to work in mental health nursing, and what do you expect to find hardest about it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I went into school assuming I'd do ICU. Then in my psych rotation I was assigned a woman so depressed she didn't lift her head. I sat with her for ten minutes each clinical day and felt completely useless. In my last week she was showered and in group, and she told me she'd counted on those ten minutes. I'd never seen the relationship itself do that much of the work, and I wanted to get good at it. I also like that people recover and go back to jobs and kids, and that I'll still use my medical assessment, since physical illness gets missed in these patients. The hardest part for me will be seeing someone readmitted after they'd done so well. I know I could take that personally. I've learned to talk those cases through with a senior nurse, and I swim after work. As a new nurse, I'd ask for help early whenever a patient's safety is in question.
+  I went into school assuming I'd do ICU. Then in my psych rotation I was assigned a woman so depressed she
+  didn't lift her head. I sat with her for ten minutes each clinical day and felt completely useless. In my
+  last week she was showered and in group, and she told me she'd counted on those ten minutes. I'd never seen
+  the relationship itself do that much of the work, and I wanted to get good at it. I also like that people
+  recover and go back to jobs and kids, and that I'll still use my medical assessment, since physical illness
+  gets missed in these patients. The hardest part for me will be seeing someone readmitted after they'd done
+  so well. I know I could take that personally. I've learned to talk those cases through with a senior nurse,
+  and I swim after work. As a new nurse, I'd ask for help early whenever a patient's safety is in question.
 sharper: >-
-  A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she got better, she told me those visits had mattered. I knew one moving patient wasn't enough to pick a career on, so I tested it. I volunteered on a crisis line for eight months, mostly late shifts. I got sworn at, I talked to the same callers week after week, and I rarely found out how anything ended. I still wanted to go in. It taught me to ask about suicide without flinching, to get my supervisor early, and that people usually know a lot about what keeps them well. It also showed me my weak spot, which is replaying conversations at home. So I debrief before I leave, and I'd keep that habit on your unit.
+  A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she got
+  better, she told me those visits had mattered. I knew one moving patient wasn't enough to pick a career on,
+  so I tested it. I volunteered on a crisis line for eight months, mostly late shifts. I got sworn at, I
+  talked to the same callers week after week, and I rarely found out how anything ended. I still wanted to go
+  in. It taught me to ask about suicide without flinching, to get my supervisor early, and that people usually
+  know a lot about what keeps them well. It also showed me my weak spot, which is replaying conversations at
+  home. So I debrief before I leave, and I'd keep that habit on your unit.
 sharperMove: It shows that you tested your interest against the unglamorous side of the work and still wanted it.
 avoid:
   - trap: Saying that psych seems calmer or less physical than the floor
@@ -14,18 +27,42 @@ avoid:
     panelHears: You might share too much with patients too. You do not owe a panel that history.
 versions:
   student: >-
-    I work as a sitter, and a lot of my shifts are with people waiting for a psychiatric bed. One man told me I was the first person all day who'd asked him anything besides safety questions. We talked about his garden, and he ate for the first time since he'd arrived. I'd like an externship here to learn from nurses who help people get back to their lives. The hard part will be hearing painful things I can't fix. I take anything worrying straight to the nurse, and I talk with my instructor when it sticks with me.
+    I work as a sitter, and a lot of my shifts are with people waiting for a psychiatric bed. One man told me
+    I was the first person all day who'd asked him anything besides safety questions. We talked about his
+    garden, and he ate for the first time since he'd arrived. I'd like an externship here to learn from nurses
+    who help people get back to their lives. The hard part will be hearing painful things I can't fix. I take
+    anything worrying straight to the nurse, and I talk with my instructor when it sticks with me.
   newGrad: >-
-    My preceptorship was on an adolescent unit. I helped a girl write her safety plan, and she crossed out half my suggestions and put in better ones of her own. I loved that the job was helping her find what she could already do. I've got a decent start on asking about risk and teaching medications, and I know to get my charge nurse early. What I'll find hardest is enforcing things on someone who didn't choose to be here. It helps me to explain every step, and to go over it afterward with a nurse I trust.
+    My preceptorship was on an adolescent unit. I helped a girl write her safety plan, and she crossed out
+    half my suggestions and put in better ones of her own. I loved that the job was helping her find what she
+    could already do. I've got a decent start on asking about risk and teaching medications, and I know to get
+    my charge nurse early. What I'll find hardest is enforcing things on someone who didn't choose to be here.
+    It helps me to explain every step, and to go over it afterward with a nurse I trust.
   residency: >-
-    During clinical I watched a nurse talk a terrified man out from under a table in about five minutes, and later he was helping run the morning meeting. I asked how she did it, and she could name every choice she'd made. That told me it's a skill I can learn. School gave me only six weeks of psych, so I want a residency with supervision and practiced de-escalation. I expect to struggle with being the target of someone's anger. My instructor told me I over-apologize, and I'd use your debriefs to keep working on that.
+    During clinical I watched a nurse talk a terrified man out from under a table in about five minutes, and
+    later he was helping run the morning meeting. I asked how she did it, and she could name every choice
+    she'd made. That told me it's a skill I can learn. School gave me only six weeks of psych, so I want a
+    residency with supervision and practiced de-escalation. I expect to struggle with being the target of
+    someone's anger. My instructor told me I over-apologize, and I'd use your debriefs to keep working on
+    that.
   experienced: >-
-    In six years of emergency nursing, I kept trading for the behavioral health rooms. One man came in a dozen times, and then I met him sober and working, and he remembered who'd been decent to him. I want to be there for more of that than the first night. I started comfort rounds for our boarding psychiatric patients and trained the staff, and our restraint use went down. I'd bring that, and a sharp eye for medical problems. The slower pace of progress will be hardest, so I set small goals with patients and keep up my peer support group.
+    In six years of emergency nursing, I kept trading for the behavioral health rooms. One man came in a dozen
+    times, and then I met him sober and working, and he remembered who'd been decent to him. I want to be
+    there for more of that than the first night. I started comfort rounds for our boarding psychiatric
+    patients and trained the staff, and our restraint use went down. I'd bring that, and a sharp eye for
+    medical problems. The slower pace of progress will be hardest, so I set small goals with patients and keep
+    up my peer support group.
 makeover:
   weak: >-
-    I've always found psychology really interesting, and all my friends come to me with their problems. I liked my psych rotation, especially the groups. Mental health is so important these days. I don't think anything would be too hard, since I'm pretty easygoing.
+    I've always found psychology really interesting, and all my friends come to me with their problems. I
+    liked my psych rotation, especially the groups. Mental health is so important these days. I don't think
+    anything would be too hard, since I'm pretty easygoing.
   improved: >-
-    I got hooked during a group in my psych rotation. A man who'd been silent all week explained to a newcomer how he gets through cravings, and I saw him as someone with a future and something to teach. I want to help people get to that point. I'm a steady listener, and I've learned to take any hint of risk to a senior nurse right away. The hardest thing will be resisting the urge to fix everything, the way I try to with friends. I plan to use clinical supervision for that, and to keep my days off really off.
+    I got hooked during a group in my psych rotation. A man who'd been silent all week explained to a newcomer
+    how he gets through cravings, and I saw him as someone with a future and something to teach. I want to
+    help people get to that point. I'm a steady listener, and I've learned to take any hint of risk to a
+    senior nurse right away. The hardest thing will be resisting the urge to fix everything, the way I try to
+    with friends. I plan to use clinical supervision for that, and to keep my days off really off.
 rubric:
   - id: motive
     label: Has a grounded reason

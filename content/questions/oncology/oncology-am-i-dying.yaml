@@ -1,9 +1,25 @@
-prompt: In the middle of the night, a patient with advanced cancer looks at you and asks, "Am I dying?" What do you say?
+prompt: >-
+  In the middle of the night, a patient with advanced cancer looks at you and asks, "Am I dying?" What do you
+  say?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I'd put down whatever I was holding and pull up a chair. Then I'd say, "That's a big question. What's making you ask tonight?" and wait. He might be feeling something new, like trouble breathing, that I need to assess and treat. Or he may have known for a while and wants someone who won't change the subject. I'd ask what his doctors have told him and what he thinks is happening. I wouldn't say he's going to be fine, and I wouldn't guess at how long. If he's been told the cancer can't be stopped, I can be honest about that. "You're very sick, and I'm worried too. What frightens you most?" I'd stay as long as I could and ask if there's someone he'd like me to call, or a chaplain. With his okay, I'd let the provider know he's ready for a frank conversation, ask about palliative care, and put his words in my handoff so he doesn't have to work up the nerve twice.
+  I'd put down whatever I was holding and pull up a chair. Then I'd say, "That's a big question. What's making
+  you ask tonight?" and wait. He might be feeling something new, like trouble breathing, that I need to assess
+  and treat. Or he may have known for a while and wants someone who won't change the subject. I'd ask what his
+  doctors have told him and what he thinks is happening. I wouldn't say he's going to be fine, and I wouldn't
+  guess at how long. If he's been told the cancer can't be stopped, I can be honest about that. "You're very
+  sick, and I'm worried too. What frightens you most?" I'd stay as long as I could and ask if there's someone
+  he'd like me to call, or a chaplain. With his okay, I'd let the provider know he's ready for a frank
+  conversation, ask about palliative care, and put his words in my handoff so he doesn't have to work up the
+  nerve twice.
 sharper: >-
-  I'd sit down and ask, "What's your body telling you?" and then let it be quiet. If he says he thinks he is, and that fits what he's been told, I'd say, "I'm worried about that too." I wouldn't offer a timeline. Then I'd ask, "If time is short, what's most on your mind?" because there's usually a second question behind the first. A man in my practicum didn't want a prognosis at all. He wanted to know if he'd suffocate, and whether his daughter should fly in now or wait for her break. Those were things we could act on. I checked his breathing, told him how we treat breathlessness, and with his permission asked the provider to talk with him first thing and bring in palliative care. I passed his exact words to days. His daughter came that week.
+  I'd sit down and ask, "What's your body telling you?" and then let it be quiet. If he says he thinks he is,
+  and that fits what he's been told, I'd say, "I'm worried about that too." I wouldn't offer a timeline. Then
+  I'd ask, "If time is short, what's most on your mind?" because there's usually a second question behind the
+  first. A man in my practicum didn't want a prognosis at all. He wanted to know if he'd suffocate, and
+  whether his daughter should fly in now or wait for her break. Those were things we could act on. I checked
+  his breathing, told him how we treat breathlessness, and with his permission asked the provider to talk with
+  him first thing and bring in palliative care. I passed his exact words to days. His daughter came that week.
 sharperMove: It asks what lies behind the question and finds something that the team can act on.
 avoid:
   - trap: Saying, "Don't talk like that, you have to stay positive"
@@ -14,18 +30,42 @@ avoid:
     panelHears: You would hand a family a guess that they will plan around.
 versions:
   student: >-
-    A woman asked me that during an evening shift at my aide job, while I was fixing her pillows. I badly wanted to say no. I sat down and said, "I don't know, but I can tell it's on your mind. Do you want to tell me about it?" She talked about being afraid to fall asleep, and I held her hand and mostly kept quiet. I said her nurse would know more than I did, and asked if I could bring her in. I told the nurse exactly what she'd asked, and then went back and sat a while longer.
+    A woman asked me that during an evening shift at my aide job, while I was fixing her pillows. I badly
+    wanted to say no. I sat down and said, "I don't know, but I can tell it's on your mind. Do you want to
+    tell me about it?" She talked about being afraid to fall asleep, and I held her hand and mostly kept
+    quiet. I said her nurse would know more than I did, and asked if I could bring her in. I told the nurse
+    exactly what she'd asked, and then went back and sat a while longer.
   newGrad: >-
-    I'd sit, and ask what he's noticed. On nights in my preceptorship, a man told me he could see his legs wasting and that everyone kept talking about the next scan. I checked that he wasn't in pain or short of breath, and said, "That sounds lonely. I don't have the whole answer, and you deserve one." I didn't try to cheer him up. We wrote down his questions together. I told my preceptor, messaged the oncology team and raised it in report, and they met with him and his wife before lunch.
+    I'd sit, and ask what he's noticed. On nights in my preceptorship, a man told me he could see his legs
+    wasting and that everyone kept talking about the next scan. I checked that he wasn't in pain or short of
+    breath, and said, "That sounds lonely. I don't have the whole answer, and you deserve one." I didn't try
+    to cheer him up. We wrote down his questions together. I told my preceptor, messaged the oncology team and
+    raised it in report, and they met with him and his wife before lunch.
   residency: >-
-    I'd stay, ask what she's been thinking, and be truthful that she's seriously ill without predicting anything. Then I'd get my preceptor's help bringing it to the provider. When a standardized patient asked me this, I offered her a warm blanket. She told me in the debrief that she'd decided right then not to ask again. I've since practiced saying, "Tell me what's worrying you," and counting to ten in my head. I'd love time with your palliative team during residency, and for someone to listen to me in these conversations and tell me when I'm dodging.
+    I'd stay, ask what she's been thinking, and be truthful that she's seriously ill without predicting
+    anything. Then I'd get my preceptor's help bringing it to the provider. When a standardized patient asked
+    me this, I offered her a warm blanket. She told me in the debrief that she'd decided right then not to ask
+    again. I've since practiced saying, "Tell me what's worrying you," and counting to ten in my head. I'd
+    love time with your palliative team during residency, and for someone to listen to me in these
+    conversations and tell me when I'm dodging.
   experienced: >-
-    I sit and ask what they sense and how much they want to know. One hospice patient, who understood her prognosis, said she wanted it straight. I said, "Yes, I believe you are. You're sleeping more and eating less, and I think time's getting short." After a long quiet she said she was relieved, and that she wanted to be at home. I called the physician and social worker and organized a family meeting that morning, and she was home the next day. My orientee was with me, and we talked afterward about why I'd let the silence run.
+    I sit and ask what they sense and how much they want to know. One hospice patient, who understood her
+    prognosis, said she wanted it straight. I said, "Yes, I believe you are. You're sleeping more and eating
+    less, and I think time's getting short." After a long quiet she said she was relieved, and that she wanted
+    to be at home. I called the physician and social worker and organized a family meeting that morning, and
+    she was home the next day. My orientee was with me, and we talked afterward about why I'd let the silence
+    run.
 makeover:
   weak: >-
-    Oh, that's so hard. I had a patient ask something like that, and I told him we were doing everything we could and that it was really a question for his doctor. I got him some water and tried to help him get back to sleep, since rest is important.
+    Oh, that's so hard. I had a patient ask something like that, and I told him we were doing everything we
+    could and that it was really a question for his doctor. I got him some water and tried to help him get
+    back to sleep, since rest is important.
   improved: >-
-    When a patient asked me that, I sat on the chair by his bed and said, "What's got you wondering?" He'd noticed that nobody mentioned the next round of treatment anymore. I said that must be frightening, and I didn't tell him it would be okay or guess about time. I checked that he was comfortable and let him talk. Then I asked if I could tell his doctor he wanted a straight conversation. I sent the message, repeated it in morning report, and offered to call the chaplain. He fell asleep while I was still sitting there.
+    When a patient asked me that, I sat on the chair by his bed and said, "What's got you wondering?" He'd
+    noticed that nobody mentioned the next round of treatment anymore. I said that must be frightening, and I
+    didn't tell him it would be okay or guess about time. I checked that he was comfortable and let him talk.
+    Then I asked if I could tell his doctor he wanted a straight conversation. I sent the message, repeated it
+    in morning report, and offered to call the chaplain. He fell asleep while I was still sitting there.
 rubric:
   - id: presence
     label: Stays and listens

@@ -1,9 +1,26 @@
-prompt: During a vesicant chemotherapy infusion, your patient says that the IV site is burning, and you see slight swelling. What do you do?
+prompt: >-
+  During a vesicant chemotherapy infusion, your patient says that the IV site is burning, and you see slight
+  swelling. What do you do?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I stop the infusion immediately. Burning and swelling with a vesicant is an extravasation until proven otherwise, and that drug can destroy tissue. I don't flush, since that would push more in, and I don't pull the catheter yet. Wearing chemo protective gear, I'd disconnect the tubing and try to draw back whatever I can through it. I'd call for my charge nurse or another chemo-trained nurse and the extravasation kit, and notify the provider and pharmacy. The antidote, and whether it's a warm or cold compress, depend on the drug, so I'd follow the protocol and the orders for that, and for when the catheter comes out. I'd elevate the arm, outline and measure the area, and photograph it per policy. I'd tell the patient what's happened and that she was right to speak up. Then I'd document it, file a safety report, and teach her to call about blistering or worsening pain, with a recheck scheduled.
+  I stop the infusion immediately. Burning and swelling with a vesicant is an extravasation until proven
+  otherwise, and that drug can destroy tissue. I don't flush, since that would push more in, and I don't pull
+  the catheter yet. Wearing chemo protective gear, I'd disconnect the tubing and try to draw back whatever I
+  can through it. I'd call for my charge nurse or another chemo-trained nurse and the extravasation kit, and
+  notify the provider and pharmacy. The antidote, and whether it's a warm or cold compress, depend on the
+  drug, so I'd follow the protocol and the orders for that, and for when the catheter comes out. I'd elevate
+  the arm, outline and measure the area, and photograph it per policy. I'd tell the patient what's happened
+  and that she was right to speak up. Then I'd document it, file a safety report, and teach her to call about
+  blistering or worsening pain, with a recheck scheduled.
 sharper: >-
-  Pump off, no flush, and the catheter stays in while I glove and gown and aspirate what I can. I'd get a chemo-trained nurse and the kit, call the provider and pharmacy, and follow that drug's protocol for the antidote and the compress. Then I'd think about next week, because a vesicant injury can look like nothing today and ulcerate after she's home. I'd outline the swelling, measure it and photograph it per policy, so whoever sees it next has a baseline. I'd tell her, "Some of the medicine may have leaked under your skin. It could get worse before it gets better, so call us the same day for blisters, darkening or more pain." She'd leave with her recheck already booked, and I'd finish my note and the safety report while the details were fresh.
+  Pump off, no flush, and the catheter stays in while I glove and gown and aspirate what I can. I'd get a
+  chemo-trained nurse and the kit, call the provider and pharmacy, and follow that drug's protocol for the
+  antidote and the compress. Then I'd think about next week, because a vesicant injury can look like nothing
+  today and ulcerate after she's home. I'd outline the swelling, measure it and photograph it per policy, so
+  whoever sees it next has a baseline. I'd tell her, "Some of the medicine may have leaked under your skin. It
+  could get worse before it gets better, so call us the same day for blisters, darkening or more pain." She'd
+  leave with her recheck already booked, and I'd finish my note and the safety report while the details were
+  fresh.
 sharperMove: It recognizes that the damage shows up days later and builds the follow-up around that.
 avoid:
   - trap: Flushing the line to see if it still works
@@ -16,18 +33,43 @@ avoid:
     panelHears: You would explain away the patient's pain while the leak continues.
 versions:
   student: >-
-    I'd call out for the nurse that second and say, "Her chemo site's burning and swollen," because it has to be stopped right away. Students don't handle chemotherapy, so I wouldn't flush it, pull it or put anything on it. I'd stay with her and ask her to keep the arm still. On my infusion center day, the nurse showed me the kit and explained that the catheter stays in so she can draw the drug back, and that each drug has its own treatment. I could fetch that kit, and tell her when the burning began so she can mark and chart the site.
+    I'd call out for the nurse that second and say, "Her chemo site's burning and swollen," because it has to
+    be stopped right away. Students don't handle chemotherapy, so I wouldn't flush it, pull it or put anything
+    on it. I'd stay with her and ask her to keep the arm still. On my infusion center day, the nurse showed me
+    the kit and explained that the catheter stays in so she can draw the drug back, and that each drug has its
+    own treatment. I could fetch that kit, and tell her when the burning began so she can mark and chart the
+    site.
   newGrad: >-
-    I wouldn't be hanging vesicants until I'd been signed off, but I might be the one who answers the light. I'd stop the pump, leave the IV in place unflushed, and get the chemo nurse and my charge nurse in there. That happened in my practicum with vincristine. The nurse aspirated, I paged the provider and called pharmacy, and I was about to grab ice when she showed me that the protocol called for warmth with that drug. I marked the edges and explained to the patient what to report. I look it up every time now.
+    I wouldn't be hanging vesicants until I'd been signed off, but I might be the one who answers the light.
+    I'd stop the pump, leave the IV in place unflushed, and get the chemo nurse and my charge nurse in there.
+    That happened in my practicum with vincristine. The nurse aspirated, I paged the provider and called
+    pharmacy, and I was about to grab ice when she showed me that the protocol called for warmth with that
+    drug. I marked the edges and explained to the patient what to report. I look it up every time now.
   residency: >-
-    I'd stop it, skip the flush, and keep the catheter in for aspiration while I called my preceptor. We'd notify the provider and follow the protocol for that agent, then mark the site and tell the patient what to watch for. I've only done it on a practice arm, where my reflex was to reach for a saline syringe. My instructor had me repeat it until I stopped reaching. Before I give a vesicant in residency, I'd want to finish the chemotherapy competency, open the kit myself and run a drill with someone critiquing me.
+    I'd stop it, skip the flush, and keep the catheter in for aspiration while I called my preceptor. We'd
+    notify the provider and follow the protocol for that agent, then mark the site and tell the patient what
+    to watch for. I've only done it on a practice arm, where my reflex was to reach for a saline syringe. My
+    instructor had me repeat it until I stopped reaching. Before I give a vesicant in residency, I'd want to
+    finish the chemotherapy competency, open the kit myself and run a drill with someone critiquing me.
   experienced: >-
-    I had it happen with doxorubicin, when a port needle shifted. I stopped, aspirated without flushing, and sent a colleague for the kit while I called the oncologist and pharmacy to get the antidote started, since it has a time window. I measured and photographed the area, explained everything to her, and asked for a surgical opinion. We rechecked it over several weeks, and she healed without a graft. When I reviewed the event, the needle had been too short for her port. We now record needle length for every patient, and I run a yearly drill.
+    I had it happen with doxorubicin, when a port needle shifted. I stopped, aspirated without flushing, and
+    sent a colleague for the kit while I called the oncologist and pharmacy to get the antidote started, since
+    it has a time window. I measured and photographed the area, explained everything to her, and asked for a
+    surgical opinion. We rechecked it over several weeks, and she healed without a graft. When I reviewed the
+    event, the needle had been too short for her port. We now record needle length for every patient, and I
+    run a yearly drill.
 makeover:
   weak: >-
-    It sounds like the IV might have infiltrated, which happens a lot. I'd pause it and take a look, and probably see about getting a new one started so she doesn't fall behind on her chemo. I'd prop her arm on a pillow and make sure she's comfortable.
+    It sounds like the IV might have infiltrated, which happens a lot. I'd pause it and take a look, and
+    probably see about getting a new one started so she doesn't fall behind on her chemo. I'd prop her arm on
+    a pillow and make sure she's comfortable.
   improved: >-
-    With a vesicant, an infiltrated IV can mean serious tissue damage, so I'd stop the infusion and leave it off. I wouldn't flush, and I'd keep the catheter in to aspirate what I could, wearing protective gear. I'd get my charge nurse, notify the provider and pharmacy, and follow the protocol for that particular drug. Then I'd prop her arm up, mark and measure the swelling, and document it. A new IV can wait for the provider's plan. Before she left, she'd know to call about blisters or increasing pain, and when we'd look at it again.
+    With a vesicant, an infiltrated IV can mean serious tissue damage, so I'd stop the infusion and leave it
+    off. I wouldn't flush, and I'd keep the catheter in to aspirate what I could, wearing protective gear. I'd
+    get my charge nurse, notify the provider and pharmacy, and follow the protocol for that particular drug.
+    Then I'd prop her arm up, mark and measure the swelling, and document it. A new IV can wait for the
+    provider's plan. Before she left, she'd know to call about blisters or increasing pain, and when we'd look
+    at it again.
 rubric:
   - id: stop
     label: Limits the damage

@@ -1,9 +1,26 @@
-prompt: Your hospice patient is grimacing and breathing hard. His daughter doesn't want him to have the ordered morphine, because she's afraid it will kill him. What do you do?
+prompt: >-
+  Your hospice patient is grimacing and breathing hard. His daughter doesn't want him to have the ordered
+  morphine, because she's afraid it will kill him. What do you do?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I'd assess him first, and if he can tell me what he wants, that decides it. If he can't, I'd go by his face, his breathing and his documented wishes, and check for something fixable, like a full bladder. I'd raise the head of the bed and turn on a fan while I talked with her. I'd ask, "What have you seen or heard about morphine?" Often someone she loved died soon after a dose. I'd tell her it makes sense to be scared, and then explain, "His illness is what's causing him to die. Given the way it's ordered, morphine eases pain and that feeling of not getting air, and it isn't expected to shorten his life. He may be sleepier." I'd offer to give it and stay, so we can watch his face together, and I'd reassess. If she still said no, I'd call the hospice provider and my supervisor right then, because he can't be left like that, and I'd never slip it in behind her back.
+  I'd assess him first, and if he can tell me what he wants, that decides it. If he can't, I'd go by his face,
+  his breathing and his documented wishes, and check for something fixable, like a full bladder. I'd raise the
+  head of the bed and turn on a fan while I talked with her. I'd ask, "What have you seen or heard about
+  morphine?" Often someone she loved died soon after a dose. I'd tell her it makes sense to be scared, and
+  then explain, "His illness is what's causing him to die. Given the way it's ordered, morphine eases pain and
+  that feeling of not getting air, and it isn't expected to shorten his life. He may be sleepier." I'd offer
+  to give it and stay, so we can watch his face together, and I'd reassess. If she still said no, I'd call the
+  hospice provider and my supervisor right then, because he can't be left like that, and I'd never slip it in
+  behind her back.
 sharper: >-
-  I'd assess him, ask what he wants if he can say, and sit him up with a fan going. Then I'd ask her what she's afraid of, and listen for the part that's hard to say, which is often, "If I agree and he dies tonight, I did it." Facts alone don't reach that, so I'd speak to it. "At some point there'll be a last dose, just like there'll be a last sip of water. It won't be the reason he died. The cancer is doing that, and you aren't causing it by letting him be comfortable." I'd explain that the ordered amount is meant to ease pain and air hunger, and he may doze. Then I'd offer to give it, stay and reassess with her, watching his forehead relax. If she couldn't agree, I'd have the hospice provider on the phone before I left that bedside.
+  I'd assess him, ask what he wants if he can say, and sit him up with a fan going. Then I'd ask her what
+  she's afraid of, and listen for the part that's hard to say, which is often, "If I agree and he dies
+  tonight, I did it." Facts alone don't reach that, so I'd speak to it. "At some point there'll be a last
+  dose, just like there'll be a last sip of water. It won't be the reason he died. The cancer is doing that,
+  and you aren't causing it by letting him be comfortable." I'd explain that the ordered amount is meant to
+  ease pain and air hunger, and he may doze. Then I'd offer to give it, stay and reassess with her, watching
+  his forehead relax. If she couldn't agree, I'd have the hospice provider on the phone before I left that
+  bedside.
 sharperMove: It speaks to the daughter's guilt about the last dose, the fear that facts alone do not reach.
 avoid:
   - trap: Saying that he is dying anyway
@@ -16,18 +33,44 @@ avoid:
     panelHears: You share the myth that you are supposed to correct.
 versions:
   student: >-
-    I'd get the nurse right away and describe his grimacing and how fast he's breathing, along with what the daughter said. Medication decisions aren't mine. As a hospice volunteer and later an aide, I learned there's plenty I can do while we wait, like raising his head, moistening his mouth and asking her what scares her. One daughter told me she felt like she'd be putting her dad to sleep. I said that sounded like an awful weight, and asked her to tell the nurse, who explained that it's there to ease his breathing and the illness sets the timing.
+    I'd get the nurse right away and describe his grimacing and how fast he's breathing, along with what the
+    daughter said. Medication decisions aren't mine. As a hospice volunteer and later an aide, I learned
+    there's plenty I can do while we wait, like raising his head, moistening his mouth and asking her what
+    scares her. One daughter told me she felt like she'd be putting her dad to sleep. I said that sounded like
+    an awful weight, and asked her to tell the nurse, who explained that it's there to ease his breathing and
+    the illness sets the timing.
   newGrad: >-
-    In my practicum, a wife stopped us at the door over this. Her husband couldn't speak, but he was moaning and his breathing was labored. We repositioned him, and I asked what worried her. Her sister had died an hour after a dose. I said I'd be frightened too, and explained that the ordered amount relieves air hunger and that his disease was what was ending his life. She wanted to hear it from the provider, so I called immediately. Then she agreed. I rechecked him with her, and she noticed before I did that his hands had unclenched.
+    In my practicum, a wife stopped us at the door over this. Her husband couldn't speak, but he was moaning
+    and his breathing was labored. We repositioned him, and I asked what worried her. Her sister had died an
+    hour after a dose. I said I'd be frightened too, and explained that the ordered amount relieves air hunger
+    and that his disease was what was ending his life. She wanted to hear it from the provider, so I called
+    immediately. Then she agreed. I rechecked him with her, and she noticed before I did that his hands had
+    unclenched.
   residency: >-
-    I'd assess his pain and breathing, sit him up, and ask her to tell me about her fear. I'd explain that morphine used as ordered treats the distress and isn't there to hasten anything, and I'd bring in my preceptor and the provider quickly so he isn't waiting. I had the same fear as a student. I hesitated over a comfort dose, and my instructor made me say why, then went through the evidence with me. In residency I'd like to hear how seasoned hospice nurses word this, and practice until a family can't hear any doubt in my voice.
+    I'd assess his pain and breathing, sit him up, and ask her to tell me about her fear. I'd explain that
+    morphine used as ordered treats the distress and isn't there to hasten anything, and I'd bring in my
+    preceptor and the provider quickly so he isn't waiting. I had the same fear as a student. I hesitated over
+    a comfort dose, and my instructor made me say why, then went through the evidence with me. In residency
+    I'd like to hear how seasoned hospice nurses word this, and practice until a family can't hear any doubt
+    in my voice.
   experienced: >-
-    On one home visit, I found a man struggling and the comfort kit unopened. He nodded when I asked if he wanted relief. His son had lost a brother to an overdose and couldn't touch the bottle. I told him I understood, and explained how a measured dose for breathlessness differs, and that the cancer was what was taking his father. I gave it as ordered and stayed until he eased. Then I worked out a simpler schedule with our physician, taught a niece to give it, and brought in our social worker. He died comfortably five days later.
+    On one home visit, I found a man struggling and the comfort kit unopened. He nodded when I asked if he
+    wanted relief. His son had lost a brother to an overdose and couldn't touch the bottle. I told him I
+    understood, and explained how a measured dose for breathlessness differs, and that the cancer was what was
+    taking his father. I gave it as ordered and stayed until he eased. Then I worked out a simpler schedule
+    with our physician, taught a niece to give it, and brought in our social worker. He died comfortably five
+    days later.
 makeover:
   weak: >-
-    A lot of families have that misconception. I'd let her know that the doctor ordered it and that it's standard in hospice, and I'd give her our booklet. It's an emotional time, so I'd give her some space and check back to see how she felt.
+    A lot of families have that misconception. I'd let her know that the doctor ordered it and that it's
+    standard in hospice, and I'd give her our booklet. It's an emotional time, so I'd give her some space and
+    check back to see how she felt.
   improved: >-
-    He's uncomfortable now, so I'd assess him, ask what he wants if he's able to answer, and reposition him. Then I'd sit with his daughter and ask what she's afraid will happen. I'd tell her many families worry about that, and that the ordered dose eases pain and breathing while the illness takes its own course. The booklet can come later. I'd offer to stay after giving it and recheck him with her. If she still couldn't agree, I'd phone the hospice provider from the room so that he isn't left waiting.
+    He's uncomfortable now, so I'd assess him, ask what he wants if he's able to answer, and reposition him.
+    Then I'd sit with his daughter and ask what she's afraid will happen. I'd tell her many families worry
+    about that, and that the ordered dose eases pain and breathing while the illness takes its own course. The
+    booklet can come later. I'd offer to stay after giving it and recheck him with her. If she still couldn't
+    agree, I'd phone the hospice provider from the room so that he isn't left waiting.
 rubric:
   - id: comfort
     label: Keeps the patient at the center

@@ -1,9 +1,26 @@
-prompt: Your patient had chemotherapy ten days ago and her neutrophil count is very low. Her temperature is now 101, but she says she feels fine. What do you do?
+prompt: >-
+  Your patient had chemotherapy ten days ago and her neutrophil count is very low. Her temperature is now 101,
+  but she says she feels fine. What do you do?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I treat it as an emergency, however good she looks. With so few neutrophils, fever may be the only sign of infection she can produce, and she could be septic in a couple of hours. I'd get full vitals, check her mental status, and look quickly for a source at her central line, mouth, lungs and skin. I'd tell my charge nurse and call the provider right away with her temperature, her count and her allergies. I'd expect orders for blood cultures, from the line and a vein per policy, a lactate and broad-spectrum antibiotics. Cultures go first, but the antibiotic needs to be running within the hour, so I wouldn't hold it for a urine sample or an X-ray. I wouldn't just give acetaminophen and recheck, and nothing goes rectally. I'd explain to her why we're hurrying, then repeat her vitals often. If her pressure dropped or she got confused, I'd call a rapid response.
+  I treat it as an emergency, however good she looks. With so few neutrophils, fever may be the only sign of
+  infection she can produce, and she could be septic in a couple of hours. I'd get full vitals, check her
+  mental status, and look quickly for a source at her central line, mouth, lungs and skin. I'd tell my charge
+  nurse and call the provider right away with her temperature, her count and her allergies. I'd expect orders
+  for blood cultures, from the line and a vein per policy, a lactate and broad-spectrum antibiotics. Cultures
+  go first, but the antibiotic needs to be running within the hour, so I wouldn't hold it for a urine sample
+  or an X-ray. I wouldn't just give acetaminophen and recheck, and nothing goes rectally. I'd explain to her
+  why we're hurrying, then repeat her vitals often. If her pressure dropped or she got confused, I'd call a
+  rapid response.
 sharper: >-
-  I write down the time of that temperature, because she needs antibiotics within sixty minutes of it. She has almost nothing to fight with, so feeling fine doesn't reassure me. In the first ten minutes I get full vitals, check her thinking, her line, mouth and lungs, and call the provider. By twenty, my charge nurse has someone covering my other patients and I'm drawing the ordered cultures. I phone pharmacy myself and say, "This is a neutropenic fever, and I need it by half past," since the hour usually gets lost with an order sitting in a queue. If the X-ray or the urine isn't done, the antibiotic goes in anyway. Then I'm back for frequent vitals, because she can still crash after that first dose, and a falling pressure or new confusion gets a rapid response.
+  I write down the time of that temperature, because she needs antibiotics within sixty minutes of it. She has
+  almost nothing to fight with, so feeling fine doesn't reassure me. In the first ten minutes I get full
+  vitals, check her thinking, her line, mouth and lungs, and call the provider. By twenty, my charge nurse has
+  someone covering my other patients and I'm drawing the ordered cultures. I phone pharmacy myself and say,
+  "This is a neutropenic fever, and I need it by half past," since the hour usually gets lost with an order
+  sitting in a queue. If the X-ray or the urine isn't done, the antibiotic goes in anyway. Then I'm back for
+  frequent vitals, because she can still crash after that first dose, and a falling pressure or new confusion
+  gets a rapid response.
 sharperMove: It runs the answer against a sixty-minute clock and names the step where the time is usually lost.
 avoid:
   - trap: Giving acetaminophen and rechecking in an hour
@@ -14,18 +31,41 @@ avoid:
     panelHears: You are preventing an infection that she already has.
 versions:
   student: >-
-    I'd tell her nurse immediately, in person, before I took anyone else's vitals. When I was a tech on a cancer floor, a man with low counts had a temperature just over our limit and blamed his blankets. I knew that for him a fever could turn into sepsis quickly, so I got the rest of his vitals and interrupted the nurse in report. I fetched culture bottles and a pump, and rechecked his pressure as often as she asked. His cultures were drawn and his antibiotic was running in under an hour.
+    I'd tell her nurse immediately, in person, before I took anyone else's vitals. When I was a tech on a
+    cancer floor, a man with low counts had a temperature just over our limit and blamed his blankets. I knew
+    that for him a fever could turn into sepsis quickly, so I got the rest of his vitals and interrupted the
+    nurse in report. I fetched culture bottles and a pump, and rechecked his pressure as often as she asked.
+    His cultures were drawn and his antibiotic was running in under an hour.
   newGrad: >-
-    I had this in my practicum, with a woman with leukemia who was sitting up doing a crossword. Her temperature was up and her pulse was a little fast. I knew that was an emergency for her, so I checked her port and mouth, listened to her lungs, and told my preceptor and called the provider. We drew both sets of cultures and hung the antibiotic at forty minutes. I kept cycling her pressure, and when it slid, we called a rapid response. She did fine, but I won't forget how well she looked at the start.
+    I had this in my practicum, with a woman with leukemia who was sitting up doing a crossword. Her
+    temperature was up and her pulse was a little fast. I knew that was an emergency for her, so I checked her
+    port and mouth, listened to her lungs, and told my preceptor and called the provider. We drew both sets of
+    cultures and hung the antibiotic at forty minutes. I kept cycling her pressure, and when it slid, we
+    called a rapid response. She did fine, but I won't forget how well she looked at the start.
   residency: >-
-    That's sepsis until we know otherwise. I'd get vitals, look her over for a source, and have my preceptor with me as I called the provider, aiming for cultures and then antibiotics inside an hour. In simulation I recognized it right away and still missed the hour, because I did everything myself and waited on a urine sample. My instructor's feedback was to hand out tasks. Early in residency I'd want to get signed off on central line cultures and walk through your fever protocol, so my hands are as quick as my recognition.
+    That's sepsis until we know otherwise. I'd get vitals, look her over for a source, and have my preceptor
+    with me as I called the provider, aiming for cultures and then antibiotics inside an hour. In simulation I
+    recognized it right away and still missed the hour, because I did everything myself and waited on a urine
+    sample. My instructor's feedback was to hand out tasks. Early in residency I'd want to get signed off on
+    central line cultures and walk through your fever protocol, so my hands are as quick as my recognition.
   experienced: >-
-    I start our neutropenic fever protocol on the spot, since she can go into shock while still chatting. With my last one, I assessed her and drew cultures while a colleague called pharmacy and the aide cycled pressures. I told the provider her line site was tender and that she'd had a resistant organism before, and recommended broader coverage. Antibiotics were in at thirty-five minutes, and she stayed out of the ICU. Our unit used to average well over an hour. I audited the delays and got first doses stocked on the floor, and now we rarely miss.
+    I start our neutropenic fever protocol on the spot, since she can go into shock while still chatting. With
+    my last one, I assessed her and drew cultures while a colleague called pharmacy and the aide cycled
+    pressures. I told the provider her line site was tender and that she'd had a resistant organism before,
+    and recommended broader coverage. Antibiotics were in at thirty-five minutes, and she stayed out of the
+    ICU. Our unit used to average well over an hour. I audited the delays and got first doses stocked on the
+    floor, and now we rarely miss.
 makeover:
   weak: >-
-    Chemo patients have weak immune systems, so I'd want to watch that closely. I'd make sure she was on neutropenic precautions, with good handwashing and no sick visitors. I'd encourage fluids, and I'd let the doctor know about the temperature and see what they wanted to do.
+    Chemo patients have weak immune systems, so I'd want to watch that closely. I'd make sure she was on
+    neutropenic precautions, with good handwashing and no sick visitors. I'd encourage fluids, and I'd let the
+    doctor know about the temperature and see what they wanted to do.
   improved: >-
-    Her immune system is so weak that this fever could be the start of sepsis, so it can't wait. I'd take a full set of vitals, check her line, mouth and lungs, and call the provider immediately, with my charge nurse in the loop. I'd ask for orders for blood cultures and antibiotics, draw the cultures first, and have the antibiotic going within an hour. Handwashing and precautions continue, of course. I'd keep rechecking her pressure and alertness, and call a rapid response if either one slipped.
+    Her immune system is so weak that this fever could be the start of sepsis, so it can't wait. I'd take a
+    full set of vitals, check her line, mouth and lungs, and call the provider immediately, with my charge
+    nurse in the loop. I'd ask for orders for blood cultures and antibiotics, draw the cultures first, and
+    have the antibiotic going within an hour. Handwashing and precautions continue, of course. I'd keep
+    rechecking her pressure and alertness, and call a rapid response if either one slipped.
 rubric:
   - id: recognition
     label: Sees the emergency
