@@ -1,26 +1,22 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
   withGradleProperties,
   withPlugins,
+  XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
 const RULES_NAME = 'no_data_extraction';
-const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
-  .map((domain) => `<exclude domain="${domain}" path="."/>`)
-  .join('');
+const NOTHING = {
+  exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+    $: { domain, path: '.' },
+  })),
+};
 
 /** From Android 12, `allowBackup="false"` no longer stops a transfer to another phone. These rules do. */
-const RULES = `<?xml version="1.0" encoding="utf-8"?>
-<data-extraction-rules>
-  <cloud-backup>${EXCLUSIONS}</cloud-backup>
-  <device-transfer>${EXCLUSIONS}</device-transfer>
-</data-extraction-rules>
-`;
+const RULES = { 'data-extraction-rules': { 'cloud-backup': NOTHING, 'device-transfer': NOTHING } };
 
 /** AsyncStorage stops at 6 MB by default. This is a ceiling, and reserves nothing. */
 const STORAGE_MB = 256;
@@ -29,9 +25,8 @@ const withRulesFile: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, `${RULES_NAME}.xml`), RULES);
+      const path = `${mod.modRequest.platformProjectRoot}/app/src/main/res/xml/${RULES_NAME}.xml`;
+      await XML.writeXMLAsync({ path, xml: RULES });
       return mod;
     },
   ]);
