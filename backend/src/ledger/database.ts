@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, type SqliteStatement } from 'kysely';
 import pg from 'pg';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
@@ -16,7 +16,14 @@ async function openSqlite(dataDir: string): Promise<Database> {
   const file = new Sqlite(path.join(dataDir, 'ledger.sqlite'));
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = NORMAL');
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
+  const statements = new Map<string, SqliteStatement>();
+  const prepare = (sql: string): SqliteStatement => {
+    const statement = statements.get(sql) ?? file.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  };
+  const database = { prepare, close: () => file.close() };
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
   // Kysely runs SQLite's migrations outside a transaction.
   file.exec('begin immediate');
   await migrateOrClose(db);

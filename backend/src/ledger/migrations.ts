@@ -1,4 +1,4 @@
-import { type Kysely, type Migration, Migrator } from 'kysely';
+import { type Kysely, type Migration, Migrator, sql, SqliteAdapter } from 'kysely';
 import { StartupError } from '../startup-error';
 
 export interface Tables {
@@ -13,15 +13,18 @@ export interface Tables {
 /** One entry for each format version. A released entry never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   'format-001': {
-    async up({ schema }) {
-      await schema
+    async up(db) {
+      // Rows live in their key's index, which halves what SQLite writes.
+      const layout = db.getExecutor().adapter instanceof SqliteAdapter ? sql`without rowid` : sql``;
+      await db.schema
         .createTable('counts')
         .addColumn('account', 'text', (column) => column.notNull())
         .addColumn('period', 'text', (column) => column.notNull())
         .addColumn('used', 'integer', (column) => column.notNull())
         .addPrimaryKeyConstraint('counts_key', ['account', 'period'])
+        .modifyEnd(layout)
         .execute();
-      await schema
+      await db.schema
         .createTable('holds')
         .addColumn('account', 'text', (column) => column.notNull())
         .addColumn('id', 'text', (column) => column.notNull())
@@ -29,14 +32,16 @@ const MIGRATIONS: Record<string, Migration> = {
         .addColumn('replay', 'integer', (column) => column.notNull())
         .addColumn('expires_at', 'bigint', (column) => column.notNull())
         .addPrimaryKeyConstraint('holds_key', ['account', 'id'])
+        .modifyEnd(layout)
         .execute();
-      await schema
+      await db.schema
         .createTable('replays')
         .addColumn('account', 'text', (column) => column.notNull())
         .addColumn('digest', 'text', (column) => column.notNull())
         .addColumn('period', 'text', (column) => column.notNull())
         .addColumn('times_left', 'integer', (column) => column.notNull())
         .addPrimaryKeyConstraint('replays_key', ['account', 'digest'])
+        .modifyEnd(layout)
         .execute();
     },
   },

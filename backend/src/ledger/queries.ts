@@ -1,109 +1,57 @@
-import type { Claim } from './claim';
-import type { Database } from './database';
 import type { Tables } from './migrations';
+import { statement } from './statement';
 
+type CountKey = Omit<Tables['counts'], 'used'>;
 type Hold = Tables['holds'];
 type Replay = Tables['replays'];
 
-/** The row in `counts` for all free users together. No hash is this short. */
-const ALL_FREE_USERS = 'all-free';
-
-/**
- * Reads an account's count in each of the claim's periods. Being a write, it also makes every other transaction
- * on that account wait, on SQLite and PostgreSQL alike, so it must come first.
- */
-export async function lockCounts(db: Database, { account, periods }: Claim): Promise<Map<string, number>> {
-  const rows = await db
+/** Returns the new count. Being a write, it locks the row until the transaction ends, even when it adds 0. */
+export const addToCount = statement((db, { account, period, add }: CountKey & { add: number }) =>
+  db
     .insertInto('counts')
-    .values(periods.map((period) => ({ account, period, used: 0 })))
+    .values({ account, period, used: add })
     .onConflict((conflict) =>
-      conflict.columns(['account', 'period']).doUpdateSet((row) => ({ used: row.ref('counts.used') })),
+      conflict.columns(['account', 'period']).doUpdateSet((row) => ({ used: row('counts.used', '+', add) })),
     )
-    .returning(['period', 'used'])
-    .execute();
-  return new Map(rows.map(({ period, used }) => [period, used]));
-}
+    .returning('used'),
+);
 
-export async function readCount(db: Database, account: string, period: string): Promise<number> {
-  const row = await db
-    .selectFrom('counts')
-    .select('used')
-    .where('account', '=', account)
-    .where('period', '=', period)
-    .executeTakeFirst();
-  return row?.used ?? 0;
-}
+export const readCount = statement((db, { account, period }: CountKey) =>
+  db.selectFrom('counts').select('used').where('account', '=', account).where('period', '=', period),
+);
 
-/** Returns the new count. */
-export async function addToCount(db: Database, account: string, period: string): Promise<number> {
-  const row = await db
-    .insertInto('counts')
-    .values({ account, period, used: 1 })
-    .onConflict((conflict) =>
-      conflict.columns(['account', 'period']).doUpdateSet((row) => ({ used: row('counts.used', '+', 1) })),
-    )
-    .returning('used')
-    .executeTakeFirstOrThrow();
-  return row.used;
-}
-
-export const readFreeDay = (db: Database, day: string): Promise<number> => readCount(db, ALL_FREE_USERS, day);
-
-export const addToFreeDay = (db: Database, day: string): Promise<number> =>
-  addToCount(db, ALL_FREE_USERS, day);
-
-export function readLiveHolds(
-  db: Database,
-  account: string,
-  now: number,
-): Promise<Pick<Hold, 'digest' | 'replay'>[]> {
-  return db
+export const readLiveHolds = statement((db, { account, now }: { account: string; now: number }) =>
+  db
     .selectFrom('holds')
     .select(['digest', 'replay'])
     .where('account', '=', account)
-    .where('expires_at', '>', now)
-    .execute();
-}
+    .where('expires_at', '>', now),
+);
 
-export async function addHold(db: Database, hold: Hold): Promise<void> {
-  await db.insertInto('holds').values(hold).execute();
-}
+export const addHold = statement((db, { account, id, digest, replay, expires_at }: Hold) =>
+  db.insertInto('holds').values({ account, id, digest, replay, expires_at }),
+);
 
-export async function extendHold(db: Database, account: string, id: string, until: number): Promise<void> {
-  await db
-    .updateTable('holds')
-    .set({ expires_at: until })
-    .where('account', '=', account)
-    .where('id', '=', id)
-    .execute();
-}
+export const extendHold = statement(
+  (db, { account, id, expires_at }: Pick<Hold, 'account' | 'id' | 'expires_at'>) =>
+    db.updateTable('holds').set({ expires_at }).where('account', '=', account).where('id', '=', id),
+);
 
-export async function dropHold(db: Database, account: string, id: string): Promise<void> {
-  await db.deleteFrom('holds').where('account', '=', account).where('id', '=', id).execute();
-}
+export const dropHold = statement((db, { account, id }: Pick<Hold, 'account' | 'id'>) =>
+  db.deleteFrom('holds').where('account', '=', account).where('id', '=', id),
+);
 
-export async function dropExpiredHolds(db: Database, now: number): Promise<void> {
-  await db.deleteFrom('holds').where('expires_at', '<=', now).execute();
-}
+export const dropExpiredHolds = statement((db, { now }: { now: number }) =>
+  db.deleteFrom('holds').where('expires_at', '<=', now),
+);
 
-export async function readReplay(db: Database, { account, digest }: Claim): Promise<Replay | undefined> {
-  if (digest === null) return undefined;
-  return db
-    .selectFrom('replays')
-    .selectAll()
-    .where('account', '=', account)
-    .where('digest', '=', digest)
-    .executeTakeFirst();
-}
+export const readReplay = statement((db, { account, digest }: Pick<Replay, 'account' | 'digest'>) =>
+  db.selectFrom('replays').selectAll().where('account', '=', account).where('digest', '=', digest),
+);
 
-export async function saveReplay(db: Database, replay: Replay): Promise<void> {
-  await db
+export const saveReplay = statement((db, { account, digest, period, times_left }: Replay) =>
+  db
     .insertInto('replays')
-    .values(replay)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['account', 'digest'])
-        .doUpdateSet({ period: replay.period, times_left: replay.times_left }),
-    )
-    .execute();
-}
+    .values({ account, digest, period, times_left })
+    .onConflict((conflict) => conflict.columns(['account', 'digest']).doUpdateSet({ period, times_left })),
+);
