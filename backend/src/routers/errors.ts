@@ -16,7 +16,7 @@ export function failureOf(error: unknown, log: Log): Failure {
   if (error instanceof ReviewError) return error;
   const { code, statusCode = 500 } = Object(error) as Partial<FastifyError>;
   if (statusCode === 413) return { code: 'too_large', message: 'The body can be up to 64 KB.' };
-  if (code?.startsWith('FST_ERR_CTP'))
+  if (String(code).startsWith('FST_ERR_CTP'))
     return { code: 'invalid_request', message: 'The body must be JSON, sent as application/json.' };
   if (statusCode < 500) return { code: 'invalid_request', message: 'The request could not be read.' };
   log(`Unexpected ${describeWithoutMessage(error)}`);
