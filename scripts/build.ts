@@ -16,9 +16,9 @@ await buildIfChanged(
 
 await buildIfChanged(
   {
-    inputs: ['frontend', ...COMMON],
+    inputs: ['frontend', 'package.json', ...COMMON],
     settings: Object.entries(process.env)
-      .filter(([name]) => /^(?:EXPO_PUBLIC|APP)_/.test(name))
+      .filter(([name]) => /^(?:EXPO_PUBLIC|APP|REPORT|PRO)_/.test(name))
       .sort(),
     output: 'dist/web',
     stamp: '.cache/build/web',
