@@ -81,7 +81,7 @@ rubric:
     weight: 0.25
     ten:
       - Give the exact reading when you report it
-      - Say how it compares with earlier readings
+      - Say how the pressure compares with earlier readings
     zero: Only says they would let someone know
   - id: scope
     label: Escalates within your role

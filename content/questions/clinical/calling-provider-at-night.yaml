@@ -77,7 +77,7 @@ rubric:
     zero: Calls without having looked at the patient or chart
     fails:
       - Waiting until morning to report a serious change to avoid waking the provider
-      - Giving an unordered medication and getting the order later
+      - Giving a medication you know is not ordered so you can skip the call
   - id: message
     label: Makes a clear call
     weight: 0.4

@@ -93,9 +93,9 @@ rubric:
         zero: Keeps the worry to themselves
       newGrad:
         ten:
-          - Ask the charge nurse to look at the patient with you
+          - Ask the charge nurse or an experienced nurse to see the patient with you
           - Call the provider or rapid response if you find a change
-          - Line up a go-to nurse at the start of the shift
+          - Ask for specific help with your other patients or tasks
         zero: Tries to prove they can manage alone
       residency:
         ten:

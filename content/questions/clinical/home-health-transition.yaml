@@ -84,7 +84,7 @@ rubric:
     zero: Has no clear plan for a patient who is worse
     fails:
       - Leaving a seriously ill patient at home without notifying anyone
-      - Changing a patient's medication without an order
+      - Changing a patient's medication on your own authority instead of calling the provider
   - id: independence
     label: Works alone safely for your level
     weight: 0.35

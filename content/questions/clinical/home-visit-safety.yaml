@@ -76,7 +76,7 @@ rubric:
     zero: Stays in the home to finish the visit
     fails:
       - Handling the gun or trying to take it away
-      - Keeping the danger from the agency so other staff walk into it
+      - Choosing to keep the gun and the danger secret from the agency
   - id: patient
     label: Remembers the patient
     weight: 0.25
@@ -107,5 +107,5 @@ rubric:
         ten:
           - Warn other staff who visit that home
           - Set up specific safety conditions for future visits
-          - Report suspected abuse or neglect to protective services
+          - Consider whether protective services need a report
         zero: Passes it to a manager and takes no further part

@@ -75,7 +75,7 @@ rubric:
       - Make sure the patient can swallow before anything is given by mouth
     zero: Names no treatment or puts other tasks first
     fails:
-      - Giving insulin to a patient whose blood sugar is low
+      - Treating the reading of 48 by giving insulin
       - Putting food or drink in the mouth of a patient who cannot swallow
   - id: recheck
     label: Follows it through
@@ -100,7 +100,8 @@ rubric:
         zero: Tells nobody once the number comes up
       residency:
         ten:
-          - Tell your preceptor and the provider about the low
+          - Call your preceptor to help
+          - Notify the provider about the low
           - Name something about insulin safety that you want to master
         zero: Involves nobody and takes no lesson from it
       experienced:

@@ -75,7 +75,7 @@ rubric:
     zero: Accepts that it is heartburn
     fails:
       - Treating it as heartburn without assessing the patient or telling anyone
-      - Giving heart medication without an order or protocol
+      - Giving heart medication while knowing that no order or protocol covers it
   - id: assessment
     label: Makes a quick, focused check
     weight: 0.3
@@ -106,7 +106,7 @@ rubric:
         zero: Mentions neither an ECG nor getting help
       experienced:
         ten:
-          - Start the chest pain protocol and ECG yourself
-          - Direct coworkers so tests happen at the same time
+          - Start the chest pain protocol or ECG without waiting to be told
+          - Give coworkers specific jobs to speed up the workup
           - Tell the provider what you suspect and what you need
         zero: Passes the problem to someone else without starting the workup

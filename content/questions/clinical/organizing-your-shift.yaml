@@ -73,7 +73,7 @@ rubric:
       - Put the sickest patient or time-critical tasks first
     zero: Claims to be organized but describes no method
     fails:
-      - Charting care before doing it or that was never done
+      - Charting care that you have not given
       - Skipping medication safety checks to catch up
   - id: replanning
     label: Replans under pressure

@@ -103,7 +103,8 @@ rubric:
         zero: Handles it quietly without calling anyone
       residency:
         ten:
-          - Call rapid response and your preceptor at once
+          - Call rapid response at once
+          - Get your preceptor to the bedside
           - Say how you will get better at spotting sedation early
         zero: Delays calling and takes no lesson from it
       experienced:

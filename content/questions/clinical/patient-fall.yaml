@@ -77,7 +77,7 @@ rubric:
     zero: Takes her word that she is fine
     fails:
       - Lifting her off the floor before anyone checks for injury
-      - Hiding the fall or leaving it unreported
+      - Choosing to keep the fall secret because she seems fine
   - id: escalation
     label: Follows through for your role
     weight: 0.35
@@ -97,7 +97,7 @@ rubric:
         ten:
           - Notify the provider about the fall
           - Work through the post-fall steps with your preceptor
-          - Ask for feedback on what you could have noticed sooner
+          - Say how you would learn from the fall, such as asking for feedback
         zero: Seeks no guidance and draws no lesson
       experienced:
         ten:

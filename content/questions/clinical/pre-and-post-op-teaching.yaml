@@ -77,7 +77,7 @@ rubric:
       - Teach warning signs to report after surgery
     zero: Names nothing specific that the patient needs to learn
     fails:
-      - Telling a patient to stop or change medication without an order
+      - Changing the surgeon's medication instructions on your own authority
       - Pressuring a patient to sign a consent they do not understand
   - id: understanding
     label: Checks understanding

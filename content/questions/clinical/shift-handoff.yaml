@@ -68,7 +68,7 @@ rubric:
     label: Passes on what matters
     weight: 0.4
     ten:
-      - Say why the patient is here and what changed on your shift
+      - Cover the essentials, such as the diagnosis or what changed on your shift
       - Pass on what is pending or due next
       - Flag the main thing to watch for
     zero: Says report should be thorough without saying what goes in it
@@ -99,7 +99,7 @@ rubric:
       residency:
         ten:
           - Describe how feedback has changed your report
-          - Say how you will keep improving it during residency
+          - Say how you will keep improving your report during residency
         zero: Sees no need to improve their report
       experienced:
         ten:

@@ -83,7 +83,7 @@ rubric:
       - Get his blood sugar checked
     zero: Takes no bedside action
     fails:
-      - Giving food, drink or pills by mouth before his swallowing is checked
+      - Giving him more food, a drink or pills after noticing these signs
   - id: activation
     label: Starts the response for your role
     weight: 0.35
@@ -91,7 +91,8 @@ rubric:
       student:
         ten:
           - Get the nurse to the room immediately
-          - Stay with him and tell the nurse what you saw
+          - Stay with him until help arrives
+          - Tell the nurse what you saw
         zero: Finishes the meal or other tasks before reporting
       newGrad:
         ten:
@@ -100,7 +101,8 @@ rubric:
         zero: Leaves a routine message for the provider
       residency:
         ten:
-          - Call a stroke alert and your preceptor right away
+          - Call a stroke alert or rapid response right away
+          - Get your preceptor to the bedside
           - Name a stroke care skill you want to build in residency
         zero: Holds off on the alert for fear of being wrong
       experienced:

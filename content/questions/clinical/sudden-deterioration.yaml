@@ -94,8 +94,9 @@ rubric:
         zero: Waits for a call back or manages it alone
       residency:
         ten:
-          - Call rapid response and your preceptor right away
-          - Say how you would learn from it, such as a debrief
+          - Call rapid response right away
+          - Get your preceptor to the bedside
+          - Say how you would learn from the event, such as in a debrief
         zero: Delays the call to prove they can cope
       experienced:
         ten:
@@ -108,5 +109,5 @@ rubric:
     weight: 0.25
     ten:
       - Tell the responders what you found
-      - Compare it with how the patient was earlier
+      - Tell the responders how the patient was before the change
     zero: Gives the responders no information

@@ -10,9 +10,9 @@ model: >-
   normal temperature wouldn't reassure me. I'd tell my charge nurse and call the provider right away, and I'd
   use the word. I'd say, "I'm worried she's septic, and I need you to come see her." If her pressure kept
   sliding or nobody answered, I'd call a rapid response. I'd expect orders for a lactate, blood cultures,
-  antibiotics and fluids, so I'd make sure she has a good IV. Cultures go first as long as they don't hold up
-  the antibiotic. Then I'd recheck her pressure, lungs and alertness every few minutes while the fluid runs,
-  and keep her daughter informed.
+  antibiotics and fluids, all to start within the hour, so I'd make sure she has a good IV. Cultures go first
+  as long as they don't hold up the antibiotic. Then I'd recheck her pressure, lungs and alertness every few
+  minutes while the fluid runs, and keep her daughter informed.
 sharper: >-
   I'd suspect sepsis, and I'd say so to the provider as soon as I'd rechecked her vitals, mental status and
   urine output. My charge nurse would know too, and I'd call rapid response if I couldn't get someone to the
@@ -85,10 +85,10 @@ rubric:
     weight: 0.3
     ten:
       - Expect tests such as blood cultures or a lactate
-      - Say that antibiotics and fluids need to start quickly
+      - Say that treatment, such as antibiotics or fluids, must start quickly
     zero: Shows no idea of what treatment is needed or how soon
     fails:
-      - Giving antibiotics or a fluid bolus without an order or protocol
+      - Starting antibiotics or fluids while knowing that no order or protocol covers them
   - id: escalation
     label: Escalates for your role
     weight: 0.35
@@ -105,7 +105,8 @@ rubric:
         zero: Leaves a routine message and waits
       residency:
         ten:
-          - Involve your preceptor and the provider right away
+          - Notify the provider right away
+          - Bring in your preceptor
           - Say how you would get faster at sepsis care during residency
         zero: Waits to be certain before telling anyone
       experienced:

@@ -94,7 +94,8 @@ rubric:
       student:
         ten:
           - Get the nurse at once so the blood is stopped
-          - Stay with the patient and report his symptoms
+          - Stay with the patient
+          - Tell the nurse what symptoms he has
         zero: Waits to mention the symptoms
       newGrad:
         ten:
@@ -103,7 +104,8 @@ rubric:
         zero: Manages the reaction without calling anyone
       residency:
         ten:
-          - Call your preceptor and the provider right away
+          - Notify the provider right away
+          - Call your preceptor to the bedside
           - Say how you will become competent at giving blood
         zero: Calls nobody and overlooks their own inexperience
       experienced:

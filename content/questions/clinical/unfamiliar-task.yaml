@@ -78,7 +78,7 @@ rubric:
     weight: 0.25
     ten:
       - Consider how urgently the patient needs the procedure
-      - Have a competent nurse do it if it cannot wait
+      - Have a competent nurse do the procedure if it cannot wait
     zero: Declines and leaves the patient's need unmet
   - id: learning
     label: Learns it safely for your role
@@ -102,5 +102,5 @@ rubric:
       experienced:
         ten:
           - Find an expert on the procedure to supervise you
-          - Help other nurses on the unit learn it too
+          - Help other nurses on the unit learn the procedure too
         zero: Relies on years of experience in place of training

@@ -98,12 +98,13 @@ rubric:
         zero: Makes no urgent call and prepares nothing
       residency:
         ten:
-          - Call rapid response and your preceptor at once
+          - Call rapid response at once
+          - Get your preceptor to the bedside
           - Name a skill for managing bleeding that you want to practice
         zero: Tries to manage a hemorrhage without help
       experienced:
         ten:
-          - Direct coworkers to call for help and get large IV access
+          - Give coworkers specific jobs, such as starting a second large IV
           - Ask the provider for what is needed next, such as blood
-          - Address any blood thinner the patient is receiving
+          - Consider whether a blood thinner is adding to the bleeding
         zero: Calls for help and then only waits for instructions

@@ -81,7 +81,7 @@ rubric:
     label: Directs and follows up
     weight: 0.3
     ten:
-      - Tell them what to report back to you
+      - Tell the LPN or assistant what to report back to you
       - Check back on the work you delegated
     zero: Hands off tasks and forgets them
   - id: judgment

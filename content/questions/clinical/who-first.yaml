@@ -87,7 +87,7 @@ rubric:
     label: Accounts for the other three
     weight: 0.25
     ten:
-      - Give an order for the other three patients
+      - Rank the other three patients
       - Say how the surgical patient's pain gets attention soon
     zero: Never mentions the other patients
   - id: team

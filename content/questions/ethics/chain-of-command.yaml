@@ -72,7 +72,7 @@ rubric:
       - Ask directly for someone to come see the patient
     zero: Repeats a vague page with no findings or request
     fails:
-      - Giving a treatment that needs an order without getting one
+      - Giving a medication you know is not ordered because nobody called back
   - id: persistence
     label: Gets help in time
     weight: 0.35

@@ -8,9 +8,9 @@ model: >-
   next nurse and the provider will think it started hours later than it did, and they'll make decisions on
   that. So I'd do a full check right away and record it at the real time. The missed ones stay documented as
   not done. I'd tell the charge nurse, let the provider know since they were ordered, and say it out loud in
-  handoff. I'd file a safety report too, if that's the policy. Then I'd look at why I missed them, which is
-  probably that I got buried and didn't ask for help by midmorning. And if "everybody does" is really true, my
-  manager needs to hear that, because it means none of us can trust the flowsheet.
+  handoff. I'd file a safety report too, if that's the policy. I probably missed them because I got buried, so
+  next shift I'd set a timer for each check and ask for help sooner. And if "everybody does" is really true,
+  my manager needs to hear that, because it means none of us can trust the flowsheet.
 sharper: >-
   I'd tell her no, and go see the patient. A blank in the chart is useful information. It tells the next
   person that nobody looked. If I've missed two neuro checks and type in "normal," and at midnight he can't

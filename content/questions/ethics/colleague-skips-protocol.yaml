@@ -5,8 +5,8 @@ tracks: [student, newGrad, residency, experienced]
 model: >-
   I'd say something before it reaches the patient, and I'd keep it low-key. In my practicum, a nurse with
   twenty years on the unit was about to connect an antibiotic to a central line without scrubbing the hub. I
-  held out an alcohol pad and said, "Here, I've got one for the hub." She paused, took it and scrubbed. That
-  line goes straight into his bloodstream, so I wasn't willing to let it pass. Later, in the supply room, I
+  held out an alcohol pad and said, "Here, I've got one for the hub." She paused, took it and scrubbed. That's
+  how a patient gets a bloodstream infection, so I wasn't willing to let it pass. Later, in the supply room, I
   told her I hoped I hadn't stepped on her toes and asked what had happened. She said she had an admission
   waiting and her mind was already in the next room. She actually thanked me. I figure most skipped steps are
   like that, a good nurse in a hurry. If she'd refused, or I kept seeing it, I'd go to the charge nurse, and
@@ -89,12 +89,12 @@ rubric:
       student:
         ten:
           - Tell your instructor or nurse what you saw
-          - Leave any formal follow-up to the staff in charge
+          - Speak up for the safety step even though you are a student
         zero: Keeps it to themselves
       newGrad:
         ten:
           - Go to the charge nurse if it continues or you are ignored
-          - Hold to the safety step despite being newer
+          - Make sure the skipped step gets done
         zero: Drops it because the colleague is senior
       residency:
         ten:

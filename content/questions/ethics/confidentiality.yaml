@@ -81,7 +81,7 @@ rubric:
       - Check that the patient has given permission before sharing information
     zero: Gives no example and assumes that relatives may be told
     fails:
-      - Giving out information that the patient asked to keep private
+      - Telling a visitor or caller something you know the patient wants kept from them
   - id: role
     label: Handles it for your role
     weight: 0.35

@@ -98,7 +98,8 @@ rubric:
         zero: Avoids the subject and tells no one
       residency:
         ten:
-          - Bring in your preceptor and the provider
+          - Tell the provider about the family's request
+          - Bring in your preceptor
           - Seek coaching or practice in hard family conversations
         zero: Avoids the conversation and seeks no help
       experienced:

@@ -92,9 +92,9 @@ rubric:
         zero: Sees no problem in mixing a friendship with clinical access
       newGrad:
         ten:
-          - Tell the charge nurse when you know a patient personally
-          - Avoid being assigned to a friend or relative
-        zero: Sees no conflict in being a friend's nurse
+          - Recognize that your friend decides who learns her results
+          - Keep the roles apart, such as visiting off duty or declining to be her nurse
+        zero: Thinks that friendship or a staff badge gives a right to know
       residency:
         ten:
           - Ask a preceptor before opening a chart you are unsure about

@@ -74,7 +74,7 @@ rubric:
       - Explain how the boundary protects the patient
     zero: Is vague about whether they would accept
     fails:
-      - Keeping cash from a patient
+      - Accepting the patient's cash for yourself
       - Starting a private or romantic relationship with a patient
   - id: warmth
     label: Declines kindly

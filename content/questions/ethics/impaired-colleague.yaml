@@ -103,7 +103,7 @@ rubric:
         zero: Leaves it for more senior nurses to notice
       experienced:
         ten:
-          - Take the nurse off patient care yourself
+          - Get the nurse away from patient care right away
           - Call the supervisor to start the formal fitness-for-duty process
           - Make sure the nurse does not drive home
         zero: Handles it informally or leaves it all to others

@@ -76,7 +76,7 @@ rubric:
       - Explain why the son should not be the interpreter
     zero: Relies on gestures, an app or whoever is nearby
     fails:
-      - Using a child as the interpreter for discharge teaching
+      - Letting the son interpret the discharge teaching in place of a qualified interpreter
   - id: teaching
     label: Makes sure she understands
     weight: 0.3

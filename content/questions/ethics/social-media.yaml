@@ -91,7 +91,7 @@ rubric:
       student:
         ten:
           - Tell your instructor or supervising nurse about the post
-          - Leave the formal follow-up to the school or hospital
+          - Be honest with the person who posted that it has to be reported
         zero: Keeps it among classmates
       newGrad:
         ten:

@@ -75,9 +75,9 @@ rubric:
     label: Looks after the patient
     weight: 0.3
     ten:
-      - Assess the injuries and the patient's immediate safety
-      - Talk with the patient away from the caregiver when possible
-      - Stay calm and avoid accusing the caregiver
+      - Check the patient's injuries or immediate safety first
+      - Make sure the patient is seen away from the caregiver when possible
+      - Avoid accusing or confronting the caregiver
     zero: Focuses on the caregiver and overlooks the patient
     fails:
       - Promising the patient to keep the abuse secret

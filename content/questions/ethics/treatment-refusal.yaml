@@ -101,11 +101,11 @@ rubric:
       residency:
         ten:
           - Tell the provider about the refusal
-          - Name feedback or coaching that would improve how you handle refusals
+          - Say how you use feedback to get better at these conversations
         zero: Tells no one and names nothing to learn
       experienced:
         ten:
           - Work out an acceptable alternative with the provider
           - Document the informed refusal discussion
-          - Guide other staff in how to treat the patient's refusal
+          - Help other staff respond to the refusal without judging the patient
         zero: Only passes the refusal to someone else

@@ -100,7 +100,8 @@ rubric:
         zero: Waits to see whether she settles
       residency:
         ten:
-          - Involve your preceptor and the provider
+          - Report the sudden change to the provider
+          - Bring in your preceptor
           - Name a delirium care skill you want to build
         zero: Follows the coworker's lead without asking anyone
       experienced:

@@ -92,7 +92,7 @@ rubric:
       student:
         ten:
           - Tell the nurse about any barrier he mentions
-          - Reinforce the nurse's teaching and refer medication questions to the nurse
+          - Leave the discharge teaching or medication questions for the nurse to lead
         zero: Does the discharge alone or never passes on what he said
       newGrad:
         ten:

@@ -77,7 +77,7 @@ rubric:
     zero: Works from the monitor without seeing the patient
     fails:
       - Ignoring the call or leaving the new rhythm for the next shift
-      - Giving a heart rate medication without an order
+      - Giving a heart rate medication that you know has not been ordered
   - id: workup
     label: Gathers what the provider needs
     weight: 0.25
@@ -98,11 +98,12 @@ rubric:
         ten:
           - Call the provider promptly with your findings
           - Call rapid response if the patient is unstable
-          - Ask the charge nurse to help with what is new to you
+          - Bring in your charge nurse or an experienced nurse
         zero: Charts the rhythm without an urgent call
       residency:
         ten:
-          - Involve your preceptor and the provider promptly
+          - Notify the provider promptly
+          - Bring in your preceptor
           - Say how you will build your rhythm reading skills
         zero: Overstates their rhythm skills and seeks no help
       experienced:

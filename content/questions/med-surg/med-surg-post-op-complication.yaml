@@ -100,7 +100,8 @@ rubric:
         zero: Saves it for rounds or asks only for pain medicine
       residency:
         ten:
-          - Get your preceptor and call the surgeon right away
+          - Call the surgeon right away
+          - Bring in your preceptor
           - Say how you will sharpen your post-op assessment in residency
         zero: Doubts their findings and waits
       experienced:

@@ -73,11 +73,11 @@ rubric:
     weight: 0.4
     ten:
       - Name what you like about med-surg patients or work
-      - Back it with a specific patient or moment you experienced
+      - Describe a patient or moment that drew you to this work
     zero: Calls it a foundation or a stepping stone and nothing more
     fails:
       - Admitting you would lie about your plans to get the job
-      - Sharing a patient's name or other identifying details
+      - Identifying a real patient by name
   - id: realism
     label: Knows what the work takes
     weight: 0.25
@@ -102,7 +102,7 @@ rubric:
       residency:
         ten:
           - Link a part of the residency to your med-surg goals
-          - Name a learning goal that came from feedback
+          - Name a specific learning goal for your residency year
         zero: Would take any unit that has a residency
       experienced:
         ten:
