@@ -39,8 +39,8 @@ versions:
   newGrad: >-
     As the nurse, I'm the one that number gets reported to, and I'd go right away. I'd confirm it manually,
     check pulse, alertness and skin, and look for a reason, like bleeding, fever or a recent medication. In my
-    practicum it was a man who'd had diarrhea all night and then taken his usual pills. I kept him in bed,
-    told my preceptor, and called the provider with the trend. We gave the fluids that were ordered and
+    practicum it was a man who'd had diarrhea all night and then taken his usual pills. I kept him in bed and
+    told my preceptor, and we called the provider with the trend. We gave the fluids that were ordered and
     rechecked every fifteen minutes. If he'd been confused or still dropping, I'd have called rapid response.
   residency: >-
     When I was an extern, my job with a pressure like that was to recheck it and get the nurse fast. As a

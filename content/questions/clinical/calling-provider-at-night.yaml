@@ -26,7 +26,7 @@ avoid:
   - trap: Opening with a long apology for waking them
     panelHears: You may put off the next call, and this one already sounds optional.
   - trap: Saying you'd use SBAR without showing what you'd say
-    panelHears: You know the letters, and they still don't know if you can make the call.
+    panelHears: You know the letters, but you may not be able to make the call.
   - trap: Reporting numbers and asking for nothing
     panelHears: You'll be told to keep monitoring, and you'll accept it.
 versions:
@@ -37,12 +37,11 @@ versions:
     his vitals written down, and she used them when she phoned. She let me listen on speaker, and I noticed
     she repeated every order back before hanging up.
   newGrad: >-
-    I'd see the patient, get vitals, and jot down three lines and my request. On my night practicum, my first
-    call fell apart when the doctor asked for a potassium and I wasn't logged in. For the next one I had the
-    chart open and ran it by the charge nurse. I said, "My patient had a colon resection yesterday, and she's
-    made almost no urine in four hours. Her pulse is up to 112 and the catheter's not blocked. Could you
-    evaluate her?" I read back the orders. If nobody had answered, the charge nurse and I would've called the
-    attending.
+    I'd see the patient, get vitals, and jot down three lines and my request. On my night practicum, I watched
+    a call fall apart because nobody could find the potassium, so I log in before I dial. I'd run it by the
+    charge nurse, then say something like, "My patient had a hysterectomy yesterday, and she's made almost no
+    urine in four hours. Her pulse is up to 112 and the catheter's not blocked. Could you evaluate her?" I'd
+    read back the orders. If nobody answered, the charge nurse and I would call the attending.
   residency: >-
     I'd assess, gather vitals and recent labs, and rehearse once with my preceptor if the patient has time.
     Then something like, "My patient with pneumonia has a new irregular pulse of 130. Her pressure's holding.

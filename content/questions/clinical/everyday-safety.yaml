@@ -8,8 +8,9 @@ model: >-
   order. For meds, I check allergies, scan at the bedside and tell the patient what each one is for. Before I
   leave a room, I turn around and look for the bed low, the call light in reach and a clear path to the
   bathroom. During my practicum, that line check turned up a bag of plain saline hanging when the order had
-  been changed overnight, and we fixed it before breakfast. When I'm behind, I ask for help so I'm not tempted
-  to skip steps. And if something doesn't match, I stop and ask my charge nurse or pharmacy.
+  been changed overnight, so we hung the right one, told the provider and reported it. When I'm behind, I ask
+  for help so I'm not tempted to skip steps. And if something doesn't match, I stop and ask my charge nurse or
+  pharmacy.
 sharper: >-
   I have a set routine of clean hands, two identifiers, scanning at the bedside, and bed low with the call
   light in reach. But I know when I'm likeliest to drop it, which is right after an interruption. In my

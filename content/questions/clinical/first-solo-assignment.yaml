@@ -24,7 +24,7 @@ avoid:
   - trap: Finishing the med pass before going back to that patient
     panelHears: The task list outranks your own warning signal.
   - trap: Saying you'd want to show you can handle it alone
-    panelHears: You're the new nurse they lose sleep over.
+    panelHears: You'd put looking capable ahead of a sick patient.
   - trap: Texting your preceptor at home for advice
     panelHears: You skip the people who can see the patient, and you may share details you shouldn't.
 versions:
@@ -61,9 +61,9 @@ makeover:
   improved: >-
     I had a day like that in my practicum, and what got me through was stopping to see the patient who worried
     me. So I'd go there first, get vitals and assess, and ask my charge nurse to look too. If anything had
-    changed, I'd call the provider. I'd also tell her I'm behind and ask whether someone could hang the
-    antibiotic that's due, while the routine dressing waits until afternoon. And I'd have picked out an
-    experienced nurse that morning to bring my questions to.
+    changed, I'd call the provider. I'd also tell her I'm behind and ask whether someone could get my pre-op
+    patient ready on time, while the discharge paperwork waits. And I'd have picked out an experienced nurse
+    that morning to bring my questions to.
 rubric:
   - id: worrying-patient
     label: Puts the worrying patient first

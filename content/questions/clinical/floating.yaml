@@ -50,8 +50,8 @@ versions:
     emergency equipment and pick a go-to person. Once, on oncology, I was assigned a patient due for
     chemotherapy, which I'm not trained to give. I proposed that their nurse take that patient while I took
     her heart failure patient and the next admission. It took two minutes and nobody's treatment was late.
-    Afterward I wrote a one-page guide for nurses floating to my own unit, and when I'm in charge I check on
-    them by midmorning.
+    When I'm in charge on my own unit, I ask floats about their skills before I make the assignment, and I
+    give each one a buddy.
 makeover:
   weak: >-
     Nobody really loves floating, but I know it's part of the job. I got sent to the cardiac floor once as a

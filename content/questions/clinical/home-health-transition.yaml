@@ -9,9 +9,9 @@ model: >-
   I'd teach the patient and caregiver which signs mean call us, and have them say it back. If someone looked
   worse, I'd do a full assessment with vitals and compare it with the last visit. Chest pain, stroke signs or
   real trouble breathing means I call 911 and stay until they come. For something like a few pounds of fluid
-  and new ankle swelling, I'd call the provider from the kitchen table and get a plan before I left. As a new
-  nurse, I'd want joint visits until I'm signed off, and I'd phone my clinical supervisor from the home
-  whenever I'm unsure.
+  and new ankle swelling, I'd call the provider from the house and get a plan before I left. As a new nurse,
+  I'd want joint visits until I'm signed off, and I'd phone my clinical supervisor from the home whenever I'm
+  unsure.
 sharper: >-
   I'd rely on my own assessment, go through the actual pill bottles, and teach whoever lives there, since
   they're the staff once I leave. If the patient looked worse, I'd get vitals and compare with the last visit.

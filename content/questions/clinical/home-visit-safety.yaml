@@ -7,11 +7,11 @@ model: >-
   wouldn't touch the gun or mention it. I'd stay near the door, keep my voice even, and say something like,
   "This doesn't look like a good time, so I'll call you to reschedule." Then I'd drive somewhere safe before
   picking up the phone. If there'd been a threat, or I thought the patient was in danger, 911 is the first
-  call. Next is my supervisor, and I'd tell her exactly what I saw and follow her lead on the incident report
-  and whether adult protective services should be involved. The patient still has a wound, and they live
-  there. So I'd phone when they can talk privately, ask if they feel safe, and let the provider know the
-  dressing wasn't changed. I wouldn't go back until the agency had a safety plan, which might mean two staff
-  or a clinic visit.
+  call. Next is my supervisor, and I'd tell her exactly what I saw and file the incident report. If I
+  suspected abuse or neglect, I'd report that to adult protective services. The patient still has a wound, and
+  they live there. So I'd phone when they can talk privately, ask if they feel safe, and let the provider know
+  the dressing wasn't changed. I wouldn't go back until the agency had a safety plan, which might mean two
+  staff or a clinic visit.
 sharper: >-
   I'd get out calmly without touching the gun or arguing, drive away, and call 911 if anyone's in danger, then
   my supervisor. I wouldn't return without an agency safety plan. Then I'd think hard about how I contact the

@@ -16,13 +16,13 @@ sharper: >-
   follow with food. But a good recheck is where I'd be most careful, because the juice wears off and whatever
   caused the low may not. I'd look at what they've been given and how long it lasts. With a long-acting
   insulin or a sulfonylurea, especially if their kidneys have worsened or they've stopped eating, they could
-  drop again at three in the morning while they're asleep. So I'd tell the provider, "They were 48 and they're
-  110 now, but they've eaten almost nothing today and tonight's insulin is unchanged. Can we review it and add
-  an overnight check?" The night nurse would hear the same thing from me.
+  drop again at three in the morning while they're asleep. So I'd tell the provider, "She was 48 and she's 110
+  now, but she's eaten almost nothing today and tonight's insulin is unchanged. Can we review it and add an
+  overnight check?" The night nurse would hear the same thing from me.
 sharperMove: Looks past the good recheck to the second low, and asks for the order change that would prevent it.
 avoid:
   - trap: Calling the provider or waiting for a lab value before treating
-    panelHears: The brain goes without fuel while you do something the protocol doesn't need first.
+    panelHears: You'd leave the brain without fuel when the protocol already lets you treat.
   - trap: Saying "orange juice" without checking that the patient can swallow
     panelHears: You could pour it into a drowsy patient's lungs.
   - trap: Ending the answer once the sugar is given

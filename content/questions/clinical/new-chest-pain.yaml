@@ -45,9 +45,9 @@ versions:
   residency: >-
     Chest tightness gets a cardiac workup, whatever the patient calls it. I'd have them rest, take vitals and
     a quick pain history, and call my preceptor to the room so we could get the ECG and notify the provider at
-    once. My cardiac instructor once told me my questions were thorough but I'd spent six minutes asking them.
-    I've practiced asking while my hands are working. In residency, I'd want to run your chest pain protocol
-    in the sim lab early on, and get checked off on lead placement before a patient needs it.
+    once. On my cardiac rotation, an ECG I helped with had to be repeated because I'd swapped two leads, and
+    my instructor had me practice until I could place them quickly. In residency, I'd want to run your chest
+    pain protocol in the sim lab early on, and get checked off on your machine before a patient needs it.
   experienced: >-
     I'd start our chest pain protocol myself. The patient rests, the tech runs a twelve-lead, and a coworker
     draws the troponin while I get vitals and a focused history. I compare the tracing with the old one and

@@ -22,7 +22,7 @@ sharper: >-
 sharperMove: Sets checkpoints that trigger a request for help, so asking doesn't depend on how you feel.
 avoid:
   - trap: Saying you're naturally organized and great at multitasking
-    panelHears: You have no system they can picture.
+    panelHears: You have no real system to fall back on.
   - trap: Catching up by skipping lunch and charting after the shift
     panelHears: You hide being behind, and you'll be worn out in six months.
   - trap: Working down the hall in room order

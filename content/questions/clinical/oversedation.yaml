@@ -51,12 +51,12 @@ versions:
     pain score and never recorded how sleepy the patient was, so I began doing both. I'd like my preceptor to
     score sedation alongside me until we agree, and to review an event like this with me afterward.
   experienced: >-
-    I open the airway and start bagging if they need it, and I send one person for naloxone and another to
-    call rapid response. I give it gradually per protocol, aiming for good breathing without a pain crisis,
-    and keep them on capnography in case they sink again. Then I look for what stacked up. With my last case,
-    it was untreated sleep apnea plus gabapentin and a nausea medicine from recovery. I recommended scheduled
-    non-opioids and a lighter opioid order, and he stayed comfortable and awake. Sleep apnea risk is part of
-    our recovery room handoff now.
+    I try to rouse them, open the airway and start bagging if they need it, while a coworker calls rapid
+    response and brings naloxone. I give it per protocol, watch for the pain coming back, and keep them on
+    capnography in case they sink again. Then I look for what stacked up. With my last case, it was untreated
+    sleep apnea plus gabapentin and a nausea medicine from recovery. I recommended scheduled non-opioids and a
+    lighter opioid order, and he stayed comfortable and awake. Sleep apnea risk is part of our recovery room
+    handoff now.
 makeover:
   weak: >-
     Seven is too low, so it's probably from the pain medicine. I had a really sleepy knee replacement patient

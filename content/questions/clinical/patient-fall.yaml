@@ -50,11 +50,11 @@ versions:
     awful, and I'd ask at the huddle what I could have seen coming. My senior project was on bathroom falls,
     and I'd like to put that to use with timed toileting for her.
   experienced: >-
-    I assess her where she lies, covering head, spine, hips, vitals and neuro status, and I direct one person
-    to get the lift and another to check her anticoagulants. If she's on one, I ask the provider for a head CT
-    even when she looks perfect. That found a small subdural in a patient of mine last year, early enough to
-    reverse the drug. I file the report and lead the huddle before the shift ends. Ours kept pointing to sleep
-    aids and nighttime toileting, so we worked with pharmacy and cut our night falls nearly in half.
+    I assess her where she lies, covering head, spine, hips, vitals and neuro status, while the aide brings
+    the lift. If she's on an anticoagulant, I ask the provider for a head CT even when she looks perfect. That
+    found a small subdural in a patient of mine last year, early enough to reverse the drug. I file the report
+    and lead the huddle before the shift ends. Ours kept pointing to sleep aids and nighttime toileting, so we
+    took both on with pharmacy and the night aides, and went a winter without a fall injury.
 makeover:
   weak: >-
     Falls are a big deal, so I'd make sure she was okay and get someone to help me get her back in bed. We had

@@ -37,18 +37,18 @@ versions:
     blood thinner at home. I said I'd get his nurse for that one, and I did.
   newGrad: >-
     I'd find out what they already know, then cover fasting, the pain plan, breathing exercises and early
-    walking beforehand. Incision care and warning signs come afterward. In my practicum, I gave a gallbladder
-    patient the whole discharge talk right after her pain medicine, and she couldn't repeat any of it. Now I'd
-    pick a time when the patient's alert, keep each session short and have them explain it back. If I heard
-    that they didn't really understand what was being removed or why, I'd call the surgeon before things went
-    any further.
+    walking beforehand. Incision care and warning signs come afterward. In my practicum, I reviewed all the
+    home instructions with a gallbladder patient right after her pain medicine, and she couldn't repeat any of
+    it. Now I'd pick a time when the patient's alert, keep each session short and have them explain it back.
+    If I heard that they didn't really understand what was being removed or why, I'd call the surgeon before
+    things went any further.
   residency: >-
     I'd ask about their concerns, teach fasting, deep breathing and early walking the day before, and save
-    wound care and danger signs for afterward. Then I'd have them teach it to me. My instructor once observed
-    me and counted nine medical words in two minutes, including "ambulate." I rewrote my explanation in
-    kitchen-table language, and my next patient got everything right on the first try. In residency, I'd like
-    my preceptor to watch a few of my teaching sessions, and I want to learn your surgeons' recovery pathways
-    so my instructions match theirs.
+    wound care and danger signs for afterward. Then I'd have them teach it to me. I once told a man he'd be
+    ambulating after surgery, and he thought I meant an ambulance. With my instructor's help I rewrote my
+    explanation in everyday words, and my next patient got everything right on the first try. In residency,
+    I'd like my preceptor to watch a few of my teaching sessions, and I want to learn your surgeons' recovery
+    pathways so my instructions match theirs.
   experienced: >-
     I ask what they expect and who's at home, because that tells me where the plan will break. Fasting,
     breathing exercises and walking get covered beforehand, and wound care and warning signs get demonstrated

@@ -4,7 +4,7 @@ tracks: [student, newGrad, residency, experienced]
 model: >-
   I want the next nurse to know what to worry about before I leave. I go in the same order each time, starting
   with why the patient's here, code status and allergies, then what changed today, my current assessment, and
-  what's still pending. So I might say, "He's two days out from a bowel resection. He spiked a fever at four,
+  what's still pending. So I might say, "He's two days out from a spinal fusion. He spiked a fever at four,
   cultures are sent, and his next antibiotic's due at eight. If his heart rate keeps climbing, the surgeon
   wants a call." I do it at the bedside, so the patient can add to it or correct me, and anything sensitive we
   cover privately first. Together we check the armband, trace the lines, compare the pumps with the orders and
@@ -14,10 +14,10 @@ sharper: >-
   I give report at the bedside with the patient joining in, and I keep one order, which is diagnosis and code
   status, what changed, where they are now and what's pending. We check lines and pumps together, and I own up
   to anything unfinished. The part I care about most is the last thirty seconds, because I can say everything
-  correctly and still not be heard. I end with an if-then, like, "If his heart rate goes over 110 or his belly
-  gets firmer, call the surgeon tonight." Then I ask, "Just so I know I was clear, what are you going to watch
-  first?" In my practicum, a night nurse answered, "His pain," and I realized I'd spent three minutes on pain
-  and five seconds on the fever. We fixed that at the door, and she called the surgeon at ten.
+  correctly and still not be heard. I end with an if-then, like, "If his heart rate goes over 110 or the
+  incision starts draining, call the surgeon tonight." Then I ask, "Just so I know I was clear, what are you
+  going to watch first?" In my practicum, a night nurse answered, "His pain," and I realized I'd spent three
+  minutes on pain and five seconds on the fever. We fixed that at the door, and she called the surgeon at ten.
 sharperMove: Has the oncoming nurse say the main risk back, which tests whether the report was actually received.
 avoid:
   - trap: Narrating your whole shift hour by hour
@@ -43,8 +43,8 @@ versions:
     I aim for a short bedside report that covers why they're here, what's changed and what's coming, with time
     for questions. I'm still learning what to leave out. My first one took eleven minutes for one patient, and
     the night nurse kindly told me she didn't need the normal bowel sounds. I started opening with my biggest
-    concern and got it down to four. In residency I'd like to give report myself from the start, with my
-    preceptor listening, and ask the oncoming nurses the next morning what they wish I'd told them.
+    concern and got it down to four. In residency I'd like to give report myself from the start, and ask the
+    oncoming nurses the next morning what they wish I'd told them.
   experienced: >-
     I start with my sickest patient and tell the next nurse where I think things are heading and what to do if
     they get there. Then come the changes and pending results, and at the bedside we verify drips against

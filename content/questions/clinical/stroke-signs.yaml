@@ -48,12 +48,11 @@ versions:
     him too well. I'd like more supervised practice in residency, and to follow a patient down to CT with the
     stroke team once, so I understand what they need from the floor.
   experienced: >-
-    I'd call the stroke alert as I'm clearing his mouth and checking for arm drift. One coworker gets a
-    glucose and vitals, another readies the bed for transport, and I confirm last known well and start the
-    stroke scale. I also check his anticoagulants and recent procedures, because those can rule out a
-    clot-dissolving drug. My last one had atrial fibrillation and was two days out from surgery. I told the
-    neurologist both at the door, so they added vessel imaging and went straight to clot retrieval. He went to
-    rehab speaking in full sentences.
+    I'd call the stroke alert as I'm clearing his mouth and checking for arm drift. I hand off the glucose,
+    vitals and transport, so I'm free to confirm last known well and start the stroke scale. I also check his
+    anticoagulants and recent procedures, because those can rule out a clot-dissolving drug. My last one had
+    atrial fibrillation and was two days out from surgery. I told the neurologist both at the door, so they
+    added vessel imaging and went straight to clot retrieval. He went to rehab speaking in full sentences.
 makeover:
   weak: >-
     Those are classic stroke signs, and time is brain. We did a community project on stroke awareness in

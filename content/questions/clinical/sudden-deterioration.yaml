@@ -15,7 +15,7 @@ sharper: >-
   I'd call a rapid response from the bedside and have my charge nurse bring the cart. While they're coming,
   I'd check airway, breathing and pulse, start oxygen per protocol, and get vitals, a blood sugar and a
   working IV. The team won't know this patient and I do, so I'd have my first few sentences ready. It might
-  sound like, "She's one day out from a colon resection, full code. An hour ago she was chatting, with a
+  sound like, "She's one day out from having a kidney removed, full code. An hour ago she was chatting, with a
   pressure of 128 over 74. Now it's 84 over 50, she's breathing 30, and she only wakes to a shout. Her sugar's
   normal, she's had no opioid since morning, and her drain has filled with blood. I think she's bleeding."
   That lets them start on the likely problem as they walk in. Then I'd stay, keep the vitals cycling and get

@@ -47,14 +47,13 @@ versions:
   residency: >-
     My first thought is sepsis. I'd reassess her vitals and orientation, pull in my preceptor, and we'd notify
     the provider right then. I'd expect cultures, a lactate, antibiotics and fluids in quick succession. I
-    know that list from exams, but in simulation I did it one item at a time and took far too long. My
-    instructor's advice was to ask what someone else could be doing meanwhile. I'd like to learn your sepsis
-    screen in my first weeks, and after a real case, go over the timestamps with my preceptor to see where I
-    was slow.
+    know that list from exams, but I tend to work through things one at a time. My capstone preceptor's advice
+    was to keep asking what someone else could be doing meanwhile. I'd like to learn your sepsis screen in my
+    first weeks, and after a real case, go over the timestamps with my preceptor to see where I was slow.
   experienced: >-
-    She's septic until proven otherwise, and possibly heading into shock. After a quick look at her perfusion,
-    mentation and output, I'd call a sepsis alert and start what our protocol allows. One nurse draws cultures
-    and a lactate while I get a second line and ask the provider for fluids and an antibiotic review. I had a
+    I'd call this sepsis, and she may be heading into shock. After a quick look at her perfusion, mentation
+    and output, I'd call a sepsis alert and start what our protocol allows. One nurse draws cultures and a
+    lactate while I get a second line and ask the provider for fluids and an antibiotic review. I had a
     similar patient who was already on antibiotics, and I spotted that her urine culture had just come back
     resistant. We switched within the hour. When her pressure didn't hold after fluids, I pushed for the ICU,
     and she was back with us in two days.

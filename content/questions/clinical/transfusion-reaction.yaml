@@ -37,8 +37,8 @@ versions:
     that she'll hang saline on new tubing. I'd stay with him, take a fresh set of vitals and note the time.
     I'd also make sure nobody threw out the bag, since the blood bank needs it.
   newGrad: >-
-    The blood gets stopped before I do anything else, and saline goes up on new tubing. I hung two units with
-    my preceptor during my practicum, and she had me keep a spare saline setup in the room and say the
+    The blood gets stopped before I do anything else, and saline goes up on new tubing. I watched my preceptor
+    hang two units during my practicum, and she kept a spare saline setup in the room and had me say the
     reaction steps aloud each time. I'd stay with him, take vitals and call my charge nurse in, since I've
     never seen a real reaction. Then I'd notify the provider and blood bank, recheck his band against the
     unit, and follow the reaction checklist so the bag and samples get sent. Any trouble breathing or drop in

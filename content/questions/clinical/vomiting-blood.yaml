@@ -24,7 +24,7 @@ avoid:
   - trap: Laying the patient flat on their back to help the blood pressure
     panelHears: You'd trade a bleed for an aspiration.
   - trap: Starting with clean linens and something for nausea
-    panelHears: You see a mess and a symptom where the panel sees a hemorrhage.
+    panelHears: You see a mess to clean up and miss the hemorrhage.
   - trap: Listing possible diagnoses before taking any action
     panelHears: You're answering an exam question while the patient loses blood.
 versions:
@@ -37,16 +37,16 @@ versions:
   newGrad: >-
     I'd turn the patient on their side, suction their mouth and call rapid response from the bedside. I've
     only seen it once, in a man with cirrhosis during my preceptorship, and I was surprised how fast his
-    pressure fell. So I'd get vitals right away and keep repeating them for signs of shock. I'd check his IV
-    and ask my charge nurse to start a second, because that's no time for me to need three tries. I'd keep him
-    from drinking anything, expect labs and blood to be ordered, and report how much he'd lost.
+    pressure fell. So I'd get vitals right away and keep repeating them for signs of shock. I'd check the IV
+    and ask my charge nurse to start a second, because that's no time for me to need three tries. I'd allow
+    nothing by mouth, expect labs and blood to be ordered, and report how much was lost.
   residency: >-
     I'd position them to protect the airway, start suction, and call for rapid response and my preceptor. Next
     I'd check pulse and pressure for shock and note how much blood there is. I've never managed a real
-    hemorrhage. In our simulation I reached for the suction and found it wasn't connected, and the
-    instructor's feedback changed how I check a room at the start of the day. What I want from residency is
-    practice with the next part, getting large IVs in and emergency blood hung, with someone experienced
-    watching my hands.
+    hemorrhage. A clinical instructor once asked me to turn on my patient's suction, and it wasn't even
+    connected, so I now test it in every room at the start of the day. What I want from residency is practice
+    with the next part, getting large IVs in and emergency blood hung, with someone experienced watching my
+    hands.
   experienced: >-
     I take the head of the bed, with the patient on their side and suction on, and I send people for things.
     One calls rapid response, one starts a second large IV and draws a type and crossmatch under protocol, and

@@ -45,9 +45,10 @@ versions:
   residency: >-
     I'd do the admission assessment and discharge teaching myself, give the LPN the routine oral meds, and ask
     the assistant for the bath and walk, with a time and what to report. Then I'd follow up with each. I can
-    sort that on a test, but students don't get to practice it, and my capstone preceptor told me I kept tasks
-    because asking felt bossy. My goal for the first months of residency is to plan the split with my
-    preceptor each morning, do the asking myself, and find out from the team whether I was clear.
+    sort that on a test, but I've had little real practice. My capstone preceptor noticed that I did every
+    bath myself, and the truth was that asking felt bossy. My goal for the first months of residency is to
+    plan the split with my preceptor each morning, do the asking myself, and find out from the team whether I
+    was clear.
   experienced: >-
     I keep the initial assessment and the teaching. The LPN has oral meds, with hold parameters reviewed, and
     the assistant has the bath and walk and knows to call me for dizziness. I also match the job to the

@@ -7,13 +7,13 @@ sample: true
 model: >-
   I'd see the patient with pneumonia first. New restlessness and confusion in someone with a lung infection
   could mean low oxygen or sepsis, and that can turn dangerous in minutes. At the bedside I'd look at how hard
-  they're breathing, get an oxygen saturation and full vitals, listen to their lungs and sit them up. If
-  anything's off, I'd start oxygen per protocol and call the provider, or rapid response if they meet
-  criteria. On my way in, I'd tell my charge nurse what I'm worried about and ask whether another nurse can
-  check on my post-op patient, because a seven shouldn't have to wait on me. That patient is second, and I'd
-  want the incision looked at before anyone assumes it's routine pain. Third is the blood sugar, which needs
-  the ordered insulin timed with breakfast. The discharge is last, since that person is stable, but I'd send
-  word about when to expect me.
+  they're breathing, get an oxygen saturation and full vitals, listen to their lungs and sit them up. I'd
+  start oxygen per protocol if it's needed. The provider hears about new confusion whatever the numbers say,
+  and I'd call rapid response if they meet criteria. On my way in, I'd tell my charge nurse what I'm worried
+  about and ask whether another nurse can check on my post-op patient, because a seven shouldn't have to wait
+  on me. That patient is second, and I'd want the incision looked at before anyone assumes it's routine pain.
+  Third is the blood sugar, which needs the ordered insulin timed with breakfast. The discharge is last, since
+  that person is stable, but I'd send word about when to expect me.
 sharper: >-
   The patient with pneumonia, because new confusion there could be low oxygen or sepsis. I'd check breathing,
   saturation and vitals, start oxygen per protocol if it's needed, and call the provider or rapid response
@@ -49,17 +49,17 @@ versions:
   residency: >-
     The newly confused patient comes first, because with pneumonia I have to rule out low oxygen. I'd bring my
     preceptor in as I checked breathing and vitals, and we'd call the provider together. Pain is next, then
-    blood sugar, then discharge, and I'd ask for a teammate to see the surgical patient meanwhile. In school I
-    never carried more than three patients, so reshuffling under pressure is a skill I want from this
-    residency. I'd like to say my order out loud after each report and have my preceptor tell me where she'd
-    disagree.
+    blood sugar, then discharge, and I'd ask for a teammate to see the surgical patient meanwhile. In school
+    my instructor chose my patients and my priorities were mostly set for me, so reshuffling under pressure is
+    a skill I want from this residency. I'd like to say my order out loud after each report and have my
+    preceptor tell me where she'd disagree.
   experienced: >-
-    Pneumonia, and I'm treating it as hypoxia or sepsis until I know otherwise. I'd assess breathing, get
-    vitals, start oxygen under our protocol and ask the provider for a bedside evaluation and a sepsis workup.
-    Before I go in, I'd split up the rest. My pod partner assesses and medicates the post-op patient, the aide
-    tells me when the breakfast tray lands so insulin isn't missed, and the clerk finds out what's holding the
-    discharge. I had nearly this morning last winter. My confused patient was on high-flow oxygen within
-    twenty minutes, and nobody else's care ran late.
+    Pneumonia, with hypoxia and sepsis at the top of my list. I'd assess breathing, get vitals, start oxygen
+    under our protocol and ask the provider for a bedside evaluation and a sepsis workup. Before I go in, I'd
+    split up the rest. My pod partner assesses and medicates the post-op patient, the aide tells me when the
+    breakfast tray lands so insulin isn't missed, and the clerk finds out what's holding the discharge. I've
+    had almost exactly that assignment. My confused patient was on high-flow oxygen within twenty minutes, and
+    nobody else's care ran late.
 makeover:
   weak: >-
     They all sound important, so I'd try to get to everyone quickly. I'd probably start with the confused one

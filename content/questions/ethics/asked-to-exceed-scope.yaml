@@ -6,7 +6,7 @@ model: >-
   I'd hand it back and say, "I can't give that, I'm not allowed to push meds in this role. What else can I
   take off your plate?" It doesn't matter that I've practiced it in lab. I'm not licensed, I didn't draw it
   up, and if the patient reacted I wouldn't be the right person to be standing there. She can't make it okay
-  by giving me permission, either. I know she's asking because she's drowning, so I'd try to be really useful.
+  by giving me permission, either. I know she's asking because she's swamped, so I'd try to be really useful.
   I could get vitals on her other patient, answer her lights, or find the charge nurse or another nurse to
   give it so the patient isn't left waiting. I'd let him know someone's on the way. Later I'd tell my
   instructor or extern supervisor what happened, just the facts, so everybody's clear on what I can do. If she
@@ -42,16 +42,16 @@ versions:
     someone qualified, and later I'd ask when I could complete that competency.
   residency: >-
     I'd say, "I'm not signed off on that yet, and I didn't prepare it, so I can't. I'll grab my preceptor, and
-    I can cover your lights." A patient shouldn't be my unsupervised first attempt. In capstone I was asked to
-    pull a central line because I'd watched it once. I declined, and my preceptor later talked me through the
-    risks, including an air embolism I hadn't even thought of. In residency I'd keep my competency list in my
-    pocket and turn each of those requests into a supervised chance to learn.
+    I can cover your lights." A patient shouldn't be my unsupervised first attempt. In capstone, a nurse asked
+    me to silence and restart her pump while she was gowned up next door. I got my preceptor, who found the IV
+    had infiltrated, and she told me to keep saying no like that. In residency I'd ask which medications need
+    a sign-off, and arrange to give each one with my preceptor first.
   experienced: >-
-    It still happens, just with different drugs. When I floated to oncology, a nurse asked me to push a
-    chemotherapy agent because she was behind. I told her I wasn't trained or approved for it and that a leak
-    could cost the patient tissue. I took her admission so she could give it on time. Afterward I worked with
-    their charge nurse on a short list of what floats can and can't do. I also tell the externs on my own unit
-    to come to me if anyone hands them a syringe, and I'll have that conversation for them.
+    It still happens, just with different drugs. During a bedside procedure, a physician once handed me a
+    syringe of an anesthetic and told me to push it. Our policy doesn't let floor nurses give that, and nobody
+    was free to manage the airway. I said no, got anesthesia to come, and set up the monitor while we waited.
+    Afterward my manager and I went over the policy with that service, and the requests stopped. I also tell
+    our externs to come to me if anyone hands them a syringe, and I'll have that conversation for them.
 makeover:
   weak: >-
     I'd want to help, because I'm a team player and I'd hate to look lazy. If it was just nausea medicine I'd

@@ -22,7 +22,7 @@ avoid:
   - trap: Saying you have thick skin and would ignore it
     panelHears: It will carry on until you or the next new nurse quits.
   - trap: Saying you would give it right back
-    panelHears: We would have two people to manage.
+    panelHears: You would turn one problem nurse into two.
   - trap: Repeating that nurses eat their young
     panelHears: You accept it as normal and may pass it on.
 versions:

@@ -3,22 +3,23 @@ prompt: >-
   How far do you take it, and how?
 tracks: [newGrad, residency, experienced]
 model: >-
-  As far as it takes to get someone to the bedside. Say I have a post-op patient whose heart rate keeps
-  climbing and whose belly is getting firmer. I'd get fresh vitals, then call again with the trend and a clear
-  request. "He's gone from the eighties to the one-twenties, I'm worried he's bleeding, and I need you to see
-  him now." If there's no answer in a few minutes, or I'm told to just watch him, I go to my charge nurse.
-  From there it's the senior resident or attending, and the house supervisor if we're still stuck. None of
-  that has to happen before a rapid response. If he meets criteria, or I'm seriously worried, I call it, and
-  with those findings I probably would. I'd stay close and keep reassessing the whole time, and I'd chart each
-  call, the time and the response. I can apologize for waking someone up if he turns out to be fine.
+  As far as it takes to get someone to the bedside. Say I have a patient with a leg infection, and the redness
+  has run past the line we drew while his pain and pulse keep climbing. I'd get fresh vitals, then call again
+  with the trend and a clear request. "It's spread three inches in two hours, I'm worried it's gone deep, and
+  I need you to see him now." If there's no answer in a few minutes, or I'm told to just watch him, I go to my
+  charge nurse. From there it's the senior resident or attending, and the house supervisor if we're still
+  stuck. None of that has to happen before a rapid response. If he meets criteria, or I'm seriously worried, I
+  call it, and with those findings I probably would. I'd stay close and keep reassessing the whole time, and
+  I'd chart each call, the time and the response. I can apologize for waking someone up if he turns out to be
+  fine.
 sharper: >-
   I put a clock on it, because the danger with unanswered pages is that an hour slips by while you feel like
-  you're doing something. With a post-op patient whose heart rate is creeping up, I'd reassess and send, "Rate
-  up thirty since midnight, concerned about bleeding, need you at the bedside. If I haven't heard in ten
-  minutes I'll call the attending." I tell my charge nurse the same deadline, so two of us are watching it.
-  When it passes, I make that call, and then the supervisor's next. Nobody's been blindsided, since I said
-  what I'd do. The clock goes out the window if his pressure drops or he just looks worse, and I call a rapid
-  response on the spot. I keep taking vitals in between, and the chart shows every attempt with its time.
+  you're doing something. With a leg infection that's getting worse, I'd reassess and send, "Redness spreading
+  since midnight, pain and pulse rising, need you at the bedside. If I haven't heard in ten minutes I'll call
+  the attending." I tell my charge nurse the same deadline, so two of us are watching it. When it passes, I
+  make that call, and then the supervisor's next. Nobody's been blindsided, since I said what I'd do. The
+  clock goes out the window if his pressure drops or he just looks worse, and I call a rapid response on the
+  spot. I keep taking vitals in between, and the chart shows every attempt with its time.
 sharperMove: It sets a deadline and announces it, so escalation happens on time and surprises no one.
 avoid:
   - trap: Saying you would keep paging and document every attempt
@@ -29,10 +30,10 @@ avoid:
     panelHears: A provider's mood could decide whether your patient is seen.
 versions:
   student: >-
-    My chain starts with the nurse I'm assigned to. As an aide, I once told a nurse that a resident who always
-    chatted was suddenly hard to wake. She was tied up and said he was probably tired. I took his vitals,
+    My chain starts with the nurse I'm assigned to. As an aide, I once told a nurse that a resident was
+    shaking with chills under three blankets. She was tied up and said he was always cold. I took his vitals,
     found his breathing was fast, and said, "This isn't him, and I need someone to look now." When she
-    couldn't come, I went to the charge nurse, then went back and sat with him. He was sent out with sepsis.
+    couldn't come, I called the charge nurse from his room and stayed with him. He was sent out with sepsis.
     In a hospital, I know I can call a rapid response too.
   newGrad: >-
     On a night in my practicum, a man with a new cast had pain that his medication wasn't touching, and his
@@ -43,8 +44,8 @@ versions:
   residency: >-
     I'd reassess, call again with the numbers and ask directly for a bedside visit, and bring in my preceptor
     and charge nurse at the same time. After that comes the attending, or a rapid response at any point if the
-    patient's slipping. In a school simulation I paged three times and waited politely while the patient's
-    oxygen fell. Watching the video was painful, and useful. So in my first week I'd want to learn exactly
+    patient's slipping. At my unit clerk job I saw a new nurse page the same number for an hour because nobody
+    had told her who came next, and I don't want to be her. So in my first week I'd want to learn exactly
     who's next on this unit at night, and I'd ask to practice those calls until I stop hesitating.
   experienced: >-
     One of my newer nurses had a patient with falling urine output and new confusion, and the covering

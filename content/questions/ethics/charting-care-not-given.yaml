@@ -22,7 +22,7 @@ sharper: >-
 sharperMove: It follows one false entry forward to the treatment decision it would corrupt.
 avoid:
   - trap: Saying it depends on how important the checks were
-    panelHears: You would falsify the small things, and we cannot tell which entries those are.
+    panelHears: You would falsify the small things, so none of your charting can be trusted.
   - trap: Refusing, with no mention of going to see the patient
     panelHears: Your record is clean and the patient is still unchecked.
   - trap: Calling it a late entry

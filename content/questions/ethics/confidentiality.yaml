@@ -50,8 +50,8 @@ versions:
     officer once came to the desk wanting a patient's toxicology results, with no warrant and no authorization
     from the patient. A newer nurse was already pulling up the chart. I stepped in, told him politely that
     those requests go through our privacy office, and called the supervisor. Afterward I walked her through
-    why. She wasn't the only one unsure, so I worked with our privacy officer on a one-page guide that's still
-    kept at the desk.
+    why. She wasn't the only one unsure, so I worked with our privacy officer on a script for police requests,
+    and nobody has had to improvise since.
 makeover:
   weak: >-
     I take HIPAA really seriously, and we've had a lot of training on it. I'd never give out anything I

@@ -32,7 +32,7 @@ versions:
     keep it quiet. She was afraid she'd be moved out of her apartment. I wanted to keep her trust, but she
     could have been hurt. I listened to what she was scared of, then told her honestly that I had to get the
     nurse, and I offered to stay while they talked. Her wrist was sprained. She kept her apartment and got a
-    grab bar. I learned never to promise secrecy before I've heard the secret.
+    grab bar. I learned that I can keep someone's trust without keeping their secret.
   newGrad: >-
     In my last rotation, a woman with heart failure told me she was only agreeing to another procedure because
     her sons wanted it. She'd signed the consent. I felt stuck between respecting her reasons and worrying

@@ -60,9 +60,9 @@ makeover:
   improved: >-
     When my roommate's dad was admitted, she asked me to check his labs. I didn't, because I wasn't caring for
     him and those results were his to share. I told her I could see how frightened she was, and that his nurse
-    could update her if he agreed. We wrote out her questions at the kitchen table, and she called the unit
-    that night. I also let my charge nurse know I knew the family, so I wouldn't be assigned to him if he
-    transferred to our floor.
+    could update her if he agreed. We wrote out her questions together, and she called the unit that night. I
+    also let my charge nurse know I knew the family, so I wouldn't be assigned to him if he transferred to our
+    floor.
 rubric:
   - id: access
     label: Stays out of the chart

@@ -44,15 +44,15 @@ versions:
   residency: >-
     I'd pause the transfer, ask her what she does understand, and make sure she's alert enough to decide. Then
     I'd grab my preceptor and call the surgeon back to explain it, and reassure her that she can still say no.
-    The part I'd find hard is holding up an operating room as a brand-new nurse. In simulation I apologized so
-    much that the surgeon never heard my concern, and my instructor made me redo it in two sentences. I'd like
-    to make the real call myself, with my preceptor listening and critiquing afterward.
+    The part I'd find hard is holding up an operating room as a brand-new nurse. My periop instructor told us
+    that a late start is forgotten by lunch and the wrong operation never is, and I'd hold on to that. I'd
+    want to speak to the surgeon myself, then ask my preceptor whether I was clear and firm enough.
   experienced: >-
     I've held a case for this. My patient had signed for a below-knee amputation and told me they were
     cleaning out his foot. He was oriented, but he'd been consented without his hearing aids. I kept him on
     the floor, told him nothing would happen until he agreed, and called the surgeon. The OR desk pushed, and
     I said they'd get him after that conversation. He heard it properly, cried, and chose to go ahead that
-    afternoon. I took it to our practice council, and we added a teach-back question to the pre-op checklist.
+    afternoon. At my suggestion, we added a teach-back question to the pre-op checklist.
 makeover:
   weak: >-
     People get really nervous before surgery, so I'd try to be comforting. If it was a gallbladder, I'd say

@@ -45,10 +45,10 @@ versions:
     the interpreter's ID in my note.
   residency: >-
     I'd thank the son and get a professional interpreter, so that nothing's softened or skipped. Working with
-    one is a skill I'm still building. The first time, I talked to the tablet for five straight minutes, and
-    my preceptor said afterward that I'd never once looked at the patient. Next time I sat facing him, paused
-    after each idea, and had him teach it back, with the translated handout in front of us. In residency I'd
-    like to be observed on a few interpreted discharges, and to ask the interpreters what I could do better.
+    one is a skill I'm still building. The first time, I kept saying "tell him" to the tablet, and the
+    interpreter politely asked me to talk to the patient. Next time I sat facing him, paused after each idea,
+    and had him teach it back, with the translated handout in front of us. In residency I'd like to be
+    observed on a few interpreted discharges, and to ask the interpreters what I could do better.
   experienced: >-
     I thank the child and book an interpreter, because errors and omissions are too likely otherwise. I had a
     patient listed as Spanish-speaking who kept coming back with high blood sugars. Watching her face, I could

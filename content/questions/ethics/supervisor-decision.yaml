@@ -24,11 +24,11 @@ sharper: >-
 sharperMove: It tells of a disagreement you lost, which shows how you behave when the answer stays no.
 avoid:
   - trap: Claiming that you have never disagreed with a supervisor
-    panelHears: You either do not think about decisions or will not tell us when you object.
+    panelHears: You either do not think about decisions or keep your objections to yourself.
   - trap: Saying you nodded and then did it your own way
-    panelHears: We could never be sure what is happening on your shift.
+    panelHears: You would agree to a plan and then quietly follow your own.
   - trap: Spending the answer on how bad the manager was
-    panelHears: This is how you will talk about us.
+    panelHears: You will talk about your next manager the same way.
 versions:
   student: >-
     My instructor took me off a patient with a new tracheostomy that I'd prepared for all evening, and gave me

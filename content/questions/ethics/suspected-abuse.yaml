@@ -26,7 +26,7 @@ avoid:
   - trap: Saying you would want to be sure before reporting
     panelHears: You do not know that reasonable suspicion is the legal threshold.
   - trap: Confronting the caregiver
-    panelHears: They may leave with the patient, who then pays for it at home.
+    panelHears: You could drive the caregiver to take the patient home, where it gets worse.
   - trap: Stopping at "I would tell social work"
     panelHears: You think that passing it along ends your own duty to report.
   - trap: Asking the patient, "Did he do this to you?"

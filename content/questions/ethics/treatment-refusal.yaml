@@ -39,9 +39,9 @@ versions:
     During my preceptorship a patient wouldn't take her lactulose. I asked about it, and she said she'd had an
     accident waiting for help and was mortified. That drug keeps her thinking clear, so I checked her
     orientation carefully, and she was sharp. I explained that skipping it could make her confused, and that
-    it was up to her. She declined that dose. I notified the provider, documented her reason and my teaching,
-    and put a commode beside the bed. She took the evening one. My preceptor's tip was to ask about bathroom
-    worries before I even pour it.
+    it was up to her. She declined that dose. My preceptor and I notified the provider, documented her reason
+    and my teaching, and put a commode beside the bed. She took the evening one. My preceptor's tip was to ask
+    about bathroom worries before I even pour it.
   residency: >-
     I used to respond to a refusal with more facts. A man in my capstone said no to a nasogastric tube, and I
     gave him a whole speech. Afterward my preceptor asked, "Do you know why he said no?" I didn't. I went

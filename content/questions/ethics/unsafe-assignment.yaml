@@ -24,7 +24,7 @@ avoid:
   - trap: Saying you would refuse and go home to protect your license
     panelHears: You would leave the team shorter without trying to solve anything.
   - trap: Saying you never complain and always make it work
-    panelHears: We would find out you were drowning after someone got hurt.
+    panelHears: You would stay quiet about an unsafe load until someone got hurt.
   - trap: Arguing only from the number of patients
     panelHears: You have not looked at how sick they are or what skills they need.
 versions:

@@ -37,11 +37,11 @@ versions:
     the provider. I stayed with him and rechecked his vitals.
   newGrad: >-
     In my preceptorship, a resident ordered a penicillin-type antibiotic for a woman whose chart listed
-    anaphylaxis to penicillin. I confirmed the reaction with her and checked with pharmacy. When I called, he
-    was rushed and said to hang it. I said, "Her throat closed last time, so I can't give this. Could we use
-    something else?" Then I told my preceptor and the charge nurse, who reached the senior resident. It was
-    changed within fifteen minutes, so her treatment wasn't held up long. I documented each call. My voice
-    shook, but I'd do it again.
+    anaphylaxis to penicillin. I confirmed the reaction with her and checked with pharmacy. When my preceptor
+    called, he was rushed and said to hang it. She said, "Her throat closed last time, so I can't give this.
+    Could we use something else?" Then she had the charge nurse reach the senior resident, and it was changed
+    within fifteen minutes. With my own license I'd do what she did, which is hold it, name the danger, bring
+    in charge and document each call. My voice might shake, and I'd still say it.
   residency: >-
     I'd hold it and be open that I was holding it. If it's more opioid for someone who can barely stay awake,
     I'd recheck his breathing and say, "He's hard to rouse and his rate's down. Could you come see him first?"

@@ -15,10 +15,10 @@ sharper: >-
   I'd say, "I don't sign for anybody unless I see it, even you. Do you still have it? I'll come now." Having
   no exceptions is what keeps it friendly. If I signed for the people I trust, then every no would be an
   accusation. And trust is a poor screen anyway, because nurses who divert are often the well-liked, helpful
-  ones. So my name only ever means I watched that amount get wasted. If hers is already in the bin, I'd offer
-  to walk over to the charge nurse with her so it's recorded honestly and pharmacy can reconcile it, and I'd
-  tell charge myself if she wouldn't. Any pattern I noticed would go privately to my manager. I hold up my
-  end, too. When I need a witness, I wait until they're really looking.
+  ones. So my name only ever means I watched that amount get wasted. If hers is already gone, I'd offer to
+  walk over to the charge nurse with her so it's recorded honestly and pharmacy can reconcile it, and I'd tell
+  charge myself if she wouldn't. Any pattern I noticed would go privately to my manager. I hold up my end,
+  too. When I need a witness, I wait until they're really looking.
 sharperMove: It explains that a rule with no exceptions is what keeps a refusal from being an accusation.
 avoid:
   - trap: Saying you would sign this once because you know her
@@ -51,7 +51,8 @@ versions:
     during an emergency. I didn't think for a moment she'd taken it, but a witness is our main check on
     diversion. I helped her document it as unwitnessed, and we notified pharmacy and the manager, who reviewed
     her transactions and found nothing. It did show me how casual we'd all become. I got a waste container
-    placed by the procedure rooms and retaught the process at huddles, and our late wastes fell by about half.
+    placed by the procedure rooms and retaught the process at huddles, and pharmacy's next audit of our unit
+    came back clean.
 makeover:
   weak: >-
     That puts me in an awkward spot, especially if we're friends. If it was half a pain pill, I'm sure it'd be

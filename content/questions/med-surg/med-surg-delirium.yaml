@@ -4,13 +4,13 @@ prompt: >-
 tracks: [student, newGrad, residency, experienced]
 model: >-
   I'd stay with her, lower the bed and speak calmly, from the front, telling her who I am and where she is.
-  Confusion that comes on in hours is delirium until proven otherwise, and it usually has a medical cause. So
-  I'd check her vitals, oxygen and blood sugar, look for stroke signs, and see whether she's in pain,
-  constipated or has a full bladder. I'd review what medications she's had. Then I'd tell my charge nurse and
-  call the provider to report it as a sudden change in mental status. To my coworker I'd say, "Let's try a few
-  things first, because tying her down will probably scare her more." I'd take her to the toilet, get her
-  glasses and hearing aids on, cover the IV with a sleeve, and ask for a sitter or a family member. Restraints
-  would be a last resort if she's in immediate danger, with an order and close checks.
+  Confusion that comes on in hours points to delirium, and that usually has a medical cause. So I'd check her
+  vitals, oxygen and blood sugar, look for stroke signs, and see whether she's in pain, constipated or has a
+  full bladder. I'd review what medications she's had. Then I'd tell my charge nurse and call the provider to
+  report it as a sudden change in mental status. To my coworker I'd say, "Let's try a few things first,
+  because tying her down will probably scare her more." I'd take her to the toilet, get her glasses and
+  hearing aids on, cover the IV with a sleeve, and ask for a sitter or a family member. Restraints would be a
+  last resort if she's in immediate danger, with an order and close checks.
 sharper: >-
   I'd stay, keep my voice low, and treat it as delirium. That means vitals, oxygen, sugar, a stroke check and
   a call to the provider about a sudden change, with my charge nurse in the loop. Before anyone got
@@ -33,7 +33,8 @@ versions:
     isn't now. That could be delirium, and the nurse needs to assess her. Restraints aren't my decision, and I
     wouldn't put them on. I've done a lot of one-to-one sitting as an aide, and what works for me is getting
     down to eye level, offering the bathroom and giving the hands something to do. One lady folded the same
-    washcloths for an hour and forgot all about her IV. I'd get vitals once she's calmer.
+    washcloths for an hour and forgot all about her IV. I'd get her vitals and oxygen level for the nurse
+    while I talk with her.
   newGrad: >-
     I'd stay with her and ask my coworker to get the vitals machine before we talk about restraints. In my
     preceptorship, a man who started pulling off his gown turned out to have a saturation of 85, so I check
@@ -43,10 +44,10 @@ versions:
   residency: >-
     I'd keep her from falling, talk to her quietly, and get my preceptor, because sudden confusion needs a
     workup and a call to the provider. We'd check oxygen, sugar and her bladder, and try company and toileting
-    ahead of restraints. In a simulation I kept correcting a confused patient, and the actor told me afterward
-    it felt like being cross-examined. I've learned to answer the fear first. I'd like training on your
-    delirium screening tool during residency, especially for the quiet, sleepy patients, since I suspect those
-    are the ones I'd miss.
+    ahead of restraints. On my geriatric rotation I kept correcting a confused man about the date, and his
+    wife told me gently that it was frightening him. I've learned to answer the fear first. I'd like training
+    on your delirium screening tool during residency, especially for the quiet, sleepy patients, since I
+    suspect those are the ones I'd miss.
   experienced: >-
     I'd put an aide with her, screen for delirium and look for the cause, checking oxygen, glucose, infection,
     retention and new drugs. I'd explain to my coworker that restraints tend to prolong it, and show her what

@@ -6,8 +6,8 @@ model: >-
   He probably has heard it all, so I'd sit down and ask him what happens at home. I'd say, "Walk me through
   the week before you came in." I'm listening for whether he can afford his pills, who does the cooking, and
   whether he has a scale and a ride. Then I'd teach to that gap and keep the rest short. He needs to weigh
-  himself every morning, know which medications changed, and go easy on salt. He should call for a gain of
-  about three pounds in a day or five in a week, or whatever his provider set, and call 911 for chest pain or
+  himself every morning, know which medications changed, and go easy on salt. He should call for a gain of two
+  or three pounds in a day or five in a week, or whatever his provider set, and call 911 for chest pain or
   trouble breathing at rest. I'd have him tell me what he'd do if the scale jumped on a Saturday. For any
   barrier I found, I'd bring in the case manager or pharmacist before he leaves, and make sure he has an
   appointment within a week. If he still seemed short of breath, I'd call the provider before he went
@@ -15,12 +15,12 @@ model: >-
 sharper: >-
   I'd agree with him, and ask which part is hardest to live with. I tried that in my practicum with a man who
   could recite the whole booklet. He told me he skipped his water pill on workdays, because he drove a
-  delivery route and couldn't get to a bathroom. Three rounds of teaching had never touched that. I called the
-  provider, who moved the dose to when he gets home, and the case manager booked his follow-up for his day
-  off. Then I asked him to pick one more thing he'd really do, and he chose weighing himself while the coffee
-  brewed. We wrote his discharge weight on a card, along with the number that means call the clinic. I had him
-  explain it to me, including when breathlessness means 911. It took fifteen minutes, and he did most of the
-  talking.
+  delivery route and couldn't get to a bathroom. Three rounds of teaching had never touched that. My preceptor
+  and I called the provider, who moved the dose to when he gets home, and the case manager booked his
+  follow-up for his day off. Then I asked him to pick one more thing he'd really do, and he chose weighing
+  himself while the coffee brewed. We wrote his discharge weight on a card, along with the number that means
+  call the clinic. I had him explain it to me, including when breathlessness means 911. It took fifteen
+  minutes, and he did most of the talking.
 sharperMove: Uncovers the one practical reason the plan keeps failing and gets the plan changed to fit.
 avoid:
   - trap: Calling him noncompliant or a frequent flyer
@@ -44,10 +44,11 @@ versions:
     week, and check that he can tell me which weight gain or breathing change means a call.
   residency: >-
     I'd ask what makes it hard at home, focus on daily weights, his medications and when to call, and have him
-    say it back. I used to lecture. A preceptor pointed out that I'd talked for twelve minutes and the patient
-    had said four words, so I've been practicing open questions. I don't know yet what help is out there for
-    someone who can't afford food or pills, so I'd bring my preceptor and the case manager in. During
-    residency I'd like a day in your heart failure clinic, to see what goes wrong after people leave us.
+    say it back. My community health instructor had me follow a low-salt diet for a week, and I lasted two
+    days, which changed how I ask about food. I'm working on open questions, and I don't know yet what help is
+    out there for someone who can't afford food or pills, so I'd bring my preceptor and the case manager in.
+    During residency I'd like a day in your heart failure clinic, to see what goes wrong after people leave
+    us.
   experienced: >-
     Three admissions tells me our plan doesn't fit his life, so I'd ask about it and read the last two
     discharges. One man of mine was living in a motel with only a microwave, eating canned soup. I told the

@@ -51,10 +51,10 @@ versions:
   experienced: >-
     I go to the bedside, check pressure and mentation, and have the tech run a twelve-lead while I look for
     the trigger. If they're unstable, it's rapid response and pads. My most recent one was three days after a
-    colectomy, with low magnesium and a home beta blocker that had never been restarted. I gave the provider
-    the onset time, recommended addressing both, and mentioned his weak ejection fraction, since that affects
-    the drug choice. He converted overnight. I raised stroke prevention on rounds, and walked our newest nurse
-    through the strips afterward.
+    hip replacement, with low magnesium and a home beta blocker that had never been restarted. I gave the
+    provider the onset time, recommended addressing both, and mentioned his weak ejection fraction, since that
+    affects the drug choice. He converted overnight. I raised stroke prevention on rounds, and walked our
+    newest nurse through the strips afterward.
 makeover:
   weak: >-
     Atrial fib is when the atria quiver, and it's irregularly irregular with no P waves. I did well on that

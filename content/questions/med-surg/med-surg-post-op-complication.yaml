@@ -48,12 +48,11 @@ versions:
     I couldn't have found anything, and had me redo it with her hand over mine. In residency, I'd like to join
     surgical rounds and compare my exam with theirs until I trust my own hands.
   experienced: >-
-    That's an anastomotic leak until the surgeon shows me otherwise. I'd assess him, stop oral intake, run our
-    sepsis screen, and have a coworker place a second IV while I call. I'd ask for a bedside exam, labs with a
-    lactate, and imaging. With one patient like this, the intern thought it was an ileus and wanted to wait
-    for morning. I told him I'd be calling the attending, and did. I had the pre-op checklist done and the
-    next anticoagulant dose queried by the time the CT showed free air. He was in surgery that evening and
-    recovered.
+    My first concern is an anastomotic leak. I'd assess him, stop oral intake, run our sepsis screen, and have
+    a coworker place a second IV while I call. I'd ask for a bedside exam, labs with a lactate, and imaging.
+    With one patient like this, the intern thought it was an ileus and wanted to wait for morning. I told him
+    I'd be calling the attending, and did. By the time the CT showed free air, I'd finished the pre-op
+    checklist and asked about holding his anticoagulant. He was in surgery that evening and recovered.
 makeover:
   weak: >-
     Pain control is really important after surgery, because otherwise people won't get up and move. I had a

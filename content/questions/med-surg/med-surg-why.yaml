@@ -5,28 +5,28 @@ tracks: [student, newGrad, residency, experienced]
 sample: true
 model: >-
   I did my practicum on a med-surg telemetry floor, and it was the rotation where I never looked at the clock.
-  In one shift I'd have a fresh colon resection, someone in alcohol withdrawal and a man learning to use
-  insulin, and I liked having to think differently behind each door. I also liked having people long enough to
-  see them change. I had that man three days running. On the first he wouldn't look at the pen, and on the
-  third he was showing his wife how to prime it. I know it's hard work, with five patients, constant
-  admissions and discharges, and someone who can get very sick while you're next door. That's the skill I
-  want, though, noticing early which one of the five is changing. In my first year I want to get solid at that
-  and at reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd like to earn my
-  med-surg certification here.
+  In one shift I'd have a fresh hip repair, someone in alcohol withdrawal and a man learning to use insulin,
+  and I liked having to think differently behind each door. I also liked having people long enough to see them
+  change. I had that man three days running. On the first he wouldn't look at the pen, and on the third he was
+  showing his wife how to prime it. I know it's hard work, with five patients, constant admissions and
+  discharges, and someone who can get very sick while you're next door. That's the skill I want, though,
+  noticing early which one of the five is changing. In my first year I want to get solid at that and at
+  reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd like to earn my med-surg
+  certification here.
 sharper: >-
   I can tell you the moment I chose it. In my practicum, my preceptor walked out of a room and said, "He's
   getting sick." His vitals were normal. He'd just stopped complaining about the food and didn't want the game
-  on. She called the surgeon, and by evening they'd found a leak from his bowel surgery. She had four other
-  patients that day, and she caught it because she'd known him for three shifts. I think that's a specialty,
-  and it's the one I want to be good at. I know the price is a heavy assignment and a lot of turnover in the
-  beds. So my first year is about assessment and rhythms, and asking nurses like her what they saw that I
-  didn't. I'd like to certify, and eventually be the one on this floor who says it first.
+  on. She called the provider, and by evening he was being treated for an infection nobody had suspected. She
+  had four other patients that day, and she caught it because she'd known him for three shifts. I think that's
+  a specialty, and it's the one I want to be good at. I know the price is a heavy assignment and a lot of
+  turnover in the beds. So my first year is about assessment and rhythms, and asking nurses like her what they
+  saw that I didn't. I'd like to certify, and eventually be the one on this floor who says it first.
 sharperMove: Uses one witnessed moment to show med-surg as a specialty worth staying in, which answers the stepping-stone doubt.
 avoid:
   - trap: Saying you want a year of basics before the ICU
-    panelHears: They'll pay to train you, and you'll leave as you become useful.
+    panelHears: You'll take the training and leave just as you become useful.
   - trap: Saying everyone told you to start in med-surg
-    panelHears: You didn't choose them.
+    panelHears: You didn't really choose this unit.
   - trap: Calling it a lower-stress place to learn
     panelHears: You haven't seen a five-patient assignment on a bad day.
 versions:
@@ -62,7 +62,7 @@ makeover:
     a little bit of everything and you learn time management. I had a good rotation on a surgical floor, and
     it would open a lot of doors for me.
   improved: >-
-    On my surgical rotation I had the same woman for three days after a bowel resection, and I went from
+    On my surgical rotation I had the same woman for three days after her back surgery, and I went from
     helping her sit up to walking her to the elevator. I want more of that, and I like that the next room
     holds something completely different. I saw how hard it is to keep five patients straight while admissions
     keep coming. In my first year I want to get good at spotting who's changing, with your experienced nurses
