@@ -1,11 +1,9 @@
-import type { Question, Track } from './bank';
 import type { Attempt } from './records';
-import { overallScore, rubricFor } from './rubric';
+import { overallScore } from './rubric';
 
 export function newAttempt(
   id: string,
-  question: Question,
-  track: Track,
+  question: Pick<Attempt, 'id' | 'prompt' | 'rubric'>,
   source: Attempt['source'],
   now: Date,
 ): Attempt {
@@ -13,7 +11,7 @@ export function newAttempt(
     id,
     questionId: question.id,
     prompt: question.prompt,
-    rubric: rubricFor(question, track),
+    rubric: question.rubric,
     text: '',
     status: 'draft',
     failure: null,

@@ -23,3 +23,8 @@ export function monthOf(day: string): string {
 export function firstOfNextMonth(day: string): string {
   return `${monthOf(addDays(`${monthOf(day)}-28`, 4))}-01`;
 }
+
+/** Moves an "HH:mm" round the clock. */
+export function shiftTime(time: string, minutes: number): string {
+  return new Date(Date.parse(`2000-01-01T${time}:00Z`) + minutes * 60_000).toISOString().slice(11, 16);
+}

@@ -1,5 +1,5 @@
 import { bestScores } from './attempts';
-import type { Catalog } from './bank';
+import type { Catalog, Category } from './bank';
 import type { Attempt, Profile } from './records';
 import { countWords } from './text';
 
@@ -25,7 +25,7 @@ export function pathFor(
   return [...woven, ...extras];
 }
 
-export function practicedIds(attempts: readonly Attempt[]): Set<string> {
+function practicedIds(attempts: readonly Attempt[]): Set<string> {
   const ids = new Set<string>();
   for (const { questionId, status, selfRating, text } of attempts) {
     if (ids.has(questionId)) continue;
@@ -49,4 +49,18 @@ export function pathProgress(path: readonly string[], attempts: readonly Attempt
   const nextId =
     left[0] ?? path.reduce((lowest, id) => ((best.get(id) ?? 0) < (best.get(lowest) ?? 0) ? id : lowest));
   return { done: path.length - left.length, total: path.length, nextId };
+}
+
+/** The question to practice in one category: those on the user's path come before the track's others. */
+export function nextInCategory(
+  catalog: Catalog,
+  profile: Pick<Profile, 'track' | 'specialty'>,
+  attempts: readonly Attempt[],
+  category: Category,
+): string {
+  const asked = catalog.questions
+    .filter((question) => question.category === category && question.tracks.includes(profile.track))
+    .map(({ id }) => id);
+  return pathProgress([...pathFor(catalog, profile).filter((id) => asked.includes(id)), ...asked], attempts)
+    .nextId;
 }

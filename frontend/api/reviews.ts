@@ -1,0 +1,49 @@
+import { isAxiosError } from 'axios';
+import type { Failure } from '@nursing/shared/records';
+import {
+  ERROR_STATUS,
+  type ErrorCode,
+  type ParsedReply,
+  parseReviewReply,
+  REVIEW_TIMEOUT_MS,
+  type ReviewRequest,
+} from '@nursing/shared/review';
+import { client } from './client';
+
+export type ReviewResult = { reply: ParsedReply } | { failure: Failure | 'quota' };
+
+const FAILURE_BY_CODE = new Map<unknown, Failure>([
+  ['receipt_invalid', 'receipt'],
+  ['malformed_reply', 'unusable'],
+  ['rate_limited', 'busy'],
+  ['busy', 'busy'],
+  ['model_unavailable', 'unavailable'],
+  ['timeout', 'timeout'],
+] satisfies [ErrorCode, Failure][]);
+
+function failureOf(error: unknown, timedOut: boolean): Failure | 'quota' {
+  if (timedOut) return 'timeout';
+  if (!isAxiosError<{ error?: { code?: string } } | null>(error)) return 'server';
+  if (!error.response) return error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable';
+  if (error.response.status === ERROR_STATUS.quota_spent) return 'quota';
+  return FAILURE_BY_CODE.get(error.response.data?.error?.code) ?? 'server';
+}
+
+/** Asks for one review. It never rejects, and returns a reply only if that scores the rubric that was sent. */
+export async function requestReview(request: ReviewRequest, attemptId: string): Promise<ReviewResult> {
+  // Android reports axios's own timeout as a network error.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), REVIEW_TIMEOUT_MS);
+  try {
+    const { data } = await client.post<unknown>('/v1/reviews', request, {
+      headers: { 'Idempotency-Key': attemptId },
+      signal: deadline.signal,
+    });
+    const reply = parseReviewReply(data, request.rubric);
+    return reply ? { reply } : { failure: 'unusable' };
+  } catch (error) {
+    return { failure: failureOf(error, deadline.signal.aborted) };
+  } finally {
+    clearTimeout(timer);
+  }
+}

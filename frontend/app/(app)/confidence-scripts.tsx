@@ -1,0 +1,1 @@
+export { ConfidenceScripts as default } from '@/screens/guides/ConfidenceScripts';

@@ -1,0 +1,1 @@
+export { MockSetup as default } from '@/screens/mock/MockSetup';

@@ -1,0 +1,1 @@
+export { ResumeTips as default } from '@/screens/guides/ResumeTips';

@@ -1,0 +1,1 @@
+export { AgreeStep as default } from '@/screens/onboarding/Steps';

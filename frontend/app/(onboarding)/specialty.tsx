@@ -1,0 +1,1 @@
+export { SpecialtyStep as default } from '@/screens/onboarding/Steps';

@@ -1,0 +1,1 @@
+export { TrackStep as default } from '@/screens/onboarding/Steps';

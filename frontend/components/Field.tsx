@@ -1,0 +1,58 @@
+import { Textarea, TextareaInput } from '@gluestack-ui/themed/build/components/Textarea';
+import type { ReactElement } from 'react';
+import { StyleSheet, type TextInputProps, type ViewStyle } from 'react-native';
+import { color, size, space, typeface } from '@/constants/theme';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface InputProps extends Pick<
+  TextInputProps,
+  'value' | 'onChangeText' | 'placeholder' | 'multiline' | 'autoCorrect' | 'returnKeyType'
+> {
+  label: string;
+  invalid?: boolean;
+  style?: ViewStyle;
+}
+
+/** It never cuts or rewrites what is typed: either would break dictation. */
+export function Input({ label, invalid, style, multiline = false, ...props }: InputProps): ReactElement {
+  return (
+    <Textarea isInvalid={invalid} style={style}>
+      <TextareaInput
+        aria-label={label}
+        multiline={multiline}
+        placeholderTextColor={color.faint}
+        selectionColor={color.purple}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
+        style={multiline ? styles.multiline : styles.input}
+        {...props}
+      />
+    </Textarea>
+  );
+}
+
+export function Field({ error, ...input }: Omit<InputProps, 'invalid'> & { error?: string }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text face="label">{input.label}</Text>
+      <Input {...input} invalid={Boolean(error)} />
+      {error && (
+        <Text face="small" tone="red" role="alert">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const input = {
+  ...typeface.body,
+  color: color.ink,
+  minHeight: size.touch,
+  paddingHorizontal: space.md,
+  paddingVertical: space.row,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+} as const;
+const styles = StyleSheet.create({ input, multiline: { ...input, flex: 1, textAlignVertical: 'top' } });

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '@/constants/labels';
+import { color, radius, space } from '@/constants/theme';
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  onPress: () => void;
+  /** Makes the row one choice among several. */
+  chosen?: boolean;
+}
+
+export function Row({ title, subtitle, icon, trailing, onPress, chosen }: Props): ReactElement {
+  const isChoice = chosen !== undefined;
+  return (
+    <Tap
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.row, chosen && styles.chosen]}
+    >
+      {icon && <Icon name={icon} tone="lilac" size={22} />}
+      <Column gap="xs" fill>
+        <Text face="row" tone={chosen ? 'lilac' : 'ink'}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text face="small" tone="soft">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+      {chosen && <Icon name="checkmark" tone="lilac" />}
+      {!isChoice && <Icon name="chevron-forward" tone="faint" />}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.row,
+    paddingVertical: space.md,
+    paddingHorizontal: 18,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    backgroundColor: color.surface,
+  },
+  chosen: { borderColor: color.purple, backgroundColor: color.purpleWash },
+});

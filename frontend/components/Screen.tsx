@@ -1,0 +1,142 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { IconButton } from './Button';
+import { Column, Line } from './Stack';
+import { Heading, Text } from './Text';
+
+/** A screen that was opened by a link has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function TopBar({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
+  return (
+    <Line gap="xs" style={styles.topBar}>
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      {title && (
+        <Heading level={1} face="section" maxFontSizeMultiplier={1.3} style={styles.fill}>
+          {title}
+        </Heading>
+      )}
+      {children}
+    </Line>
+  );
+}
+
+export function TabTitle({
+  title,
+  subtitle,
+  children,
+}: {
+  title: string;
+  subtitle: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Line top style={styles.tabTitle}>
+      <Column gap="xs" fill>
+        <Heading level={1}>{title}</Heading>
+        <Text tone="soft">{subtitle}</Text>
+      </Column>
+      {children}
+    </Line>
+  );
+}
+
+/** The padding of a scrolling area. In a tab it ends clear of the tab bar. */
+function useContentStyle(inTab = false): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    flexGrow: 1,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: inTab ? size.tabBar + bottom + space.section : space.gutter,
+  };
+}
+
+interface Props {
+  header?: ReactNode;
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode;
+  inTab?: boolean;
+  children?: ReactNode;
+}
+
+function Frame({ header, footer, inTab, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    // The keyboard covers the home bar's inset, so that much less padding is needed.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={inTab ? 0 : -bottom} style={styles.fill}>
+      <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}>
+        {header}
+        <View style={styles.fill}>{children}</View>
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({
+  children,
+  gap = 'section',
+  ...frame
+}: Props & { gap?: keyof typeof space }): ReactElement {
+  const content = useContentStyle(frame.inTab);
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[content, { gap: space[gap] }]}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+/** A screen that is one long list, of which only the part in view is rendered. */
+export function ListScreen<Item>({
+  header,
+  inTab,
+  ...list
+}: Pick<Props, 'header' | 'inTab'> & FlatListProps<Item>): ReactElement {
+  const content = useContentStyle(inTab);
+  return (
+    <Frame header={header} inTab={inTab}>
+      <FlatList
+        initialNumToRender={7}
+        maxToRenderPerBatch={5}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[content, { gap: space.row }]}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topBar: { paddingLeft: space.sm, paddingRight: space.md, paddingVertical: 6 },
+  tabTitle: { paddingTop: space.row },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, radius, size, space } from '@/constants/theme';
+import { Button, IconButton } from './Button';
+import { Line } from './Stack';
+import { Heading, Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View style={styles.sheet}>
+          <Line spread style={styles.head}>
+            <Heading>{title}</Heading>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Line>
+          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'children'> {
+  message: string;
+  confirm: string;
+  cancel?: string;
+  destructive?: boolean;
+  onConfirm: () => void;
+}
+
+export function ConfirmSheet({
+  message,
+  confirm,
+  cancel = 'Cancel',
+  destructive,
+  onConfirm,
+  ...sheet
+}: ConfirmProps): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <Text>{message}</Text>
+      <Button
+        label={confirm}
+        tone={destructive ? 'red' : 'ink'}
+        onPress={() => {
+          sheet.onClose();
+          onConfirm();
+        }}
+      />
+      <Button label={cancel} onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: color.scrim },
+  outside: { flex: 1 },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.column,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+    backgroundColor: color.raised,
+  },
+  head: { paddingVertical: space.row, paddingLeft: space.gutter, paddingRight: space.sm },
+  content: { gap: space.row, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,30 @@
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Bank, Catalog, Pack, QuestionSummary } from '@nursing/shared/bank';
+import catalogJson from '@/assets/question-catalog.json';
+import { queryClient } from './client';
+
+export const catalog = catalogJson as Catalog;
+
+const summaries = new Map(catalog.questions.map((question) => [question.id, question]));
+
+export function findSummary(id: string): QuestionSummary | undefined {
+  return summaries.get(id);
+}
+
+export function findPack(id: string | null): Pack | undefined {
+  return catalog.packs.find((pack) => pack.id === id);
+}
+
+/** The coaching text is most of the app's weight, so it loads after the first screen. */
+const bankQuery = queryOptions({
+  queryKey: ['bank'],
+  queryFn: async () => (await import('@/assets/question-bank.json')).default as Bank,
+});
+
+export function preloadBank(): void {
+  void queryClient.prefetchQuery(bankQuery);
+}
+
+export function useBank(): UseQueryResult<Bank> {
+  return useQuery(bankQuery);
+}

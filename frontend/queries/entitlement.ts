@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { monthOf } from '@nursing/shared/calendar';
+import {
+  type Entitlement,
+  FREE_REVIEWS,
+  newEntitlement,
+  PRO_REVIEWS_PER_MONTH,
+  reviewsLeft,
+} from '@nursing/shared/quota';
+import { today } from '@/device/clock';
+import { ONLY } from '@/storage/store';
+import { entitlementStore, installIdStore, receiptStore } from '@/storage/stores';
+import { createTable } from './table';
+import { useToday } from './today';
+
+export const entitlements = createTable(entitlementStore);
+export const receipts = createTable(receiptStore);
+export const installIds = createTable(installIdStore);
+
+export const currentEntitlement = (): Entitlement =>
+  entitlements.all()[ONLY] ?? newEntitlement(monthOf(today()));
+export const currentReceipt = (): string | null => receipts.all()[ONLY] ?? null;
+
+export function updateEntitlement(
+  change: (entitlement: Entitlement, month: string) => Entitlement,
+): Promise<boolean> {
+  return entitlements.keep(ONLY, change(currentEntitlement(), monthOf(today())));
+}
+
+export function installId(): string {
+  const known = installIds.all()[ONLY];
+  if (known) return known;
+  const created = randomUUID();
+  void installIds.keep(ONLY, created);
+  return created;
+}
+
+export function useIsPro(): boolean {
+  return entitlements.useOne(ONLY)?.isPro ?? false;
+}
+
+export interface Allowance {
+  isPro: boolean;
+  left: number;
+  limit: number;
+}
+
+export function useAllowance(): Allowance {
+  const month = monthOf(useToday());
+  const entitlement = entitlements.useOne(ONLY) ?? newEntitlement(month);
+  const { isPro } = entitlement;
+  return {
+    isPro,
+    left: reviewsLeft(entitlement, month),
+    limit: isPro ? PRO_REVIEWS_PER_MONTH : FREE_REVIEWS,
+  };
+}

@@ -1,0 +1,42 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { preloadBank } from './bank';
+import { catchUpWithClock } from './device-data';
+import { syncPurchase, watchPurchases } from './purchases';
+
+const MINUTE_MS = 60_000;
+const AFTER_FIRST_SCREEN_MS = 100;
+
+/** Keeps the open app in step with the clock and the store. */
+export function useLifecycle(): void {
+  useEffect(() => {
+    // Every time zone's midnight falls on a whole minute.
+    let tick: ReturnType<typeof setTimeout>;
+    const tickEachMinute = (): void => {
+      catchUpWithClock();
+      tick = setTimeout(tickEachMinute, MINUTE_MS - (Date.now() % MINUTE_MS));
+    };
+    tickEachMinute();
+
+    const watching = watchPurchases();
+    const background = setTimeout(() => {
+      preloadBank();
+      void syncPurchase();
+    }, AFTER_FIRST_SCREEN_MS);
+
+    const appState = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state !== 'active') return;
+      catchUpWithClock();
+      void syncPurchase();
+    });
+
+    return () => {
+      clearTimeout(tick);
+      clearTimeout(background);
+      appState.remove();
+      void watching.then((stop) => stop?.());
+    };
+  }, []);
+}

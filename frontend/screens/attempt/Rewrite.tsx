@@ -1,0 +1,77 @@
+import { diffWords } from 'diff';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { findBlanks, splitAtBlanks } from '@nursing/shared/text';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Line } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { plural } from '@/constants/labels';
+import { color } from '@/constants/theme';
+
+const VIEWS = ['Rewrite', 'Changes', 'Yours'] as const;
+
+function WithBlanks({ text }: { text: string }): ReactElement {
+  return (
+    <Text selectable testID="rewrite">
+      {splitAtBlanks(text).map((span, index) =>
+        span.isBlank ? (
+          <Text key={index} tone="gold" style={styles.blank}>
+            {span.text}
+          </Text>
+        ) : (
+          span.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+function Changes({ from, to }: { from: string; to: string }): ReactElement {
+  return (
+    <Text testID="changes">
+      {diffWords(from, to, { ignoreCase: true }).map(({ added, removed, value }, index) =>
+        added || removed ? (
+          <Text key={index} tone={added ? 'ink' : 'soft'} style={added ? styles.added : styles.removed}>
+            {value}
+          </Text>
+        ) : (
+          value
+        ),
+      )}
+    </Text>
+  );
+}
+
+export function Rewrite({ answer, rewrite }: { answer: string; rewrite: string }): ReactElement {
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Rewrite');
+  const blanks = findBlanks(rewrite).length;
+  const notes = {
+    Rewrite: `${blanks > 0 ? `Fill the ${plural(blanks, 'blank')} in [brackets] with what is true for you. ` : ''}Check every line before you say it to a panel.`,
+    Changes: 'Underlined words were added. Struck-out words were removed.',
+    Yours: 'Your answer as it was graded.',
+  };
+  return (
+    <>
+      <Line role="tablist" wrap>
+        {VIEWS.map((name) => (
+          <Chip key={name} role="tab" label={name} on={name === view} onPress={() => setView(name)} />
+        ))}
+      </Line>
+      <Card>
+        {view === 'Rewrite' && <WithBlanks text={rewrite} />}
+        {view === 'Changes' && <Changes from={answer} to={rewrite} />}
+        {view === 'Yours' && <Text selectable>{answer}</Text>}
+      </Card>
+      <Text face="small" tone="soft">
+        {notes[view]}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  blank: { backgroundColor: color.goldWash },
+  added: { backgroundColor: color.greenWash, textDecorationLine: 'underline' },
+  removed: { backgroundColor: color.redWash, textDecorationLine: 'line-through' },
+});

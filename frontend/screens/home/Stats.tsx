@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { Line } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useAllowance } from '@/queries/entitlement';
+import { useReadiness } from '@/queries/progress';
+import { openPaywall } from '../common/navigation';
+
+function Stat({
+  label,
+  value,
+  note,
+  ...card
+}: {
+  label: string;
+  value: number;
+  note: string;
+  onPress: () => void;
+  testID: string;
+}): ReactElement {
+  return (
+    <Card compact style={styles.stat} {...card}>
+      <Text face="label" tone="soft">
+        {label}
+      </Text>
+      <Text face="title" testID={`${card.testID}-value`}>
+        {value}
+      </Text>
+      <Text face="caption" tone="soft">
+        {note}
+      </Text>
+    </Card>
+  );
+}
+
+export function Stats(): ReactElement {
+  const { score } = useReadiness();
+  const { isPro, left, limit } = useAllowance();
+  return (
+    <Line gap="row" style={styles.stats}>
+      <Stat
+        label="Readiness"
+        value={score}
+        note="out of 100"
+        onPress={() => router.navigate('/readiness')}
+        testID="readiness"
+      />
+      <Stat
+        label="AI reviews left"
+        value={left}
+        note={`${limit - left} of ${limit} ${isPro ? 'used this month' : 'free used'}`}
+        onPress={() => openPaywall(left === 0 ? 'quota' : 'locked')}
+        testID="reviews"
+      />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { alignItems: 'stretch' },
+  stat: { flex: 1, gap: space.xs, justifyContent: 'flex-start' },
+});

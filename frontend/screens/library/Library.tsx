@@ -1,0 +1,115 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { bestScores } from '@nursing/shared/attempts';
+import { CATEGORIES, type Category, type QuestionSummary } from '@nursing/shared/bank';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { ListScreen, TabTitle } from '@/components/Screen';
+import { Column, Line } from '@/components/Stack';
+import { Heading } from '@/components/Text';
+import { CATEGORY_LABELS, plural } from '@/constants/labels';
+import { space } from '@/constants/theme';
+import { useAttempts } from '@/queries/attempts';
+import { catalog } from '@/queries/bank';
+import { useDaily } from '@/queries/daily';
+import { useIsPro } from '@/queries/entitlement';
+import { savedQuestions } from '@/queries/saved';
+import { openPaywall } from '../common/navigation';
+import { QuestionCard } from '../common/QuestionCard';
+import { filterQuestions, NO_FILTERS } from './filter';
+import { FilterBar } from './FilterBar';
+
+type Item = Category | QuestionSummary;
+
+const underHeadings = (questions: QuestionSummary[]): Item[] =>
+  CATEGORIES.flatMap((category): Item[] => {
+    const own = questions.filter((question) => question.category === category);
+    return own.length > 0 ? [category, ...own] : [];
+  });
+
+export function Library(): ReactElement {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const isPro = useIsPro();
+  const dailyId = useDaily()?.questionId;
+  const attempts = useAttempts();
+  const saved = savedQuestions.useAll();
+
+  const best = useMemo(() => bestScores(attempts), [attempts]);
+  const marks = useMemo(
+    () => ({
+      saved: new Set(Object.keys(saved)),
+      flagged: new Set(attempts.filter(({ flagged }) => flagged).map(({ questionId }) => questionId)),
+    }),
+    [saved, attempts],
+  );
+  const questions = useMemo(() => filterQuestions(filters, marks), [filters, marks]);
+  const isBrowsing =
+    filters.search.trim() === '' && !filters.saved && !filters.flagged && filters.packId === null;
+
+  function renderItem({ item }: { item: Item }): ReactElement {
+    if (typeof item !== 'string') {
+      const access =
+        item.id === dailyId
+          ? 'daily'
+          : isPro
+            ? undefined
+            : item.isSample
+              ? 'sample'
+              : item.packId
+                ? 'locked'
+                : undefined;
+      return (
+        <QuestionCard
+          question={item}
+          best={best.get(item.id)}
+          saved={marks.saved.has(item.id)}
+          access={access}
+        />
+      );
+    }
+    return (
+      <Column style={styles.heading}>
+        <Heading>{CATEGORY_LABELS[item].full}</Heading>
+        {item === 'specialty' && isBrowsing && (
+          <Line wrap gap="xs">
+            {catalog.packs.map(({ id, title }) => (
+              <Chip
+                key={id}
+                role="button"
+                label={title}
+                on={false}
+                locked={!isPro}
+                onPress={() => (isPro ? setFilters({ ...NO_FILTERS, packId: id }) : openPaywall())}
+              />
+            ))}
+          </Line>
+        )}
+      </Column>
+    );
+  }
+
+  return (
+    <ListScreen
+      inTab
+      data={underHeadings(questions)}
+      keyExtractor={(item) => (typeof item === 'string' ? `#${item}` : item.id)}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <Column>
+          <TabTitle title="Library" subtitle={plural(questions.length, 'question')} />
+          <FilterBar filters={filters} onChange={(changes) => setFilters({ ...filters, ...changes })} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No questions match"
+          message="Try fewer words or another filter."
+          action={{ label: 'Show all questions', onPress: () => setFilters(NO_FILTERS) }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: space.row } });

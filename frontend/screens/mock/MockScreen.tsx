@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import type { Question } from '@nursing/shared/bank';
+import { MOCK_SECONDS } from '@nursing/shared/mock';
+import type { MockSession } from '@nursing/shared/records';
+import { cleanText } from '@nursing/shared/text';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { TopBar } from '@/components/Screen';
+import { minutesAndSeconds } from '@/constants/labels';
+import { useIsPro } from '@/queries/entitlement';
+import { mocks, moveMock } from '@/queries/mocks';
+import { Missing } from '../common/Missing';
+import { useSecondsSince } from '../common/useSecondsSince';
+import { WithQuestion } from '../common/WithBank';
+import { Composer } from '../editor/Composer';
+import { useDraft } from '../editor/useDraft';
+import { MockProOnly } from './MockSetup';
+import { MockSummary } from './MockSummary';
+
+/** A guide only: at zero, nothing happens to the text. */
+function Timer(): ReactElement {
+  const [start] = useState(() => Date.now());
+  const left = MOCK_SECONDS - useSecondsSince(start);
+  return left > 0 ? (
+    <Badge icon="timer-outline" label={minutesAndSeconds(left)} />
+  ) : (
+    <Badge icon="timer-outline" tone="gold" label="Time's up" />
+  );
+}
+
+function MockQuestion({
+  session,
+  question,
+  attemptId,
+}: {
+  session: MockSession;
+  question: Question;
+  attemptId: string;
+}): ReactElement {
+  const { id, position, questionIds, timed } = session;
+  const draft = useDraft(attemptId, question, 'mock', () => moveMock(id));
+  const isLast = position === questionIds.length - 1;
+  const label =
+    cleanText(draft.text) === '' ? (isLast ? 'Skip and finish' : 'Skip') : isLast ? 'Finish' : 'Next';
+
+  useEffect(() => moveMock(id), [id]);
+
+  return (
+    <Composer
+      draft={draft}
+      prompt={question.prompt}
+      topBar={<TopBar title={`${position + 1} of ${questionIds.length}`}>{timed && <Timer />}</TopBar>}
+      actions={
+        <Button main label={label} onPress={() => void draft.save().then(() => moveMock(id, position + 1))} />
+      }
+    />
+  );
+}
+
+export function MockScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const session = mocks.useOne(id);
+  const isPro = useIsPro();
+  if (!isPro) return <MockProOnly />;
+  if (!session) return <Missing what="session" />;
+  const attemptId = session.attemptIds[session.position];
+  if (session.status !== 'active' || attemptId === undefined) return <MockSummary session={session} />;
+  return (
+    <WithQuestion id={session.questionIds[session.position]}>
+      {(question) => (
+        <MockQuestion key={attemptId} session={session} question={question} attemptId={attemptId} />
+      )}
+    </WithQuestion>
+  );
+}

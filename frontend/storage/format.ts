@@ -1,0 +1,30 @@
+export const FORMAT_VERSION = 1;
+
+export type Migration = (kind: string, data: unknown) => unknown;
+
+/** `MIGRATIONS[n]` turns a record of format n into one of format n + 1. */
+const MIGRATIONS: Record<number, Migration> = {};
+
+export function encodeRecord(data: unknown): string {
+  return JSON.stringify({ format: FORMAT_VERSION, data });
+}
+
+/** The record in today's format, or null if it is damaged or from a later release. */
+export function decodeRecord<Value>(
+  kind: string,
+  stored: string,
+  isValid: (value: unknown) => value is Value,
+  { version, migrations } = { version: FORMAT_VERSION, migrations: MIGRATIONS },
+): Value | null {
+  try {
+    let { format, data } = JSON.parse(stored) as { format: number; data: unknown };
+    for (; format !== version; format += 1) {
+      const migrate = migrations[format];
+      if (!migrate) return null;
+      data = migrate(kind, data);
+    }
+    return isValid(data) ? data : null;
+  } catch {
+    return null;
+  }
+}
