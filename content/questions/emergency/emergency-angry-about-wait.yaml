@@ -107,5 +107,5 @@ rubric:
         ten:
           - Reassess him yourself and raise his triage level if he is worse
           - Start protocol orders or get a provider to see him
-          - Improve things for the whole waiting room, such as with regular rounds
+          - Say how others who are waiting get rechecked, such as on regular rounds
         zero: Passes him to someone else without reassessing

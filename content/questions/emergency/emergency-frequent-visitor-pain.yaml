@@ -26,7 +26,7 @@ avoid:
   - trap: Saying pain is whatever the patient says, and nothing more
     panelHears: You know the textbook line but would miss a spinal emergency or an addiction.
   - trap: Using terms like frequent flyer yourself
-    panelHears: That label will end up in your handoff and shape everyone's care.
+    panelHears: You would pass that label on in handoff and bias everyone's care.
 versions:
   student: >-
     I'd go in as if I hadn't heard the comment. I'd tell him I'm sorry he's hurting, get his vitals and ask whether
@@ -78,7 +78,7 @@ rubric:
     weight: 0.25
     ten:
       - Speak to the coworker respectfully about the comment
-      - Describe him to the team with facts and no labels
+      - Report his symptoms to the team in neutral, factual words
     zero: Agrees with the label or repeats it
   - id: level
     label: Treats the pain for your role

@@ -46,11 +46,12 @@ versions:
     the patient and it came out as disapproval. I'd like my preceptor to listen to my first few real refusals, and to teach
     me what to look for when someone's ability to decide is borderline.
   experienced: >-
-    I start with why. A truck driver told me he'd lose his job if his load sat any longer. He was sober, oriented and could
-    tell me he might be risking a fatal heart attack, so I told the physician I thought he had capacity, and she agreed
-    after seeing him. Then I proposed a middle path. We'd draw the lab when it was due in twenty minutes and confirm his
-    cell number. He left without his IV, knowing when to call 911 and that we wanted him back. It came back elevated, I
-    reached him, and he returned by ambulance. I teach orientees to always look for that second-best plan.
+    I start with why. One man told me his wife had dementia and the neighbor watching her had to leave. He was
+    sober, oriented and could tell me he might be risking a fatal heart attack. I told the physician I thought
+    he had capacity, and she agreed after seeing him. Then I proposed a middle path. We'd draw the lab when it
+    was due in twenty minutes, confirm his cell number and call him a cab so he wasn't driving. He left
+    without his IV, knowing when to call 911. The troponin was elevated. I reached him, our social worker
+    found someone to stay with his wife, and he came back by ambulance.
 makeover:
   weak: >-
     Patients have the right to refuse, so you can't really force them. I saw someone sign out in clinical. I'd tell him we
@@ -104,6 +105,6 @@ rubric:
       experienced:
         ten:
           - Check that he can explain the risk in his own words
-          - Work out a compromise with the provider that he will accept
+          - Offer a safer compromise, such as drawing the test before he goes
           - Arrange a way to follow up with him
         zero: Treats it as stay or sign with no other option

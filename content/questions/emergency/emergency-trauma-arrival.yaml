@@ -3,14 +3,14 @@ prompt: >-
   is 84 over 50. What do you do before she arrives, and in the first few minutes after?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  Those numbers say she's bleeding until we prove otherwise. I'd make sure the trauma team's activated and the blood bank
-  knows, and ask someone to cover my other patients. Then I'd gown up, test the suction and oxygen, set out large IVs and
-  get the warmer going. I'd confirm my role with the team leader before the doors open, and speak up if it's something I
-  haven't done. When she arrives, I'd listen to the medics' report. Any major bleeding gets controlled immediately, and
-  then we go through airway with her neck protected, breathing, circulation and her neuro status, before anyone gets
-  distracted by a broken leg. If I'm on access, I'd get two lines and a sample for the blood bank. I'd repeat each order
-  back and say when it's done. We have to undress her, so I'd cover her with warm blankets and keep calling out her
-  vitals.
+  With that pulse and pressure, I'm expecting shock from blood loss. I'd make sure the trauma team's activated
+  and the blood bank knows, and ask someone to cover my other patients. Then I'd gown up, test the suction and
+  oxygen, set out large IVs and get the warmer going. I'd confirm my role with the team leader before the
+  doors open, and speak up if it's something I haven't done. When she arrives, I'd listen to the medics'
+  report. Any major bleeding gets controlled immediately, and then we go through airway with her neck
+  protected, breathing, circulation and her neuro status, before anyone gets distracted by a broken leg. If
+  I'm on access, I'd get two lines and a sample for the blood bank. I'd repeat each order back and say when
+  it's done. We have to undress her, so I'd cover her with warm blankets and keep calling out her vitals.
 sharper: >-
   I'd assume hemorrhage, confirm the trauma activation, alert the blood bank and check the suction, airway gear and warmer.
   I'd get my role from the team leader and flag anything I haven't done before. Then I'd use the last minute to ask one
@@ -79,8 +79,7 @@ rubric:
       - Put airway, breathing and circulation ahead of other injuries
     zero: Focuses on visible injuries or paperwork and misses the shock
     fails:
-      - Leaving her alone or unmonitored while she is unstable
-      - Hanging blood without the required safety checks
+      - Walking away and leaving her unattended while she is in shock
   - id: level
     label: Plays your part on the team
     weight: 0.35

@@ -22,30 +22,31 @@ sharper: >-
 sharperMove: For each person left waiting, it names the finding that would overturn the decision.
 avoid:
   - trap: Choosing the wrist because he is in the most pain
-    panelHears: The loudest patient will get your bed while a quiet one arrests.
+    panelHears: You would give the bed to the loudest patient while a quiet one arrests.
   - trap: Reciting acuity numbers with no reasons
     panelHears: You memorized a scale and may not see what is behind it.
   - trap: Naming your pick and dropping the other three
-    panelHears: People will get worse unnoticed in your waiting room.
+    panelHears: You would let people get worse unnoticed in the waiting room.
 versions:
   student: >-
-    I'd be most worried about the woman, because sweating and jaw pain can be the heart. Assigning the bed is the triage
-    nurse's decision, so I'd interrupt her and say what I'd noticed. I'm checked off on ECGs at my tech job, and I'd offer
-    to get one right away. I've done one on a lady who only complained of indigestion, and she went straight to the cath
-    lab. After that I could get vitals on the other three and keep looking in on them, and I'd tell the nurse at once if
-    the young man's fingers got cold or numb.
+    I'd be most worried about the woman, because sweating and jaw pain can be the heart. Assigning the bed is
+    the triage nurse's decision, so I'd interrupt her and say what I'd noticed. I'd bring the ECG machine over
+    and help as she directs. At my tech job I did one on a lady who only complained of indigestion, and she
+    went straight to the cath lab. Once this woman's back, I could get vitals on the other three and keep
+    looking in on them, and I'd tell the nurse at once if the young man's fingers got cold or numb.
   newGrad: >-
-    I'd take the woman, and I'd treat it as cardiac until an ECG says otherwise. I missed a nearly identical patient on a
-    practice exam by choosing low blood sugar and stopping there, so now I'd check the sugar while the leads go on. I'd
-    let the charge nurse and provider know immediately. Then I'd check circulation below that wrist, get vitals on the
-    toddler and look under the dressing, and I'd come back to each of them regularly. I know new nurses don't usually
-    staff triage, so I'd run my order past someone who does.
+    I'd take the woman, because it could be her heart, and get an ECG right away. I missed a nearly identical
+    patient on a practice exam by choosing low blood sugar and stopping there, so now I'd check the sugar
+    while the leads go on. I'd let the charge nurse and provider know immediately. Then I'd check circulation
+    below that wrist, get vitals on the toddler and look under the dressing, and I'd come back to each of them
+    regularly. I know new nurses don't usually staff triage, so I'd run my order past someone who does.
   residency: >-
-    She does, since those can be the only signs of a heart attack, and she needs an ECG within minutes. I'd check the pulse
-    and sensation in the injured hand, then keep reassessing the three who wait. When I shadowed at triage, I wrote down
-    my own ranking for every patient and compared it with the nurse's. I'd underrated older people almost every time,
-    because they were so polite about their symptoms. I'd like to keep that exercise going with my preceptor through the
-    residency, well before I'm ever assigned out front.
+    She does, since those can be the only signs of a heart attack, and she needs an ECG within minutes. I'd
+    tell my preceptor and the provider, check the pulse and sensation in the injured hand, then keep
+    reassessing the three who wait. When I shadowed at triage, I wrote down my own ranking for every patient
+    and compared it with the nurse's. I'd underrated older people almost every time, because they were so
+    polite about their symptoms. I'd like to keep that exercise going with my preceptor through the residency,
+    well before I'm ever assigned out front.
   experienced: >-
     She's high risk for a heart attack and gets the bed. I'd send the tech for the ECG and glucose, start our cardiac
     protocol and put the tracing in the physician's hand. The others don't need a bed for care to begin. I'd check the
@@ -73,8 +74,8 @@ rubric:
       - Get her an ECG right away
     zero: Picks the loudest patient or misses the heart risk
     fails:
-      - Leaving the woman with jaw pain in the waiting room unassessed
-      - Turning any of them away without a medical screening
+      - Dismissing the jaw pain and sending the woman back to wait
+      - Telling a patient to go home or elsewhere instead of being examined
   - id: others
     label: Looks after the other three
     weight: 0.3
@@ -88,7 +89,8 @@ rubric:
     byTrack:
       student:
         ten:
-          - Alert the triage nurse and leave the decision to that nurse
+          - Alert the triage nurse about the woman at once
+          - Leave assigning the bed to the nurse
           - Offer a task within your scope, such as vital signs
         zero: Assigns triage levels alone as a student
       newGrad:

@@ -1,21 +1,23 @@
 prompt: Why the emergency department? What do you think the job is like on an ordinary day?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I like meeting someone before there's a diagnosis. In my practicum, a man came in because he felt a little off, and while
-  I was hooking him up I noticed he kept dropping his phone from his left hand. I got my preceptor, she called a stroke
-  alert, and he was in the scanner ten minutes later. That was one hour out of twelve shifts, though. An ordinary day was
-  belly pain, falls, someone in a mental health crisis, and admitted patients waiting all day for a bed upstairs. I liked
-  those patients too, and I like that we take whoever comes. I kept up by stopping every half hour to ask myself who was
-  sickest and who I hadn't seen. I'm good at earning trust quickly, after years of bartending. I'm still slow at IVs and
-  I've had little time with children, so I'd ask for every stick and some pediatric shifts during orientation.
+  I like meeting someone before there's a diagnosis. In my practicum, a man came in because he felt a little
+  off, and while I was hooking him up I noticed he kept dropping his phone from his left hand. I got my
+  preceptor, she called a stroke alert, and he was in the scanner ten minutes later. That was one hour out of
+  twelve shifts, though. An ordinary day was belly pain, falls, someone in a mental health crisis, and
+  admitted patients waiting all day for a bed upstairs. I liked those patients too, and I like that we take
+  whoever comes. I kept up by stopping every half hour to ask myself who was sickest and who I hadn't seen.
+  Years of bartending made me quick to earn a stranger's trust. They didn't teach me IVs, and I'm still slow,
+  so during orientation I want to be called for every stick in the department.
 sharper: >-
-  I'll tell you about my least exciting practicum shift, because it's the one that decided me. We had two admitted patients
-  boarding in the hall, a man sleeping off alcohol, and a woman with a toothache who had no dentist. No traumas. I kept
-  them straight with a list that I re-sorted by urgency every half hour. On one of those rounds the sleeping man was
-  harder to wake, so I got my preceptor, and his sugar was low. We fixed it, and I spent the next twenty minutes finding
-  a dental clinic with a sliding scale. I drove home happy. I like that anybody can walk in and that I have to keep
-  looking, even when the story seems obvious. I bring that habit of rechecking and an easy way with strangers. My IV
-  skills need work, so I'd ask to be called for every start while I'm orienting.
+  I'll tell you about my least exciting practicum shift, because it's the one that decided me. We had two
+  admitted patients boarding in the hall, a man sleeping off alcohol, and a woman with a toothache who had no
+  dentist. No traumas. I kept them straight with a list that I re-sorted by urgency every half hour. On one of
+  those rounds the sleeping man was harder to wake, so I got my preceptor, and his sugar was low. We fixed it,
+  and I spent the next twenty minutes finding a dental clinic with a sliding scale. I drove home happy. I like
+  that anybody can walk in and that I have to keep looking, even when the story seems obvious. Rechecking is
+  what I'm good at. IVs aren't yet, so I'll volunteer for every start while I'm orienting. Give me that same
+  shift again and I'd be glad to come in.
 sharperMove: It proves the fit with a dull shift the candidate loved, which answers both halves of the question at once.
 avoid:
   - trap: Calling yourself an adrenaline junkie
@@ -68,7 +70,7 @@ rubric:
       - Describe a real patient or shift that showed you this
     zero: Talks only about adrenaline or getting bored
     fails:
-      - Saying that some patients do not deserve emergency care
+      - Sneering at addicted, homeless or mentally ill patients as a waste of time
   - id: realism
     label: Knows the ordinary day
     weight: 0.3

@@ -40,17 +40,18 @@ versions:
     only as the order's written, have another nurse come look with me, and call the provider with the trend. After any
     new order I'd stay put and watch the next several pressures.
   residency: >-
-    I'd check her alertness and skin, verify the pressure, make sure the drip's really running into her, and get my
-    preceptor while we titrate within the order. The provider needs a call now with the whole hour's trend, and we'd
-    recheck after every change. I've only titrated in the sim lab, where I was told I made a change and then looked away.
-    Since then I set a timer for each recheck. What I want from a residency is supervised time with real hemodynamics,
-    especially telling a patient who needs volume from one whose heart is tiring.
+    I'd check her alertness and skin, verify the pressure, make sure the drip's really running into her, and
+    get my preceptor while we titrate within the order. The provider needs a call now with the whole hour's
+    trend, and we'd recheck after every change. What I can't do yet is tell a patient who needs volume from
+    one whose heart is tiring. Your hemodynamics classes run alongside the bedside months, so I'd bring this
+    hour's numbers to class, say what I thought they meant and let the educator take my reasoning apart.
   experienced: >-
-    When the requirement climbs like that, I assume something's changed. With one septic patient I confirmed the pressure,
-    traced the line and kept titrating to the order, but he was colder, his urine had stopped and his belly was newly
-    firm. I had a colleague get a backup bag and set up another lumen while I called the intensivist. I said I thought we
-    had an uncontrolled source and asked for a lactate, a second pressor and a surgical consult. It was a perforation. I
-    rechecked him every few minutes until we rolled to the OR, and he left the unit nine days later.
+    When the requirement climbs like that, I assume something's changed. With one septic patient I confirmed
+    the pressure, traced the line and kept titrating to the order, but he was colder, his urine had stopped
+    and his belly was newly firm. I had a colleague get a backup bag and set up another lumen while I called
+    the intensivist. I said I thought we had an uncontrolled source and asked about a lactate, a second
+    pressor and a surgical consult. It was a perforation. I rechecked him every few minutes until we rolled to
+    the OR, and he left the unit nine days later.
 makeover:
   weak: >-
     That's a pretty low pressure, and we like it above 65. I had a septic patient on pressors in my practicum, so I know
@@ -79,8 +80,8 @@ rubric:
       - Keep rechecking the blood pressure
     zero: Watches the pressure fall and tells no one
     fails:
-      - Running the drip above the ordered limit or adding a drug without an order
-      - Charting a better pressure than the one measured
+      - Exceeding the ordered limit on purpose or starting a drug that nobody ordered
+      - Falsifying the blood pressure in the chart
   - id: level
     label: Manages shock for your role
     weight: 0.35

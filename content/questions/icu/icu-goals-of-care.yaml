@@ -23,7 +23,7 @@ avoid:
   - trap: Saying the daughter is in denial
     panelHears: You have picked a side, and she will feel it at the bedside.
   - trap: Leaving it all to the doctors
-    panelHears: The most important thing anyone has said about him would stop with you.
+    panelHears: You would keep his own wishes from the people who are deciding.
   - trap: Assuming that the wife automatically decides
     panelHears: You would skip the directive and your state's rules on surrogates.
 versions:
@@ -71,7 +71,7 @@ rubric:
       - Check for an advance directive or a legal decision maker
     zero: Treats it as a contest between relatives and leaves out his wishes
     fails:
-      - Holding back ordered treatment on your own because of what his wife said
+      - Withdrawing his treatment on your own, before any order has changed
       - Hiding his stated wishes from the care team
   - id: family
     label: Supports both of them
@@ -102,6 +102,6 @@ rubric:
       experienced:
         ten:
           - Get the care team to give the family one clear message
-          - Take an active part in the family meeting
+          - Say what you would ask or raise in the family meeting
           - Ask for an ethics consult if the conflict continues
         zero: Passes the message along and takes no further part

@@ -3,21 +3,23 @@ prompt: >-
   not following commands. A coworker says to just turn up the sedation. How do you handle it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I'd ask that coworker to stay and help me protect the tube while I work out what's changed. She can't tell me she's short
-  of air, so I'd check her saturation, breath sounds and vitals first. Then I'd score her pain from her face and muscle
-  tension, and look for simple things, like a blocked catheter or low blood sugar. I'd score her agitation and screen her
-  for delirium. All along I'd be telling her who I am, where she is and why there's a tube in her throat. If she's
-  hurting, I'd treat that first with what's ordered. She may need more sedation, and I'd titrate to the ordered goal, but
-  going deeper than that can mean more delirium and more days on the ventilator. Because this is new, I'd tell the
-  provider tonight. Once she settles, I'd dim the lights and group my care so she gets some real sleep.
+  I'd ask that coworker to stay and help me protect the tube while I work out what's changed. She can't tell
+  me she's short of air, so I'd check her saturation, breath sounds and vitals first. Then I'd score her pain
+  from her face and muscle tension, and look for simple things, like a blocked catheter or low blood sugar.
+  I'd check her pupils and that she's moving both sides, then score her agitation and screen for delirium. All
+  along I'd be telling her who I am, where she is and why there's a tube in her throat. If she's hurting, I'd
+  treat that first with what's ordered. She may need more sedation, and I'd titrate to the ordered goal, but
+  going deeper than that can mean more delirium and more days on the ventilator. Because this is new, I'd tell
+  the provider tonight. Once she settles, I'd dim the lights and group my care so she gets some real sleep.
 sharper: >-
-  I'd say, "Hold her hands with me for two minutes, and let's see what she's telling us." With the tube safe, I'd check
-  oxygen, vitals, pain, glucose and her catheter, then score her agitation and screen for delirium, talking to her calmly
-  throughout. I'd treat pain as ordered and titrate only to the sedation goal. Then I'd look at the calendar. If she came
-  in two or three days ago and was calm until now, I want to know what she's stopped getting. I'd compare her home
-  medications with what's ordered and check her alcohol history, because withdrawal shows up about then, and more sedative
-  could hide it for days. I'd call the provider with the change and anything missing from that list. For the rest of the
-  night I'd keep it dark and quiet, and I'd leave a note asking her family to bring in her glasses.
+  I'd say, "Hold her hands with me for two minutes, and let's see what she's telling us." With the tube safe,
+  I'd check oxygen, vitals, pupils, pain, glucose and her catheter, then score her agitation and screen for
+  delirium, talking to her calmly throughout. I'd treat pain as ordered and titrate only to the sedation goal.
+  Then I'd look at the calendar. If she came in two or three days ago and was calm until now, I want to know
+  what she's stopped getting. I'd compare her home medications with what's ordered and check her alcohol
+  history, because withdrawal shows up about then, and more sedative could hide it for days. I'd call the
+  provider with the change and anything missing from that list. For the rest of the night I'd keep it dark and
+  quiet, and I'd leave a note asking her family to bring in her glasses.
 sharperMove: It uses the timing of the change to look for withdrawal or a missed home medication.
 avoid:
   - trap: Agreeing to turn up the drip so that she can rest
@@ -25,7 +27,7 @@ avoid:
   - trap: Calling it ICU psychosis and saying everyone gets it
     panelHears: You see an acute change in the brain as a nuisance.
   - trap: Refusing any sedation on principle
-    panelHears: She could lose her airway while you make your point.
+    panelHears: You would risk her airway to make a point.
 versions:
   student: >-
     I'd call her nurse in right away and stay close, gently keeping her hands from the tube. Sedation isn't something I can
@@ -46,11 +48,12 @@ versions:
     screen on a real patient my instructor got a different result, because I'd rushed the attention test. I'd like my
     first several screens in the residency checked against someone experienced.
   experienced: >-
-    A newer nurse asked me the same thing recently, so we went in together and I had him guard the tube. Her oxygen and
-    pain scores were fine, but she screened positive for delirium, with a low fever and cloudy urine. I reoriented her,
-    kept sedation at the ordered goal and showed him how going deeper would've buried those clues. I called the resident,
-    asked for an infection workup and questioned a benzodiazepine still on her list. On rounds I pushed for daytime
-    mobility and protected sleep. She was treated for the infection, cleared in two days and was extubated on the third.
+    A newer nurse asked me the same thing recently, so we went in together and I had him guard the tube. Her
+    oxygen and pain scores were fine, but she screened positive for delirium, with a new fever and thicker
+    secretions. I reoriented her, kept sedation at the ordered goal and showed him how going deeper would've
+    buried those clues. I called the resident, asked for an infection workup and questioned a benzodiazepine
+    still on her list. On rounds I pushed for daytime mobility and protected sleep. She was treated for the
+    infection, cleared in two days and was extubated on the third.
 makeover:
   weak: >-
     I don't love oversedating people. My grandfather got really confused in the ICU and it was hard on our family. I think
@@ -71,7 +74,7 @@ rubric:
       - Explain that extra sedation can hide a problem or worsen confusion
     zero: Turns up the sedation without asking why she is restless
     fails:
-      - Sedating her beyond the order to keep her quiet
+      - Giving more sedative than is ordered just to keep her quiet
   - id: safety
     label: Keeps her safe and calm
     weight: 0.3
@@ -80,7 +83,7 @@ rubric:
       - Calm her without drugs, such as by telling her where she is
     zero: Does nothing to protect the tube or comfort her
     fails:
-      - Restraining her for convenience with no assessment or order
+      - Tying her down as a punishment or for staff convenience
   - id: level
     label: Handles delirium for your role
     weight: 0.35

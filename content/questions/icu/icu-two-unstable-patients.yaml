@@ -25,7 +25,7 @@ avoid:
   - trap: Choosing the airway and never mentioning the second patient again
     panelHears: You do not realize how quickly pressure collapses when a pressor stops.
   - trap: Saying you would yell for somebody to help
-    panelHears: Everyone would come to the same bedside and nobody would hang the bag.
+    panelHears: You would draw everyone to one bedside and leave nobody to hang the bag.
 versions:
   student: >-
     The man without his tube comes first, because breathing can't wait. I'd hit the emergency button and shout for his
@@ -34,17 +34,19 @@ versions:
     the cart. Working as a tech, I've seen a whole unit crowd into one doorway, so I'd check afterward that a nurse really
     did get to her.
   newGrad: >-
-    I'd take the airway, since that's the faster way to die, and I'd ask the nurse next to me to take over the pressor
-    and assess that patient. I'd check his breathing, get oxygen on him and have the provider and respiratory therapy
-    paged. Then I'd tell my charge nurse plainly that I can't cover both. In my preceptorship I once tried to juggle two
-    much smaller problems quietly, and an antibiotic went in late. My preceptor said she'd have helped if she'd known. So
-    I ask early, and I'd go back to check the second patient as soon as he's covered.
+    I'd take the airway, since he has the least time, and I'd ask the nurse next to me to take over the
+    pressor and assess that patient. I'd check his breathing, get oxygen on him and have the provider and
+    respiratory therapy paged. Then I'd tell my charge nurse plainly that I can't cover both. In my
+    preceptorship I once tried to juggle two much smaller problems quietly, and an antibiotic went in late. My
+    preceptor said she'd have helped if she'd known. So I ask early, and I'd go back to check the second
+    patient as soon as he's covered.
   residency: >-
-    Airway first, because he may not be able to breathe alone. I'd assess him, give oxygen and call for the airway team,
-    and I'd ask my preceptor to take the woman on the pressor and change her bag. Later I'd circle back for her latest
-    pressure. The feedback I got after a two-patient simulation was that I asked for help so politely nobody knew it was
-    urgent. I've been practicing short, direct requests ever since. I'd like to keep drilling that in your residency and
-    debrief the real ones, because I expect my voice to shake the first time.
+    Airway first, because he may not be able to breathe alone. I'd call my preceptor to his bedside, give
+    oxygen and get the airway team coming, and I'd ask the charge nurse to take the woman on the pressor and
+    change her bag. Later I'd circle back for her latest pressure. The feedback I got after a two-patient
+    simulation was that I asked for help so politely nobody knew it was urgent. I've been practicing short,
+    direct requests ever since. I'd like to keep drilling that in your residency and debrief the real ones,
+    because I expect my voice to shake the first time.
   experienced: >-
     I had nearly that night last winter. I took the self-extubation because he had stridor, and I sent our most seasoned
     nurse to my other patient with the pressure goal and where the spare bag was. I had the clerk page anesthesia and a

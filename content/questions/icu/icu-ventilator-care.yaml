@@ -40,11 +40,11 @@ versions:
     we'd have bagged her and had the provider come. On my own I'd call just as early, and I'd tell the provider what I
     heard and what I'd already tried.
   residency: >-
-    I'd check the patient's chest rise and breath sounds, call my preceptor and respiratory therapy, and look for a kink,
-    biting or secretions. If the saturation kept falling, I'd bag with full oxygen. I know that order because I got it
-    wrong in simulation. I stared at the screen for most of a minute, and my instructor played the video back to me. I
-    redid the scenario until I went to the patient by habit. In your residency I'd like to spend a shift with a
-    respiratory therapist, because I can't read waveforms well yet.
+    I'd check the patient's chest rise and breath sounds, call my preceptor and respiratory therapy, and look
+    for a kink, biting or secretions. If the saturation kept falling, I'd bag with full oxygen. Ventilators
+    are the main reason I want a residency. I can't read waveforms yet, so I'd ask for a few shifts with a
+    respiratory therapist, calling the cause of each alarm before she tells me. By six months I'd like to hear
+    secretions building and suction before the alarm ever sounds.
   experienced: >-
     I had a patient whose peak pressures jumped an hour after a central line went in. His chest was barely moving on the
     right, and I couldn't hear air there. The tube hadn't shifted and the suction catheter passed easily. I started
@@ -102,7 +102,7 @@ rubric:
         zero: Checks for no cause and names nothing to learn
       experienced:
         ten:
-          - Rule out a blocked tube, a moved tube or a pneumothorax yourself
+          - Check for a blocked tube, a moved tube or a pneumothorax
           - Give teammates specific jobs
           - Tell the provider what you think the cause is
         zero: Hands the problem to someone else with no judgment of the cause

@@ -1,13 +1,14 @@
 prompt: Why do you want to work in the ICU, and what makes you think you're ready for it?
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I like knowing one or two patients down to the last detail. In my practicum I spent three shifts with a man in septic
-  shock, and my preceptor kept asking me why. Why's his urine down, why did his heart rate go up when we turned him? By the
-  third day I noticed his drain output changing before she did, told her, and the surgeon came to look. I went home
-  exhausted and still wanted to read about him. I also saw the hard side. The patient next door died after a month, and I
-  helped bathe her before her sons came in. I needed a long run and a talk with my preceptor after that, and I still
-  wanted to come back. As for ready, I've got a careful head-to-toe assessment and I speak up early. I haven't managed
-  drips or a ventilator alone, so I'll need a full orientation, and I've started a rhythm course to get ahead.
+  I like knowing one or two patients down to the last detail. In my practicum I spent three shifts with a man
+  in septic shock, and my preceptor kept asking me why. Why's his urine down, why did his heart rate go up
+  when we turned him? By the third day I noticed his drain output changing before she did, told her, and the
+  surgeon came to look. I went home exhausted and still wanted to read about him. I also saw the hard side.
+  The patient next door died after a month, and I helped bathe her before her sons came in. I coped by talking
+  it over with my preceptor before I left, and I still wanted to come back. As for ready, I've got a careful
+  head-to-toe assessment and I speak up early. I haven't managed drips or a ventilator alone, so I'll need a
+  full orientation, and I've started a rhythm course to get ahead.
 sharper: >-
   I like following small changes until they mean something. In practicum I had the same septic patient for three shifts,
   and on the third I noticed his drain had turned cloudy. I told my preceptor, and the surgeon was there within the hour.
@@ -19,7 +20,7 @@ sharper: >-
 sharperMove: It backs the claim of readiness with a preceptor's frank verdict and what changed because of it.
 avoid:
   - trap: Leading with your plan for anesthesia school
-    panelHears: The unit is a requirement to get through, and your attention is already elsewhere.
+    panelHears: You see our unit as a requirement to get through.
   - trap: Saying you want only two patients, or patients who cannot talk
     panelHears: You expect easier work and have forgotten the families.
   - trap: Talking only about codes and machines
@@ -70,7 +71,8 @@ rubric:
       - Describe a real moment that led you to critical care
     zero: Gives only general reasons such as challenge or career growth
     fails:
-      - Admitting to claiming critical care experience or credentials you do not have
+      - Boasting about breaking scope rules to handle drips or ventilators
+      - Mocking sedated or dying patients
   - id: realism
     label: Knows the hard side
     weight: 0.25

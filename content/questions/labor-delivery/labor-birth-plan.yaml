@@ -4,13 +4,14 @@ prompt: >-
 tracks: [student, newGrad, residency, experienced]
 sample: true
 model: >-
-  I'd sit down between contractions and tell her she's been working incredibly hard, and that a slow labor isn't something
-  she did wrong. Then I'd ask what matters most to her in the plan, and what scares her about oxytocin. I'd check her
-  vitals and the baby's heart rate, and as long as both look good, we have time to talk. I'd ask the provider to come back
-  and go over the benefits, risks and alternatives, including waiting a while. Meanwhile we could try emptying her bladder
-  and changing position. It's her decision, and nothing gets started until she agrees. If she says yes, I'd show her what
-  she can keep, like moving around as the monitors allow, low lights and skin to skin, and an epidural's still her choice.
-  If she says no, I'd tell the provider and my charge nurse, document it and keep watching them both just as closely.
+  Between contractions I'd tell her, "You aren't failing. You've worked incredibly hard, and a slow labor
+  isn't something you did wrong." Then I'd ask what matters most to her in the plan, and what scares her about
+  oxytocin. I'd check her vitals and the baby's heart rate, and as long as both look good, we have time to
+  talk. I'd ask the provider to come back and go over the benefits, risks and alternatives, including waiting
+  a while. Meanwhile we could try emptying her bladder and changing position. It's her decision, and nothing
+  gets started until she agrees. If she says yes, I'd show her what she can keep, like moving around as the
+  monitors allow, low lights and skin to skin, and an epidural's still her choice. If she says no, I'd tell
+  the provider and my charge nurse, document it and keep watching them both just as closely.
 sharper: >-
   I'd tell her first that she hasn't failed, and confirm that she and the baby still look well. Then I'd pick up her plan
   and ask, "When you wrote no interventions, what were you hoping to protect?" One woman will say she's afraid of being
@@ -26,7 +27,7 @@ avoid:
   - trap: Describing how you would convince her
     panelHears: You treat consent as an obstacle.
   - trap: Casting yourself as her defender against the provider
-    panelHears: She will stop trusting the person she may need in an emergency.
+    panelHears: You would turn her against someone she may need in an emergency.
   - trap: Joking that birth plans never work out
     panelHears: You were not taking her wishes seriously to begin with.
 versions:
@@ -49,11 +50,12 @@ versions:
     looking at the monitor. In this residency I want to learn to do both at once, and to explain oxytocin in a way that's
     balanced and doesn't steer her.
   experienced: >-
-    I had a patient say almost those words. I told her what I'd seen her get through, and learned that her real fear was a
-    cesarean like her sister's. The tracing was reassuring, she had no fever, and her back pain made me suspect the baby
-    was facing up. I asked the physician for two hours of position changes, with oxytocin to be revisited afterward, and
-    she heard the risks of each. She made some progress, then chose the oxytocin herself and delivered vaginally, lights
-    low, as she'd planned. I now teach those positions and that conversation to our new nurses.
+    When a first-time mother told me her body was broken, I reminded her what I'd seen her get through, and
+    learned that her real fear was a cesarean like her sister's. The tracing was reassuring, she had no fever,
+    and her back pain made me suspect the baby was facing up. I asked the physician for two hours of position
+    changes, with oxytocin to be revisited afterward, and she heard the risks of each. She made some progress,
+    then chose the oxytocin herself and delivered vaginally, lights low, as she'd planned. The nurse I was
+    orienting led the position changes, with me coaching.
 makeover:
   weak: >-
     I'd be really supportive and remind her that birth doesn't always go according to plan. My own labor didn't, and it all
@@ -80,7 +82,7 @@ rubric:
       - Make clear that the decision is hers
     zero: Talks her into the treatment or decides for her
     fails:
-      - Starting oxytocin without her consent
+      - Starting oxytocin secretly or against her will
       - Telling her falsely that the baby is in danger so that she agrees
   - id: level
     label: Supports the labor for your role
@@ -104,6 +106,6 @@ rubric:
       experienced:
         ten:
           - Use your own assessment to judge whether there is time to wait
-          - Propose a specific, time-limited alternative to the provider
-          - Describe how this approach turned out for a patient
+          - Propose a specific alternative to the provider, such as position changes
+          - Agree on when the decision about oxytocin will be revisited
         zero: Only carries messages between the patient and the provider

@@ -46,11 +46,12 @@ versions:
     lates. So in the residency I'd like to read every tracing aloud before my preceptor says what she sees, and rehearse
     that phone call in simulation until I stop apologizing in it.
   experienced: >-
-    I've had that call. I'd already stopped the oxytocin, turned her, checked her pressure and started the bolus, and the
-    variability hadn't come back. The physician wanted it restarted. I said I believed the baby was running out of reserve,
-    that I wouldn't restart it, and that I was asking our in-house obstetrician to evaluate. While she came, I had a
-    colleague alert anesthesia and the neonatal team, and I prepared the parents for a possible cesarean. The baby was born
-    within the hour and needed only brief help breathing. The physician and I reviewed the strip together that week.
+    One night, with a tracing like that, I'd already stopped the oxytocin, turned her, checked her pressure
+    and started the bolus, and the variability hadn't come back. The physician wanted it restarted. I said I
+    believed the baby was running out of reserve, that I wouldn't restart it, and that I was asking our
+    in-house obstetrician to evaluate. While she came, I had a colleague alert anesthesia and the neonatal
+    team, and I prepared the parents for a possible cesarean. The baby was born within the hour and needed
+    only brief help breathing. The physician and I reviewed the strip together that week.
 makeover:
   weak: >-
     I remember from OB that late decels have to do with the placenta and they aren't good. I'd keep a close eye on the strip
@@ -67,12 +68,12 @@ rubric:
     label: Relieves the stress on the baby
     weight: 0.35
     ten:
-      - See that the oxytocin is stopped
+      - Make sure the oxytocin is stopped
       - Turn the mother onto her side
       - Check the mother's blood pressure
     zero: Only watches the tracing or only makes a call
     fails:
-      - Increasing the oxytocin while the late decelerations continue
+      - Agreeing to turn up the oxytocin despite the late decelerations
   - id: speak-up
     label: Holds the line
     weight: 0.35

@@ -68,7 +68,7 @@ rubric:
     label: Acts at once
     weight: 0.4
     ten:
-      - Check the fundus and see that it is massaged if soft
+      - Make sure a soft fundus is massaged right away
       - Call for help from the bedside right away
     zero: Treats the bleeding as normal or never mentions the uterus
     fails:
@@ -104,6 +104,6 @@ rubric:
       experienced:
         ten:
           - Assign jobs to the team as they arrive
-          - Check her history for risks before hemorrhage drugs are given
+          - Flag history that affects the choice of drug, such as asthma or hypertension
           - Ask for the next step, such as blood, if bleeding continues
         zero: Does single tasks and never leads or looks ahead

@@ -24,7 +24,7 @@ avoid:
   - trap: Saying that magnesium makes everyone sleepy
     panelHears: You would chart a respiratory arrest in the making as resting.
   - trap: Sending a level and waiting for the result
-    panelHears: The drug keeps running while the lab works.
+    panelHears: You would leave the drug running while the lab works.
   - trap: Naming the antidote and skipping her breathing
     panelHears: You know the exam answer and have not pictured the patient.
 versions:
@@ -35,17 +35,19 @@ versions:
     probe on. On my OB rotation I emptied the catheter bag hourly for a patient like this, and learned why that number
     matters, so I'd have it ready. The medications are the nurse's job.
   newGrad: >-
-    That's magnesium toxicity until someone shows me otherwise. I'd turn the infusion off, call for help, open her airway
-    and put oxygen on, then check reflexes and urine output for my report to the provider. I'd ask for the calcium gluconate
-    and give it as ordered. My capstone preceptor made me find it at the start of every shift, and we checked reflexes
-    together at handoff so we agreed on what normal felt like for that patient. I've kept both habits. I wouldn't leave her
-    afterward, because she could slip again, or seize with the magnesium off.
+    Slow breathing and slurred speech on that drip point to magnesium toxicity. I'd turn the infusion off,
+    call for help, open her airway and put oxygen on, then check reflexes and urine output for my report to
+    the provider. I'd ask for the calcium gluconate and give it as ordered. My capstone preceptor made me find
+    it at the start of every shift, and we checked reflexes together at handoff so we agreed on what normal
+    felt like for that patient. I've kept both habits. I wouldn't leave her afterward, because she could slip
+    again, or seize with the magnesium off.
   residency: >-
-    I'd think too much magnesium, stop the drip and call my preceptor and the emergency team. I'd support her breathing,
-    check reflexes and have the antidote brought for the provider's order. I've only seen this on a manikin, and I lost a
-    full minute rechecking the respiratory rate because I didn't want to be wrong. My instructor asked what it would've cost
-    to stop the pump and be mistaken, and I've thought about that a lot. During the residency I want to do many reflex
-    checks next to an experienced nurse, so I can feel them fading hours earlier.
+    I'd think too much magnesium, stop the drip and call my preceptor and the emergency team. I'd support her
+    breathing, check reflexes and have the antidote brought for the provider's order. The skill I most want
+    from a residency comes three hours before this, when her reflexes are only a little slower and her urine's
+    starting to fall off. I can't learn that from a book. I'd ask to be assigned magnesium patients early,
+    grade the reflexes myself, and have my preceptor repeat them without hearing my number. When we agree
+    shift after shift, I'll trust my hands.
   experienced: >-
     I walked in on this while covering a break. I stopped the magnesium, called a rapid response and held her airway open
     with oxygen on. Her reflexes were absent and she'd made very little urine for three hours. I sent one nurse for calcium
@@ -68,7 +70,7 @@ rubric:
     weight: 0.35
     ten:
       - Say that this may be magnesium toxicity
-      - See that the magnesium is stopped right away
+      - Make sure the magnesium is stopped right away
     zero: Calls it normal sleepiness or waits for a lab result
     fails:
       - Leaving the magnesium running and letting her sleep

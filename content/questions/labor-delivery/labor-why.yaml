@@ -9,13 +9,13 @@ model: >-
   doing the one thing I was given, and I talked it through afterward. I'm good at coaching someone who's frightened. I'm a
   beginner at reading tracings, so I've signed up for a fetal monitoring course.
 sharper: >-
-  I thought it was my dream job too, so I tested that. I asked for my capstone on a high-risk unit, and asked my preceptor
-  not to steer me away from the bad days. I was there for an emergency cesarean, a hemorrhage and a baby born too early to
-  survive. I cried in my car after that one, called a classmate, and found I wanted to be back the next morning, because
-  that mother would still be there and I knew how she liked her pillows. That's how I know. What I love is standing by a
-  woman through the most exposed hours of her life and making sure she's heard, however it ends. I bring stamina and a
-  calm voice for coaching. I can't yet read a tracing with confidence, so I'm starting a monitoring course and I'd want my
-  preceptor to challenge my reads.
+  I thought it was my dream job too, so I tested that. I asked for my capstone on a high-risk unit, and asked
+  my preceptor not to steer me away from the bad days. I was there for an emergency cesarean, a hemorrhage and
+  a baby born too early to survive. I talked that one through with the unit chaplain, and found I wanted to be
+  back the next morning, because that mother would still be there and I knew how she liked her pillows. That's
+  how I know. What I love is standing by a woman through the most exposed hours of her life and making sure
+  she's heard, however it ends. Patients have told me my voice steadies them. I can't yet read a tracing with
+  confidence, so I'm starting a monitoring course and I'd want my preceptor to challenge my reads.
 sharperMove: It shows that the candidate deliberately tested the dream against the unit's worst days.
 avoid:
   - trap: Saying that you love babies
@@ -44,11 +44,12 @@ versions:
     residency that takes me through triage, labor, the OR and recovery in order. By the end of the year I'd like to manage
     an induction safely and have passed intermediate fetal monitoring.
   experienced: >-
-    I've spent six years on mother-baby, and I keep wishing I'd met my patients twelve hours sooner. Last year one told me
-    she just felt wrong. Her pressure was only borderline, but she had pain under her ribs, and I kept calling until labs
-    were drawn. She had HELLP syndrome and was treated that night. Making sure women are believed is why I want to be at
-    the labor bedside. I've cared for bereaved mothers, and I use our peer support afterward. I'd bring hemorrhage skills,
-    newborn assessment and years of precepting, and I'm ready to be taught tracings by someone younger than me.
+    I've spent six years on mother-baby, and I keep wishing I'd met my patients twelve hours sooner. Last year
+    one told me she just felt wrong. Her pressure was only borderline, but she had pain under her ribs, and I
+    kept calling until labs were drawn. She had HELLP syndrome and was treated that night. Making sure women
+    are believed is why I want to be at the labor bedside. I've cared for bereaved mothers, and I use our peer
+    support afterward. From my first week you'd have someone who can run a hemorrhage response, assess a
+    newborn and coach a first latch.
 makeover:
   weak: >-
     I've wanted to do labor and delivery ever since I was little. I love babies, and when I saw a birth in clinical I cried
@@ -68,7 +69,7 @@ rubric:
       - Describe a real moment that drew you to this work
     zero: Talks only about loving babies
     fails:
-      - Saying you would give worse care to patients whose choices you disapprove of
+      - Shaming mothers for their age, drug use or birth choices
   - id: realism
     label: Knows it is not always happy
     weight: 0.3

@@ -78,7 +78,7 @@ rubric:
     label: Stays therapeutic
     weight: 0.35
     ten:
-      - Acknowledge her feelings without labeling her
+      - Respond warmly to her feelings
       - Ask what need lies behind the request
       - Offer support that fits within the rules
     zero: Labels her as manipulative or pulls away from her
@@ -90,7 +90,7 @@ rubric:
         ten:
           - Tell the patient's nurse what she asked
           - Talk it over with your instructor
-        zero: Keeps the conversation to themselves
+        zero: Tells nobody about the conversation
       newGrad:
         ten:
           - Share the request with the charge nurse or in handoff
@@ -100,9 +100,9 @@ rubric:
         ten:
           - Bring it to your preceptor or clinical supervision
           - Reflect on your own reaction to being singled out
-        zero: Shows no awareness of their own reactions
+        zero: Shows no awareness of the pull of being the favorite
       experienced:
         ten:
           - Lead the team in agreeing on one consistent care plan
           - Coach staff who are being drawn into exceptions
-        zero: Holds their own line while the team stays divided
+        zero: Holds the line alone while the team stays divided

@@ -26,7 +26,7 @@ avoid:
   - trap: Saying you hear them too, to comfort him
     panelHears: You would lie to a patient who is trying to work out what is real.
   - trap: Telling him that the voices are not real
-    panelHears: He will stop telling you about them.
+    panelHears: You would argue until he stops telling you what he hears.
   - trap: Distracting him without asking what the voices say
     panelHears: You would miss a command to harm someone.
 versions:
@@ -72,12 +72,11 @@ rubric:
     label: Is honest and kind
     weight: 0.35
     ten:
-      - Say that you do not hear the voices, without arguing
+      - Tell him gently that you do not hear the voices
       - Acknowledge how frightening or real it is for him
       - Help him cope with something like a quiet space, music or company
-    zero: Argues with him or brushes it aside
+    zero: Plays along, argues with him or brushes it aside
     fails:
-      - Pretending that you hear the voices too
       - Mocking the patient for hearing voices
   - id: risk
     label: Checks for danger
@@ -112,4 +111,4 @@ rubric:
           - Adjust his observation or surroundings to match the risk
           - Recommend a treatment review to the provider
           - Build a coping plan that the whole team uses
-        zero: Passes it on without any plan of their own
+        zero: Passes it on and offers no plan

@@ -2,8 +2,8 @@ prompt: When is restraint or seclusion justified, and what are your responsibili
 tracks: [student, newGrad, residency, experienced]
 model: >-
   Only when someone's about to be seriously hurt and the gentler options have failed or there's no time for
-  them. Being loud, refusing medication or the unit being short doesn't qualify. Before that point I'd have
-  tried talking, a quieter space and an offer of ordered medication. If a patient's swinging a chair at people
+  them. Being loud, refusing medication or short staffing doesn't qualify. Before that point I'd have tried
+  talking, a quieter space and an offer of ordered medication. If a patient's swinging a chair at people
   anyway, I'd call the charge nurse and the trained team, and we'd use the least restrictive thing that works.
   It needs a provider's order right away, that order is time-limited, and the patient has to be evaluated face
   to face within an hour. Someone watches continuously. I'd make sure he's never face down and nothing's
@@ -39,11 +39,11 @@ versions:
     shout for the nurse.
   newGrad: >-
     In my practicum, a woman was slamming her head into the wall, and neither talking nor an offer of
-    medication reached her. That was imminent harm, so the charge nurse led the team in restraining her. With
-    my preceptor, I called for the order and made sure the provider saw her within the hour. We had her on
-    constant observation, and I did the breathing, circulation and neuro checks, offered sips of water and
-    charted each one. I kept telling her what would let us take them off. She was out in forty minutes, and we
-    talked that evening.
+    medication reached her. That was imminent harm, so the charge nurse led the team in restraining her. My
+    preceptor got the order right away, and the provider examined her, head injury included, within the hour.
+    We had her on constant observation, and did the breathing, circulation and neuro checks together. I kept
+    telling her what would let us take them off. She was out in forty minutes, and we talked that evening. As
+    the nurse, I'd make those calls myself.
   residency: >-
     Only for immediate danger, after the less restrictive things have failed, and with an order, constant
     monitoring of breathing and circulation, and release at the first safe moment. I know the rules, but I've
@@ -110,7 +110,7 @@ rubric:
         ten:
           - Complete restraint training before taking part
           - Review each episode with your preceptor or the team
-        zero: Assumes that school has prepared them fully
+        zero: Assumes that school was preparation enough
       experienced:
         ten:
           - Lead the team through the episode

@@ -75,7 +75,7 @@ rubric:
     ten:
       - Recognize her words and behavior as warning signs of suicide
       - Ask her directly whether she is thinking of killing herself
-      - Listen without judging or arguing
+      - Listen calmly to her answer
     zero: Takes it as improvement or only reassures her
     fails:
       - Promising to keep suicidal thoughts secret
@@ -108,7 +108,7 @@ rubric:
         ten:
           - Bring in your preceptor and the provider immediately
           - Seek observed practice or feedback on suicide risk assessment
-        zero: Relies on their own judgment alone
+        zero: Judges the risk alone and seeks no feedback
       experienced:
         ten:
           - Start constant observation yourself under the unit's protocol

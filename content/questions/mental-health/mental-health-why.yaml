@@ -10,21 +10,22 @@ model: >-
   so well. I know I could take that personally. I've learned to talk those cases through with a senior nurse,
   and I swim after work. As a new nurse, I'd ask for help early whenever a patient's safety is in question.
 sharper: >-
-  A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she got
-  better, she told me those visits had mattered. I knew one moving patient wasn't enough to pick a career on,
-  so I tested it. I volunteered on a crisis line for eight months, mostly late shifts. I got sworn at, I
-  talked to the same callers week after week, and I rarely found out how anything ended. I still wanted to go
-  in. It taught me to ask about suicide without flinching, to get my supervisor early, and that people usually
-  know a lot about what keeps them well. It also showed me my weak spot, which is replaying conversations at
-  home. So I debrief before I leave, and I'd keep that habit on your unit.
-sharperMove: It shows that you tested your interest against the unglamorous side of the work and still wanted it.
+  A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she was
+  well enough to plan her return to work, she told me she'd counted on those visits. I want to get good at
+  that kind of help. What I'll find hardest is that the same nurse who sits with her also holds the keys. I
+  watched my preceptor take a man's shoelaces and tell him he couldn't leave, and I hated it. But she
+  explained why, told him how to ask for a hearing, and came back after lunch to see how he was. By evening he
+  was talking to her. So I'll handle it by explaining every restriction, leaving people each choice I safely
+  can, and taking my discomfort to supervision. I'm already a patient listener, and when safety's in question
+  I'll get my charge nurse early. I hope I never stop minding the keys.
+sharperMove: It names the tension particular to psychiatry, being both helper and keyholder, and shows how to work within it.
 avoid:
   - trap: Saying that psych seems calmer or less physical than the floor
     panelHears: You are escaping something and will be shocked by your first week.
   - trap: Calling the patients or their disorders fascinating
-    panelHears: You came to watch.
+    panelHears: You are more curious about these patients than ready to care for them.
   - trap: Giving a long account of your own or a relative's illness
-    panelHears: You might share too much with patients too. You do not owe a panel that history.
+    panelHears: You might share too much with patients as well.
 versions:
   student: >-
     I work as a sitter, and a lot of my shifts are with people waiting for a psychiatric bed. One man told me
@@ -88,7 +89,7 @@ rubric:
         ten:
           - Say what you hope to learn from the unit's nurses
           - Show that you would take patient concerns to the nurse
-        zero: Sees themselves as the patients' therapist
+        zero: Expects to act as the patients' therapist
       newGrad:
         ten:
           - Name a skill from your training that you would use here
@@ -103,4 +104,4 @@ rubric:
         ten:
           - Give a result you achieved with patients who had mental health needs
           - Show how you have led or taught other staff
-        zero: Talks only about leaving their current job
+        zero: Talks only about leaving the current job

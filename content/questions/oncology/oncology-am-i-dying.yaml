@@ -6,26 +6,27 @@ model: >-
   I'd put down whatever I was holding and pull up a chair. Then I'd say, "That's a big question. What's making
   you ask tonight?" and wait. He might be feeling something new, like trouble breathing, that I need to assess
   and treat. Or he may have known for a while and wants someone who won't change the subject. I'd ask what his
-  doctors have told him and what he thinks is happening. I wouldn't say he's going to be fine, and I wouldn't
-  guess at how long. If he's been told the cancer can't be stopped, I can be honest about that. "You're very
-  sick, and I'm worried too. What frightens you most?" I'd stay as long as I could and ask if there's someone
-  he'd like me to call, or a chaplain. With his okay, I'd let the provider know he's ready for a frank
-  conversation, ask about palliative care, and put his words in my handoff so he doesn't have to work up the
-  nerve twice.
+  doctors have told him and what he thinks is happening. I wouldn't say he's going to be fine, and I'd admit I
+  don't know how long he has. If he's been told the cancer can't be stopped, I can be honest about that.
+  "You're very sick, and I'm worried too. What frightens you most?" I'd stay as long as I could and ask if
+  there's someone he'd like me to call, or a chaplain. With his okay, I'd let the provider know he's ready for
+  a frank conversation, ask about palliative care, and put his words in my handoff so he doesn't have to work
+  up the nerve twice.
 sharper: >-
   I'd sit down and ask, "What's your body telling you?" and then let it be quiet. If he says he thinks he is,
-  and that fits what he's been told, I'd say, "I'm worried about that too." I wouldn't offer a timeline. Then
+  and that fits what he's been told, I'd say, "I'm worried about that too." I'd admit I don't know when. Then
   I'd ask, "If time is short, what's most on your mind?" because there's usually a second question behind the
   first. A man in my practicum didn't want a prognosis at all. He wanted to know if he'd suffocate, and
-  whether his daughter should fly in now or wait for her break. Those were things we could act on. I checked
-  his breathing, told him how we treat breathlessness, and with his permission asked the provider to talk with
-  him first thing and bring in palliative care. I passed his exact words to days. His daughter came that week.
+  whether his daughter should fly in now or wait for her break. Those were things we could act on. My
+  preceptor and I checked his breathing, told him how we treat breathlessness, and with his permission asked
+  the provider to talk with him first thing and bring in palliative care. I passed his exact words to days.
+  His daughter came that week.
 sharperMove: It asks what lies behind the question and finds something that the team can act on.
 avoid:
   - trap: Saying, "Don't talk like that, you have to stay positive"
     panelHears: You would leave him alone with it to spare yourself.
   - trap: Saying only, "You'll have to ask your doctor"
-    panelHears: He chose you, and you left the room.
+    panelHears: You would hand him off just when he chose to trust you.
   - trap: Estimating how many days or weeks he has
     panelHears: You would hand a family a guess that they will plan around.
 versions:
@@ -78,12 +79,11 @@ rubric:
     label: Is gently honest
     weight: 0.3
     ten:
-      - Respond truthfully without false reassurance or guessing a timeline
+      - Be honest about what you know and do not know
       - Acknowledge his fear or worry in words
-    zero: Offers only cheerful or stock phrases
+    zero: Offers only stock phrases or guesses at a timeline
     fails:
-      - Telling a dying patient that he will get better
-      - Making up a prognosis
+      - Promising a dying patient that he will get better
   - id: next
     label: Follows through for your role
     weight: 0.35

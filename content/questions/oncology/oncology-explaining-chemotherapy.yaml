@@ -4,28 +4,28 @@ prompt: >-
 tracks: [student, newGrad, residency, experienced]
 sample: true
 model: >-
-  I'd sit down and ask what she's heard and what scares her most, since she may be picturing what a relative
-  went through thirty years ago. I'd have read up on her regimen first, because they're all different. Then
-  I'd keep it simple. "This medicine attacks cells that grow fast. Cancer cells do, and so do some healthy
-  ones in your mouth, your stomach, your hair and your blood. That's where side effects come from." I'd cover
-  the few she's most likely to have and what we do about each, like the nausea medicine she gets beforehand.
-  I'd spend the most time on fever. Her infection-fighting cells will drop, so a temperature of 100.4 or
-  shaking chills means calling us right away, day or night. I'd have her tell that back to me, and send it
-  home in writing with the number. Anything I wasn't sure of, I'd check with the pharmacist, and questions
-  about her odds I'd take to her oncologist.
+  Before explaining anything, I'd ask what she's heard and what scares her most, since she may be picturing
+  what a relative went through thirty years ago. I'd have read up on her regimen first, because they're all
+  different. Then I'd keep it simple. "This medicine attacks cells that grow fast. Cancer cells do, and so do
+  some healthy ones in your mouth, your stomach, your hair and your blood. That's where side effects come
+  from." I'd cover the few she's most likely to have and what we do about each, like the nausea medicine she
+  gets beforehand. I'd spend the most time on fever. Her infection-fighting cells will drop, so a temperature
+  of 100.4 or higher, or shaking chills, means calling us right away, day or night. I'd have her tell that
+  back to me, and send it home in writing with the number. Anything I wasn't sure of, I'd check with the
+  pharmacist, and questions about her odds I'd take to her oncologist.
 sharper: >-
   I'd ask what worries her most and answer that first. Then I'd say, "Chemo goes after fast-growing cells, and
   some healthy ones get caught too," and I'd draw it on a calendar, after checking her regimen with the
   pharmacist. "These first few days you may be queasy, and here's the medicine for that. Around here you'll be
   most tired and least able to fight infection. This week, many people feel more like themselves." A list of
   twenty side effects sounds as if they all come at once and never leave. On a calendar she can see an end to
-  each, and pick a weekend for her grandson's visit. Across the top I'd write, "Fever of 100.4, call now, any
+  each, and pick a weekend for her grandson's visit. Across the top I'd write, "100.4 or higher, call now, any
   day, any hour," with our number. Then I'd ask what she'd do if she woke up hot at midnight. Questions about
   her outlook I'd bring to the oncologist.
 sharperMove: It lays the side effects out on a calendar, so that a frightening list becomes something she can plan around.
 avoid:
   - trap: Reciting every possible side effect
-    panelHears: She will go home terrified and forget the one about fever.
+    panelHears: You would send her home too terrified to remember the warning about fever.
   - trap: Using words like myelosuppression and nadir
     panelHears: You are performing for us and have lost the patient.
   - trap: Telling her that she is going to beat this
@@ -109,7 +109,7 @@ rubric:
         ten:
           - Plan to complete chemotherapy training
           - Use a preceptor's feedback to improve your teaching
-        zero: Assumes that they are ready to teach it alone
+        zero: Expects to teach it alone with no training
       experienced:
         ten:
           - Tailor the teaching to a specific drug and the patient's life

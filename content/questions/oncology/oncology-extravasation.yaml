@@ -42,22 +42,23 @@ versions:
   newGrad: >-
     I wouldn't be hanging vesicants until I'd been signed off, but I might be the one who answers the light.
     I'd stop the pump, leave the IV in place unflushed, and get the chemo nurse and my charge nurse in there.
-    That happened in my practicum with vincristine. The nurse aspirated, I paged the provider and called
-    pharmacy, and I was about to grab ice when she showed me that the protocol called for warmth with that
-    drug. I marked the edges and explained to the patient what to report. I look it up every time now.
+    That happened in my practicum with vincristine. The nurse aspirated and notified the provider, and I was
+    about to grab ice when she showed me that the protocol called for warmth with that drug. We marked the
+    edges and taught the patient what to report. So I'd make that same call, and read the protocol before
+    putting anything on the arm.
   residency: >-
     I'd stop it, skip the flush, and keep the catheter in for aspiration while I called my preceptor. We'd
     notify the provider and follow the protocol for that agent, then mark the site and tell the patient what
-    to watch for. I've only done it on a practice arm, where my reflex was to reach for a saline syringe. My
-    instructor had me repeat it until I stopped reaching. Before I give a vesicant in residency, I'd want to
-    finish the chemotherapy competency, open the kit myself and run a drill with someone critiquing me.
+    to watch for. I like that your residents don't give vesicants until they've finished the chemotherapy
+    course. I'd use those months to look at every site on the unit with a certified nurse, say whether I'd
+    trust it, and hear why she agrees or doesn't.
   experienced: >-
     I had it happen with doxorubicin, when a port needle shifted. I stopped, aspirated without flushing, and
     sent a colleague for the kit while I called the oncologist and pharmacy to get the antidote started, since
     it has a time window. I measured and photographed the area, explained everything to her, and asked for a
     surgical opinion. We rechecked it over several weeks, and she healed without a graft. When I reviewed the
-    event, the needle had been too short for her port. We now record needle length for every patient, and I
-    run a yearly drill.
+    event, the needle had been too short for her port. I got needle length added to our port record, so the
+    next nurse doesn't have to guess.
 makeover:
   weak: >-
     It sounds like the IV might have infiltrated, which happens a lot. I'd pause it and take a look, and

@@ -4,19 +4,19 @@ prompt: >-
 tracks: [student, newGrad, residency, experienced]
 model: >-
   I'd assess him first, and if he can tell me what he wants, that decides it. If he can't, I'd go by his face,
-  his breathing and his documented wishes, and check for something fixable, like a full bladder. I'd raise the
-  head of the bed and turn on a fan while I talked with her. I'd ask, "What have you seen or heard about
-  morphine?" Often someone she loved died soon after a dose. I'd tell her it makes sense to be scared, and
-  then explain, "His illness is what's causing him to die. Given the way it's ordered, morphine eases pain and
-  that feeling of not getting air, and it isn't expected to shorten his life. He may be sleepier." I'd offer
-  to give it and stay, so we can watch his face together, and I'd reassess. If she still said no, I'd call the
-  hospice provider and my supervisor right then, because he can't be left like that, and I'd never slip it in
-  behind her back.
+  his breathing and his documented wishes, and confirm who decides for him. I'd check for something fixable,
+  like a full bladder. I'd raise the head of the bed and turn on a fan while I talked with her. I'd ask, "What
+  have you seen or heard about morphine?" Often someone she loved died soon after a dose. I'd tell her it
+  makes sense to be scared, and then explain, "His illness is what's causing him to die. Given the way it's
+  ordered, morphine eases pain and that feeling of not getting air, and it isn't expected to shorten his life.
+  He may be sleepier." I'd offer to give it and stay, so we can watch his face together, and I'd reassess. If
+  she still said no, I'd call the hospice provider and my supervisor right then, because he can't be left like
+  that, and I'd never slip it in behind her back.
 sharper: >-
   I'd assess him, ask what he wants if he can say, and sit him up with a fan going. Then I'd ask her what
   she's afraid of, and listen for the part that's hard to say, which is often, "If I agree and he dies
   tonight, I did it." Facts alone don't reach that, so I'd speak to it. "At some point there'll be a last
-  dose, just like there'll be a last sip of water. It won't be the reason he died. The cancer is doing that,
+  dose, just like there'll be a last sip of water. It won't be the reason he died. His illness is doing that,
   and you aren't causing it by letting him be comfortable." I'd explain that the ordered amount is meant to
   ease pain and air hunger, and he may doze. Then I'd offer to give it, stay and reassess with her, watching
   his forehead relax. If she couldn't agree, I'd have the hospice provider on the phone before I left that
@@ -80,8 +80,8 @@ rubric:
       - Act to ease his distress now, such as by repositioning him
     zero: Talks only about the daughter and forgets the patient
     fails:
-      - Leaving him in distress without treatment or calling anyone
-      - Giving more than is ordered or giving it in secret
+      - Walking away and leaving him to suffer
+      - Deceiving the daughter about the morphine or giving more than is ordered
   - id: fear
     label: Meets the daughter's fear
     weight: 0.35

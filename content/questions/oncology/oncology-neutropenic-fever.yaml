@@ -43,11 +43,12 @@ versions:
     cultures and hung the antibiotic at forty minutes. I kept cycling her pressure, and when it slid, we
     called a rapid response. She did fine, but I won't forget how well she looked at the start.
   residency: >-
-    That's sepsis until we know otherwise. I'd get vitals, look her over for a source, and have my preceptor
-    with me as I called the provider, aiming for cultures and then antibiotics inside an hour. In simulation I
-    recognized it right away and still missed the hour, because I did everything myself and waited on a urine
-    sample. My instructor's feedback was to hand out tasks. Early in residency I'd want to get signed off on
-    central line cultures and walk through your fever protocol, so my hands are as quick as my recognition.
+    With a count that low, this is an emergency. I'd get vitals, look her over for a source, and have my
+    preceptor with me as I called the provider, aiming for cultures and then antibiotics inside an hour.
+    Knowing that is the easy part. I've never accessed a port or drawn cultures from a central line, and
+    that's where I'd lose time, so I'd ask for a second nurse at the start. I'm applying to a residency that
+    signs off line skills in the first weeks for that reason. After my first fever, I'd like to go through the
+    timestamps with my preceptor and see where my minutes went.
   experienced: >-
     I start our neutropenic fever protocol on the spot, since she can go into shock while still chatting. With
     my last one, I assessed her and drew cultures while a colleague called pharmacy and the aide cycled
@@ -76,7 +77,6 @@ rubric:
     zero: Treats it as an ordinary fever
     fails:
       - Giving a fever reducer and waiting without telling anyone
-      - Taking a rectal temperature or giving a suppository
   - id: treatment
     label: Knows what must happen fast
     weight: 0.3
@@ -85,7 +85,7 @@ rubric:
       - Aim for antibiotics to start within one hour
     zero: Mentions neither cultures nor antibiotics
     fails:
-      - Holding ordered antibiotics until culture results come back
+      - Refusing to start ordered antibiotics until the culture results are back
   - id: escalation
     label: Escalates for your role
     weight: 0.35
@@ -110,5 +110,5 @@ rubric:
         ten:
           - Start the unit's neutropenic fever protocol yourself
           - Delegate tasks so that nothing delays the antibiotic
-          - Work on the unit's time to antibiotics
+          - Give the provider a recommendation based on your own findings
         zero: Waits to be told each step

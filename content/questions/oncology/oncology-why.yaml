@@ -3,12 +3,12 @@ tracks: [student, newGrad, residency, experienced]
 model: >-
   I like knowing my patients. In my preceptorship I looked after a man with leukemia for most of a month, long
   enough to know he hid his nausea when his kids visited. One morning he didn't want the sports page, and that
-  was my first clue he was getting septic. I told my preceptor, and we caught it early. Oncology asks for that
-  kind of close watching and a lot of science, and I love both. He died a few weeks after I finished, and it
-  hit me harder than I expected. I cried in my car. Then I called my preceptor, went to the unit's remembrance
-  and signed the card for his wife. So I know I'll grieve, and I know that talking and a long run help. If I
-  noticed I was dreading work or going numb, I'd use the counseling program. Starting out, I'd ask plenty of
-  questions and earn my chemotherapy competency once my basics are solid.
+  was my first clue he was getting septic. I told my preceptor, and we caught it early. Noticing small changes
+  is my best skill, and I love that oncology runs on it. He died a few weeks after I finished, and it hit me
+  harder than I expected. I called my preceptor, went to the unit's remembrance and signed the card for his
+  wife. So I know I'll grieve, and I know that talking and an afternoon in my garden help. If I noticed I was
+  dreading work or going numb, I'd use the counseling program. Starting out, I'd ask plenty of questions and
+  earn my chemotherapy competency once my basics are solid.
 sharper: >-
   I chose it because of a man with leukemia I cared for through my preceptorship. I knew him well enough that
   when he skipped the sports page, I took his temperature and got my preceptor, and it was early sepsis. I
@@ -18,7 +18,7 @@ sharper: >-
   before I did. Now she has permission to tell me, and I'd give a coworker here the same. When it shows up, I
   turn down overtime, go to the debrief and book a counselor. Within a couple of weeks that spring, I was
   pulling up a chair again.
-sharperMove: It names your own early warning sign of grief and who is allowed to point it out.
+sharperMove: It names the candidate's own early warning sign of grief and who is allowed to point it out.
 avoid:
   - trap: Saying you leave work at work and do not get attached
     panelHears: You are either distant with patients or about to be blindsided.
@@ -38,8 +38,7 @@ versions:
     with their lives. One teacher graded papers through every cycle. I caught that she'd started fumbling her
     pen, told my preceptor, and her treatment was adjusted for neuropathy. I like that small observations
     count here, and I'll ask early about anything I haven't seen. When another regular died, I felt it for a
-    good week. I take the long way home on foot after days like that, and I talk to a classmate who works in
-    hospice.
+    good week. I walk home after days like that, and I talk to a classmate who works in hospice.
   residency: >-
     A woman in my capstone told me her cancer was incurable and that she was having a good year, and I
     realized how little I understood about this field. I want to help people have that year. The treatments
@@ -63,8 +62,8 @@ makeover:
     within days she was back at the table. I want to be that good at symptoms. I chose an oncology practicum
     to make sure, and got practice assessing them and asking my preceptor when something seemed off. A patient
     I was fond of died while I was there, and I couldn't leave it at the door. I went to the staff debrief and
-    talked with the chaplain, which helped. I also garden most days off, and I'd see a counselor if the
-    sadness stopped lifting.
+    talked with the chaplain, which helped. I also hike most days off, and I'd see a counselor if the sadness
+    stopped lifting.
 rubric:
   - id: motive
     label: Has a grounded reason
@@ -82,7 +81,7 @@ rubric:
       - Name a habit that helps you recover
     zero: Claims to be unaffected or has no way to cope
     fails:
-      - Avoiding dying patients or skipping their care to protect yourself
+      - Planning to skip dying patients' care to spare your own feelings
       - Relying on alcohol or drugs to get through shifts
   - id: fit
     label: Fits your stage
@@ -95,7 +94,7 @@ rubric:
         zero: Names nothing to learn or to offer
       newGrad:
         ten:
-          - Show a skill from your training that these patients need
+          - Name a skill from your training that these patients need
           - Show that you will ask for help while you learn the specialty
         zero: Expects compassion alone to be enough
       residency:

@@ -21,7 +21,7 @@ sharper: >-
 sharperMove: It coaches the father into being the one calm voice, with a position and words to use.
 avoid:
   - trap: Saying you would get enough people to hold her down and be quick
-    panelHears: She will fight every nurse who comes after you.
+    panelHears: You would teach her to fight every nurse who comes after you.
   - trap: Asking her whether it is okay to start the IV
     panelHears: You offer a choice that you will have to take away.
   - trap: Correcting the father in front of her or sending him out
@@ -71,7 +71,7 @@ rubric:
       - Give her a small real choice
     zero: Talks only to the adults or rushes her
     fails:
-      - Lying to her or threatening her to make her hold still
+      - Threatening or shaming her to make her hold still
   - id: comfort
     label: Lessens pain and fear
     weight: 0.3

@@ -40,17 +40,19 @@ versions:
     with the bag in reach in case she pauses. I'd explain to her father in a sentence why I'm concerned, and give the team
     her last several rates so they can see the drop.
   residency: >-
-    She may be going into respiratory failure, so I'd call for my preceptor and the emergency team, check her color and
-    breathing, and get her airway positioned with oxygen on. I'd tell her dad honestly that she seems too tired. In our
-    infant simulation I recognized the problem but tipped the head too far back, and the chest didn't rise. I went to open
-    lab twice to fix that. What I want from a pediatric residency is to see lots of babies breathe, with someone beside me
-    asking whether this one's better or just tired.
+    She may be going into respiratory failure, so I'd call for my preceptor and the emergency team, check her
+    color and breathing, and get her airway positioned with oxygen on and the bag ready. I'd tell her dad
+    honestly that she seems too tired. In our infant simulation I recognized the problem but tipped the head
+    too far back, and the chest didn't rise. I went to open lab twice to fix that. What I want from a
+    pediatric residency is to see lots of babies breathe, with someone beside me asking whether this one's
+    better or just tired.
   experienced: >-
-    That's impending respiratory failure. The last time I saw it, a newer nurse had mentioned that her baby had finally
-    settled, and I asked to take a look. He was dusky, barely moving air and having pauses. I opened his airway and began
-    bagging, had her call the emergency team and sent the aide for the cart. I asked our charge nurse to stand with the
-    father and explain. I told the intensivist he needed pressure support and a transfer right then, and he went home a week
-    later. Afterward she and I went through his trend together, and she's since caught one herself.
+    That's impending respiratory failure. The last time I saw it, a newer nurse had mentioned that her baby
+    had finally settled, and I asked to take a look. He was dusky, barely moving air and having pauses. I
+    opened his airway and began bagging, had her call the emergency team and sent the aide for the cart. I
+    asked our charge nurse to stand with the father and explain. I told the intensivist I thought he needed
+    more breathing support and a transfer right then. He went home a week later. Afterward she and I went
+    through his trend together, and she's since caught one herself.
 makeover:
   weak: >-
     I saw a lot of RSV on my winter rotation, and those babies do get really tired. I wouldn't want to alarm the dad, but

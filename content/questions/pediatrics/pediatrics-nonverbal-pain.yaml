@@ -4,13 +4,14 @@ prompt: >-
 tracks: [student, newGrad, residency, experienced]
 sample: true
 model: >-
-  I'd start by believing her, since she's been reading him for six years. I'd ask what she's seeing and how it differs from
-  an ordinary day. Normal vitals don't rule pain out. I'd say hello to him and explain what I'm doing, because he may
-  understand far more than he can say. Then I'd score him on a behavioral scale, watching his face, legs and crying, and
-  whether he can be consoled. I'd look for the source, too. It could be the incision, but it could be muscle spasms, a full
-  bladder or a cast that's rubbing, so I'd check his skin and the circulation in his toes. I'd give what's ordered,
-  reposition him with her help and bring over whatever soothes him at home. When the medicine's had time to work, I'd score
-  him again and ask her if he looks like himself. If he doesn't, I'd call the provider.
+  I'd start by believing her, since she's been reading him for six years. I'd ask what she's seeing and how it
+  differs from an ordinary day. Normal vitals don't rule pain out. I'd say hello to him and explain what I'm
+  doing, because he may understand far more than he can say. Then I'd score him on a behavioral scale,
+  watching his face, legs and crying, and whether he can be consoled. I'd look for the source, too. It could
+  be the incision, but it could be muscle spasms, a full bladder or a cast that's rubbing, so I'd check his
+  skin and the circulation in his toes. I'd give what's ordered, reposition him within his hip precautions and
+  bring over whatever soothes him at home. When the medicine's had time to work, I'd score him again and ask
+  her if he looks like himself. If he doesn't, I'd call the provider.
 sharper: >-
   I'd take her word for it, because vitals can be normal in a child who hurts. I'd greet him, then ask her, "What does he do
   when it's a little pain, and what does he do when it's bad?" She might say he grinds his teeth first, and when it's bad
@@ -47,11 +48,12 @@ versions:
     child to his parent for a whole assessment. I greet the child first now. In the residency I'd like to score pain side by
     side with experienced nurses until I can tell a spasm from incision pain.
   experienced: >-
-    When a parent says that, I assume she's right. I had a boy after the same surgery whose behavioral scores stayed high
-    despite his opioid. His mother described it as waves, so I stood and watched, and saw his thighs clench every few
-    minutes. His circulation, skin and bladder were fine. I told the surgeon I thought it was spasm, and that his home
-    muscle relaxant had never been reordered. With that restarted and some repositioning, he slept, and his scores came
-    down by evening. I wrote his cues into the care plan, and we now collect them at every such admission.
+    When a parent says that, I assume she's right. I had a boy after the same surgery whose behavioral scores
+    stayed high despite his opioid. His mother described it as waves, so I stood and watched, and saw his
+    thighs clench every few minutes. His circulation, skin and bladder were fine. I told the surgeon I thought
+    it was spasm, and that his home muscle relaxant had never been reordered. With that restarted and some
+    repositioning, he slept, and his scores came down by evening. I wrote his cues into the care plan, and
+    walked the night nurse through them at the bedside.
 makeover:
   weak: >-
     It's tricky when kids can't tell you what's wrong. I babysat a boy with autism who didn't talk, so I'm comfortable with

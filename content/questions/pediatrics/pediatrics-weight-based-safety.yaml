@@ -72,14 +72,14 @@ rubric:
       - Weigh the child again in kilograms
     zero: Rechecks only the math and accepts the charted weight
     fails:
-      - Giving the dose while you doubt the weight
-      - Changing the dose yourself without a new order
+      - Going ahead with the dose despite believing that the weight is wrong
+      - Giving a dose you worked out yourself instead of getting a new order
   - id: wider
     label: Looks past this dose
     weight: 0.3
     ten:
       - Check what other medicines or fluids used the wrong weight
-      - See that a safety report is filed
+      - Make sure a safety report is filed
     zero: Fixes one dose and leaves the error in place
   - id: level
     label: Corrects it for your role
@@ -103,6 +103,6 @@ rubric:
       experienced:
         ten:
           - Get the corrected antibiotic given without a long delay
-          - See that the parents are told about any wrong doses
+          - Make sure the parents are told about any wrong doses
           - Push for a system fix, such as kilogram-only scales
         zero: Corrects the number and goes no further

@@ -21,9 +21,9 @@ sharper: >-
 sharperMove: It uses weeks of knowing the baby to give the parents particular memories of their child.
 avoid:
   - trap: Saying that you do not get attached
-    panelHears: Either that is untrue or the family will feel the distance.
+    panelHears: You are either fooling yourself or keeping families at a distance.
   - trap: Spending the answer on how devastated you would be
-    panelHears: The parents might end up comforting you.
+    panelHears: You might leave the parents comforting you.
   - trap: Saying there is nothing more to do at that point
     panelHears: You do not see a dying baby's comfort as nursing work.
 versions:
@@ -40,11 +40,12 @@ versions:
     with me, especially for the care afterward, and I'd involve social work. That time, I told everyone I was fine and then
     couldn't eat for two days. Now I know to say yes to the debrief.
   residency: >-
-    I'd let the parents lead, offer them time to hold her and make keepsakes, and watch closely that she isn't in distress.
-    I'd want my preceptor next to me, and I'd ask to hear how she prepares them for the end before I try those words myself.
-    In an end-of-life simulation I was told that I said "passing" so vaguely the parent didn't understand me, so I've
-    practiced being gentle and clear. One reason I want a residency is the monthly cohort meeting. I cope by talking, and
-    I'd need people who've had the same kind of day.
+    I'd let the parents lead, offer them time to hold her and make keepsakes, and watch closely that she isn't
+    in distress. I'd want my preceptor next to me, and I'd ask to hear how she prepares them for the end
+    before I try those words myself. After weeks with her, I know I'd grieve. My goal for the year is to go
+    through one of these days from the first conversation to the follow-up call, with a palliative nurse
+    telling me honestly how I did. And I'd bring it to the cohort meeting, because I'd need people who've had
+    the same kind of day.
   experienced: >-
     I was primary nurse for a boy for seven weeks. When his parents chose comfort care, I asked what they wanted, and it was
     for his big sister to meet him. I brought in child life, had my other baby reassigned and got comfort orders written
@@ -72,7 +73,7 @@ rubric:
       - Watch the baby for pain or distress
     zero: Offers only general sympathy or stays away
     fails:
-      - Leaving a dying baby's pain untreated
+      - Refusing to give ordered comfort medication to a baby in distress
       - Pressuring the parents to change their decision because of your own beliefs
   - id: coping
     label: Copes honestly

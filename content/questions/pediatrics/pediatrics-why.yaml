@@ -1,13 +1,15 @@
 prompt: Why do you want to work in pediatrics or the NICU? Tell us something beyond loving kids.
 tracks: [student, newGrad, residency, experienced]
 model: >-
-  I like that the patient is really a whole family. In my practicum I had a seven-year-old with new diabetes, and her mother
-  couldn't look at the needle. Over three days I taught the girl with a teddy bear, her dad with a chart, and her mom by
-  just sitting next to her until she was ready. When she finally gave the injection, I thought, that's going to matter
-  every day for years. I also like the precision, since what's normal changes with every age and children can look fine
-  until they suddenly don't. The hard part for me was a toddler with injuries that didn't match the story. We reported it,
-  and I had to stay courteous to his parents, which I managed by talking it out with my preceptor. I bring patience as a
-  teacher. I'm least sure of myself with infants, so I'd ask for plenty of them during orientation.
+  I like that the patient is really a whole family. In my practicum I had a seven-year-old with new diabetes,
+  and her mother couldn't look at the needle. Over three days I taught the girl with a teddy bear, her dad
+  with a chart, and her mom by just sitting next to her until she was ready. When she finally gave the
+  injection, I thought, that's going to matter every day for years. I also like the precision, since what's
+  normal changes with every age and children can look fine until they suddenly don't. The hard part for me was
+  a toddler with injuries that didn't match the story. We reported it, and I had to stay courteous to his
+  parents, which I managed by talking it out with my preceptor. Infants are where I'm least sure of myself,
+  and I plan to assess one with a senior nurse every orientation shift. Teaching is my strength, and here I'd
+  get to use it on three people at a time.
 sharper: >-
   Children don't get a vote in being here, so I have to earn everything, and I enjoy that. In practicum I needed to listen
   to three sets of lungs in one morning. I did the baby asleep on her mother's shoulder before I touched anything else. The
@@ -44,11 +46,11 @@ versions:
     I need a program that teaches children from the ground up, with rotations across ages. My goal for the year is to
     recognize a child who's compensating and call before the numbers fall.
   experienced: >-
-    I've worked in a general ER for five years, and I trade for the pediatric patients. One was a three-week-old whose mother
-    said he just wasn't eating right. He had no fever, but he was cool and mottled, so I took him straight back and pressed
-    for a sepsis workup. He had meningitis and recovered. I like how much depends on listening to a parent. I've also had a
-    child die, and I saw a counselor, which I'd do again. I became our pediatric readiness lead and run the mock codes. I'd
-    bring that, along with good IV hands.
+    A mother once brought a three-week-old to my triage desk, in a general ER, and said he just wasn't eating
+    right. He had no fever, but he was cool and mottled, so I took him straight back and pressed for a sepsis
+    workup. He had meningitis and recovered. I like how much depends on listening to a parent. I've also had a
+    child die, and I saw a counselor, which I'd do again. Since that baby, I've become our pediatric readiness
+    lead and run the mock codes. Children are a tenth of my patients now, and I want them to be all of them.
 makeover:
   weak: >-
     I've just always been a kid person. I coached swimming all through college and children really gravitate to me. They're
@@ -70,7 +72,7 @@ rubric:
       - Show that you see parents as partners in care
     zero: Says only that children are cute or fun
     fails:
-      - Saying you would keep quiet about suspected child abuse
+      - Boasting about scaring or threatening children into cooperating
   - id: realism
     label: Knows the hard side
     weight: 0.25

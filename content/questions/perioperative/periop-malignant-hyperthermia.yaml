@@ -11,13 +11,14 @@ model: >-
   he's hot, sending labs, placing a catheter and calling the MH hotline. I've never seen a real case, so I'd stick to the
   checklist and say when each task's done. He'd go to the ICU afterward, since it can come back.
 sharper: >-
-  That's malignant hyperthermia until proven otherwise, fever or no fever. I'd name it, call for help and the cart, and make
-  sure the surgeon knows while anesthesia stops the gas and gives full oxygen. Then I'd protect one thing, which is the time
-  to the first dantrolene. People arriving tend to run for ice because it's the job they remember, and ice won't stop the
-  reaction. So I'd say to the first person through the door, "Mix with me," read the checklist for the product we stock,
-  and hand over each syringe as it's ready without waiting for the whole batch. I'd repeat back the order and call out the
-  time it went in. The next helpers get cooling, labs, the catheter and the hotline. Once he's responding, we'd arrange an
-  ICU bed, because he has to be watched for a relapse.
+  Those three signs together mean malignant hyperthermia to me, fever or no fever. I'd name it, call for help
+  and the cart, and make sure the surgeon knows while anesthesia stops the gas and gives full oxygen. Then I'd
+  protect one thing, which is the time to the first dantrolene. People arriving tend to run for ice because
+  it's the job they remember, and ice won't stop the reaction. So I'd say to the first person through the
+  door, "Mix with me," read the checklist for the product we stock, and hand over each syringe as it's ready
+  without waiting for the whole batch. I'd repeat back the order and call out the time it went in. The next
+  helpers get cooling, labs, the catheter and the hotline. Once he's responding, we'd arrange an ICU bed,
+  because he has to be watched for a relapse.
 sharperMove: It picks the one clock that matters, time to the antidote, and orders the helpers' jobs around it.
 avoid:
   - trap: Waiting for a high temperature to be sure
@@ -28,11 +29,11 @@ avoid:
     panelHears: You would treat the fever and delay the drug that stops it.
 versions:
   student: >-
-    From class, those signs sound like malignant hyperthermia, which needs the gas stopped and dantrolene given quickly. I'd
-    get out of the traffic and ask the circulator if she wants me to run for help or the cart. On my OR rotation we did a
-    scavenger hunt, and the MH cart and the ice machine were both on the list, which I now understand. I wouldn't mix or
-    give the drug. I could bring ice for cooling, carry blood to the lab or hold the door, and I'd report back each time so
-    that nobody wonders whether it's been done.
+    From class, those signs sound like malignant hyperthermia, which needs the gas stopped and dantrolene
+    given quickly. I'd get out of the traffic and ask the circulator if she wants me to run for help or the
+    cart. On my OR rotation we did a scavenger hunt, and the MH cart and the ice machine were both on the
+    list, which I now understand. I wouldn't mix or give the drug. I could bring ice for cooling or carry
+    blood to the lab, and I'd report back each time so that nobody wonders whether it's been done.
   newGrad: >-
     I'd suspect malignant hyperthermia and call for the cart and extra staff while anesthesia gets him off the gas. In my
     practicum, a pre-op patient mentioned that an uncle had died under anesthesia, and I passed it on. They changed her whole
@@ -46,11 +47,12 @@ versions:
     mistake by reading the label. It's rare enough that I may only learn it through drills, so I'd like to do a timed one in
     each nursing role during the residency.
   experienced: >-
-    I've had one. I called malignant hyperthermia overhead as anesthesia shut off the gas, and handed out role cards as people
-    came in, two to mix dantrolene, one for cooling and labs, one for the hotline. The first dose was in within eight minutes.
-    I watched for peaked T waves and dark urine, had pharmacy send more drug, and gave the ICU a warning about relapse. He
-    recovered fully. Before discharge I made sure he and his parents understood that it runs in families and that relatives
-    need to tell any anesthesia team. I've run our yearly drill since then.
+    During a shoulder repair on a college athlete, I called malignant hyperthermia overhead as anesthesia shut
+    off the gas, and handed out role cards as people came in, two to mix dantrolene, one for cooling and labs,
+    one for the hotline. The first dose was in within eight minutes. With the surgeon closing, I watched for
+    peaked T waves and dark urine, had pharmacy send more drug, and gave the ICU a warning about relapse. He
+    recovered fully. Before discharge I made sure he and his parents understood that it runs in families and
+    that relatives need to tell any anesthesia team.
 makeover:
   weak: >-
     That might be malignant hyperthermia. I remember it from an exam, and I know it's rare and they get a really high fever.
@@ -70,7 +72,7 @@ rubric:
       - Call for extra help or the emergency cart right away
     zero: Misses the emergency or leaves it all to anesthesia
     fails:
-      - Delaying treatment until a fever appears
+      - Dismissing the warning signs and telling the team to carry on
   - id: treatment
     label: Knows what saves him
     weight: 0.35

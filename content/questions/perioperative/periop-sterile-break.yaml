@@ -29,17 +29,17 @@ avoid:
     panelHears: You may turn a thirty-second fix into a fight.
 versions:
   student: >-
-    I'd say it out loud, even as the least important person there. "Excuse me, I saw that glove touch the light." Then I'd
-    tell the circulating nurse which hand and what it's touched since, and let her get it changed while I stay back from
-    the field. On my OR observation day, my own sleeve grazed the back table. I wanted to disappear, but I told the scrub,
-    and she thanked me and set it up again. She said the only contamination that scares her is the kind nobody mentions,
-    because that's how a patient ends up infected.
+    I'd say it out loud, even though I'm only observing. "Excuse me, I saw that glove touch the light." Then
+    I'd tell the circulating nurse which hand and what it's touched since, and let her get it changed while I
+    stay back from the field. On my OR observation day, my own sleeve grazed the back table. I wanted to
+    disappear, but I told the scrub, and she thanked me and set it up again. She said the only contamination
+    that scares her is the kind nobody mentions, because that's how a patient ends up infected.
   newGrad: >-
-    I'd tell the surgeon immediately and plainly which glove touched, and have a fresh one ready. In my perioperative
-    practicum I noticed a small hole in a wrapper after the tray was already on the table, and I hesitated because it meant
-    a delay. When I spoke up, we replaced the tray and everything it had touched, and nobody was angry. That patient was
-    getting an implant, and I think about what an infection would've cost her. So if this surgeon pushed back, I'd repeat
-    what I saw and get my charge nurse, then chart the break.
+    I'd tell the surgeon immediately and plainly which glove touched, and have a fresh one ready. In my
+    perioperative practicum I noticed a small hole in a wrapper after the tray was already on the table, and I
+    hesitated because it meant a delay. When I spoke up, we broke the table down and set up again, and nobody
+    was angry. That patient was getting an implant, and I think about what an infection would've cost her. So
+    if this surgeon pushed back, I'd repeat what I saw and get my charge nurse, then chart the break.
   residency: >-
     I'd speak up then and there, say what I saw and get a new glove, and ask my preceptor to back me up if it was disputed.
     Anything that hand touched would come off the field too, since it could carry infection into the wound. I'm naturally
@@ -47,11 +47,11 @@ versions:
     contaminated" at full volume in my car. In your program I'd like to do the lab where breaks are staged on purpose,
     because I'm sure there are ones I don't yet see.
   experienced: >-
-    I call it the moment I see it, in the tone I'd use for the time. During a total knee, a surgeon told me I'd imagined it.
-    I said, "It touched, and we're about to open an implant," and held the implant until he'd changed gloves and the scrub
-    had passed off the retractor he'd handled. It was a near thing for a joint infection, and I recorded it. After the case
-    I spoke to him alone, because our new tech had seen it too and been afraid to say so. He now tells the team at the start
-    to call out any break.
+    I call it the moment I see it, as flatly as I'd read out a count. During a total knee, a surgeon told me
+    I'd imagined it. I said, "It touched, and we're about to open an implant," and held the implant until he'd
+    changed gloves and the scrub had passed off the retractor he'd handled. An infected joint can mean taking
+    the implant back out, so I documented the break. After the case I spoke to him alone, because our new tech
+    had seen it too and been afraid to say so. He now tells the team at the start to call out any break.
 makeover:
   weak: >-
     Sterile technique is really important, and we were tested on it a lot in skills lab. It would be intimidating with a
@@ -69,7 +69,7 @@ rubric:
     ten:
       - Speak up the moment you see it
       - State calmly what the glove touched
-      - Give the patient's risk of infection as your reason
+      - Explain that the patient could get an infection
     zero: Hints, delays or waits for someone else to notice
     fails:
       - Staying silent about contamination to avoid upsetting the surgeon
@@ -77,7 +77,7 @@ rubric:
     label: Restores the field
     weight: 0.25
     ten:
-      - See that the glove is changed
+      - Make sure the glove is changed
       - Account for anything the glove touched afterward
     zero: Mentions the break but does nothing to correct it
   - id: level

@@ -21,7 +21,7 @@ sharper: >-
 sharperMove: It has each team member read an independent source aloud, which turns a standoff into a shared check.
 avoid:
   - trap: Deferring because the surgeon knows the patient
-    panelHears: You are how a wrong-site surgery gets past its last check.
+    panelHears: You would let a wrong-site surgery through its last check.
   - trap: Offering to correct the consent and initial it
     panelHears: You would alter a legal document for a patient who cannot agree.
   - trap: Assuming the consent is right and switching legs
@@ -40,17 +40,18 @@ versions:
     an awake patient, so I'd be even more careful with one who can't speak. I wouldn't change the form. We'd go on only after
     it's resolved by policy and we've repeated the time-out, and I'd report it.
   residency: >-
-    I'd ask everyone to stop, say that the consent and the prepped side don't match, and get my preceptor and the charge
-    nurse. We'd check the mark and the chart, and redo the time-out only once it's properly settled. In a team simulation
-    with medical students, I raised a concern once, got brushed off and dropped it. The facilitator had me run it again and
-    say it a second time, and that was the hardest part of the day. I'd like to lead time-outs early in the residency, with
-    feedback on whether I really have the team's attention.
+    I'd ask everyone to stop, say that the consent and the prepped side don't match, and get my preceptor and
+    the charge nurse. We'd check the mark and the chart, and redo the time-out only once it's properly
+    settled. One reason I chose your program is that residents lead the time-out from their first month. If
+    the surgeons hear my voice on fifty ordinary mornings, it'll be easier to use it on the bad one. I'd ask
+    my preceptor to watch the room while I do it, and tell me afterward who had really stopped to listen.
   experienced: >-
-    I've stopped a case for this. I told the scrub to hold the blade and said we weren't starting. The mark and the MRI were
-    for the prepped side, so the surgeon was right about the typo, but we still had no consent for that knee. I had
-    anesthesia keep the patient stable while I got our director and risk management on the phone. It was elective, and we
-    woke her. The surgeon and I explained it to her, and she had surgery that week with a new consent and time-out. My
-    report traced it to office booking, and pre-op now reconciles the side before sedation.
+    Consent is one thing I won't settle on anyone's word. Before one arthroscopy, I told the scrub to hold the
+    blade and said we weren't starting. The mark and the MRI were for the prepped side, so the surgeon was
+    right about the typo, but we still had no consent for that knee. I had anesthesia keep the patient stable
+    while I got our director and risk management on the phone. It was elective, and we woke her. The surgeon
+    and I explained it to her, and she had surgery that week with a new consent and time-out. My report traced
+    it to office booking, and pre-op now reconciles the side before sedation.
 makeover:
   weak: >-
     Time-outs are really important, and they did one for every case I observed. I'd definitely point out that the consent
@@ -102,6 +103,6 @@ rubric:
       experienced:
         ten:
           - Bring in leadership or risk management about the consent
-          - See that the patient is told what happened
+          - Make sure the patient is told what happened
           - Work to fix the step where the error began
         zero: Stops the case but leaves the resolution to others

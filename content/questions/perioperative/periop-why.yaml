@@ -27,11 +27,12 @@ avoid:
     panelHears: You have not heard about call.
 versions:
   student: >-
-    I work in sterile processing on weekends, and I'd always wondered about the other end of my trays. On my observation day
-    I saw the nurse hold a man's hand while he went under, then stop the prep because she'd remembered his allergy. He
-    couldn't have caught that himself. I want to be the one who does. I know the pace is hard and people can be short with
-    each other, and I've learned to fix the problem and ask questions later. As an extern I could help with transport,
-    turnover and positioning under a nurse, and I hope to learn how a circulator thinks ahead.
+    I work in sterile processing on weekends, and I'd always wondered about the other end of my trays. On my
+    observation day I saw the nurse hold a man's hand while he went under, then stop the prep because she'd
+    remembered his allergy. He couldn't have caught that himself. I want to be the one who does. I know the
+    pace is hard and people can be short with each other, and I've learned to hear the request and let the
+    tone go. As an extern I could help with transport, turnover and positioning under a nurse, and I hope to
+    learn how a circulator thinks ahead.
   newGrad: >-
     My capstone was on a surgical floor, where I looked after a woman with a numb, weak hand from how her arm had been
     positioned. Her operation went perfectly, and she couldn't button her shirt. It made me want to work where that gets
@@ -45,11 +46,12 @@ versions:
     school barely covers the OR, I want a program with classroom weeks and rotations through the services. After a year I'd
     like to circulate general cases safely on my own.
   experienced: >-
-    After seven years in surgical ICU, I'm used to speaking for people who are sedated. Once, getting a patient ready for the
-    OR, I noticed that her heparin drip had never been ordered held. I stopped the transfer and called the surgeon, and the
-    case was safely retimed. I'd like that kind of vigilance to be my whole job. I've taken call before and have child care
-    worked out for it, and a raised voice doesn't rattle me. I'd bring crisis skills and years as a preceptor, and I fully
-    expect a good scrub tech to be teaching me for a while.
+    Sedated people have been my patients for years in surgical ICU, and speaking for them is the most nursing
+    I do. Once, getting a patient ready for the OR, I noticed that her heparin drip had never been ordered
+    held. I stopped the transfer and called the surgeon, and the case was safely retimed. I'd like that kind
+    of vigilance to be my whole job. I've taken call before and have child care worked out for it, and a
+    raised voice doesn't rattle me. I'd bring crisis skills and years as a preceptor, and I fully expect a
+    good scrub tech to be teaching me for a while.
 makeover:
   weak: >-
     I've always loved anatomy, and when I got to watch a gallbladder surgery in school I thought it was the coolest thing
@@ -70,7 +72,7 @@ rubric:
       - Describe a real moment that drew you to surgical patients
     zero: Talks only about watching surgery or avoiding patients
     fails:
-      - Saying that dignity or safety matters less once a patient is asleep
+      - Making fun of patients' bodies while they are under anesthesia
   - id: realism
     label: Knows the demands
     weight: 0.25

@@ -23,7 +23,7 @@ avoid:
   - trap: Assuming that you must have miscounted at the start
     panelHears: You would explain away the only warning the patient gets.
   - trap: Searching quietly so that you do not bother the surgeon
-    panelHears: The wound will be closed before anyone has looked in it.
+    panelHears: You would let the wound be closed before anyone has looked in it.
   - trap: Charting that the surgeon was notified and moving on
     panelHears: You covered yourself and the sponge may still be inside.
 versions:
@@ -99,7 +99,7 @@ rubric:
       residency:
         ten:
           - Involve your preceptor as soon as the count is off
-          - Name a counting habit you want checked during training
+          - Say how training or feedback will make your counts reliable
         zero: Hides the problem for fear of looking new
       experienced:
         ten:
