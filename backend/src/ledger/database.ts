@@ -16,6 +16,8 @@ async function openSqlite(dataDir: string): Promise<Database> {
   const file = new Sqlite(path.join(dataDir, 'ledger.sqlite'));
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = NORMAL');
+  // A checkpoint stalls every request while it lasts, so take short ones often.
+  file.pragma('wal_autocheckpoint = 300');
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
     const statement = statements.get(sql) ?? file.prepare(sql);
