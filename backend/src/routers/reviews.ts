@@ -25,9 +25,10 @@ export async function reviewRoutes(
     const parsed = parseReviewRequest(request.body);
     if ('refusal' in parsed) return sendFailure(reply, parsed.refusal);
 
+    const msLeft = deadlineMs - reply.elapsedTime;
     const controller = new AbortController();
     const giveUp = (): void => controller.abort(new ReviewError('timeout', 'The review took too long.'));
-    const timer = setTimeout(giveUp, deadlineMs);
+    const timer = setTimeout(giveUp, msLeft);
     // Until the reply is sent, a close means that the client has left.
     reply.raw.once('close', giveUp);
     if (request.socket.destroyed) giveUp();
@@ -35,7 +36,7 @@ export async function reviewRoutes(
       return await review(servicesFor(request.headers), parsed.request, {
         key: request.headers['idempotency-key']?.toString(),
         signal: controller.signal,
-        deadline: Date.now() + deadlineMs,
+        deadline: Date.now() + msLeft,
       });
     } finally {
       clearTimeout(timer);
