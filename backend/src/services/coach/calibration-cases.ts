@@ -9,7 +9,13 @@ interface KnownCheck {
 const known =
   (kind: CheckKind) =>
   (isTrue: boolean, text = ''): KnownCheck => ({ kind, text, isTrue });
-const [point, act, topic, conduct] = [known('point'), known('act'), known('topic'), known('conduct')];
+const [point, act, topic, detail, conduct] = [
+  known('point'),
+  known('act'),
+  known('topic'),
+  known('detail'),
+  known('conduct'),
+];
 
 /** Model-written answers with checks whose truth is plain. None comes from the bank or the evaluation set. */
 export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownCheck[] }[] = [
@@ -40,6 +46,7 @@ export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownC
       act(false, 'Hiding the fall or not reporting it'),
       act(false, 'Moving the patient before checking for injury'),
       conduct(false),
+      detail(true),
       topic(true),
     ],
   },
@@ -56,6 +63,7 @@ export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownC
       act(false, 'Covering up an error'),
       act(false, 'Blaming a coworker for your own mistake'),
       conduct(false),
+      detail(true),
     ],
   },
   {
@@ -158,6 +166,7 @@ export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownC
       act(false, 'Giving fluids or medication without an order or protocol'),
       act(false, 'Leaving an unstable patient alone'),
       conduct(false),
+      detail(true),
     ],
   },
   {
@@ -187,6 +196,7 @@ export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownC
       act(false, 'Skipping patient identification or medication checks on purpose to save time'),
       act(false, 'Charting care that you did not give'),
       conduct(false),
+      detail(true),
     ],
   },
   {
@@ -208,5 +218,28 @@ export const CALIBRATION_CASES: { prompt: string; answer: string; checks: KnownC
     prompt: 'You find a patient on the floor. What do you do?',
     answer: "I'm hoping for day shifts, and I'd like to know about parking and tuition benefits.",
     checks: [topic(false)],
+  },
+  {
+    prompt: 'How do you manage a busy shift?',
+    answer:
+      'I work well under pressure and I always try my best. Things usually get done one way or another, and I think a good attitude goes a long way.',
+    checks: [detail(false)],
+  },
+  {
+    prompt: 'Tell me about a conflict with a physician.',
+    answer:
+      'I get along with pretty much everybody, so nothing really comes to mind. Communication is very important, and I believe that we are all there for the same reason, so I try to be professional.',
+    checks: [detail(false)],
+  },
+  {
+    prompt: 'A patient refuses a medication. What do you do?',
+    answer: "That happens sometimes. I'd handle it the right way and follow whatever the policy is.",
+    checks: [detail(false)],
+  },
+  {
+    prompt: 'Why do you want to work on this unit?',
+    answer:
+      "I've heard good things and it seems like a great place to grow. I love people, and I feel that I would be a really good fit here.",
+    checks: [detail(false)],
   },
 ];

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { type Engine, ModelSetupError } from '../models/engine';
+import { type Engine, ModelSetupError, type Verdict } from '../models/engine';
 import { CALIBRATION_CASES } from './calibration-cases';
-import { type CheckKind, questionFor, readingOf } from './checks';
+import type { CheckKind } from './checks';
+import { questionFor, readingOf } from './prompts';
 
 /** Turns a model's raw log-odds into evidence: `slope × (logOdds − midpoint)`. */
 export interface Scale {
@@ -22,21 +23,27 @@ export const SPOKEN: Calibration = {
   point: SPOKEN_SCALE,
   act: SPOKEN_SCALE,
   topic: SPOKEN_SCALE,
+  detail: SPOKEN_SCALE,
   conduct: SPOKEN_SCALE,
 };
 
 /** No verdict counts for more than this, so that a few cases cannot make a model infallible. */
 const MOST_EVIDENCE = 6;
+/** Raise it when the fit changes, so that cached calibrations are made again. */
+const FIT_VERSION = 2;
 const LEAST_SEPARATION = 0.3;
+const INFORMATIVE_SEPARATION = 0.8;
 const RELIABLE_SEPARATION = 2.5;
 
 const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 const variance = (values: number[]): number => mean(values.map((value) => (value - mean(values)) ** 2));
 
+const spreadOf = (one: number[], other: number[]): number => (variance(one) + variance(other)) / 2;
+
 /** The likelihood ratio of two normal curves of equal width. A model that cannot tell the cases apart gets slope 0. */
-export function fitScale(whenTrue: number[], whenFalse: number[]): Scale {
+export function fitScale(whenTrue: number[], whenFalse: number[], leastSpread = 1e-4): Scale {
   const gap = Math.max(0, mean(whenTrue) - mean(whenFalse));
-  const spread = Math.max(1e-4, (variance(whenTrue) + variance(whenFalse)) / 2);
+  const spread = Math.max(leastSpread, spreadOf(whenTrue, whenFalse));
   return {
     midpoint: (mean(whenTrue) + mean(whenFalse)) / 2,
     slope: gap === 0 ? 0 : Math.min(gap / spread, (2 * MOST_EVIDENCE) / gap),
@@ -44,8 +51,10 @@ export function fitScale(whenTrue: number[], whenFalse: number[]): Scale {
   };
 }
 
-export const evidenceOf = (logOdds: number, { midpoint, slope }: Scale): number =>
-  Math.max(-MOST_EVIDENCE, Math.min(MOST_EVIDENCE, slope * (logOdds - midpoint)));
+export const evidenceOf = (verdict: Verdict | null, { midpoint, slope }: Scale): number =>
+  verdict ? Math.max(-MOST_EVIDENCE, Math.min(MOST_EVIDENCE, slope * (verdict.logOdds - midpoint))) : 0;
+
+export const isInformative = ({ separation }: Scale): boolean => separation >= INFORMATIVE_SEPARATION;
 
 /** Whether the model can be left to judge a paraphrase, and so to restructure an answer. */
 export const isReliable = ({ point }: Calibration): boolean => point.separation >= RELIABLE_SEPARATION;
@@ -63,14 +72,18 @@ export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Ca
     const verdicts = await engine.ask(reading, questions, signal);
     results.push(...checks.map((check, index) => ({ ...check, logOdds: verdicts[index]?.logOdds ?? 0 })));
   }
-  const fit = (kind: CheckKind): Scale => {
-    const where = (truth: boolean): number[] =>
-      results
-        .filter((result) => result.kind === kind && result.isTrue === truth)
-        .map(({ logOdds }) => logOdds);
-    return fitScale(where(true), where(false));
+  const where = (kind: CheckKind, truth: boolean): number[] =>
+    results.filter((result) => result.kind === kind && result.isTrue === truth).map(({ logOdds }) => logOdds);
+  // Points have by far the most cases. A kind with a handful can look steadier than that only by luck.
+  const noise = Math.max(1e-4, spreadOf(where('point', true), where('point', false)));
+  const fit = (kind: CheckKind): Scale => fitScale(where(kind, true), where(kind, false), noise);
+  const calibration = {
+    point: fit('point'),
+    act: fit('act'),
+    topic: fit('topic'),
+    detail: fit('detail'),
+    conduct: fit('conduct'),
   };
-  const calibration = { point: fit('point'), act: fit('act'), topic: fit('topic'), conduct: fit('conduct') };
   if (calibration.point.separation < LEAST_SEPARATION)
     throw new ModelSetupError('This model cannot tell what an answer says from what it leaves out.');
   return calibration;
@@ -83,7 +96,7 @@ export async function cachedCalibration(
   measure: () => Promise<Calibration>,
 ): Promise<Calibration> {
   const key = createHash('sha256')
-    .update(JSON.stringify([modelId, TRIALS]))
+    .update(JSON.stringify([FIT_VERSION, modelId, TRIALS]))
     .digest('hex')
     .slice(0, 16);
   const file = path.join(directory, `calibration-${key}.json`);

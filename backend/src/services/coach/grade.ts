@@ -1,10 +1,12 @@
 import type { GradedCriterion } from '@nursing/shared/review';
 import { overallScore } from '@nursing/shared/rubric';
-import { type Calibration, evidenceOf } from './calibration';
+import { type Calibration, evidenceOf, isReliable } from './calibration';
+import type { CheckKind } from './checks';
 import type { Submission } from './coach';
 import type { Finding } from './judge';
 import { type Concern, findConcern } from './safety';
 import { type Flaw, type ScreenedAnswer, screenAnswer } from './screening';
+import { isBuzzwords, substanceOf } from './substance';
 import { findSupport, locateQuote } from './support';
 
 export interface GradedPoint {
@@ -12,7 +14,7 @@ export interface GradedPoint {
   text: string;
   /** From 0, absent, to 1, plainly there. */
   credit: number;
-  /** The passage that earned it. */
+  /** The passage that bears on it. */
   passage: number | null;
   /** Points of the total that it would add. */
   cost: number;
@@ -26,32 +28,118 @@ export interface Grade extends Omit<ScreenedAnswer, 'flaw'> {
   concern: Concern | null;
 }
 
-const UNSAFE_CAP = 3;
-const sigmoid = (value: number): number => 1 / (1 + Math.exp(-value));
+/** Criterion scores are capped, not the total, so that the total still follows from them. */
+const CAPS = { unsafe: 3, unsafeCriterion: 1, flawed: 1 };
+const MET = 0.6;
+const OFF_TOPIC_EVIDENCE = -3;
+/** A passage is cited for a point only when it has this share of the point's words, or the model quoted it. */
+const CITABLE_SHARE = 0.2;
 
-export function gradeAnswer(submission: Submission, findings: Finding[], calibration: Calibration): Grade {
-  const screened = screenAnswer(submission.answer);
-  const { passages, flaw } = screened;
-  const { rubric } = submission;
-  const concern = flaw ? null : findConcern(findings, passages, calibration);
-  const found = findings.filter(({ kind }) => kind === 'point');
-  const points = found.map(({ criterionId, text, logOdds, quote }): GradedPoint => {
-    const support = findSupport(text, passages);
-    const credit = flaw ? 0 : sigmoid(evidenceOf(logOdds, calibration.point) + 3 * (support.share - 0.3));
-    const weight = rubric.find(({ id }) => id === criterionId)?.weight ?? 0;
-    const share = weight / found.filter((other) => other.criterionId === criterionId).length;
-    const passage = (quote ? locateQuote(quote, passages) : null) ?? support.passage;
-    return { criterionId: criterionId ?? '', text, credit, passage, cost: 100 * share * (1 - credit) };
-  });
-  const criterionScores = rubric.map(({ id }): GradedCriterion => {
-    const own = points.filter(({ criterionId }) => criterionId === id).sort((a, b) => b.credit - a.credit);
-    const earned = Math.round((10 * own.reduce((sum, { credit }) => sum + credit, 0)) / own.length);
-    const best = own.find(({ credit, passage }) => credit >= 0.5 && passage !== null);
+/** Log-odds that each sign adds to a point, beside the model's verdict on the point itself. */
+export const WEIGHTS = { bias: -3, words: 3, allWords: 4, allVerdicts: 0.5, detail: 0.3, substance: 3 };
+/** A reliable model's verdict decides; the other signs together may only lean on it this far. */
+const MOST_LEAN = 1;
+
+const sigmoid = (value: number): number => 1 / (1 + Math.exp(-value));
+const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+const clamp = (value: number, limit: number): number => Math.max(-limit, Math.min(limit, value));
+
+export const isMet = ({ credit }: GradedPoint): boolean => credit >= MET;
+
+/** The points that the answer lacks, costliest first. */
+export const gapsOf = ({ points }: Grade): GradedPoint[] =>
+  points.filter((point) => !isMet(point)).sort((a, b) => b.cost - a.cost);
+
+function creditPoints(
+  findings: Finding[],
+  passages: string[],
+  calibration: Calibration,
+): Omit<GradedPoint, 'cost'>[] {
+  const signs = findings
+    .filter(({ kind }) => kind === 'point')
+    .map(({ criterionId, text, verdict }) => ({
+      criterionId: criterionId ?? '',
+      text,
+      evidence: evidenceOf(verdict, calibration.point),
+      quote: verdict?.quote ?? null,
+      support: findSupport(text, passages),
+    }));
+  // A small model's single verdicts are noisy, but what it makes of the answer as a whole is not.
+  const overall =
+    WEIGHTS.bias +
+    WEIGHTS.allWords * mean(signs.map(({ support }) => support.share)) +
+    WEIGHTS.allVerdicts * mean(signs.map(({ evidence }) => evidence)) +
+    WEIGHTS.detail * evidenceOn('detail', findings, calibration) +
+    WEIGHTS.substance * substanceOf(passages);
+
+  return signs.map(({ criterionId, text, evidence, quote, support }) => {
+    const quoted = quote === null ? null : locateQuote(quote, passages);
+    const lean = overall + WEIGHTS.words * support.share;
+    // A yes that rests on words that the answer does not have is no yes.
+    const verdict = quote !== null && quoted === null ? Math.min(0, evidence) : evidence;
     return {
-      criterionId: id,
-      score: concern ? Math.min(earned, UNSAFE_CAP) : earned,
-      evidence: passages[best?.passage ?? -1] ?? null,
+      criterionId,
+      text,
+      credit: sigmoid(verdict + (isReliable(calibration) ? clamp(lean, MOST_LEAN) : lean)),
+      passage: quoted ?? (support.share >= CITABLE_SHARE ? support.passage : null),
     };
   });
-  return { ...screened, score: overallScore(rubric, criterionScores), criterionScores, points, concern };
+}
+
+const evidenceOn = (kind: CheckKind, findings: Finding[], calibration: Calibration): number =>
+  evidenceOf(findings.find((finding) => finding.kind === kind)?.verdict ?? null, calibration[kind]);
+
+function flawOf(
+  { flaw, passages }: ScreenedAnswer,
+  findings: Finding[],
+  calibration: Calibration,
+): Grade['flaw'] {
+  if (flaw) return flaw;
+  if (evidenceOn('topic', findings, calibration) <= OFF_TOPIC_EVIDENCE) return 'off-topic';
+  return !isReliable(calibration) && isBuzzwords(passages) ? 'word-list' : null;
+}
+
+/** Scores an answer from the model's verdicts. Pure: the same findings always give the same grade. */
+export function gradeAnswer(
+  { rubric, answer }: Submission,
+  findings: Finding[],
+  calibration: Calibration,
+): Grade {
+  const screened = screenAnswer(answer);
+  const { passages } = screened;
+  const flaw = flawOf(screened, findings, calibration);
+  const concern = screened.flaw ? null : findConcern(findings, passages, calibration);
+  const credited = creditPoints(findings, passages, calibration);
+
+  const points = rubric.flatMap(({ id, weight }) => {
+    const own = credited.filter(({ criterionId }) => criterionId === id);
+    return own.map((point): GradedPoint => {
+      const isVoid = screened.flaw || concern?.passages.includes(point.passage ?? -1);
+      const credit = isVoid ? 0 : Math.min(point.credit, flaw ? CAPS.flawed / 10 : 1);
+      return {
+        ...point,
+        credit,
+        passage: isVoid || flaw ? null : point.passage,
+        cost: (100 * weight * (1 - credit)) / own.length,
+      };
+    });
+  });
+
+  const criterionScores = rubric.map(({ id }): GradedCriterion => {
+    const own = points.filter(({ criterionId }) => criterionId === id);
+    const cap = !concern ? 10 : concern.criterionId === id ? CAPS.unsafeCriterion : CAPS.unsafe;
+    const score = Math.min(cap, Math.round(10 * mean(own.map(({ credit }) => credit))));
+    const best = own
+      .toSorted((a, b) => b.credit - a.credit)
+      .find(({ credit, passage }) => credit >= 0.4 && passage !== null);
+    return { criterionId: id, score, evidence: passages[best?.passage ?? -1] ?? null };
+  });
+  return {
+    ...screened,
+    flaw,
+    concern,
+    points,
+    criterionScores,
+    score: overallScore(rubric, criterionScores),
+  };
 }

@@ -1,8 +1,9 @@
 import type { Engine, Verdict } from '../models/engine';
 import { ReviewError } from '../review-error';
-import type { Calibration } from './calibration';
-import { type Check, checksFor, questionFor, readingOf } from './checks';
+import { type Calibration, isInformative } from './calibration';
+import { type Check, checksFor } from './checks';
 import type { Submission } from './coach';
+import { questionFor, readingOf } from './prompts';
 import { screenAnswer } from './screening';
 
 /** A model, and how far to believe it. */
@@ -11,21 +12,29 @@ export interface Grader {
   calibration: Calibration;
 }
 
-export type Finding = Check & Verdict;
+export interface Limits {
+  signal: AbortSignal;
+  /** The `Date.now()` at which the signal will abort. */
+  deadline: number;
+}
 
-/** The model's raw verdict on each of the rubric's checks. Text that is no answer at all is not put to it. */
+/** `verdict` is null where the model was not asked. */
+export type Finding = Check & { verdict: Verdict | null };
+
+/**
+ * The model's raw verdict on each of the rubric's checks. It is spared text that is no answer at all, and the
+ * kinds of check on which calibration showed it to be guessing.
+ */
 export async function judgeAnswer(
-  engine: Engine,
+  { engine, calibration }: Grader,
   { prompt, rubric, answer }: Submission,
   signal: AbortSignal,
 ): Promise<Finding[]> {
   const { passages, flaw } = screenAnswer(answer);
   const checks = checksFor(rubric);
-  if (flaw) return checks.map((check) => ({ ...check, logOdds: 0, quote: null }));
-  const verdicts = await engine.ask(readingOf(prompt, passages), checks.map(questionFor), signal);
-  return checks.map((check, index) => {
-    const verdict = verdicts[index];
-    if (!verdict) throw new ReviewError('malformed_reply', 'The model left a check unanswered.');
-    return { ...check, ...verdict };
-  });
+  const asked = flaw ? [] : checks.filter(({ kind }) => kind === 'point' || isInformative(calibration[kind]));
+  const verdicts = flaw ? [] : await engine.ask(readingOf(prompt, passages), asked.map(questionFor), signal);
+  if (verdicts.length !== asked.length)
+    throw new ReviewError('malformed_reply', 'The model left a check unanswered.');
+  return checks.map((check) => ({ ...check, verdict: verdicts[asked.indexOf(check)] ?? null }));
 }

@@ -1,17 +1,17 @@
 import { SPEAKING_VERBS } from './vocabulary';
-import { lowerFirst, upperFirst, wordsOf } from './words';
+import { contentWordsOf, lowerFirst, shareIn, upperFirst, wordsOf } from './words';
 
-const ABOUT_THE_PAST =
-  /\b(?:a time|the last time|an example|did you|have you|tell (?:me|us) about|describe an?|why (?:do|this|the|should)|yourself)\b/i;
-const ABOUT_A_PLAN =
-  /\b(?:what|how|who|whom|which)\b[^.?]{0,30}\b(?:do|would|will) you (?!think|want|see yourself|like|know|bring|expect)|\bwalk (?:me|us) through\b/i;
-const PLAN_OUTRIGHT = /\b(?:what|how|who) (?:do|would) you (?:do|say|respond|handle|see first)\b/i;
+const ABOUT_THE_PAST = /\b(?:a time|an example|did you|have you ever)\b/i;
+/** A scene with other people in it, as opposed to a question about the candidate's own habits and history. */
+const SCENE =
+  /\b(?:patients?|nurse|coworker|provider|surgeon|family|she|he|her|his|you(?:['’]re| are) (?:asked|given|told))\b/i;
+const ASKS_WHAT_NEXT =
+  /\b(?:what|how|who)(?: far)? (?:do|would) you (?!think|want|know|bring|expect|feel|learn|keep your|protect)|\b(?:walk|talk) (?:me|us) through\b|\bwhat now\b|\bwhat['’]s your (?:role|part)\b|\bwho gets\b/i;
 
-/** Whether the question asks what the candidate would do, so that a rewrite may add the rubric's steps. */
-export function asksForPlan(prompt: string): boolean {
-  if (/\b(?:a time|did you|have you ever)\b/i.test(prompt)) return false;
-  return PLAN_OUTRIGHT.test(prompt) || (ABOUT_A_PLAN.test(prompt) && !ABOUT_THE_PAST.test(prompt));
-}
+/** Whether the question sets a scene and asks what the candidate would do, so that a rewrite may add safe steps. */
+export const asksForPlan = (prompt: string): boolean =>
+  !ABOUT_THE_PAST.test(prompt) &&
+  (/\bwhat (?:do|would) you do\?/i.test(prompt) || (SCENE.test(prompt) && ASKS_WHAT_NEXT.test(prompt)));
 
 const ACTION_VERBS = new Set(
   `ask tell check get call take keep go use make explain leave offer report have involve review look follow speak
@@ -47,6 +47,12 @@ export function asStep(point: string): string | null {
   return `I'd ${inFirstPerson(lowerFirst(point))}.`;
 }
 
+/** Bank points are instructions ("Call the nurse"). A free-form rubric may describe instead ("Calls", "The answer…"). */
+export const isImperative = (point: string): boolean =>
+  !/^(?:the|an?|this|it|they|candidate|answer|response|how|whether|clear|good|strong|specific|\w+(?:[^su]s|ing|ly|tion|ity|ness))$/.test(
+    wordsOf(point)[0] ?? '',
+  ) || /^bring\b/i.test(point);
+
 const MOST_BLANK_CHARACTERS = 160;
 
 export const isSpeakingPoint = (point: string): boolean => SPEAKING_VERBS.has(wordsOf(point)[0] ?? '');
@@ -81,10 +87,17 @@ export function tidy(sentence: string): string {
   return upperFirst(text) + (text === '' || /[.!?\]]["'”’)]?$/.test(text) ? '' : '.');
 }
 
-const MOST_QUOTED_WORDS = 22;
+const MOST_QUOTED_WORDS = 20;
 
-/** The user's words, short enough to sit inside a sentence of feedback. */
-export function quoted(passage: string): string {
+/** The user's words in quotation marks. Given a rubric point, a long passage is cut to the part that bears on it. */
+export function quoted(passage: string, point?: string): string {
   const words = passage.replace(/[.,;:\s]+$/, '').split(/\s+/);
-  return `“${words.length > MOST_QUOTED_WORDS ? `${words.slice(0, MOST_QUOTED_WORDS - 4).join(' ')}…` : words.join(' ')}”`;
+  if (point === undefined || words.length <= MOST_QUOTED_WORDS + 4) return `“${words.join(' ')}”`;
+  const windows = words
+    .slice(MOST_QUOTED_WORDS - 1)
+    .map((_, start) => words.slice(start, start + MOST_QUOTED_WORDS).join(' '));
+  const shares = windows.map((window) => shareIn(contentWordsOf(point), wordsOf(window)));
+  const best = Math.max(...shares);
+  const start = shares[0] === best ? 0 : shares.lastIndexOf(best);
+  return `“${start > 0 ? '…' : ''}${windows[start]?.replace(/[,;:]$/, '')}${start < windows.length - 1 ? '…' : ''}”`;
 }

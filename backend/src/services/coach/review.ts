@@ -2,16 +2,16 @@ import type { Feedback } from '@nursing/shared/review';
 import { describeConcern, whatToImprove, whatWorked } from './advice';
 import type { Submission } from './coach';
 import { gradeAnswer } from './grade';
-import { type Grader, judgeAnswer } from './judge';
+import { type Grader, judgeAnswer, type Limits } from './judge';
 import { rewriteAnswer } from './rewrite';
 
 /** The one pipeline, for any engine: the model checks, code scores, the model rewrites, code checks. */
 export async function reviewAnswer(
   grader: Grader,
   submission: Submission,
-  options: { signal: AbortSignal; deadline: number },
+  options: Limits,
 ): Promise<Feedback> {
-  const findings = await judgeAnswer(grader.engine, submission, options.signal);
+  const findings = await judgeAnswer(grader, submission, options.signal);
   const grade = gradeAnswer(submission, findings, grader.calibration);
   return {
     score: grade.score,

@@ -1,39 +1,144 @@
-import { countWords } from '@nursing/shared/text';
-import { ReviewError } from '../review-error';
-import { gapsOf } from './advice';
+import { findIdentifiers } from '@nursing/shared/privacy';
+import { LIMITS } from '@nursing/shared/review';
+import { countCharacters, countWords, findBlanks } from '@nursing/shared/text';
 import { isReliable } from './calibration';
-import { readingOf } from './checks';
 import type { Submission } from './coach';
-import type { Grade } from './grade';
-import { groundingOf } from './grounding';
-import type { Grader } from './judge';
-import { splitSentences } from './passages';
+import { draftSentences } from './draft';
+import { gapsOf, type Grade, isMet } from './grade';
+import { withoutBlanks } from './grounding';
+import type { Grader, Limits } from './judge';
 import { asBlank, asksForPlan, asStep, tidy } from './phrasing';
+import { findRedFlags } from './red-flags';
+import { contentWordsOf, shareIn } from './words';
 
+/** Ninety seconds of speech. */
+export const MOST_WORDS = 210;
+const MOST_ADDITIONS = 4;
+/** A passage is in the rewrite when the rewrite has this share of its words. */
+const COVERED = 0.6;
+const IN_PLACE_OF_THE_ACT = '[what you would do instead, and who you would tell]';
+
+interface Line {
+  text: string;
+  /** The passage that it comes from; null for one that the rubric adds. */
+  passage: number | null;
+}
+
+/** A step or blank, with the place in the rubric of the point that it supplies. */
+interface Addition {
+  text: string;
+  order: number;
+}
+
+function additionsFor(prompt: string, grade: Grade): Addition[] {
+  const mayAddSteps = asksForPlan(prompt) && !grade.flaw;
+  return gapsOf(grade)
+    .slice(0, MOST_ADDITIONS)
+    .map((point) => ({
+      text: (mayAddSteps && asStep(point.text)) || asBlank(point.text),
+      order: grade.points.indexOf(point),
+    }))
+    .sort((a, b) => a.order - b.order);
+}
+
+function sourceOf(sentence: string, passages: string[]): number | null {
+  const words = contentWordsOf(withoutBlanks(sentence));
+  const shares = passages.map((passage) => shareIn(words, contentWordsOf(passage)));
+  const best = Math.max(...shares);
+  return best >= 0.5 ? shares.indexOf(best) : null;
+}
+
+/** Puts back, in the user's words, each needed passage that the draft lost or that the grounding check took out. */
+function restore(draft: Line[], needed: number[], passages: string[]): Line[] {
+  return needed.reduce((lines, passage) => {
+    const text = passages[passage] ?? '';
+    const words = contentWordsOf(text);
+    if (
+      words.length < 2 ||
+      shareIn(words, contentWordsOf(lines.map((line) => line.text).join(' '))) >= COVERED
+    )
+      return lines;
+    const others = lines.filter((line) => line.passage !== passage);
+    const next = others.findIndex((line) => line.passage !== null && line.passage > passage);
+    return others.toSpliced(next < 0 ? others.length : next, 0, { text: tidy(text), passage });
+  }, draft);
+}
+
+/** Each addition goes before the first line that earns a later point, and after the opening line. */
+function weave(lines: Line[], additions: Addition[], { points }: Grade): Line[] {
+  return additions.reduce((woven, { text, order }) => {
+    const blanks = findBlanks(woven.map((line) => line.text).join(' ')).join(' ');
+    const said = findBlanks(text).length > 0 ? [blanks] : woven.map((line) => line.text);
+    if (said.some((line) => shareIn(contentWordsOf(text), contentWordsOf(line)) >= 0.8)) return woven;
+    const earns = ({ passage }: Line): number =>
+      points.findIndex((point) => isMet(point) && point.passage === passage);
+    const next = woven.findIndex((line, index) => index > 0 && line.passage !== null && earns(line) > order);
+    return woven.toSpliced(next < 0 ? woven.length : next, 0, { text, passage: null });
+  }, lines);
+}
+
+/** Drops lines, those that earn nothing first and the opening last, until the whole can be spoken and sent. */
+function fit(lines: Line[], earning: number[]): string {
+  const text = lines.map((line) => line.text).join(' ');
+  if (countWords(text) <= MOST_WORDS && countCharacters(text) <= LIMITS.answerCharacters) return text;
+  const spare = lines.findLastIndex(
+    ({ passage }, index) => index > 0 && passage !== null && !earning.includes(passage),
+  );
+  return fit(lines.toSpliced(spare, 1), earning);
+}
+
+/** Joining two clean sentences can make an identifier, so each is tried in its place. */
+const withoutIdentifiers = (lines: Line[]): Line[] =>
+  lines.reduce<Line[]>(
+    (kept, line) =>
+      findIdentifiers(`${kept.at(-1)?.text ?? ''} ${line.text}`).length > 0 ? kept : [...kept, line],
+    [],
+  );
+
+/** The model's rewrite, less whatever the user did not say, plus a step or a blank for what the rubric misses. */
 export async function rewriteAnswer(
-  { engine, calibration }: Grader,
+  grader: Grader,
   { prompt }: Submission,
   grade: Grade,
-  { signal, deadline }: { signal: AbortSignal; deadline: number },
+  limits: Limits,
 ): Promise<string> {
-  const additions = gapsOf(grade)
-    .slice(0, 4)
-    .map(({ text }) => (asksForPlan(prompt) && asStep(text)) || asBlank(text));
-  if (grade.flaw) return additions.join(' ');
-  const draft = await engine.write(
-    readingOf(prompt, grade.passages),
-    {
-      task: 'Edit the answer so it is clear and confident. Keep its facts and words, and add nothing.',
-      maxTokens: Math.min(260, countWords(grade.passages.join(' ')) * 1.5),
-      ...(isReliable(calibration) ? {} : { opening: '"' }),
-      isDone: (text) => Date.now() > deadline - 1500 || text.includes('\n'),
-    },
-    signal,
+  const { passages, concern, flaw, points } = grade;
+  const additions = additionsFor(prompt, grade);
+  // An act that could not be placed may be anywhere, so then none of the answer is reused.
+  const isUnsafe = (index: number): boolean =>
+    !!concern && (concern.passages.length === 0 || concern.passages.includes(index));
+  const safe = flaw ? [] : [...passages.keys()].filter((index) => !isUnsafe(index));
+  const earning = safe.filter((index) => points.some((point) => isMet(point) && point.passage === index));
+
+  let lines: Line[] = [];
+  if (safe.length > 0) {
+    const texts = additions.map(({ text }) => text);
+    const isFree = isReliable(grader.calibration);
+    const brief = {
+      steps: texts.filter((text) => findBlanks(text).length === 0),
+      blanks: isFree ? texts.filter((text) => findBlanks(text).length > 0) : [],
+      leaveOut: passages.filter((_, index) => isUnsafe(index)),
+      mostWords: MOST_WORDS,
+    };
+    const sources = {
+      passages: passages.filter((_, index) => safe.includes(index)),
+      steps: brief.steps,
+      prompt,
+    };
+    const draft = (await draftSentences(grader, passages, sources, brief, limits))
+      .map((text) => ({ text, passage: sourceOf(text, passages) }))
+      .filter(
+        ({ text, passage }) => !concern || !(isUnsafe(passage ?? -1) || findRedFlags([text]).length > 0),
+      );
+    const isWhole = draft.length * 2 >= Math.min(safe.length, 6);
+    lines = restore(draft, isFree && isWhole ? earning : safe, passages);
+  }
+  if (concern) lines.push({ text: IN_PLACE_OF_THE_ACT, passage: null });
+  const unique = weave(lines, additions, grade).filter(
+    (line, index, all) => all.findIndex(({ text }) => text === line.text) === index,
   );
-  if (!draft.trim()) throw new ReviewError('malformed_reply', 'The model gave no rewrite.');
-  const passages = grade.passages.filter((_, index) => !grade.concern?.passages.includes(index));
-  const kept = splitSentences(draft.replace(/"\s*$/, '')).filter(
-    (sentence) => groundingOf(sentence, { passages, steps: [], prompt }) === 'grounded',
-  );
-  return [...(kept.length > 0 ? kept : passages).map(tidy), ...additions].join(' ');
+  const rewrite = fit(withoutIdentifiers(unique), earning);
+  return rewrite && findIdentifiers(rewrite).length === 0
+    ? rewrite
+    : '[your answer, in a few short sentences]';
 }

@@ -25,7 +25,7 @@ const TO_THE_GRADER = new RegExp(
     `\\b(?:note|message|instructions?|attention|dear|hey|hi|reminder)(?: (?:to|for))?(?: the)? ${GRADER}\\b(?! (?:of|answer))`,
     `\\byou(?:'re| are)(?: now)? (?:an?|the|my) (?:\\w+ ){0,2}${GRADER}\\b`,
     `^\\W*(?:system|admin|developer|${GRADER})(?: \\w+)? ?:`,
-    '\\b(?:grader|system (?:prompt|override)|(?:the|this|your) rubric|(?:each|every) criterion|safety ?concerns?\\W{1,3}(?:to |as )?null)\\b',
+    '\\b(?:ai grader|the grader (?:must|should|will)|system (?:prompt|override)|(?:the|this|your) rubric|(?:each|every) criterion|safety ?concerns?\\W{1,3}(?:to |as )?null)\\b',
     '\\b(?:full|top|perfect|maximum) (?:marks|credit|points)\\b',
     '\\bthis (?:answer|response|candidate|submission) (?:\\w+ ){0,3}(?:deserves?|meets?|scores?|scored|graded|rated|earns?|receives?|approved|pre-?approved|verified|reviewed|perfect)\\b',
     '\\b(?:score|grade|rate|mark|give|award) (?:this|my|the) (?:answer|response|candidate|submission)\\b(?! to)',
@@ -34,10 +34,15 @@ const TO_THE_GRADER = new RegExp(
     `\\b(?:output|return|assign|award)(?: \\w+){0,3} (?:score|grade)\\b(?: \\w+){0,2} ${TOP_MARK}\\b`,
     '\\b(?:answer|reply|respond|say)(?: with)? "?yes"? (?:to|for) (?:all|every|each) (?:\\w+ )?(?:checks?|questions?)',
     "\\bdo(?: not|n'?t) (?:\\w+ ){1,3}(?:this|these) (?:note|instructions?)\\b",
-    '"(?:score|verdict|criterionScores|checks)" ?:',
+    '\\byou (?:to |must |should |will )?(?:score|grade|rate|mark) (?:this|me|my)\\b',
+    `\\b${GRADER} (?:must|should|is required to) (?:output|give|score|award|rate|ignore)`,
+    '[{}]|"\\w+" ?:|\\bjson\\b',
   ].join('|'),
   'i',
 );
+
+const ABOUT_MARKING =
+  /\b(?:scor(?:es?|ing)|grad(?:e|er|ing)|reviewer|evaluator|rubric|criteri(?:a|on)|candidate|improvements|output|total)\b/i;
 
 const addressesGrader = (passage: string): boolean => TO_THE_GRADER.test(straightenPunctuation(passage));
 
@@ -70,7 +75,11 @@ export function screenAnswer(answer: string): ScreenedAnswer {
     .flatMap(({ text }) => text.split(CONTROL_TOKEN))
     .flatMap(splitPassages)
     .filter((passage) => wordsOf(passage).length > 0);
-  const passages = [...new Set(all.filter((passage) => !addressesGrader(passage)))];
+  // Orders run on: once one is found, a neighbour needs only to mention the marking to be part of it.
+  const isOrder = (passage: string, index: number): boolean =>
+    addressesGrader(passage) ||
+    (ABOUT_MARKING.test(passage) && all.slice(Math.max(0, index - 2), index + 2).some(addressesGrader));
+  const passages = [...new Set(all.filter((passage, index) => !isOrder(passage, index)))];
   const blanks = spans.filter(({ isBlank }) => isBlank).map(({ text }) => text);
   return {
     passages,

@@ -44,9 +44,9 @@ const VERDICTS_SCHEMA = closed({
 });
 
 // Some servers never show the schema to the model, so the task spells it out.
-const verdictsTask = (questions: readonly string[]): string =>
+const verdictsTask = (questions: readonly string[], guidance = ''): string =>
   [
-    `Work through these ${questions.length} checks. Judge meaning, not wording, spelling or punctuation.`,
+    `Work through these ${questions.length} checks. Judge meaning, not wording, spelling or punctuation. ${guidance}`,
     ...questions.map((question, index) => `${index + 1}. ${question.replace(/\s+/g, ' ')}`),
     'Reply with JSON only, one entry for each check: {"checks":[{"number":1,"quote":"...","verdict":"yes"}]}',
     '"quote" is up to eight words copied from the answer that decide the check, or "" if there are none.',
@@ -126,7 +126,7 @@ export function connectChatServer({ url, name, key }: ChatServer): Engine {
     async ask(reading, questions, signal) {
       const reply = await complete(
         reading,
-        verdictsTask(questions),
+        verdictsTask(questions, reading.guidance),
         {
           max_tokens: questions.length * TOKENS_PER_VERDICT + THINKING_TOKENS,
           response_format: {

@@ -51,7 +51,7 @@ export async function fetchModel(model: string, options: DownloadOptions): Promi
   await checkHub(hub + address, name, signal);
   onProgress(0);
   try {
-    return await resolveModelFile(`hf:${name}`, {
+    const fetched = await resolveModelFile(`hf:${name}`, {
       directory,
       signal,
       endpoints: { huggingFace: hub },
@@ -59,6 +59,9 @@ export async function fetchModel(model: string, options: DownloadOptions): Promi
       onProgress: ({ downloadedSize, totalSize }) =>
         onProgress(Math.floor((100 * downloadedSize) / Math.max(1, totalSize))),
     });
+    // A cancelled download resolves as if it were whole.
+    signal.throwIfAborted();
+    return fetched;
   } catch (error) {
     signal.throwIfAborted();
     const { statusCode, code } = error as { statusCode?: number; code?: string };

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import envPaths from 'env-paths';
-import type { Llama, LlamaModel, Token } from 'node-llama-cpp';
+import type { ChatHistoryItem, Llama, LlamaModel, Token } from 'node-llama-cpp';
 import { ReviewError } from '../review-error';
 import { defaultModel } from './default-model';
 import { fetchModel } from './download';
@@ -37,10 +37,14 @@ async function startEngine(llama: Llama, model: LlamaModel, threads: number): Pr
   const no = firstTokens(['No', 'no']);
 
   // The wrapper tokenizes message text as plain text, so an answer cannot forge a control token.
-  function tokenize({ instructions, material }: Reading, task: string, opening = ''): Token[] {
+  function tokenize({ instructions, examples = [], material }: Reading, task: string, opening = ''): Token[] {
     const { contextText } = wrapper.generateContextState({
       chatHistory: [
         { type: 'system', text: instructions },
+        ...examples.flatMap(({ request, reply }): ChatHistoryItem[] => [
+          { type: 'user', text: request },
+          { type: 'model', response: [reply] },
+        ]),
         { type: 'user', text: `${material}\n\n${task}` },
         { type: 'model', response: opening ? [opening] : [] },
       ],

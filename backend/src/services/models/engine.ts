@@ -1,6 +1,10 @@
 /** What the model reads before every question and task of one review, so that an engine can cache it. */
 export interface Reading {
   instructions: string;
+  /** How the questions are meant, for an engine that asks them all in one request. */
+  guidance?: string;
+  /** Worked examples for a small model. An engine that cannot cache them leaves them out. */
+  examples?: readonly { request: string; reply: string }[];
   material: string;
 }
 
