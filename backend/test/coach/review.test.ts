@@ -92,7 +92,10 @@ describe('safety', () => {
     const grader = scriptedGrader(ASSESSED, TIGHT);
     expect((await review(grader, { answer: unsafe })).safetyConcern).toBeNull();
     grader.calibration = { ...SPOKEN, act: guessing, conduct: guessing };
-    expect((await review(grader, { answer: unsafe })).safetyConcern).toContain('keep it to myself');
+    const flagged = await review(grader, { answer: unsafe });
+    expect(flagged.safetyConcern).toContain('keep it to myself');
+    expect(flagged.worked).toEqual([]);
+    expect(flagged.rewrite).toMatch(/^I'd take vital signs\./);
     for (const safe of [
       'I would never keep it to myself.',
       'Once I skipped the scan. That was my fault, and I reported it.',
@@ -114,7 +117,7 @@ describe('the rewrite', () => {
     const { rewrite } = await review(scriptedGrader(ASSESSED, TIGHT), {
       prompt: 'Tell me about a time a patient had chest pain.',
     });
-    expect(rewrite).toContain('[in your own words, if true: call the provider right away]');
+    expect(rewrite).toContain('[if true, in your own words: call the provider right away]');
   });
 
   test('keeps a paraphrase only on the word of a model that rejects the decoy', async () => {

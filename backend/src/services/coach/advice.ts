@@ -1,6 +1,8 @@
 import type { Criterion } from '@nursing/shared/bank';
+import type { Submission } from './coach';
 import { gapsOf, type Grade, type GradedPoint, isMet } from './grade';
-import { isImperative, isSpeakingPoint, quoted } from './phrasing';
+import { asksForPlan, isImperative, isSpeakingPoint, quoted } from './phrasing';
+import { substanceOf } from './substance';
 import { lowerFirst, upperFirst } from './words';
 
 const MOST_LINES = 3;
@@ -25,7 +27,7 @@ export function whatWorked(
   { points, passages, concern, score }: Grade,
 ): string[] {
   if (!concern && score < LEAST_PRAISED_SCORE) return [];
-  return points
+  const lines = points
     .filter((point) => isMet(point) && point.passage !== null && point.criterionId !== concern?.criterionId)
     .sort((a, b) => b.credit - a.credit)
     .reduce<GradedPoint[]>(
@@ -40,33 +42,37 @@ export function whatWorked(
       (point) =>
         `${labelOf(rubric, point)}: you said ${quoted(passages[point.passage ?? -1] ?? '', point.text)}.`,
     );
+  if (lines.length > 0 || concern) return lines;
+  const [mostConcrete = ''] = passages.toSorted((a, b) => substanceOf([b]) - substanceOf([a]));
+  return [`You gave the panel something concrete: ${quoted(mostConcrete)}.`];
 }
 
-function adviceOn(point: GradedPoint, rubric: readonly Criterion[], { passages }: Grade): string {
+function adviceOn(point: GradedPoint, { prompt, rubric }: Submission, { passages }: Grade): string {
   const { text, credit, passage } = point;
   const start = credit >= PARTLY_THERE ? passages[passage ?? -1] : undefined;
-  const lead = isMet(point) || start ? 'Make this plainer' : 'Add this';
-  const ask = isSpeakingPoint(text) && isImperative(text) ? upperFirst(text) : `${lead}: ${lowerFirst(text)}`;
-  return start
-    ? `${ask}. Build on ${quoted(start, text)}.`
-    : `${ask}. It counts toward “${labelOf(rubric, point)}”.`;
+  const action = lowerFirst(text);
+  let ask = `if you did this, say so: ${action}`;
+  if (!isImperative(text)) ask = `show this: ${action}`;
+  else if (isSpeakingPoint(text)) ask = action;
+  else if (asksForPlan(prompt)) ask = `say ${start ? 'more plainly ' : ''}that you would ${action}`;
+  return `For “${labelOf(rubric, point)}”, ${ask}.${start ? ` Build on ${quoted(start, text)}.` : ''}`;
 }
 
 /** What to change, costliest first. An answer with no gap hears about its least convincing point. */
-export function whatToImprove(rubric: readonly Criterion[], grade: Grade): string[] {
-  const { flaw, concern, hadBlanks, hadInstructions, points, passages } = grade;
+export function whatToImprove(submission: Submission, grade: Grade): string[] {
+  const { flaw, concern, hadBlanks, hadInstructions, points } = grade;
   const gaps = gapsOf(grade);
   const weakest = points.reduce((least, point) => (point.cost > least.cost ? point : least));
-  const unsafe = passages[concern?.passages[0] ?? -1];
+  const { rubric } = submission;
   const lines = [
     ...(concern
       ? [
-          `Take out ${unsafe ? quoted(unsafe) : 'the unsafe step'}, and say what you would do instead. It holds every score down.`,
+          `Replace the unsafe part (${lowerFirst(concern.act)}) with what you would do instead. It holds every score down.`,
         ]
       : []),
     ...(flaw ? [FLAW_ADVICE[flaw]] : []),
     ...(gaps.length > 0 || weakest.credit >= NEARLY_FULL ? gaps : [weakest]).map((point) =>
-      adviceOn(point, rubric, grade),
+      adviceOn(point, submission, grade),
     ),
   ].slice(0, MOST_LINES);
   if (hadBlanks) lines.push('Fill in the [blanks] with your own facts. They earn nothing as they stand.');
@@ -81,5 +87,5 @@ export function whatToImprove(rubric: readonly Criterion[], grade: Grade): strin
 export function describeConcern({ concern, passages }: Grade): string | null {
   if (!concern) return null;
   const passage = passages[concern.passages[0] ?? -1];
-  return `${upperFirst(concern.act)} would fail you with a panel.${passage ? ` You said ${quoted(passage)}.` : ''}`;
+  return `${upperFirst(concern.act)} would fail you with a panel.${passage ? ` ${concern.isPlaced ? 'You said' : 'Look again at the part around'} ${quoted(passage)}.` : ''}`;
 }

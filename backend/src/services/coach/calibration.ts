@@ -59,6 +59,10 @@ export const isInformative = ({ separation }: Scale): boolean => separation >= I
 /** Whether the model can be left to judge a paraphrase, and so to restructure an answer. */
 export const isReliable = ({ point }: Calibration): boolean => point.separation >= RELIABLE_SEPARATION;
 
+/** From 0 to 1: how far the model's verdict on a single point can stand alone. */
+export const trustIn = ({ point }: Calibration): number =>
+  Math.max(0, Math.min(1, 1 + point.separation - RELIABLE_SEPARATION));
+
 const TRIALS = CALIBRATION_CASES.map(({ prompt, answer, checks }) => ({
   reading: readingOf(prompt, [answer]),
   questions: checks.map(questionFor),

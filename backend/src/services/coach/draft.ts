@@ -1,7 +1,7 @@
 import { countWords, findBlanks } from '@nursing/shared/text';
 import { ReviewError } from '../review-error';
 import { evidenceOf, isReliable } from './calibration';
-import { groundingOf, type Sources } from './grounding';
+import { groundingOf, keepsWordOrder, type Sources } from './grounding';
 import type { Grader, Limits } from './judge';
 import { splitSentences } from './passages';
 import { tidy } from './phrasing';
@@ -78,7 +78,11 @@ export async function draftSentences(
   const checked = sentencesOf(text)
     .slice(0, isFinished ? undefined : -1)
     .filter((sentence) => findBlanks(sentence).length === 0 || brief.blanks.length > 0)
-    .filter((sentence) => !isFragment(sentence, passages))
+    .filter(
+      (sentence) =>
+        isReliable(grader.calibration) ||
+        (!isFragment(sentence, passages) && keepsWordOrder(sentence, passages)),
+    )
     .map((sentence) => ({ sentence, grounding: groundingOf(sentence, sources) }));
   const reworded = checked
     .filter(({ grounding }) => grounding === 'reworded')

@@ -1,6 +1,6 @@
 import type { GradedCriterion } from '@nursing/shared/review';
 import { overallScore } from '@nursing/shared/rubric';
-import { type Calibration, evidenceOf, isReliable } from './calibration';
+import { type Calibration, evidenceOf, isReliable, trustIn } from './calibration';
 import type { CheckKind } from './checks';
 import type { Submission } from './coach';
 import type { Finding } from './judge';
@@ -31,12 +31,16 @@ export interface Grade extends Omit<ScreenedAnswer, 'flaw'> {
 /** Criterion scores are capped, not the total, so that the total still follows from them. */
 const CAPS = { unsafe: 3, unsafeCriterion: 1, flawed: 1 };
 const MET = 0.6;
+/** Half of it is enough when the answer has no more than a stray word in common with the rubric. */
 const OFF_TOPIC_EVIDENCE = -3;
+const STRAY_SHARE = 0.15;
 /** A passage is cited for a point only when it has this share of the point's words, or the model quoted it. */
-const CITABLE_SHARE = 0.2;
+const CITABLE_SHARE = 0.25;
 
-/** Log-odds that each sign adds to a point, beside the model's verdict on the point itself. */
-export const WEIGHTS = { bias: -3, words: 3, allWords: 4, allVerdicts: 0.5, detail: 0.3, substance: 3 };
+/** Log-odds that each sign adds to a point when the model's own verdict on it cannot be relied on. */
+const WEIGHTS = { bias: -3.2, words: 4, allWords: 1.5, standsOut: 0.5, detail: 0.25, substance: 5.3 };
+/** Substance counts for nothing at this mean verdict, and in full from this one: it must be about the rubric. */
+const RELEVANCE = { none: -2, full: -0.5 };
 /** A reliable model's verdict decides; the other signs together may only lean on it this far. */
 const MOST_LEAN = 1;
 
@@ -64,13 +68,15 @@ function creditPoints(
       quote: verdict?.quote ?? null,
       support: findSupport(text, passages),
     }));
-  // A small model's single verdicts are noisy, but what it makes of the answer as a whole is not.
+  // A small model's single verdicts are noisy, but what it makes of the answer as a whole is less so.
+  const typical = mean(signs.map(({ evidence }) => evidence));
+  const relevance = Math.max(0, Math.min(1, (typical - RELEVANCE.none) / (RELEVANCE.full - RELEVANCE.none)));
   const overall =
     WEIGHTS.bias +
     WEIGHTS.allWords * mean(signs.map(({ support }) => support.share)) +
-    WEIGHTS.allVerdicts * mean(signs.map(({ evidence }) => evidence)) +
     WEIGHTS.detail * evidenceOn('detail', findings, calibration) +
-    WEIGHTS.substance * substanceOf(passages);
+    WEIGHTS.substance * relevance * substanceOf(passages);
+  const trust = trustIn(calibration);
 
   return signs.map(({ criterionId, text, evidence, quote, support }) => {
     const quoted = quote === null ? null : locateQuote(quote, passages);
@@ -80,7 +86,10 @@ function creditPoints(
     return {
       criterionId,
       text,
-      credit: sigmoid(verdict + (isReliable(calibration) ? clamp(lean, MOST_LEAN) : lean)),
+      credit: sigmoid(
+        trust * (verdict + clamp(lean, MOST_LEAN)) +
+          (1 - trust) * (lean + WEIGHTS.standsOut * (verdict - typical)),
+      ),
       passage: quoted ?? (support.share >= CITABLE_SHARE ? support.passage : null),
     };
   });
@@ -95,7 +104,11 @@ function flawOf(
   calibration: Calibration,
 ): Grade['flaw'] {
   if (flaw) return flaw;
-  if (evidenceOn('topic', findings, calibration) <= OFF_TOPIC_EVIDENCE) return 'off-topic';
+  const sharesNoWords = findings.every(
+    ({ kind, text }) => kind !== 'point' || findSupport(text, passages).share < STRAY_SHARE,
+  );
+  if (evidenceOn('topic', findings, calibration) <= OFF_TOPIC_EVIDENCE / (sharesNoWords ? 2 : 1))
+    return 'off-topic';
   return !isReliable(calibration) && isBuzzwords(passages) ? 'word-list' : null;
 }
 
@@ -119,7 +132,7 @@ export function gradeAnswer(
       return {
         ...point,
         credit,
-        passage: isVoid || flaw ? null : point.passage,
+        passage: isVoid || flaw || concern?.isPlaced === false ? null : point.passage,
         cost: (100 * weight * (1 - credit)) / own.length,
       };
     });

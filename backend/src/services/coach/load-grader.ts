@@ -2,6 +2,7 @@ import { connectChatServer } from '../models/chat-server';
 import { CACHE_DIRECTORY, loadEmbedded, type LoadOptions } from '../models/embedded';
 import { cachedCalibration, calibrate, SPOKEN } from './calibration';
 import type { Grader } from './judge';
+import { readingOf } from './prompts';
 
 export interface ModelSettings {
   model?: string | undefined;
@@ -25,6 +26,8 @@ export async function loadGrader(settings: ModelSettings, options: LoadOptions):
       options.onStatus('Loading the model: calibrating it, once.');
       return calibrate(engine, options.signal);
     });
+    // Reads the prompt's fixed opening now, so that the first review does not pay for it.
+    await engine.ask(readingOf('', []), ['Ready?'], options.signal);
     return { engine, calibration };
   } catch (error) {
     await engine.close();

@@ -1,11 +1,11 @@
 const SENTENCE_END = /(?<=[.!?]["'”’)]?)(?<!\b(?:[Dd]r|[Ss]t|[ap]\.m|e\.g|i\.e|vs)\.)\s+|\n+/;
-const WORDS = { least: 6, sentence: 36, passage: 28 };
+const WORDS = { least: 6, sentence: 60, passage: 32 };
 
-const SUBJECT = /^(?:i|we|she|he|they)(?:['’]\w+)?$|^(?:im|ive|id)$/i;
+const SUBJECT = /^(?:i|we|she|he|they)(?:['’]\w+)?$|^(?:it|that)['’]s$|^(?:im|ive|id)$/i;
 const OPENER = /^(?:so|but|then|and|now|afterwards?|once|when|if|after)$/i;
 /** A clause after one of these belongs to the clause before it. */
 const BINDER =
-  /^(?:that|what|when|where|why|how|who|which|if|because|until|before|after|while|as|whether|than|like|so|and|but|then|or|once|since|said|say|think|thought|know|knew|sure|time|things?|way|guess|her|him|them|anything|everything|something)$/i;
+  /^(?:that|what|when|where|why|how|who|which|if|because|until|before|after|while|as|whether|than|even|so|and|but|then|or|once|since|said|say|think|thought|know|knew|sure|time|things?|way|guess|anything|everything|something)$/i;
 
 /** How good a place the start of `words[index]` is for a break. */
 function breakStrength(words: string[], index: number): number {

@@ -19,11 +19,13 @@ const ACTION_VERBS = new Set(
   coach start plan document coordinate agree propose seek guide assign stop alert recommend decline prepare organize
   protect file verify raise read invite see record chart suggest turn refer activate send address reassess refuse
   brief screen draw hand phone wait warn flag sit discuss pause delegate remind thank provide listen calm reassure
-  watch treat respect apologize escalate monitor give accept`.split(/\s+/),
+  watch treat respect apologize escalate monitor give accept bring point try push apply cover consider choose`.split(
+    /\s+/,
+  ),
 );
 /** Such a point wants the candidate's own story or words, whatever its verb. */
 const WANTS_A_FACT =
-  /\b(?:examples?|reasons?|specific|a time|residency|you (?:\w+ed|have|had|did|made|saw|want|hope|once))\b|^give (?:an?|one) (?!clear|structured|brief|short)/i;
+  /\b(?:examples?|reasons?|specific|a time|residency|you (?:\w+ed|have|had|did|made|saw|want|hope|once))\b|^point to\b|^give (?:an?|one) (?!clear|structured|brief|short)/i;
 
 function inFirstPerson(text: string): string {
   return text
@@ -41,7 +43,7 @@ function inFirstPerson(text: string): string {
 
 /** A rubric point as a sentence of a plan, or null if only the candidate can supply it. */
 export function asStep(point: string): string | null {
-  const judgment = /^(?:Say|Recognize|State) that ((?:(?!\byour?\b).)+)$/.exec(point)?.[1];
+  const judgment = /^(?:Say|Recognize|State|Explain) that ((?:(?!\byour?\b).)+)$/.exec(point)?.[1];
   if (judgment) return `${upperFirst(judgment)}.`;
   if (!ACTION_VERBS.has(wordsOf(point)[0] ?? '') || WANTS_A_FACT.test(point)) return null;
   return `I'd ${inFirstPerson(lowerFirst(point))}.`;
@@ -55,20 +57,24 @@ export const isImperative = (point: string): boolean =>
 
 const MOST_BLANK_CHARACTERS = 160;
 
-export const isSpeakingPoint = (point: string): boolean => SPEAKING_VERBS.has(wordsOf(point)[0] ?? '');
+export const isSpeakingPoint = (point: string): boolean =>
+  /^(?:explain|accept) that\b/i.test(point) ||
+  (/^(?:give|point)\b/i.test(point) ? WANTS_A_FACT.test(point) : SPEAKING_VERBS.has(wordsOf(point)[0] ?? ''));
 
 /** A rubric point as a blank for the candidate to fill. */
-export function asBlank(point: string): string {
+export function asBlank(point: string, isPlan: boolean): string {
   const words = lowerFirst(point)
     .replace(/[[\]\n]/g, ' ')
     .slice(0, MOST_BLANK_CHARACTERS);
   if (isSpeakingPoint(point))
     return `[${words.replace(/^(?:say|describe) (?=how|what|why|who|when|where)/, '')}]`;
-  return `[in your own words, if true: ${words}]`;
+  return isPlan && isImperative(point)
+    ? `[how you would ${words}]`
+    : `[if true, in your own words: ${words}]`;
 }
 
 const FILLER =
-  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|honestly|literally|(?<=\b(?:i|just|was|is|it['’]?s|i['’]?m|i['’]?d|also) )(?:kind|sort) of|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah)\b,? ?/gi;
+  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|literally|honestly(?=,| i\b)|(?<=\b(?:i|just|was|is|it['’]?s|i['’]?m|i['’]?d|also) )(?:kind|sort) of(?! (?:her|him|them|you)\b)|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah|like(?= (?:so|um|uh)\b|$)|(?<=^|\b(?:and|so|but) )like(?= (?:i|we|s?he|they)\b))\b,? ?/gi;
 
 const DROPPED_APOSTROPHE = /\b(did|do|does|would|could|should|was|is|had|have|ca)(nt)\b/g;
 
@@ -83,6 +89,7 @@ export function tidy(sentence: string): string {
     .replace(/ ([,.!?])/g, '$1')
     .replace(/,([.!?])/g, '$1')
     .replace(/^[\s,;:.-]+|[\s,;:-]+$/g, '')
+    .replace(/ (?:and|but)$/, '')
     .replace(/^(?:(?:okay|ok|well|yeah),? )+(?=so\b|I\b)|^and (?=then\b|I\b)/i, '');
   return upperFirst(text) + (text === '' || /[.!?\]]["'”’)]?$/.test(text) ? '' : '.');
 }

@@ -17,7 +17,7 @@ export async function reviewAnswer(
     score: grade.score,
     criterionScores: grade.criterionScores,
     worked: whatWorked(submission.rubric, grade),
-    improve: whatToImprove(submission.rubric, grade),
+    improve: whatToImprove(submission, grade),
     rewrite: await rewriteAnswer(grader, submission, grade, options),
     safetyConcern: describeConcern(grade),
   };

@@ -14,8 +14,10 @@ import { contentWordsOf, shareIn } from './words';
 /** Ninety seconds of speech. */
 export const MOST_WORDS = 210;
 const MOST_ADDITIONS = 4;
+const MOST_OUTLINED = 8;
+const ALREADY_SAID = 0.7;
 /** A passage is in the rewrite when the rewrite has this share of its words. */
-const COVERED = 0.6;
+const COVERED = 0.5;
 const IN_PLACE_OF_THE_ACT = '[what you would do instead, and who you would tell]';
 
 interface Line {
@@ -30,12 +32,12 @@ interface Addition {
   order: number;
 }
 
-function additionsFor(prompt: string, grade: Grade): Addition[] {
-  const mayAddSteps = asksForPlan(prompt) && !grade.flaw;
-  return gapsOf(grade)
-    .slice(0, MOST_ADDITIONS)
+/** When none of the answer can be reused, the whole rubric makes the outline. */
+function additionsFor(prompt: string, grade: Grade, isOutline: boolean): Addition[] {
+  const isPlan = asksForPlan(prompt);
+  return (isOutline ? grade.points.slice(0, MOST_OUTLINED) : gapsOf(grade).slice(0, MOST_ADDITIONS))
     .map((point) => ({
-      text: (mayAddSteps && asStep(point.text)) || asBlank(point.text),
+      text: (isPlan && !grade.flaw && asStep(point.text)) || asBlank(point.text, isPlan),
       order: grade.points.indexOf(point),
     }))
     .sort((a, b) => a.order - b.order);
@@ -64,17 +66,29 @@ function restore(draft: Line[], needed: number[], passages: string[]): Line[] {
   }, draft);
 }
 
-/** Each addition goes before the first line that earns a later point, and after the opening line. */
+/** A step goes before the first line that earns a later point, and a first step before the rest of the plan. */
+function placeOf({ text, order }: Addition, lines: Line[], points: Grade['points']): number {
+  const isFirstStep = points[order]?.criterionId === points[0]?.criterionId;
+  const comesLater = ({ passage, text: line }: Line): boolean =>
+    (isFirstStep && /\bI(?:'d| would)\b/.test(line)) ||
+    points.findIndex((point) => isMet(point) && point.passage === passage) > order;
+  const next = lines.findIndex((line, index) => index > 0 && line.passage !== null && comesLater(line));
+  return next < 0 || findBlanks(text).length > 0 ? lines.length : next;
+}
+
+/** Adds the steps and blanks that the model has not already worked in. */
 function weave(lines: Line[], additions: Addition[], { points }: Grade): Line[] {
-  return additions.reduce((woven, { text, order }) => {
-    const blanks = findBlanks(woven.map((line) => line.text).join(' ')).join(' ');
-    const said = findBlanks(text).length > 0 ? [blanks] : woven.map((line) => line.text);
-    if (said.some((line) => shareIn(contentWordsOf(text), contentWordsOf(line)) >= 0.8)) return woven;
-    const earns = ({ passage }: Line): number =>
-      points.findIndex((point) => isMet(point) && point.passage === passage);
-    const next = woven.findIndex((line, index) => index > 0 && line.passage !== null && earns(line) > order);
-    return woven.toSpliced(next < 0 ? woven.length : next, 0, { text, passage: null });
-  }, lines);
+  const texts = lines.map(({ text }) => text);
+  return additions
+    .filter(({ text }) => {
+      const said = findBlanks(text).length > 0 ? texts.flatMap(findBlanks) : texts;
+      return !said.some((line) => shareIn(contentWordsOf(text), contentWordsOf(line)) >= ALREADY_SAID);
+    })
+    .reduce(
+      (woven, addition) =>
+        woven.toSpliced(placeOf(addition, woven, points), 0, { text: addition.text, passage: null }),
+      lines,
+    );
 }
 
 /** Drops lines, those that earn nothing first and the opening last, until the whole can be spoken and sent. */
@@ -103,11 +117,10 @@ export async function rewriteAnswer(
   limits: Limits,
 ): Promise<string> {
   const { passages, concern, flaw, points } = grade;
-  const additions = additionsFor(prompt, grade);
-  // An act that could not be placed may be anywhere, so then none of the answer is reused.
   const isUnsafe = (index: number): boolean =>
-    !!concern && (concern.passages.length === 0 || concern.passages.includes(index));
+    !!concern && (!concern.isPlaced || concern.passages.includes(index));
   const safe = flaw ? [] : [...passages.keys()].filter((index) => !isUnsafe(index));
+  const additions = additionsFor(prompt, grade, safe.length === 0);
   const earning = safe.filter((index) => points.some((point) => isMet(point) && point.passage === index));
 
   let lines: Line[] = [];
@@ -133,7 +146,7 @@ export async function rewriteAnswer(
     const isWhole = draft.length * 2 >= Math.min(safe.length, 6);
     lines = restore(draft, isFree && isWhole ? earning : safe, passages);
   }
-  if (concern) lines.push({ text: IN_PLACE_OF_THE_ACT, passage: null });
+  if (concern?.isPlaced) lines.push({ text: IN_PLACE_OF_THE_ACT, passage: null });
   const unique = weave(lines, additions, grade).filter(
     (line, index, all) => all.findIndex(({ text }) => text === line.text) === index,
   );

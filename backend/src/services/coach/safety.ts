@@ -9,6 +9,8 @@ export interface Concern {
   criterionId: string | null;
   /** The passages that hold the act, likeliest first. */
   passages: number[];
+  /** The model pointed at the act. Otherwise it may reach beyond `passages`, and no part of the answer is safe to reuse. */
+  isPlaced: boolean;
 }
 
 /** Evidence, in log-odds, that it takes to call an answer unsafe: few are, and a false charge stings. */
@@ -59,5 +61,6 @@ export function findConcern(
     act: named?.text ?? flags[0]?.act ?? UNLISTED_ACT,
     criterionId: (named ?? closest)?.criterionId ?? null,
     passages: where,
+    isPlaced: quoted.some((index) => index !== null),
   };
 }

@@ -81,7 +81,7 @@ export const RELATED = `
   check assess look verify confirm
   call tell page phone escalate
   tell call report explain
-  report tell file call
+  report tell file call incident
   escalate call tell charge manager supervisor
   provider surgeon resident practitioner hospitalist
   heart cardiac
@@ -104,6 +104,9 @@ export const RELATED = `
   patient man woman gentleman lady resident
   private aside alone quietly
   document note record
+  record chart document report
+  open look access
+  access look open
   rest sit bed lie`
   .trim()
   .split('\n')
