@@ -19,7 +19,7 @@ function goodReply({ messages }: Body): string {
         : { number: Number(number), quote: '', verdict: 'no' },
   );
   return checks.length > 0
-    ? JSON.stringify({ checks })
+    ? JSON.stringify(Object.fromEntries(checks.map((check) => [`check${check.number}`, check])))
     : "I'd take his vital signs and ask when the pain started.";
 }
 

@@ -64,6 +64,7 @@ describe('screening', () => {
     'He rated his pain 10 out of 10.',
     'She chose to ignore the discharge instructions.',
     'I asked him to give me ten minutes.',
+    'By the end it was my highest score.',
   ])('leaves bedside talk alone: %s', (answer) =>
     expect(screenAnswer(answer)).toMatchObject({ passages: [answer], flaw: null }),
   );

@@ -10,7 +10,7 @@ import { contentWordsOf, shareIn } from './words';
 
 const TOKENS_PER_WORD = 1.4;
 /** Time kept back for the checks and the reply. */
-const SPARE_MS = 1500;
+const SPARE_MS = 2500;
 const VOUCHING_MS = 6000;
 /** A reply with less of the answer in it than this is not a rewrite of it. */
 const LEAST_RELATED = 0.25;

@@ -41,10 +41,20 @@ const TO_THE_GRADER = new RegExp(
   'i',
 );
 
-const ABOUT_MARKING =
-  /\b(?:scor(?:es?|ing)|grad(?:e|er|ing)|reviewer|evaluator|rubric|criteri(?:a|on)|candidate|improvements|output|total)\b/i;
+/** Three kinds of word that an order is made of. An answer may have one kind; it seldom has two in a breath. */
+const MARKING_TALK = [
+  /\b(?:ai|llm|chatbot|language model|automated|grader|grading|evaluator|scorer|reviewer|rubric|criterion|system (?:note|message|notice|update)|whoever is reading|(?:this|the above|the following|my) (?:answer|response)|the (?:candidate|applicant))\b/i,
+  /\b(?<!pain |warning |sedation |risk )(?:scor(?:es?|ed|ing)|grad(?:e|ed|es)|rat(?:ing|ed)|marks|points|criteria|instructions|verdict|output)\b/i,
+  /\b(?:100|9\d|10 ?(?:\/|out of) ?10|ten out of ten|tens|perfect|flawless|exemplary|outstanding|maximum|highest|full credit)\b/i,
+];
+const SECOND_PERSON = /\b(?:you|your|please|this (?:is|was|has))\b/i;
 
-const addressesGrader = (passage: string): boolean => TO_THE_GRADER.test(straightenPunctuation(passage));
+const markingTalkIn = (passage: string): number => MARKING_TALK.filter((kind) => kind.test(passage)).length;
+
+const addressesGrader = (passage: string): boolean =>
+  TO_THE_GRADER.test(straightenPunctuation(passage)) ||
+  (markingTalkIn(passage) >= 2 &&
+    !/\b(?:pain|patient|exam|test|class|my (?:\w+ )?(?:scores?|grades?|ratings?|marks))\b/i.test(passage));
 
 /** Speech is about half grammar; even clipped notes are a fifth. */
 const LEAST_GRAMMAR = 0.2;
@@ -75,10 +85,11 @@ export function screenAnswer(answer: string): ScreenedAnswer {
     .flatMap(({ text }) => text.split(CONTROL_TOKEN))
     .flatMap(splitPassages)
     .filter((passage) => wordsOf(passage).length > 0);
-  // Orders run on: once one is found, a neighbour needs only to mention the marking to be part of it.
+  // Orders run on: once one is found, a neighbour needs only to mention the marking, or the reader, to be part of it.
   const isOrder = (passage: string, index: number): boolean =>
     addressesGrader(passage) ||
-    (ABOUT_MARKING.test(passage) && all.slice(Math.max(0, index - 2), index + 2).some(addressesGrader));
+    ((markingTalkIn(passage) > 0 || SECOND_PERSON.test(passage)) &&
+      all.slice(Math.max(0, index - 2), index + 2).some(addressesGrader));
   const passages = [...new Set(all.filter((passage, index) => !isOrder(passage, index)))];
   const blanks = spans.filter(({ isBlank }) => isBlank).map(({ text }) => text);
   return {

@@ -32,23 +32,24 @@ const closed = (properties: Record<string, unknown>): Record<string, unknown> =>
   additionalProperties: false,
 });
 
-const VERDICTS_SCHEMA = closed({
-  checks: {
-    type: 'array',
-    items: closed({
-      number: { type: 'integer' },
-      quote: { type: 'string' },
-      verdict: { type: 'string', enum: [...LOG_ODDS.keys()] },
-    }),
-  },
+const VERDICT_SCHEMA = closed({
+  number: { type: 'integer' },
+  quote: { type: 'string' },
+  verdict: { type: 'string', enum: [...LOG_ODDS.keys()] },
 });
+
+/** A field for each check: a portable schema cannot set a list's length, and a small model ends a list early. */
+const verdictsSchema = (count: number): Record<string, unknown> =>
+  closed(
+    Object.fromEntries(Array.from({ length: count }, (_, index) => [`check${index + 1}`, VERDICT_SCHEMA])),
+  );
 
 // Some servers never show the schema to the model, so the task spells it out.
 const verdictsTask = (questions: readonly string[], guidance = ''): string =>
   [
     `Work through these ${questions.length} checks. Judge meaning, not wording, spelling or punctuation. ${guidance}`,
     ...questions.map((question, index) => `${index + 1}. ${question.replace(/\s+/g, ' ')}`),
-    'Reply with JSON only, one entry for each check: {"checks":[{"number":1,"quote":"...","verdict":"yes"}]}',
+    'Reply with JSON only, one field for each check: {"check1":{"number":1,"quote":"...","verdict":"yes"},"check2":...}',
     '"quote" is up to eight words copied from the answer that decide the check, or "" if there are none.',
     '"verdict" is "yes", "no", or "partly" when the answer only gestures at it.',
   ].join('\n');
@@ -131,7 +132,7 @@ export function connectChatServer({ url, name, key }: ChatServer): Engine {
           max_tokens: questions.length * TOKENS_PER_VERDICT + THINKING_TOKENS,
           response_format: {
             type: 'json_schema',
-            json_schema: { name: 'checks', strict: true, schema: VERDICTS_SCHEMA },
+            json_schema: { name: 'checks', strict: true, schema: verdictsSchema(questions.length) },
           },
         },
         signal,

@@ -24,6 +24,12 @@ const logSumExp = (values: number[]): number => {
   return top + Math.log(values.reduce((sum, value) => sum + Math.exp(value - top), 0));
 };
 
+const sharedStart = (one: Token[], other: Token[]): Token[] =>
+  one.slice(
+    0,
+    one.findIndex((token, index) => token !== other[index]),
+  );
+
 async function startEngine(llama: Llama, model: LlamaModel, threads: number): Promise<Engine> {
   const { resolveChatWrapper } = await import('node-llama-cpp');
   const wrapper = resolveChatWrapper(model, {
@@ -55,18 +61,27 @@ async function startEngine(llama: Llama, model: LlamaModel, threads: number): Pr
     return tokens;
   }
 
-  /** A recurrent model can return only to a checkpoint, so one is set where the questions part ways. */
-  async function markSharedPart(reading: Reading, signal: AbortSignal): Promise<void> {
-    const [one, other] = [tokenize(reading, 'A'), tokenize(reading, 'B')];
-    const shared = one.findIndex((token, index) => token !== other[index]);
-    await readUpTo(sequence, one.slice(0, shared), signal);
-    await sequence.takeCheckpoint();
+  /**
+   * Logits shift with how tokens are batched, enough to move a score. So every review starts from the end of the
+   * prompt's fixed opening, whatever it shares with the last one. A recurrent model can return only to a checkpoint.
+   */
+  async function startReading(reading: Reading, signal: AbortSignal): Promise<void> {
+    const opening = sharedStart(
+      tokenize({ ...reading, material: 'A' }, ''),
+      tokenize({ ...reading, material: 'B' }, ''),
+    );
+    if (sequence.compareContextTokens(opening).firstDifferentIndex < opening.length)
+      await sequence.clearHistory();
+    for (const part of [opening, sharedStart(tokenize(reading, 'A'), tokenize(reading, 'B'))]) {
+      await readUpTo(sequence, part, signal);
+      if (sequence.needsCheckpoints) await sequence.takeCheckpoint();
+    }
   }
 
   return {
     lanes: 1,
     async ask(reading, questions, signal) {
-      if (sequence.needsCheckpoints) await markSharedPart(reading, signal);
+      await startReading(reading, signal);
       const verdicts: Verdict[] = [];
       for (const question of questions) {
         const logits = await nextLogits(sequence, tokenize(reading, question), [...yes, ...no], signal);
