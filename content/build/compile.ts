@@ -22,7 +22,9 @@ export function compileBank(root: string): { bank: Bank; mistakes: string[] } {
       if (error instanceof YAMLError) mistakes.push(`${file}: ${error.message.split('\n')[0]}`);
       else if (error instanceof ValidationError) {
         for (const { path: field, message } of error.inner) {
-          mistakes.push(`${file}: ${field || 'top level'}: ${message.replace(`${field} `, '')}`);
+          mistakes.push(
+            `${file}: ${field || 'top level'}: ${field ? message.replace(`${field} `, '') : message}`,
+          );
         }
       } else throw error;
       return undefined;
@@ -68,6 +70,8 @@ export function compileBank(root: string): { bank: Bank; mistakes: string[] } {
     version: createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 12),
     ...content,
   };
-  mistakes.push(...bankMistakes(bank, readText('released-ids.txt').split(/\s+/).filter(Boolean)));
+  // A file that did not load would be reported again as a missing question.
+  if (mistakes.length === 0)
+    mistakes.push(...bankMistakes(bank, readText('released-ids.txt').split(/\s+/).filter(Boolean)));
   return { bank, mistakes };
 }

@@ -16,7 +16,13 @@ interface Props {
 
 export function Bar({ label, value, max, tone }: Props): ReactElement {
   return (
-    <Progress aria-label={label} aria-valuetext={`${value} of ${max}`} tabIndex={-1} value={value} max={max}>
+    <Progress
+      aria-label={label}
+      aria-valuetext={`${value} of ${max}`}
+      aria-orientation={undefined}
+      tabIndex={-1}
+      value={(value / max) * 100}
+    >
       <ProgressFilledTrack style={tone && { backgroundColor: color[tone] }}>
         {!tone && (
           <LinearGradient
@@ -35,7 +41,7 @@ export function Bar({ label, value, max, tone }: Props): ReactElement {
 export function LabeledBar({ figure, ...bar }: Props & { figure: string }): ReactElement {
   return (
     <Column gap="sm">
-      <Line spread>
+      <Line spread wrap>
         <Text face="row">{bar.label}</Text>
         <Text
           face="label"

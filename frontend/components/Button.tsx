@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/labels';
 import { color, glow, size, space, type Tone } from '@/constants/theme';
-import { feel } from '@/device/haptics';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { usePress } from './usePress';
 
 interface Props {
   label: string;
@@ -38,10 +38,7 @@ export function Button({
   return (
     <GluestackButton
       isDisabled={disabled}
-      onPress={() => {
-        feel(main ? 'medium' : 'light');
-        onPress();
-      }}
+      onPress={usePress(onPress, main ? 'medium' : 'light')}
       style={StyleSheet.flatten([main && styles.tall, main && !dimmed && styles.main, grow && styles.grow])}
     >
       {icon && !main && <Icon name={icon} tone={tone} size={18} />}

@@ -10,20 +10,20 @@ interface Props {
   label: string;
   on: boolean;
   onPress: () => void;
-  role: 'tab' | 'radio' | 'checkbox' | 'button';
+  role: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
   locked?: boolean;
 }
 
 export function Chip({ label, on, onPress, role, icon, locked }: Props): ReactElement {
-  const state = role === 'tab' ? { 'aria-selected': on } : role === 'button' ? {} : { 'aria-checked': on };
+  const checked = role === 'button' ? undefined : on;
   return (
     <Tap
       role={role}
       aria-label={locked ? `${label}, locked` : label}
       onPress={onPress}
       style={[styles.chip, on && styles.on]}
-      {...state}
+      aria-checked={checked}
     >
       <Text face="label" tone={on ? 'lilac' : 'body'}>
         {label}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { size } from '@/constants/theme';
-import { feel, type Haptic } from '@/device/haptics';
+import type { Haptic } from '@/device/haptics';
+import { usePress } from './usePress';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -20,10 +21,7 @@ export function Tap({
   return (
     <Pressable
       role={role}
-      onPress={() => {
-        feel(haptic);
-        onPress();
-      }}
+      onPress={usePress(onPress, haptic)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
+import { isUnfinished, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
 import type { Attempt, ById } from '@nursing/shared/records';
 import type { CriterionScore } from '@nursing/shared/rubric';
 import { cleanText } from '@nursing/shared/text';
@@ -39,8 +39,12 @@ export async function saveDraft(fresh: Attempt, typed: string): Promise<boolean>
   return attempts.keep(fresh.id, text === '' ? null : withText(stored ?? fresh, text, fresh, new Date()));
 }
 
-/** Begins a new draft at the same question with this text, and returns its id. It costs nothing. */
+/** Begins a draft at the same question with this text, unless one is waiting, and returns its id. It costs nothing. */
 export function draftFrom(earlier: Attempt, text: string): string {
+  const waiting = Object.values(attempts.all()).find(
+    (attempt) => attempt.questionId === earlier.questionId && attempt.text === text && isUnfinished(attempt),
+  );
+  if (waiting) return waiting.id;
   const id = randomUUID();
   const question = { id: earlier.questionId, prompt: earlier.prompt, rubric: earlier.rubric };
   void attempts.keep(id, { ...newAttempt(id, question, sourceFor(question.id), new Date()), text });

@@ -1,5 +1,5 @@
 import { bestScores } from './attempts';
-import type { Catalog, Category } from './bank';
+import type { Catalog, Category, QuestionSummary } from './bank';
 import type { Attempt, Profile } from './records';
 import { countWords } from './text';
 
@@ -23,6 +23,17 @@ export function pathFor(
     (index + 1) % STEPS_BETWEEN_SPECIALTY === 0 ? [id, ...extras.splice(0, 1)] : [id],
   );
   return [...woven, ...extras];
+}
+
+/** Every question in the order that suits this user: their path, then their track's, then the rest. */
+export function inOrderFor(
+  catalog: Catalog,
+  profile: Pick<Profile, 'track' | 'specialty'>,
+): QuestionSummary[] {
+  const path = pathFor(catalog, profile);
+  const rank = ({ id, tracks }: QuestionSummary): number =>
+    path.includes(id) ? path.indexOf(id) : path.length + (tracks.includes(profile.track) ? 0 : 1);
+  return [...catalog.questions].sort((a, b) => rank(a) - rank(b));
 }
 
 function practicedIds(attempts: readonly Attempt[]): Set<string> {
@@ -58,9 +69,11 @@ export function nextInCategory(
   attempts: readonly Attempt[],
   category: Category,
 ): string {
-  const asked = catalog.questions
-    .filter((question) => question.category === category && question.tracks.includes(profile.track))
-    .map(({ id }) => id);
-  return pathProgress([...pathFor(catalog, profile).filter((id) => asked.includes(id)), ...asked], attempts)
-    .nextId;
+  const asked = inOrderFor(catalog, profile).filter(
+    (question) => question.category === category && question.tracks.includes(profile.track),
+  );
+  return pathProgress(
+    asked.map(({ id }) => id),
+    attempts,
+  ).nextId;
 }

@@ -61,20 +61,24 @@ let rules: { kind: IdentifierKind; pattern: RegExp }[] | undefined;
  */
 export function findIdentifiers(input: string): Identifier[] {
   rules ??= Object.entries(PATTERNS).flatMap(([kind, sources]) =>
-    sources.map((source) => ({ kind: kind as IdentifierKind, pattern: new RegExp(source, 'gi') })),
+    sources.map((source) => ({ kind: kind as IdentifierKind, pattern: new RegExp(source, 'g') })),
   );
   const text = straightenPunctuation(cleanText(input).normalize('NFKC'))
     .replace(/^ {0,8}\d{1,2}[.)] /gm, '. ')
     .replace(/\s+/g, ' ');
 
+  // Lower-casing first is far cheaper to compile than case-blind patterns.
+  const lower = text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
   const matches = [
-    ...rules.flatMap(({ kind, pattern }) =>
-      [...text.matchAll(pattern)].map((match) => ({
-        kind,
-        start: match.index,
-        end: match.index + match[0].length,
-      })),
-    ),
+    ...rules
+      .filter(({ pattern }) => lower.search(pattern) >= 0)
+      .flatMap(({ kind, pattern }) =>
+        [...lower.matchAll(pattern)].map((match) => ({
+          kind,
+          start: match.index,
+          end: match.index + match[0].length,
+        })),
+      ),
     ...findTitledNames(text).map((range) => ({ kind: 'name' as const, ...range })),
   ].sort((a, b) => a.start - b.start || b.end - a.end);
 

@@ -53,9 +53,11 @@ export function cleanStory({ title, situation, task, action, result, tags }: Sto
   };
 }
 
-/** The story as it is spoken in an answer: its four parts, without their labels. */
+/** The story as it is spoken in an answer: its four parts, without their labels, or its title if it has none. */
 export function storyText(story: StoryFields): string {
-  return STORY_PARTS.map((name) => story[name])
-    .filter(Boolean)
-    .join('\n\n');
+  return (
+    STORY_PARTS.map((name) => story[name])
+      .filter(Boolean)
+      .join('\n\n') || story.title
+  );
 }

@@ -3,13 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { findBlanks, splitAtBlanks } from '@nursing/shared/text';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { Line } from '@/components/Stack';
+import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { plural } from '@/constants/labels';
 import { color } from '@/constants/theme';
 
-const VIEWS = ['Rewrite', 'Changes', 'Yours'] as const;
+const VIEWS = [
+  { name: 'Rewrite', icon: 'sparkles-outline' },
+  { name: 'Changes', icon: 'git-compare-outline' },
+  { name: 'Yours', icon: 'person-outline' },
+] as const;
 
 function WithBlanks({ text }: { text: string }): ReactElement {
   return (
@@ -44,7 +47,7 @@ function Changes({ from, to }: { from: string; to: string }): ReactElement {
 }
 
 export function Rewrite({ answer, rewrite }: { answer: string; rewrite: string }): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Rewrite');
+  const [view, setView] = useState<(typeof VIEWS)[number]['name']>('Rewrite');
   const blanks = findBlanks(rewrite).length;
   const notes = {
     Rewrite: `${blanks > 0 ? `Fill the ${plural(blanks, 'blank')} in [brackets] with what is true for you. ` : ''}Check every line before you say it to a panel.`,
@@ -53,11 +56,7 @@ export function Rewrite({ answer, rewrite }: { answer: string; rewrite: string }
   };
   return (
     <>
-      <Line role="tablist" wrap>
-        {VIEWS.map((name) => (
-          <Chip key={name} role="tab" label={name} on={name === view} onPress={() => setView(name)} />
-        ))}
-      </Line>
+      <Tabs tabs={VIEWS} current={view} onChoose={setView} />
       <Card>
         {view === 'Rewrite' && <WithBlanks text={rewrite} />}
         {view === 'Changes' && <Changes from={answer} to={rewrite} />}

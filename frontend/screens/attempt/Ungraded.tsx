@@ -19,7 +19,7 @@ import { useSubmit } from '../common/useSubmit';
 import { DailyCredit, FlagButton } from './parts';
 
 const FAILURES: Record<Failure, { title: string; advice: string }> = {
-  timeout: { title: 'The coach took too long', advice: 'No feedback came back within 30 seconds.' },
+  timeout: { title: 'The coach took too long', advice: 'No feedback came back in time.' },
   unreachable: { title: "The coach couldn't be reached", advice: 'Check your connection.' },
   server: { title: 'Something went wrong on our side', advice: 'Try again in a moment.' },
   unusable: {

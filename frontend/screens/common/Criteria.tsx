@@ -9,12 +9,21 @@ import { Text } from '@/components/Text';
 import { bandOf, color, space } from '@/constants/theme';
 
 export function WhatEarnsTen({ criterion }: { criterion: Criterion }): ReactElement {
+  const { ten, fails } = readAnchors(criterion.description);
   return (
     <Column gap="xs">
       <Text face="caption" tone="soft">
         {Math.round(criterion.weight * 100)}% of the score. For a 10:
       </Text>
-      <Bullets small tone="faint" items={readAnchors(criterion.description).ten} />
+      <Bullets small tone="faint" items={ten} />
+      {fails.length > 0 && (
+        <Text face="small" tone="soft">
+          <Text face="label" tone="red">
+            Fails outright:{' '}
+          </Text>
+          {fails.join('. ')}.
+        </Text>
+      )}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { bestScores } from '@nursing/shared/attempts';
 import { CATEGORIES, type Category, type QuestionSummary } from '@nursing/shared/bank';
+import { inOrderFor } from '@nursing/shared/path';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen, TabTitle } from '@/components/Screen';
@@ -13,6 +14,7 @@ import { useAttempts } from '@/queries/attempts';
 import { catalog } from '@/queries/bank';
 import { useDaily } from '@/queries/daily';
 import { useIsPro } from '@/queries/entitlement';
+import { useProfile } from '@/queries/profile';
 import { savedQuestions } from '@/queries/saved';
 import { openPaywall } from '../common/navigation';
 import { QuestionCard } from '../common/QuestionCard';
@@ -29,6 +31,7 @@ const underHeadings = (questions: QuestionSummary[]): Item[] =>
 
 export function Library(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
+  const profile = useProfile();
   const isPro = useIsPro();
   const dailyId = useDaily()?.questionId;
   const attempts = useAttempts();
@@ -42,7 +45,8 @@ export function Library(): ReactElement {
     }),
     [saved, attempts],
   );
-  const questions = useMemo(() => filterQuestions(filters, marks), [filters, marks]);
+  const ordered = useMemo(() => inOrderFor(catalog, profile), [profile]);
+  const questions = filterQuestions(ordered, filters, marks);
   const isBrowsing =
     filters.search.trim() === '' && !filters.saved && !filters.flagged && filters.packId === null;
 

@@ -1,6 +1,5 @@
 import type { Category, QuestionSummary } from '@nursing/shared/bank';
 import { foldForSearch } from '@nursing/shared/text';
-import { catalog } from '@/queries/bank';
 import { groupName } from '../common/QuestionCard';
 
 export interface Filters {
@@ -24,11 +23,12 @@ function textOf(question: QuestionSummary): string {
 }
 
 export function filterQuestions(
+  questions: QuestionSummary[],
   filters: Filters,
   marks: { saved: ReadonlySet<string>; flagged: ReadonlySet<string> },
 ): QuestionSummary[] {
   const terms = foldForSearch(filters.search).split(' ').filter(Boolean);
-  return catalog.questions.filter(
+  return questions.filter(
     (question) =>
       (filters.category === null || question.category === filters.category) &&
       (filters.packId === null || question.packId === filters.packId) &&

@@ -5,7 +5,7 @@ import { MOCK_SECONDS } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
 import { cleanText } from '@nursing/shared/text';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { Button, TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
 import { minutesAndSeconds } from '@/constants/labels';
 import { useIsPro } from '@/queries/entitlement';
@@ -44,6 +44,8 @@ function MockQuestion({
   const label =
     cleanText(draft.text) === '' ? (isLast ? 'Skip and finish' : 'Skip') : isLast ? 'Finish' : 'Next';
 
+  const move = (by: number): void => void draft.save().then(() => moveMock(id, position + by));
+
   useEffect(() => moveMock(id), [id]);
 
   return (
@@ -51,9 +53,10 @@ function MockQuestion({
       draft={draft}
       prompt={question.prompt}
       topBar={<TopBar title={`${position + 1} of ${questionIds.length}`}>{timed && <Timer />}</TopBar>}
-      actions={
-        <Button main label={label} onPress={() => void draft.save().then(() => moveMock(id, position + 1))} />
+      tools={
+        position > 0 && <TextButton icon="arrow-back" label="Previous question" onPress={() => move(-1)} />
       }
+      actions={<Button main label={label} onPress={() => move(1)} />}
     />
   );
 }

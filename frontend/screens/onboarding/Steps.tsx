@@ -18,19 +18,18 @@ function Step({
   number,
   title,
   hint,
-  footer,
   children,
 }: {
   number: number;
   title: string;
   hint?: string;
-  footer?: ReactNode;
+
   children: ReactNode;
 }): ReactElement {
   return (
     <Screen
       gap="gutter"
-      footer={footer}
+
       header={
         <TopBar>
           <View style={styles.progress}>
@@ -61,12 +60,11 @@ export function AgreeStep(): ReactElement {
     router.navigate('/track');
   }
   return (
-    <Step
-      number={1}
-      title="Before you start"
-      footer={<Button main label="I understand and agree" onPress={() => void agree()} />}
-    >
+    <Step number={1} title="Before you start">
       <Notices />
+      {/* Not pinned: on a small phone, all three notices pass by on the way to it. */}
+      <Column fill />
+      <Button main label="I understand and agree" onPress={() => void agree()} />
     </Step>
   );
 }

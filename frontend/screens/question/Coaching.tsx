@@ -2,17 +2,23 @@ import { type ReactElement, useState } from 'react';
 import { PANEL_HEARS, type Question, roleVersion } from '@nursing/shared/bank';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Column, Line } from '@/components/Stack';
+import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { TRACK_LABELS } from '@/constants/labels';
 import { useIsUnlocked } from '@/queries/daily';
 import { useProfile } from '@/queries/profile';
 import { openPaywall } from '../common/navigation';
 
-const TABS = ['Model', 'Sharper', 'Avoid', 'Role version', 'Makeover'] as const;
-type Tab = (typeof TABS)[number];
+const TABS = [
+  { name: 'Model', icon: 'chatbox-outline' },
+  { name: 'Sharper', icon: 'diamond-outline' },
+  { name: 'Avoid', icon: 'warning-outline' },
+  { name: 'Role version', icon: 'person-outline' },
+  { name: 'Makeover', icon: 'color-wand-outline' },
+] as const;
+type Tab = (typeof TABS)[number]['name'];
 
 function Trap({ entry }: { entry: string }): ReactElement {
   const [trap, heard] = entry.split(PANEL_HEARS);
@@ -74,21 +80,18 @@ function TabContent({ tab, question }: { tab: Tab; question: Question }): ReactE
 export function Coaching({ question }: { question: Question }): ReactElement {
   const isUnlocked = useIsUnlocked(question);
   const [wanted, setWanted] = useState<Tab>('Model');
-  const shown = isUnlocked ? wanted : 'Model';
+  const isLocked = (tab: Tab): boolean => !isUnlocked && tab !== 'Model';
+  const shown = isLocked(wanted) ? 'Model' : wanted;
   return (
     <Column>
-      <Line role="tablist" wrap>
-        {TABS.map((tab) => {
-          const locked = !isUnlocked && tab !== 'Model';
-          const choose = (): void => {
-            setWanted(tab);
-            if (locked) openPaywall();
-          };
-          return (
-            <Chip key={tab} role="tab" label={tab} on={tab === shown} locked={locked} onPress={choose} />
-          );
-        })}
-      </Line>
+      <Tabs
+        tabs={TABS.map((tab) => ({ ...tab, locked: isLocked(tab.name) }))}
+        current={shown}
+        onChoose={(tab) => {
+          setWanted(tab);
+          if (isLocked(tab)) openPaywall();
+        }}
+      />
       <Card testID="coaching">
         <TabContent tab={shown} question={question} />
       </Card>

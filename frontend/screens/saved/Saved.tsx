@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import type { QuestionSummary } from '@nursing/shared/bank';
 import type { Attempt } from '@nursing/shared/records';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen, TopBar } from '@/components/Screen';
-import { Line } from '@/components/Stack';
+import { Tabs } from '@/components/Tabs';
 import { useAttempts } from '@/queries/attempts';
 import { findSummary } from '@/queries/bank';
 import { usePath } from '@/queries/progress';
@@ -14,8 +13,14 @@ import { AttemptCard } from '../common/AttemptCard';
 import { openQuestion } from '../common/navigation';
 import { QuestionCard } from '../common/QuestionCard';
 
+const SEGMENTS = [
+  { name: 'Saved questions', icon: 'bookmark-outline' },
+  { name: 'Flagged answers', icon: 'flag-outline' },
+] as const;
+
 export function Saved(): ReactElement {
-  const [showsFlagged, setShowsFlagged] = useState(false);
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['name']>('Saved questions');
+  const showsFlagged = segment === 'Flagged answers';
   const { nextId } = usePath();
   const flagged = useAttempts().filter((attempt) => attempt.flagged);
   const questions = Object.values(savedQuestions.useAll())
@@ -30,17 +35,7 @@ export function Saved(): ReactElement {
       renderItem={({ item }) =>
         'status' in item ? <AttemptCard attempt={item} shows="prompt" /> : <QuestionCard question={item} />
       }
-      ListHeaderComponent={
-        <Line role="tablist" wrap>
-          <Chip
-            role="tab"
-            label="Saved questions"
-            on={!showsFlagged}
-            onPress={() => setShowsFlagged(false)}
-          />
-          <Chip role="tab" label="Flagged answers" on={showsFlagged} onPress={() => setShowsFlagged(true)} />
-        </Line>
-      }
+      ListHeaderComponent={<Tabs tabs={SEGMENTS} current={segment} onChoose={setSegment} />}
       ListEmptyComponent={
         showsFlagged ? (
           <EmptyState

@@ -26,15 +26,13 @@ function Rating({
   score: number | undefined;
   onRate: (score: number) => void;
 }): ReactElement {
-  const { zero, fails } = readAnchors(criterion.description);
+  const { zero } = readAnchors(criterion.description);
   return (
     <Column gap="sm">
       <Heading face="row">{criterion.label}</Heading>
       <WhatEarnsTen criterion={criterion} />
       <Text face="small" tone="soft">
-        {[zero && `For a 0: ${zero}.`, fails.length > 0 && `Fails outright: ${fails.join('; ')}.`]
-          .filter(Boolean)
-          .join(' ')}
+        {zero && `For a 0: ${zero}.`}
       </Text>
       <Line role="radiogroup" aria-label={criterion.label} wrap gap="xs">
         {SCALE.map((value) => (

@@ -1,7 +1,8 @@
 import { BlurView } from 'expo-blur';
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -73,8 +74,22 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+/** A browser would otherwise leave a covered tab's controls in the keyboard's order. */
+function TabScene({ children }: { children: ReactElement }): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.scene, Platform.OS === 'web' && !isFocused && styles.covered]}>{children}</View>
+  );
+}
+
 export function TabLayout(): ReactElement {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -96,6 +111,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: color.line,
   },
+  scene: { flex: 1 },
+  covered: { display: 'none' },
   shade: { flex: 1, backgroundColor: color.scrim },
   item: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs, minHeight: size.button },
   action: {

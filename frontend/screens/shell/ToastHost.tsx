@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { color, radius, space } from '@/constants/theme';
+import { color, radius, size, space } from '@/constants/theme';
 import { dismissToast, useToast } from '@/queries/toast';
 
 const LOOKS = {
@@ -27,7 +27,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { icon, tone } = LOOKS[toast.tone];
   return (
-    <Line role="status" style={[styles.toast, { top: top + space.sm, borderColor: color[tone] }]}>
+    <Line role="status" style={[styles.toast, { top: top + size.button, borderColor: color[tone] }]}>
       <Icon name={icon} tone={tone} />
       <Text face="small" tone="ink">
         {toast.message}

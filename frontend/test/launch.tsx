@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCalendars } from 'expo-localization';
+import * as Network from 'expo-network';
+import * as Notifications from 'expo-notifications';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { client } from '@/api/client';
+import bank from '@/assets/question-bank.json';
+import { queryClient } from '@/queries/client';
+
+export const ANSWER = 'I stayed with the patient, took a set of vital signs and called the charge nurse.';
+export const post = jest.spyOn(client, 'post');
+
+export const inZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
+export const allowNotifications = (status) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+};
+export const replyWith = (score) =>
+  post.mockImplementation(async (_, { rubric, answer }) => ({
+    data: {
+      score: 0,
+      criterionScores: rubric.map(({ id }) => ({ criterionId: id, score })),
+      worked: [],
+      improve: [],
+      rewrite: answer,
+      remaining: 2,
+      month: null,
+    },
+  }));
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T20:00:00Z'), doNotFake: ['queueMicrotask'] });
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  SecureStore.items.clear();
+  inZone('America/New_York');
+  allowNotifications('undetermined');
+  replyWith(7);
+  Network.useNetworkState.mockReturnValue({ isConnected: true });
+  Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+});
+
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+/** Starts the whole app on what the fakes hold, with nothing left in memory. */
+export async function launch(initialUrl = '/') {
+  queryClient.clear();
+  // Jest cannot run the bundler's `import()`.
+  queryClient.setQueryData(['bank'], bank);
+  const now = Date.now();
+  renderRouter('./app', { initialUrl });
+  jest.useFakeTimers({ now, doNotFake: ['queueMicrotask'] });
+  await settle();
+}
+
+export async function launchOnboarded(initialUrl = '/') {
+  const data = {
+    track: 'newGrad',
+    specialty: null,
+    disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
+    reminderTime: null,
+    ratingAsked: false,
+  };
+  await AsyncStorage.setItem('profile/current', JSON.stringify({ format: 1, data }));
+  await launch(initialUrl);
+}
+
+export async function returnToApp() {
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await settle();
+}
+
+export async function submitAnswer() {
+  await press('Practice');
+  fireEvent.changeText(screen.getByLabelText('Your answer'), ANSWER);
+  await press('Submit');
+}

@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { addDays, dayAt, firstOfNextMonth, shiftTime } from '../src/calendar';
+import { completeDay, currentStreak, dailyPool, dayAnsweredBy, pickDailyQuestion } from '../src/daily';
+import { audiences, bank, byId } from './fixtures';
+
+const anyDay = fc.integer({ min: 0, max: 3000 }).map((offset) => addDays('2026-01-01', offset));
+const day = (date, completed = true, questionId = 'q') => ({ date, questionId, completed, streak: 0 });
+const daysOf = (...states) => Object.fromEntries(states.map((state) => [state.date, state]));
+
+describe('the calendar', () => {
+  it.each([
+    ['2027-03-14T04:59:00Z', 'America/New_York', '2027-03-13'],
+    ['2027-03-15T03:59:00Z', 'America/New_York', '2027-03-14'],
+    ['2027-03-15T04:00:00Z', 'America/New_York', '2027-03-15'],
+    ['2027-11-08T04:59:00Z', 'America/New_York', '2027-11-07'],
+    ['2027-03-31T10:00:00Z', 'Pacific/Kiritimati', '2027-04-01'],
+    ['2027-04-01T09:00:00Z', 'Pacific/Honolulu', '2027-03-31'],
+  ])('%s in %s is %s', (moment, zone, expected) => {
+    expect(dayAt(new Date(moment), zone)).toBe(expected);
+  });
+
+  it('finds the first of the next month from any day', () => {
+    fc.assert(
+      fc.property(anyDay, (date) => {
+        const first = firstOfNextMonth(date);
+        expect(first.slice(8)).toBe('01');
+        expect(addDays(first, -1).slice(0, 7)).toBe(date.slice(0, 7));
+      }),
+    );
+  });
+
+  it('moves a reminder round the clock', () => {
+    expect([shiftTime('23:45', 15), shiftTime('00:30', -60)]).toEqual(['00:00', '23:30']);
+  });
+});
+
+describe('the daily question', () => {
+  it('is asked of the track, and is the same all day', () => {
+    fc.assert(
+      fc.property(audiences, anyDay, (audience, date) => {
+        const id = pickDailyQuestion(bank.questions, audience, date);
+        expect(byId(id).tracks).toContain(audience.track);
+        expect(pickDailyQuestion(bank.questions, audience, date)).toBe(id);
+      }),
+    );
+  });
+
+  it('counts the specialty three times', () => {
+    const pool = dailyPool(bank.questions, { track: 'newGrad', specialty: 'icu' });
+    const count = (id) => pool.filter((entry) => entry === id).length;
+    expect(['icu-why', 'emergency-why', 'teamwork', 'precepting'].map(count)).toEqual([3, 1, 1, 0]);
+  });
+
+  it('varies over a month', () => {
+    fc.assert(
+      fc.property(audiences, anyDay, (audience, start) => {
+        const month = Array.from({ length: 30 }, (_, offset) =>
+          pickDailyQuestion(bank.questions, audience, addDays(start, offset)),
+        );
+        expect(new Set(month).size).toBeGreaterThan(17);
+      }),
+    );
+  });
+});
+
+describe('the streak', () => {
+  it('rises after a completed yesterday, and otherwise starts again at 1', () => {
+    fc.assert(
+      fc.property(anyDay, fc.array(fc.boolean(), { maxLength: 20 }), (start, practised) => {
+        const days = {};
+        let run = 0;
+        practised.forEach((did, offset) => {
+          const date = addDays(start, offset);
+          expect(currentStreak(days, date)).toBe(run);
+          run = did ? run + 1 : 0;
+          if (!did) return;
+          days[date] = completeDay(days, day(date, false));
+          expect([days[date].streak, currentStreak(days, date)]).toEqual([run, run]);
+        });
+      }),
+    );
+  });
+
+  it('survives a flight west, back into yesterday', () => {
+    expect(currentStreak(daysOf(day('2027-03-30'), day('2027-03-31')), '2027-03-30')).toBe(2);
+  });
+
+  it('credits an answer begun before midnight to its own day, for an hour', () => {
+    const days = daysOf(day('2027-03-30', false, 'old'), day('2027-03-31', false, 'new'));
+    const answered = (questionId, createdAt, now) =>
+      dayAnsweredBy({ questionId, createdAt }, days, new Date(now), 'UTC')?.date;
+    expect(answered('old', '2027-03-30T23:55Z', '2027-03-31T00:10Z')).toBe('2027-03-30');
+    expect(answered('old', '2027-03-30T23:55Z', '2027-03-31T01:10Z')).toBeUndefined();
+    expect(answered('old', '2027-03-31T00:05Z', '2027-03-31T00:10Z')).toBeUndefined();
+    expect(answered('new', '2027-03-01T00:00Z', '2027-03-31T09:00Z')).toBe('2027-03-31');
+  });
+});

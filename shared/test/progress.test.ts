@@ -1,0 +1,150 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { previousGraded, withText } from '../src/attempts';
+import { CATEGORIES } from '../src/bank';
+import { drawMockQuestions, isLeftTooLong } from '../src/mock';
+import { nextInCategory, pathFor, pathProgress } from '../src/path';
+import { readinessOf, weakestCategories } from '../src/readiness';
+import { attemptAt, audiences, bank, byId, graded } from './fixtures';
+
+const anyGraded = fc
+  .tuple(fc.constantFrom(...bank.questions), fc.integer({ min: 0, max: 100 }))
+  .map(([{ id }, score]) => graded(id, score));
+
+describe('readiness', () => {
+  it('is 40% coverage, 40% mean best score and 20% streak', () => {
+    const attempts = [
+      graded('teamwork', 50),
+      graded('teamwork', 80),
+      graded('who-first', 60),
+      attemptAt('bullying', { selfRating: [] }),
+    ];
+    const readiness = readinessOf(bank.questions, attempts, 3);
+    expect(readiness).toMatchObject({ covered: 2, mean: 70, score: Math.round(16 + 28 + 60 / 7) });
+    expect(weakestCategories(readiness, 5).map(({ category }) => category)).toEqual([
+      'common',
+      'ethics',
+      'specialty',
+      'clinical',
+      'behavioral',
+    ]);
+  });
+
+  it('stays within 0 to 100, and a worse retry never lowers it', () => {
+    fc.assert(
+      fc.property(fc.array(anyGraded, { minLength: 1 }), fc.nat(400), (attempts, streak) => {
+        const { score } = readinessOf(bank.questions, attempts, streak);
+        expect(score >= 0 && score <= 100).toBe(true);
+        expect(readinessOf(bank.questions, [...attempts, { ...attempts[0], score: 0 }], streak).score).toBe(
+          score,
+        );
+      }),
+    );
+  });
+});
+
+describe('a path', () => {
+  it("holds at least 25 of the track's questions, once each, and all of the specialty's", () => {
+    fc.assert(
+      fc.property(audiences, (audience) => {
+        const path = pathFor(bank, audience);
+        const asked = bank.questions.filter(({ tracks }) => tracks.includes(audience.track));
+        expect(new Set(path).size).toBe(path.length);
+        expect(path.length).toBeGreaterThanOrEqual(25);
+        expect(path.filter((id) => !asked.includes(byId(id)))).toEqual([]);
+        expect(
+          asked.filter(({ id, packId }) => packId && packId === audience.specialty && !path.includes(id)),
+        ).toEqual([]);
+      }),
+    );
+  });
+
+  it('moves on after a graded, self-rated or fully written answer, but not after a few words', () => {
+    const path = ['teamwork', 'who-first', 'bullying', 'why-nursing'];
+    const attempts = [
+      graded('teamwork', 90),
+      attemptAt('who-first', { selfRating: [] }),
+      attemptAt('bullying', { text: 'word '.repeat(50) }),
+      attemptAt('why-nursing', { text: 'I like people.' }),
+    ];
+    expect(pathProgress(path, attempts)).toEqual({ done: 3, total: 4, nextId: 'why-nursing' });
+  });
+
+  it('returns to the lowest score once it is done', () => {
+    expect(
+      pathProgress(['teamwork', 'who-first'], [graded('teamwork', 90), graded('who-first', 40)]).nextId,
+    ).toBe('who-first');
+  });
+
+  it("offers one of the track's questions in any category", () => {
+    fc.assert(
+      fc.property(audiences, fc.constantFrom(...CATEGORIES), (audience, category) => {
+        expect(byId(nextInCategory(bank, audience, [], category))).toMatchObject({
+          category,
+          tracks: expect.arrayContaining([audience.track]),
+        });
+      }),
+    );
+  });
+});
+
+describe('a mock session', () => {
+  it('has its full length with no repeat, topping up a pack from the clinical scenarios', () => {
+    const groups = fc.constantFrom(...CATEGORIES, ...bank.packs.map(({ id }) => id));
+    fc.assert(
+      fc.property(
+        groups,
+        fc.constantFrom(5, 10),
+        audiences,
+        fc.infiniteStream(fc.nat(999)),
+        (group, length, { track }, numbers) => {
+          const ids = drawMockQuestions(
+            bank.questions,
+            { group, length, track },
+            () => numbers.next().value / 1000,
+          );
+          const inGroup = ({ category, packId }) => category === group || packId === group;
+          const own = Math.min(length, bank.questions.filter(inGroup).length);
+          expect(new Set(ids).size).toBe(length);
+          expect(ids.slice(0, own).map(byId).every(inGroup)).toBe(true);
+          expect(ids.slice(own).every((id) => byId(id).category === 'clinical')).toBe(true);
+        },
+      ),
+    );
+  });
+
+  it('is abandoned only after more than 24 hours', () => {
+    const session = { status: 'active', lastActiveAt: '2027-01-06T12:00:00Z' };
+    expect(
+      ['2027-01-07T12:00:00Z', '2027-01-07T12:00:01Z'].map((now) => isLeftTooLong(session, new Date(now))),
+    ).toEqual([false, true]);
+  });
+});
+
+describe('an attempt', () => {
+  const current = { prompt: 'A newer prompt', rubric: [] };
+  const failed = attemptAt('teamwork', { text: 'My answer', status: 'failed', failure: 'timeout' });
+
+  it('stays the same request while a failed text is unchanged', () => {
+    expect(withText(failed, 'My answer', current, new Date())).toBe(failed);
+  });
+
+  it('becomes a draft on the current rubric once it is edited', () => {
+    expect(withText(failed, 'Another', current, new Date())).toMatchObject({
+      ...current,
+      status: 'draft',
+      failure: null,
+    });
+  });
+
+  it('is compared with the graded attempt just before it', () => {
+    const [first, second, third] = [40, 60, 80].map((score, index) =>
+      graded('teamwork', score, { updatedAt: `2027-01-0${index + 1}` }),
+    );
+    expect(
+      [first, second, third].map(
+        (attempt) => previousGraded([third, first, second, graded('bullying', 5)], attempt)?.score,
+      ),
+    ).toEqual([undefined, 40, 60]);
+  });
+});
