@@ -12,7 +12,11 @@ const mayNotImport = (folders, higher) => ({
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
-  { files: ['frontend/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  {
+    files: ['frontend/**'],
+    extends: [expo],
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
   tseslint.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],

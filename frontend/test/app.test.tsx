@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as Linking from 'expo-linking';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { act, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import * as StoreReview from 'expo-store-review';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import {
   allowNotifications,
   ANSWER,

@@ -73,7 +73,9 @@ export async function launchOnboarded(initialUrl = '/') {
 }
 
 export async function returnToApp() {
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  for (const state of ['background', 'active']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  }
   await settle();
 }
 
