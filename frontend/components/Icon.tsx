@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IconName } from '@/constants/labels';
 import { color, type Tone } from '@/constants/theme';
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'soft',
   size = 20,
@@ -14,4 +14,4 @@ export function Icon({
   size?: number;
 }): ReactElement {
   return <Ionicons name={name} size={size} color={color[tone]} aria-hidden testID="icon" />;
-}
+});

@@ -5,7 +5,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -25,7 +25,8 @@ function Routes(): ReactElement | null {
   const data = useDeviceData();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const isOnboarded = useStoredProfile() !== undefined;
-  const isReady = !data.isPending && (fontsLoaded || fontError !== null);
+  // A browser lays the first screen out while its fonts arrive.
+  const isReady = !data.isPending && (Platform.OS === 'web' || fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
