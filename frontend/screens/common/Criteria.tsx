@@ -31,7 +31,7 @@ export function WhatEarnsTen({ criterion }: { criterion: Criterion }): ReactElem
 function Evidence({ words }: { words: string | null }): ReactElement {
   return words === null ? (
     <Text face="small" tone="soft">
-      The coach found nothing in your answer for this.
+      The coach could not point to any of your words for this.
     </Text>
   ) : (
     <Column gap="xs" style={styles.quote}>
