@@ -58,6 +58,11 @@ export function isUnfinished({ status, selfRating }: Attempt): boolean {
   return status === 'draft' && selfRating === null;
 }
 
+/** With the coach or graded, so its text can no longer change or be sent again. */
+export function isSent({ status }: Attempt): boolean {
+  return status === 'submitted' || status === 'graded';
+}
+
 export function selfScore({ rubric, selfRating }: Attempt): number | null {
   return selfRating && overallScore(rubric, selfRating);
 }

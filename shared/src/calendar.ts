@@ -1,8 +1,10 @@
 const DAY_MS = 86_400_000;
-const formats = new Map<string | undefined, Intl.DateTimeFormat>();
+const formats = new Map<string, Intl.DateTimeFormat>();
 
-/** The "YYYY-MM-DD" that a wall calendar in `timeZone` shows at `moment`. */
+/** The "YYYY-MM-DD" that a wall calendar in `timeZone`, or else in the engine's own zone, shows at `moment`. */
 export function dayAt(moment: Date, timeZone: string | undefined): string {
+  if (timeZone === undefined)
+    return new Date(moment.getTime() - moment.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
   const format =
     formats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });

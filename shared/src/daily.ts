@@ -1,11 +1,9 @@
 import type { QuestionSummary } from './bank';
 import { addDays, dayAt } from './calendar';
-import type { Attempt, ById, DailyState, Profile } from './records';
+import type { Attempt, Audience, ById, DailyState } from './records';
 
 const SPECIALTY_WEIGHT = 3;
 const MIDNIGHT_GRACE_MS = 60 * 60_000;
-
-type Audience = Pick<Profile, 'track' | 'specialty'>;
 
 /** The ids of the questions asked of the track, with those of the specialty counted three times. */
 export function dailyPool(questions: readonly QuestionSummary[], { track, specialty }: Audience): string[] {

@@ -1,6 +1,6 @@
 import { bestScores } from './attempts';
 import type { Catalog, Category, QuestionSummary } from './bank';
-import type { Attempt, Profile } from './records';
+import type { Attempt, Audience } from './records';
 import { countWords } from './text';
 
 const STEPS_BETWEEN_SPECIALTY = 3;
@@ -8,10 +8,7 @@ const STEPS_BETWEEN_SPECIALTY = 3;
 const WRITTEN_ANSWER_WORDS = 50;
 
 /** The track's ordered questions, with one from the specialty after every third. */
-export function pathFor(
-  { questions, paths }: Catalog,
-  { track, specialty }: Pick<Profile, 'track' | 'specialty'>,
-): string[] {
+export function pathFor({ questions, paths }: Catalog, { track, specialty }: Audience): string[] {
   const base = paths[track];
   const extras = questions
     .filter(
@@ -26,10 +23,7 @@ export function pathFor(
 }
 
 /** Every question in the order that suits this user: their path, then their track's, then the rest. */
-export function inOrderFor(
-  catalog: Catalog,
-  profile: Pick<Profile, 'track' | 'specialty'>,
-): QuestionSummary[] {
+export function inOrderFor(catalog: Catalog, profile: Audience): QuestionSummary[] {
   const path = pathFor(catalog, profile);
   const rank = ({ id, tracks }: QuestionSummary): number =>
     path.includes(id) ? path.indexOf(id) : path.length + (tracks.includes(profile.track) ? 0 : 1);
@@ -65,7 +59,7 @@ export function pathProgress(path: readonly string[], attempts: readonly Attempt
 /** The question to practice in one category: those on the user's path come before the track's others. */
 export function nextInCategory(
   catalog: Catalog,
-  profile: Pick<Profile, 'track' | 'specialty'>,
+  profile: Audience,
   attempts: readonly Attempt[],
   category: Category,
 ): string {

@@ -53,16 +53,25 @@ const PATTERNS: Record<Exclude<IdentifierKind, 'name'>, string[]> = {
   ],
 };
 
-let rules: { kind: IdentifierKind; pattern: RegExp }[] | undefined;
+const NEVER = '\\b\\B';
+
+/**
+ * `MEASUREMENT` only ever excuses a match, and is most of what a pattern costs to compile. So each pattern is
+ * first tried without it, and compiled in full only for a text that it might match.
+ */
+const RULES = Object.entries(PATTERNS).flatMap(([kind, sources]) =>
+  sources.map((source) => ({
+    kind: kind as IdentifierKind,
+    source,
+    suspect: new RegExp(source.replaceAll(MEASUREMENT, NEVER)),
+  })),
+);
 
 /**
  * Finds details that could identify a patient. The app runs it before sending, the server again on arrival,
  * and the bank's build on every example.
  */
 export function findIdentifiers(input: string): Identifier[] {
-  rules ??= Object.entries(PATTERNS).flatMap(([kind, sources]) =>
-    sources.map((source) => ({ kind: kind as IdentifierKind, pattern: new RegExp(source, 'g') })),
-  );
   const text = straightenPunctuation(cleanText(input).normalize('NFKC'))
     .replace(/^ {0,8}\d{1,2}[.)] /gm, '. ')
     .replace(/\s+/g, ' ');
@@ -70,15 +79,13 @@ export function findIdentifiers(input: string): Identifier[] {
   // Lower-casing first is far cheaper to compile than case-blind patterns.
   const lower = text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
   const matches = [
-    ...rules
-      .filter(({ pattern }) => lower.search(pattern) >= 0)
-      .flatMap(({ kind, pattern }) =>
-        [...lower.matchAll(pattern)].map((match) => ({
-          kind,
-          start: match.index,
-          end: match.index + match[0].length,
-        })),
-      ),
+    ...RULES.filter(({ suspect }) => lower.search(suspect) >= 0).flatMap(({ kind, source }) =>
+      [...lower.matchAll(new RegExp(source, 'g'))].map((match) => ({
+        kind,
+        start: match.index,
+        end: match.index + match[0].length,
+      })),
+    ),
     ...findTitledNames(text).map((range) => ({ kind: 'name' as const, ...range })),
   ].sort((a, b) => a.start - b.start || b.end - a.end);
 

@@ -13,6 +13,9 @@ export interface Profile {
   ratingAsked: boolean;
 }
 
+/** What decides which questions suit a user. */
+export type Audience = Pick<Profile, 'track' | 'specialty'>;
+
 export const FAILURES = [
   'timeout',
   'unreachable',

@@ -2,7 +2,7 @@ import { array, number, object, string, ValidationError } from 'yup';
 import type { Criterion } from './bank';
 import { findIdentifiers } from './privacy';
 import { type CriterionScore, overallScore, weightsSumToOne } from './rubric';
-import { cleanText, countCharacters, countWords } from './text';
+import { charactersOver, cleanText, countWords, withCommas } from './text';
 
 export const LIMITS = {
   answerWords: 5,
@@ -68,25 +68,22 @@ const text = string().typeError(mustBe('text'));
 const filled = (max: number): ReturnType<typeof text.required> =>
   text.required().max(max).matches(/\S/, mustBe('filled in'));
 
-export type AnswerFault = 'privacy' | 'too_short' | 'too_long';
+export const ANSWER_FAULTS = {
+  privacy: 'Remove details that could identify a patient.',
+  too_short: `Write at least ${LIMITS.answerWords} words.`,
+  too_long: `An answer can be up to ${withCommas(LIMITS.answerCharacters)} characters.`,
+} as const;
+export type AnswerFault = keyof typeof ANSWER_FAULTS;
 
-export const answerSchema = text
+export function isLongEnough(answer: string): boolean {
+  return countWords(cleanText(answer)) >= LIMITS.answerWords;
+}
+
+const answerSchema = text
   .defined()
-  .test(
-    'privacy',
-    'Remove details that could identify a patient.',
-    (value) => findIdentifiers(value).length === 0,
-  )
-  .test(
-    'too_short',
-    `Write at least ${LIMITS.answerWords} words.`,
-    (value) => countWords(cleanText(value)) >= LIMITS.answerWords,
-  )
-  .test(
-    'too_long',
-    'An answer can be up to 3,000 characters.',
-    (value) => countCharacters(cleanText(value)) <= LIMITS.answerCharacters,
-  );
+  .test('privacy', ANSWER_FAULTS.privacy, (value) => findIdentifiers(value).length === 0)
+  .test('too_short', ANSWER_FAULTS.too_short, isLongEnough)
+  .test('too_long', ANSWER_FAULTS.too_long, (value) => charactersOver(value, LIMITS.answerCharacters) <= 0);
 
 const requestSchema = object({
   installId: text.required().matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i, mustBe('a UUID')),

@@ -1,6 +1,6 @@
 import { array, object, string, type StringSchema } from 'yup';
 import type { StarStory } from './records';
-import { cleanText, countCharacters } from './text';
+import { charactersOver, cleanText, withCommas } from './text';
 
 export const STORY_LIMITS = { title: 80, part: 1000 } as const;
 export const STORY_PARTS = ['situation', 'task', 'action', 'result'] as const;
@@ -20,10 +20,9 @@ export type StoryFields = Omit<StarStory, 'id' | 'updatedAt'>;
 
 const upTo = (limit: number): StringSchema =>
   string().test('length', (value = '', { createError }) => {
-    const over = countCharacters(cleanText(value)) - limit;
+    const over = charactersOver(value, limit);
     return (
-      over <= 0 ||
-      createError({ message: `${over} over the limit of ${limit.toLocaleString('en-US')} characters.` })
+      over <= 0 || createError({ message: `${over} over the limit of ${withCommas(limit)} characters.` })
     );
   });
 

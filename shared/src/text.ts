@@ -36,8 +36,18 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** How far the text, once cleaned, is over a limit. Zero or less when it fits. */
+export function charactersOver(text: string, limit: number): number {
+  return countCharacters(cleanText(text)) - limit;
+}
+
 export function countWords(text: string): number {
   return text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length;
+}
+
+/** 3000 as "3,000". `toLocaleString` builds a formatter on each call, which is too slow for each keystroke. */
+export function withCommas(count: number): string {
+  return String(count).replace(/\B(?=(?:\d{3})+$)/g, ',');
 }
 
 export function speakingSeconds(text: string): number {

@@ -20,6 +20,16 @@ describe('the calendar', () => {
     expect(dayAt(new Date(moment), zone)).toBe(expected);
   });
 
+  it("reads the engine's own zone when given none", () => {
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+    const moments = fc.date({
+      min: new Date('2026-01-01'),
+      max: new Date('2036-01-01'),
+      noInvalidDate: true,
+    });
+    fc.assert(fc.property(moments, (moment) => dayAt(moment, undefined) === dayAt(moment, timeZone)));
+  });
+
   it('finds the first of the next month from any day', () => {
     fc.assert(
       fc.property(anyDay, (date) => {

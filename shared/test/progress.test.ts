@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { previousGraded, withText } from '../src/attempts';
+import { isSent, previousGraded, withText } from '../src/attempts';
 import { CATEGORIES } from '../src/bank';
 import { drawMockQuestions, isLeftTooLong } from '../src/mock';
 import { nextInCategory, pathFor, pathProgress } from '../src/path';
@@ -122,6 +122,14 @@ describe('a mock session', () => {
 });
 
 describe('an attempt', () => {
+  it('is sent only while it is with the coach or graded', () => {
+    const statuses = ['draft', 'submitted', 'graded', 'failed'];
+    expect(statuses.filter((status) => isSent({ ...graded('teamwork', 70), status }))).toEqual([
+      'submitted',
+      'graded',
+    ]);
+  });
+
   const current = { prompt: 'A newer prompt', rubric: [] };
   const failed = attemptAt('teamwork', { text: 'My answer', status: 'failed', failure: 'timeout' });
 

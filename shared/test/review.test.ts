@@ -4,7 +4,7 @@ import { countReview, markSpent, newEntitlement, reviewsLeft } from '../src/quot
 import { checkAnswer, parseReviewReply } from '../src/review';
 import { describeAnchors, overallScore, readAnchors } from '../src/rubric';
 import { storySchema } from '../src/story';
-import { cleanText, findBlanks, foldForSearch, splitAtBlanks } from '../src/text';
+import { cleanText, findBlanks, foldForSearch, splitAtBlanks, withCommas } from '../src/text';
 
 const rubricOf = (...weights) =>
   weights.map((weight, index) => ({ id: `c${index}`, label: 'L', description: 'D', weight }));
@@ -133,6 +133,10 @@ describe("the device's quota", () => {
 });
 
 describe('text', () => {
+  it('writes a count as American English does', () => {
+    fc.assert(fc.property(fc.nat(), (count) => withCommas(count) === count.toLocaleString('en-US')));
+  });
+
   it('loses only what cannot be seen', () => {
     expect(cleanText('\uFEFF I\u00A0called\uFFFC the\u200B nurse.\r\nCafe\u0301 👩‍⚕️ ')).toBe(
       'I called the nurse.\nCafé 👩‍⚕️',
