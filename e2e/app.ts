@@ -128,6 +128,17 @@ export class App {
     await this.page.reload();
   }
 
+  /** Makes every write to the device fail, or succeed again. */
+  setStorageFull(isFull) {
+    return this.page.evaluate((full) => {
+      window.setItem ??= Storage.prototype.setItem;
+      const refuse = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+      Storage.prototype.setItem = full ? refuse : window.setItem;
+    }, isFull);
+  }
+
   /** Moves a clock that `page.clock.install` controls, with the app open. */
   async travelTo(time) {
     await this.page.clock.setSystemTime(new Date(time));

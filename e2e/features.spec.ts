@@ -147,6 +147,44 @@ test('a mock session keeps text past its timer and a restart, and sends an answe
   ]);
 });
 
+test("a toast covers neither a mock session's prompt nor anything that can be tapped", async ({
+  app,
+  page,
+}) => {
+  await app.buyPro();
+  await app.tap('Mock Session');
+  await app.tap('Start session');
+  const [{ questionIds }] = await app.records('mock/');
+  await app.setStorageFull(true);
+  await app.field().fill(ANSWER);
+  await expect(app.role('status')).toContainText("couldn't be saved");
+  const toast = await app.role('status').boundingBox();
+  for (const part of [
+    app.text(question(questionIds[0]).prompt),
+    app.field(),
+    ...(await page.getByRole('button').all()),
+  ]) {
+    const { y, height } = await part.boundingBox();
+    expect(y + height <= toast.y || y >= toast.y + toast.height).toBe(true);
+  }
+});
+
+test('a mock answer that was sent from elsewhere can no longer be edited', async ({ app }) => {
+  await app.buyPro();
+  await app.tap('Mock Session');
+  await app.tap('Start session');
+  await app.field().fill(ANSWER);
+  await app.home();
+  await app.id('attempt').click();
+  await app.tap('Submit');
+  await expect(app.score()).toBeVisible();
+  await app.home();
+  await app.tap(/^Mock Session/);
+  await app.tap(/Resume at question 1/);
+  await expect(app.text('You sent this answer for review')).toBeVisible();
+  await expect(app.field()).not.toBeEditable();
+});
+
 test('a mock session left for over a day is abandoned, with its answers kept', async ({ app }) => {
   await app.buyPro();
   await app.tap('Mock Session');

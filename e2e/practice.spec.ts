@@ -44,19 +44,49 @@ test.describe('the editor', () => {
     expect(app.sent).toEqual([]);
   });
 
-  test('reports a failed write and keeps the text', async ({ app, page }) => {
+  test('reports a failed write and keeps the text', async ({ app }) => {
     await app.write('teamwork', '');
-    await page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new DOMException('Full', 'QuotaExceededError');
-      };
-    });
+    await app.setStorageFull(true);
     await app.field().fill(ANSWER);
     await app.tap('Save draft');
     await expect(app.text("couldn't be saved on this device")).toBeVisible();
     await app.tap('Back');
     await app.tap('Practice');
     await expect(app.field()).toHaveValue(ANSWER);
+  });
+
+  test('says that an answer is saved only when it is', async ({ app, context }) => {
+    await app.write('teamwork', '');
+    await app.setStorageFull(true);
+    await context.setOffline(true);
+    await app.field().fill(ANSWER);
+    await app.tap('Submit');
+    await expect(app.role('alert')).toContainText("Connect to get feedbackYour answer couldn't be saved");
+    await app.setStorageFull(false);
+    await app.tap('Save draft');
+    await expect(app.role('alert')).toContainText('Your answer is saved on this device.');
+
+    await app.setStorageFull(true);
+    await context.setOffline(false);
+    app.script = '500';
+    await app.tap('Submit');
+    await expect(app.text("This didn't use a review. Your answer couldn't be saved")).toBeVisible();
+    app.script = '402';
+    await app.tap('Retry');
+    await expect(app.text("You've used your 3 free reviews. You can still")).toBeVisible();
+  });
+
+  test('follows a refused answer as it is put right', async ({ app }) => {
+    await app.write('teamwork', 'Room 12 and bed 4');
+    await app.tap('Submit');
+    await expect(app.role('alert')).toContainText('Change “Room 12”, “bed 4”.');
+    await app.field().fill('Only bed 4');
+    await expect(app.role('alert')).toContainText('Change “bed 4”.');
+    await app.field().fill('A patient');
+    await expect(app.role('alert')).toContainText('Write at least 5 words.');
+    await app.field().fill(ANSWER);
+    await expect(app.role('alert')).toHaveCount(0);
+    expect(app.sent).toEqual([]);
   });
 });
 

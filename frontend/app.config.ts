@@ -93,11 +93,12 @@ const config: ExpoConfig = {
     './plugins/private-data.ts',
     './plugins/local-notifications.ts',
     ['./plugins/home-screen-label.ts', 'Nurse Prep'],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: `${IMAGES}/splash.png`, imageWidth: 180, backgroundColor: BLACK }],
     ['expo-notifications', { icon: `${IMAGES}/notification-icon.png`, color: '#A855F7' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
   ],
+  experiments: { reactCompiler: true },
   extra: {
     // Only development is ever told of a plain http address.
     apiUrl: isHttps || isDevelopment ? apiUrl : undefined,

@@ -35,7 +35,7 @@ export async function requestReview(request: ReviewRequest, attemptId: string): 
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), REVIEW_TIMEOUT_MS);
   try {
-    const { data } = await client.post<unknown>('/v1/reviews', request, {
+    const { data } = await client().post<unknown>('/v1/reviews', request, {
       headers: { 'Idempotency-Key': attemptId },
       signal: deadline.signal,
     });

@@ -1,8 +1,7 @@
-import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { color, type Tone } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { color, size, type Tone } from '@/constants/theme';
 import { Column, Line } from './Stack';
 import { Text } from './Text';
 
@@ -15,25 +14,29 @@ interface Props {
 }
 
 export function Bar({ label, value, max, tone }: Props): ReactElement {
+  const width = `${(value / max) * 100}%` as const;
   return (
-    <Progress
+    <View
+      accessible
+      role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
       aria-valuetext={`${value} of ${max}`}
-      aria-orientation={undefined}
-      tabIndex={-1}
-      value={(value / max) * 100}
+      style={styles.track}
     >
-      <ProgressFilledTrack style={tone && { backgroundColor: color[tone] }}>
-        {!tone && (
-          <LinearGradient
-            colors={[color.gold, color.orange]}
-            start={[0, 0]}
-            end={[1, 0]}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </ProgressFilledTrack>
-    </Progress>
+      {tone ? (
+        <View style={[styles.filled, { width, backgroundColor: color[tone] }]} />
+      ) : (
+        <LinearGradient
+          colors={[color.gold, color.orange]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={[styles.filled, { width }]}
+        />
+      )}
+    </View>
   );
 }
 
@@ -56,4 +59,8 @@ export function LabeledBar({ figure, ...bar }: Props & { figure: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  track: { height: size.bar, borderRadius: size.bar / 2, backgroundColor: color.line, overflow: 'hidden' },
+  filled: { height: '100%', borderRadius: size.bar / 2 },
+  figure: { flexShrink: 0 },
+});

@@ -2,7 +2,7 @@ import { Button as GluestackButton } from '@gluestack-ui/themed/build/components
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/labels';
-import { color, glow, size, space, type Tone } from '@/constants/theme';
+import { accent, glow, size, space, type Tone } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -79,7 +79,7 @@ export function IconButton({ label, onPress, icon, tone = 'ink' }: Props & { ico
 
 const styles = StyleSheet.create({
   tall: { minHeight: size.button },
-  main: { backgroundColor: color.purpleWash, borderColor: color.purple, boxShadow: glow },
+  main: { ...accent, boxShadow: glow },
   grow: { flexGrow: 1, flexShrink: 1 },
   text: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.xs, flexShrink: 1 },
   icon: { alignItems: 'center' },

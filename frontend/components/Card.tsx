@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { color, radius, space } from '@/constants/theme';
+import { accent, color, radius, space } from '@/constants/theme';
 import { Tap } from './Tap';
 
 interface Props {
@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     borderColor: color.line,
     backgroundColor: color.surface,
   },
-  accented: { borderColor: color.purple, backgroundColor: color.purpleWash },
+  accented: accent,
   compact: { gap: space.sm, padding: space.md },
 });

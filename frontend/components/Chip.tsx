@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/labels';
-import { color, radius, space } from '@/constants/theme';
+import { accent, color, radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: color.field,
   },
-  on: { borderColor: color.purple, backgroundColor: color.purpleWash },
+  on: accent,
 });

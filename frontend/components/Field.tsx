@@ -7,17 +7,25 @@ import { Text } from './Text';
 
 interface InputProps extends Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'placeholder' | 'multiline' | 'autoCorrect' | 'returnKeyType'
+  'value' | 'defaultValue' | 'onChangeText' | 'placeholder' | 'multiline' | 'autoCorrect' | 'returnKeyType'
 > {
   label: string;
   invalid?: boolean;
+  readOnly?: boolean;
   style?: ViewStyle;
 }
 
 /** It never cuts or rewrites what is typed: either would break dictation. */
-export function Input({ label, invalid, style, multiline = false, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  invalid,
+  readOnly,
+  style,
+  multiline = false,
+  ...props
+}: InputProps): ReactElement {
   return (
-    <Textarea isInvalid={invalid} style={style}>
+    <Textarea isInvalid={invalid} isReadOnly={readOnly} style={style}>
       <TextareaInput
         aria-label={label}
         multiline={multiline}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/labels';
-import { color, radius, space } from '@/constants/theme';
+import { accent, color, radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Tap } from './Tap';
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: color.surface,
   },
-  chosen: { borderColor: color.purple, backgroundColor: color.purpleWash },
+  chosen: accent,
 });

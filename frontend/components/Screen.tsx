@@ -14,6 +14,7 @@ import { size, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Column, Line } from './Stack';
 import { Heading, Text } from './Text';
+import { Toast } from './Toast';
 
 /** A screen that was opened by a link has nothing behind it. */
 export function goBack(): void {
@@ -55,14 +56,17 @@ export function TabTitle({
   );
 }
 
-/** The padding of a scrolling area. In a tab it ends clear of the tab bar. */
-function useContentStyle(inTab = false): ViewStyle {
+const clearOfTabBar = (bottomInset: number): number => size.tabBar + bottomInset + space.section;
+
+/** The padding of a scrolling area. */
+function useContentStyle(gap: keyof typeof space, inTab = false): ViewStyle {
   const { bottom } = useSafeAreaInsets();
   return {
     flexGrow: 1,
+    gap: space[gap],
     paddingHorizontal: space.gutter,
     paddingTop: space.sm,
-    paddingBottom: inTab ? size.tabBar + bottom + space.section : space.gutter,
+    paddingBottom: inTab ? clearOfTabBar(bottom) : space.gutter,
   };
 }
 
@@ -82,6 +86,7 @@ function Frame({ header, footer, inTab, children }: Props): ReactElement {
       <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}>
         {header}
         <View style={styles.fill}>{children}</View>
+        <Toast clearance={inTab ? clearOfTabBar(bottom) : space.sm} />
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}
@@ -97,14 +102,14 @@ export function Screen({
   gap = 'section',
   ...frame
 }: Props & { gap?: keyof typeof space }): ReactElement {
-  const content = useContentStyle(frame.inTab);
+  const content = useContentStyle(gap, frame.inTab);
   return (
     <Frame {...frame}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={[content, { gap: space[gap] }]}
+        contentContainerStyle={content}
       >
         {children}
       </ScrollView>
@@ -118,7 +123,7 @@ export function ListScreen<Item>({
   inTab,
   ...list
 }: Pick<Props, 'header' | 'inTab'> & FlatListProps<Item>): ReactElement {
-  const content = useContentStyle(inTab);
+  const content = useContentStyle('row', inTab);
   return (
     <Frame header={header} inTab={inTab}>
       <FlatList
@@ -127,7 +132,7 @@ export function ListScreen<Item>({
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[content, { gap: space.row }]}
+        contentContainerStyle={content}
         {...list}
       />
     </Frame>

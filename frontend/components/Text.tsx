@@ -33,7 +33,7 @@ export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 }): Rea
 }
 
 const faces = StyleSheet.create(typeface);
-const tones = StyleSheet.create(
+export const tones = StyleSheet.create(
   Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
 );
 const styles = StyleSheet.create({

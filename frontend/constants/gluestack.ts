@@ -31,9 +31,5 @@ export const gluestackConfig = createConfig({
         ':invalid': { borderColor: '$red' },
       },
     },
-    Progress: {
-      theme: { height: size.bar, borderRadius: size.bar / 2, backgroundColor: '$line', overflow: 'hidden' },
-    },
-    ProgressFilledTrack: { theme: { borderRadius: size.bar / 2, overflow: 'hidden' } },
   },
 } as const);

@@ -1,5 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Category, Track } from '@nursing/shared/bank';
+import { withCommas } from '@nursing/shared/text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -57,7 +58,7 @@ export function packIcon(packId: string): IconName {
 }
 
 export function plural(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** 95 as "1:35". */

@@ -1,23 +1,28 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { dayAt } from '@nursing/shared/calendar';
 
-/** Asked each time: the JavaScript engine's own zone can stay as it was at launch. */
+/** A phone is asked each time, since its JavaScript engine can keep the zone that it had at launch. A browser's follows. */
 export function timeZone(): string | undefined {
-  return getCalendars()[0].timeZone ?? undefined;
+  return Platform.OS === 'web' ? undefined : (getCalendars()[0].timeZone ?? undefined);
 }
 
 export function today(): string {
   return dayAt(new Date(), timeZone());
 }
 
-function formatUtc(moment: string, options: Intl.DateTimeFormatOptions): string {
-  return new Date(moment).toLocaleString(getLocales()[0].languageTag, { ...options, timeZone: 'UTC' });
+/** A formatter is slow to build, so each is built once, when it is first needed. */
+function utcFormat(options: Intl.DateTimeFormatOptions): (moment: string) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (moment) => {
+    format ??= new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone: 'UTC' });
+    return format.format(new Date(moment));
+  };
 }
 
 /** "2027-04-01" as "April 1". */
-export function formatDay(day: string): string {
-  return formatUtc(day, { month: 'long', day: 'numeric' });
-}
+export const formatDay = utcFormat({ month: 'long', day: 'numeric' });
+const formatClock = utcFormat({ hour: 'numeric', minute: '2-digit' });
 
 /** The device's day at a stored moment, as "April 1". */
 export function formatDayOf(moment: string): string {
@@ -26,5 +31,5 @@ export function formatDayOf(moment: string): string {
 
 /** "19:00" as "7:00 PM". */
 export function formatTime(time: string): string {
-  return formatUtc(`2000-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit' });
+  return formatClock(`2000-01-01T${time}:00Z`);
 }

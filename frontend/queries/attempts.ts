@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { isUnfinished, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
+import { isSent, isUnfinished, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
 import type { Attempt, ById } from '@nursing/shared/records';
 import type { CriterionScore } from '@nursing/shared/rubric';
 import { cleanText } from '@nursing/shared/text';
@@ -34,7 +34,7 @@ export async function updateAttempt(id: string, changes: Partial<Attempt>): Prom
 /** Stores typed text under `fresh`'s id. An emptied draft is removed, and an attempt that has been sent is left alone. */
 export async function saveDraft(fresh: Attempt, typed: string): Promise<boolean> {
   const stored = attempts.all()[fresh.id];
-  if (stored?.status === 'submitted' || stored?.status === 'graded') return true;
+  if (stored && isSent(stored)) return true;
   const text = cleanText(typed);
   return attempts.keep(fresh.id, text === '' ? null : withText(stored ?? fresh, text, fresh, new Date()));
 }

@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Bank, Catalog, Pack, QuestionSummary } from '@nursing/shared/bank';
 import catalogJson from '@/assets/question-catalog.json';
+import { CATEGORY_LABELS } from '@/constants/labels';
 import { queryClient } from './client';
 
 export const catalog = catalogJson as Catalog;
@@ -13,6 +14,10 @@ export function findSummary(id: string): QuestionSummary | undefined {
 
 export function findPack(id: string | null): Pack | undefined {
   return catalog.packs.find((pack) => pack.id === id);
+}
+
+export function groupName({ category, packId }: QuestionSummary): string {
+  return findPack(packId)?.title ?? CATEGORY_LABELS[category].full;
 }
 
 /** The coaching text is most of the app's weight, so it loads after the first screen. */

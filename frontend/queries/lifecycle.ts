@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { runWhenIdle } from '@/device/idle';
 import { preloadBank } from './bank';
 import { catchUpWithClock } from './device-data';
 import { syncPurchase, watchPurchases } from './purchases';
@@ -19,11 +20,9 @@ export function useLifecycle(): void {
     };
     tickEachMinute();
 
-    const watching = watchPurchases();
-    const background = setTimeout(() => {
-      preloadBank();
-      void syncPurchase();
-    }, AFTER_FIRST_SCREEN_MS);
+    let watching: ReturnType<typeof watchPurchases> | undefined;
+    const background = setTimeout(preloadBank, AFTER_FIRST_SCREEN_MS);
+    const stopOpening = runWhenIdle([() => (watching = watchPurchases()), syncPurchase]);
 
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
@@ -35,8 +34,9 @@ export function useLifecycle(): void {
     return () => {
       clearTimeout(tick);
       clearTimeout(background);
+      stopOpening();
       appState.remove();
-      void watching.then((stop) => stop?.());
+      void watching?.then((stop) => stop?.());
     };
   }, []);
 }

@@ -1,3 +1,4 @@
+import { isSent } from '@nursing/shared/attempts';
 import { monthOf } from '@nursing/shared/calendar';
 import { countReview, markSpent, reviewsLeft } from '@nursing/shared/quota';
 import type { Attempt } from '@nursing/shared/records';
@@ -73,7 +74,7 @@ export async function submitAttempt(
   // Nothing is awaited from here until the attempt is marked, so a double tap sends once.
   const attempt = attempts.all()[id];
   if (!attempt) return { hold: 'too_short' };
-  if (attempt.status === 'submitted' || attempt.status === 'graded') return { hold: 'duplicate' };
+  if (isSent(attempt)) return { hold: 'duplicate' };
   const hold = holdFor(attempt) ?? (online ? null : 'offline');
   if (hold) return { hold };
   if (!allowBlanks && attempt.status === 'draft' && findBlanks(attempt.text).length > 0)

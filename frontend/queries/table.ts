@@ -1,6 +1,6 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ById } from '@nursing/shared/records';
 import type { Store } from '@/storage/store';
+import { useCached } from './cached';
 import { queryClient } from './client';
 import { showToast } from './toast';
 
@@ -12,6 +12,8 @@ export interface Table<Value> {
   all(): ById<Value>;
   useAll(): ById<Value>;
   useOne(id: string): Value | undefined;
+  /** The ids of the records that are kept in memory only, because their last write failed. */
+  useUnstored(): readonly string[];
   /** Shows the change only once it is stored. Null removes the record. */
   save(id: string, value: Value | null): Promise<boolean>;
   /** Shows the change at once, and keeps it in memory even if the write fails. For what must not be lost. */
@@ -20,16 +22,25 @@ export interface Table<Value> {
 }
 
 const NONE: ById<never> = Object.create(null) as ById<never>;
+const NO_IDS: readonly string[] = [];
 
 export function createTable<Value>(store: Store<Value>): Table<Value> {
   const queryKey = ['records', store.kind];
   const all = (): ById<Value> => queryClient.getQueryData<ById<Value>>(queryKey) ?? NONE;
+  const unstoredKey = ['unstored', store.kind];
+  const unstored = (): readonly string[] => queryClient.getQueryData<string[]>(unstoredKey) ?? NO_IDS;
 
   function show(id: string, value: Value | null): void {
     const records = Object.assign(Object.create(null) as Record<string, Value>, all());
     if (value === null) delete records[id];
     else records[id] = value;
     queryClient.setQueryData(queryKey, records);
+  }
+
+  function mark(id: string, isUnstored: boolean): void {
+    const others = unstored().filter((other) => other !== id);
+    if (isUnstored !== unstored().includes(id))
+      queryClient.setQueryData(unstoredKey, isUnstored ? [...others, id] : others);
   }
 
   const write = (id: string, value: Value | null): Promise<boolean> =>
@@ -49,18 +60,24 @@ export function createTable<Value>(store: Store<Value>): Table<Value> {
       queryClient.setQueryData(queryKey, records);
       return unreadable;
     },
-    useAll: () => useQuery<ById<Value>>({ queryKey, queryFn: skipToken }).data ?? NONE,
-    useOne: (id) =>
-      useQuery({ queryKey, queryFn: skipToken, select: (records: ById<Value>) => records[id] }).data,
+    useAll: () => useCached(all),
+    useOne: (id) => useCached(() => all()[id]),
+    useUnstored: () => useCached(unstored),
     async save(id, value) {
+      if (!(await write(id, value))) return false;
+      show(id, value);
+      mark(id, false);
+      return true;
+    },
+    async keep(id, value) {
+      show(id, value);
       const stored = await write(id, value);
-      if (stored) show(id, value);
+      mark(id, !stored && value !== null);
       return stored;
     },
-    keep(id, value) {
-      show(id, value);
-      return write(id, value);
+    forget() {
+      queryClient.setQueryData(queryKey, NONE);
+      queryClient.setQueryData(unstoredKey, NO_IDS);
     },
-    forget: () => void queryClient.setQueryData(queryKey, NONE),
   };
 }

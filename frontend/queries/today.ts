@@ -1,12 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { today } from '@/device/clock';
+import { useCached } from './cached';
 import { queryClient } from './client';
 
 const KEY = ['today'];
 
 /** The device's calendar day. It changes at midnight and with the time zone. */
 export function useToday(): string {
-  return useQuery({ queryKey: KEY, queryFn: today, initialData: today }).data;
+  return useCached(() => queryClient.getQueryData<string>(KEY) ?? today());
 }
 
 export function refreshToday(): string {

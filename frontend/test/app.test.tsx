@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import * as StoreReview from 'expo-store-review';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
 import {
   allowNotifications,
   ANSWER,
@@ -78,6 +78,15 @@ test('with the keyboard up, the editor keeps the prompt, the text and Submit', a
   expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
   expect(screen.queryByText('Insert story')).toBeNull();
+});
+
+test('a change of text size keeps what was typed', async () => {
+  await launchOnboarded('/answer/difficult-patient/draft');
+  fireEvent.changeText(screen.getByLabelText('Your answer'), ANSWER);
+  await settle();
+  const window = Dimensions.get('window');
+  await act(async () => Dimensions.set({ window: { ...window, fontScale: window.fontScale + 1 } }));
+  expect(screen.getByLabelText('Your answer').props.defaultValue).toBe(ANSWER);
 });
 
 test('a change of time zone moves the day, and coming back finds the first question again', async () => {

@@ -10,7 +10,7 @@ import bank from '@/assets/question-bank.json';
 import { queryClient } from '@/queries/client';
 
 export const ANSWER = 'I stayed with the patient, took a set of vital signs and called the charge nurse.';
-export const post = jest.spyOn(client, 'post');
+export const post = jest.spyOn(client(), 'post');
 
 export const inZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
 export const allowNotifications = (status) => {

@@ -15,6 +15,7 @@ import { restorePro } from '@/queries/purchases';
 import { Criteria } from '../common/Criteria';
 import { editorHref } from '../common/navigation';
 import { ReviewsLeft } from '../common/ReviewsLeft';
+import { useSavedNote } from '../common/useSavedNote';
 import { useSubmit } from '../common/useSubmit';
 import { DailyCredit, FlagButton } from './parts';
 
@@ -34,7 +35,8 @@ const FAILURES: Record<Failure, { title: string; advice: string }> = {
 
 /** A failed, self-rated or returned attempt. Each keeps its text and can be sent. */
 export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
-  const { submit, notice } = useSubmit(attempt.id, attempt.text);
+  const { submit, notice } = useSubmit(attempt.id);
+  const savedNote = useSavedNote(attempt.id);
   const looksOffline = useLooksOffline();
   const failure = attempt.failure && FAILURES[attempt.failure];
   const ownScore = selfScore(attempt);
@@ -72,7 +74,7 @@ export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
           icon="alert-circle-outline"
           tone="gold"
           title={failure.title}
-          message={`${failure.advice} Your answer is saved, and this didn't use a review.`}
+          message={`${failure.advice} This didn't use a review. ${savedNote}`}
         />
       )}
       {attempt.failure === 'receipt' && <Button label="Restore purchase" onPress={() => void restorePro()} />}

@@ -7,7 +7,7 @@ import { Column, Line } from '@/components/Stack';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { packIcon, TRACK_LABELS } from '@/constants/labels';
-import { color, radius, space } from '@/constants/theme';
+import { accent, color, radius, space } from '@/constants/theme';
 import { catalog } from '@/queries/bank';
 
 interface Props<Value> {
@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: space.sm,
+    // In a browser, no narrower than its longest word, whatever the text size.
+    minWidth: 'auto',
     minHeight: 100,
     padding: space.xs,
     borderRadius: radius.pill,
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: color.field,
   },
-  chosen: { borderColor: color.purple, backgroundColor: color.purpleWash },
+  chosen: accent,
 });

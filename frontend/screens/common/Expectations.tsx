@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Question } from '@nursing/shared/bank';
 import { levelExpectations } from '@nursing/shared/rubric';
 import { Bullets } from '@/components/Section';
@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { TRACK_LABELS } from '@/constants/labels';
 import { useProfile } from '@/queries/profile';
 
-export const Expectations = memo(function Expectations({ question }: { question: Question }): ReactElement {
+export function Expectations({ question }: { question: Question }): ReactElement {
   const { track } = useProfile();
   return (
     <Column gap="xs">
@@ -17,4 +17,4 @@ export const Expectations = memo(function Expectations({ question }: { question:
       <Bullets small items={levelExpectations(question, track)} />
     </Column>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type Notice, NOTICES } from '@nursing/shared/notices';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
@@ -28,11 +28,11 @@ export function Notices(): ReactElement {
   );
 }
 
-export const PrivacyReminder = memo(function PrivacyReminder(): ReactElement {
+export function PrivacyReminder(): ReactElement {
   return (
     <Banner
       icon="shield-checkmark-outline"
       message="Leave out patient names, dates, and room or record numbers."
     />
   );
-});
+}

@@ -5,20 +5,18 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { CATEGORY_LABELS, TRACK_LABELS } from '@/constants/labels';
+import { TRACK_LABELS } from '@/constants/labels';
 import { findPack } from '@/queries/bank';
 import { openQuestion } from './navigation';
 
-export function groupName({ category, packId }: QuestionSummary): string {
-  return findPack(packId)?.title ?? CATEGORY_LABELS[category].full;
-}
+/** How a free user finds a question: as a free sample, as today's or in a locked pack. */
+export type Access = 'sample' | 'daily' | 'locked';
 
 interface Props {
   question: QuestionSummary;
   best?: number;
   saved?: boolean;
-  /** How a free user finds it: a free sample, today's question or part of a locked pack. */
-  access?: 'sample' | 'daily' | 'locked';
+  access?: Access;
 }
 
 export const QuestionCard = memo(function QuestionCard({

@@ -1,13 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
 import { plural } from '@/constants/labels';
 import { useAllowance } from '@/queries/entitlement';
 
-export const ReviewsLeft = memo(function ReviewsLeft({ centered }: { centered?: boolean }): ReactElement {
+export function ReviewsLeft({ centered }: { centered?: boolean }): ReactElement {
   const { isPro, left } = useAllowance();
   return (
     <Text face="small" tone={left === 0 ? 'gold' : 'soft'} centered={centered}>
       {isPro ? `${plural(left, 'review')} left this month` : `${plural(left, 'free review')} left`}
     </Text>
   );
-});
+}

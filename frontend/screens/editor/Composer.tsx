@@ -9,7 +9,6 @@ import { size, space } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
 import { Counts } from './Counts';
 import { StoryPicker } from './StoryPicker';
-import type { Draft } from './useDraft';
 
 const SHORT_SCREEN = 700;
 
@@ -26,7 +25,9 @@ function useKeyboardIsUp(): boolean {
 }
 
 interface Props {
-  draft: Draft;
+  text: string;
+  onChangeText: (text: string) => void;
+  readOnly?: boolean;
   prompt: string;
   topBar: ReactNode;
   /** Beside "Insert story". */
@@ -38,59 +39,88 @@ interface Props {
 }
 
 /** The writing surface of the editor and the mock. With the keyboard up, only the prompt and the text share the room. */
-export function Composer({ draft, prompt, topBar, tools, guidance, notice, actions }: Props): ReactElement {
+export function Composer({
+  text,
+  onChangeText,
+  readOnly,
+  prompt,
+  topBar,
+  tools,
+  guidance,
+  notice,
+  actions,
+}: Props): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const keyboardIsUp = useKeyboardIsUp();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isTight = keyboardIsUp || height < SHORT_SCREEN;
 
-  return (
-    <Screen
-      gap="sm"
-      header={
-        <>
-          {topBar}
-          <ScrollView
-            tabIndex={0}
-            style={[styles.prompt, { maxHeight: height * (keyboardIsUp ? 0.11 : 0.22) }]}
-          >
-            <Text face={isTight ? 'label' : 'row'}>{prompt}</Text>
-          </ScrollView>
-        </>
-      }
-      footer={
-        <>
-          {notice}
-          <Counts text={draft.text} />
-          {actions}
-        </>
-      }
-    >
+  // The field holds its own text, so that a keystroke does not render it. It starts afresh when a story is
+  // inserted, and when the text size changes, at which iOS would go back to the text that it started with.
+  const [field, setField] = useState({ key: 0, text, fontScale });
+  const restart = (from: string): void => setField({ key: field.key + 1, text: from, fontScale });
+  if (field.fontScale !== fontScale) restart(text);
+
+  function insert(story: string): void {
+    const joined = [text.trimEnd(), story].filter(Boolean).join('\n\n');
+    restart(joined);
+    onChangeText(joined);
+  }
+
+  const body = (
+    <>
       {!keyboardIsUp && <PrivacyReminder />}
       <Input
+        key={field.key}
         multiline
+        readOnly={readOnly}
         label="Your answer"
         placeholder="Type your answer, or tap the microphone on your keyboard and say it."
-        value={draft.text}
-        onChangeText={draft.setText}
+        defaultValue={field.text}
+        onChangeText={onChangeText}
         style={{ flexGrow: 1, flexBasis: keyboardIsUp ? size.touch : 140 }}
       />
       {!keyboardIsUp && (
         <Column gap="xs">
           <Line spread wrap gap="xs">
-            <TextButton icon="star-outline" label="Insert story" onPress={() => setIsPicking(true)} />
+            {!readOnly && (
+              <TextButton icon="star-outline" label="Insert story" onPress={() => setIsPicking(true)} />
+            )}
             {tools}
           </Line>
           {guidance}
         </Column>
       )}
-      {isPicking && (
-        <StoryPicker
-          onClose={() => setIsPicking(false)}
-          onPick={(story) => draft.setText([draft.text.trimEnd(), story].filter(Boolean).join('\n\n'))}
-        />
-      )}
-    </Screen>
+    </>
+  );
+
+  return (
+    <>
+      <Screen
+        gap="sm"
+        header={
+          <>
+            {topBar}
+            <ScrollView
+              tabIndex={0}
+              style={[styles.prompt, { maxHeight: height * (keyboardIsUp ? 0.11 : 0.22) }]}
+            >
+              <Text face={isTight ? 'label' : 'row'}>{prompt}</Text>
+            </ScrollView>
+          </>
+        }
+        footer={
+          <>
+            {notice}
+            <Counts text={text} />
+            {actions}
+          </>
+        }
+      >
+        {body}
+      </Screen>
+      {isPicking && <StoryPicker onClose={() => setIsPicking(false)} onPick={insert} />}
+    </>
   );
 }
 

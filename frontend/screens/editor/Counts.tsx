@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { LIMITS } from '@nursing/shared/review';
-import { cleanText, countCharacters, findBlanks, speakingSeconds } from '@nursing/shared/text';
+import { charactersOver, findBlanks, speakingSeconds, withCommas } from '@nursing/shared/text';
 import { Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { minutesAndSeconds, plural } from '@/constants/labels';
 
+const LIMIT = LIMITS.answerCharacters;
 const AIM = { from: 60, to: 120 };
 
 export function Counts({ text }: { text: string }): ReactElement {
-  const characters = countCharacters(cleanText(text));
-  const over = characters - LIMITS.answerCharacters;
+  const over = charactersOver(text, LIMIT);
   const seconds = speakingSeconds(text);
   const blanks = findBlanks(text).length;
   return (
@@ -20,7 +20,7 @@ export function Counts({ text }: { text: string }): ReactElement {
       <Text face="caption" tone={over > 0 ? 'red' : 'soft'}>
         {over > 0
           ? `${plural(over, 'character')} over`
-          : `${characters.toLocaleString('en-US')} / ${LIMITS.answerCharacters.toLocaleString('en-US')}`}
+          : `${withCommas(LIMIT + over)} / ${withCommas(LIMIT)}`}
       </Text>
       {blanks > 0 && (
         <Text face="caption" tone="gold">

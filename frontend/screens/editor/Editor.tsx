@@ -1,9 +1,10 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
-import { LIMITS } from '@nursing/shared/review';
-import { cleanText, countWords } from '@nursing/shared/text';
+import { ANSWER_FAULTS, isLongEnough } from '@nursing/shared/review';
+import { cleanText } from '@nursing/shared/text';
 import { Button, TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
 import { Column, Line } from '@/components/Stack';
@@ -11,68 +12,81 @@ import { useLooksOffline } from '@/device/network';
 import { sourceFor, useCanSelfRate } from '@/queries/daily';
 import { showToast } from '@/queries/toast';
 import { Expectations } from '../common/Expectations';
+import { FaultNotice } from '../common/HoldNotice';
 import { openPaywall } from '../common/navigation';
 import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 import { WithQuestion } from '../common/WithBank';
 import { Composer } from './Composer';
-import { useDraft } from './useDraft';
+import { useAnswerForm } from './useAnswerForm';
+import { type Draft, useDraft } from './useDraft';
 
-function AnswerEditor({ question, attemptId }: { question: Question; attemptId: string }): ReactElement {
-  const draft = useDraft(attemptId, question, sourceFor(question.id));
-  const { submit, notice } = useSubmit(attemptId, draft.text, () => router.replace(`/attempt/${attemptId}`));
+function RateButton({ draft }: { draft: Draft }): ReactElement {
   const canSelfRate = useCanSelfRate(draft.opened);
-  const looksOffline = useLooksOffline();
-
-  if (draft.opened.status === 'submitted' || draft.opened.status === 'graded')
-    return <Redirect href={`/attempt/${attemptId}`} />;
-
-  async function saveDraft(): Promise<void> {
-    if (cleanText(draft.text) === '') showToast('There is nothing to save yet.', 'info');
-    else if (await draft.save()) showToast('Draft saved on this device.');
-  }
-
-  async function send(): Promise<void> {
-    Keyboard.dismiss();
-    await draft.save();
-    await submit();
-  }
 
   async function rate(): Promise<void> {
-    await draft.save();
+    const { text } = await draft.save();
     if (!canSelfRate) openPaywall();
-    else if (countWords(draft.text) < LIMITS.answerWords)
-      showToast(`Write at least ${LIMITS.answerWords} words, then rate them.`, 'info');
-    else router.navigate({ pathname: `/self-check/${attemptId}`, params: { from: 'editor' } });
+    else if (!isLongEnough(text)) showToast(ANSWER_FAULTS.too_short, 'info');
+    else router.navigate({ pathname: `/self-check/${draft.opened.id}`, params: { from: 'editor' } });
   }
 
   return (
+    <TextButton
+      icon={canSelfRate ? 'checkbox-outline' : 'lock-closed'}
+      tone={canSelfRate ? 'lilac' : 'gold'}
+      label="Rate it myself"
+      onPress={() => void rate()}
+    />
+  );
+}
+
+function SubmitButton({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Line gap="row" spread>
+      <ReviewsLeft />
+      <Column fill style={styles.submit}>
+        <Button main label="Submit" dimmed={useLooksOffline()} onPress={onPress} />
+      </Column>
+    </Line>
+  );
+}
+
+function AnswerEditor({ question, attemptId }: { question: Question; attemptId: string }): ReactElement {
+  const draft = useDraft(attemptId, question, sourceFor(question.id));
+  const { submit, notice } = useSubmit(attemptId, () => router.replace(`/attempt/${attemptId}`));
+  const { text, fault, setText, submit: submitForm } = useAnswerForm(draft.opened.text, submit);
+
+  const saveDraft = async (): Promise<void> => {
+    const saved = await draft.save();
+    if (cleanText(saved.text) === '') showToast('There is nothing to save yet.', 'info');
+    else if (saved.isStored) showToast('Draft saved on this device.');
+  };
+
+  const send = async (): Promise<void> => {
+    Keyboard.dismiss();
+    await draft.save();
+    await submitForm();
+  };
+
+  if (isSent(draft.opened)) return <Redirect href={`/attempt/${attemptId}`} />;
+  return (
     <Composer
-      draft={draft}
+      text={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        draft.changed(typed);
+      }}
       prompt={question.prompt}
       topBar={
         <TopBar title="Your answer">
           <TextButton label="Save draft" onPress={() => void saveDraft()} />
         </TopBar>
       }
-      tools={
-        <TextButton
-          icon={canSelfRate ? 'checkbox-outline' : 'lock-closed'}
-          tone={canSelfRate ? 'lilac' : 'gold'}
-          label="Rate it myself"
-          onPress={() => void rate()}
-        />
-      }
+      tools={<RateButton draft={draft} />}
       guidance={<Expectations question={question} />}
-      notice={notice}
-      actions={
-        <Line gap="row" spread>
-          <ReviewsLeft />
-          <Column fill style={{ minWidth: '50%' }}>
-            <Button main label="Submit" dimmed={looksOffline} onPress={() => void send()} />
-          </Column>
-        </Line>
-      }
+      notice={fault ? <FaultNotice fault={fault} text={text} /> : notice}
+      actions={<SubmitButton onPress={() => void send()} />}
     />
   );
 }
@@ -85,3 +99,5 @@ export function Editor(): ReactElement {
     </WithQuestion>
   );
 }
+
+const styles = StyleSheet.create({ submit: { minWidth: '50%' } });

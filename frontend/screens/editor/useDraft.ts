@@ -1,5 +1,4 @@
-import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { newAttempt } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
 import type { Attempt } from '@nursing/shared/records';
@@ -11,13 +10,13 @@ import { useAutosave } from '../common/useAutosave';
 export interface Draft {
   /** The attempt as it was when the editor opened. */
   opened: Attempt;
-  text: string;
-  setText(text: string): void;
-  /** Saves now, and resolves to whether the device took it. */
-  save(): Promise<boolean>;
+  /** Notes the text, to be saved shortly. */
+  changed(text: string): void;
+  /** Saves now, and resolves to the text and whether the device took it. */
+  save(): Promise<{ text: string; isStored: boolean }>;
 }
 
-/** The text being written for one attempt, saved as it is typed. */
+/** Saves one attempt's text as it is typed. */
 export function useDraft(
   attemptId: string,
   question: Question,
@@ -29,6 +28,7 @@ export function useDraft(
     newAttempt(attemptId, { ...question, rubric: rubricFor(question, track) }, source, new Date()),
   );
   const [opened] = useState(() => attempts.all()[attemptId] ?? fresh);
+  const latest = useRef(opened.text);
 
   function store(text: string): Promise<boolean> {
     onSave?.();
@@ -36,22 +36,17 @@ export function useDraft(
   }
 
   const autosave = useAutosave(store);
-  const form = useFormik({
-    initialValues: { text: opened.text },
-    validateOnChange: false,
-    onSubmit: ({ text }) => store(text),
-  });
 
   return {
     opened,
-    text: form.values.text,
-    setText(text) {
-      void form.setFieldValue('text', text);
+    changed(text) {
+      latest.current = text;
       autosave.changed(text);
     },
     async save() {
       autosave.cancel();
-      return (await form.submitForm()) === true;
+      const text = latest.current;
+      return { text, isStored: await store(text) };
     },
   };
 }

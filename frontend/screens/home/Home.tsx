@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ProBadge } from '@/components/Badge';
 import { LabeledBar } from '@/components/Bar';
+import { BelowFold } from '@/components/BelowFold';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Screen, TabTitle } from '@/components/Screen';
@@ -101,8 +102,10 @@ export function Home(): ReactElement {
         <Stats />
       </Column>
       <Path />
-      <Recent />
-      <Shortcuts />
+      <BelowFold>
+        <Recent />
+        <Shortcuts />
+      </BelowFold>
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useIsPro } from '@/queries/entitlement';
 import { useProfile } from '@/queries/profile';
 import { savedQuestions } from '@/queries/saved';
 import { openPaywall } from '../common/navigation';
-import { QuestionCard } from '../common/QuestionCard';
+import { type Access, QuestionCard } from '../common/QuestionCard';
 import { filterQuestions, NO_FILTERS } from './filter';
 import { FilterBar } from './FilterBar';
 
@@ -28,6 +28,35 @@ const underHeadings = (questions: QuestionSummary[]): Item[] =>
     const own = questions.filter((question) => question.category === category);
     return own.length > 0 ? [category, ...own] : [];
   });
+
+function accessTo(
+  { id, isSample, packId }: QuestionSummary,
+  dailyId: string | undefined,
+  isPro: boolean,
+): Access | undefined {
+  if (id === dailyId) return 'daily';
+  if (isPro) return undefined;
+  if (isSample) return 'sample';
+  return packId ? 'locked' : undefined;
+}
+
+function Packs({ onChoose }: { onChoose: (packId: string) => void }): ReactElement {
+  const isPro = useIsPro();
+  return (
+    <Line wrap gap="xs">
+      {catalog.packs.map(({ id, title }) => (
+        <Chip
+          key={id}
+          role="button"
+          label={title}
+          on={false}
+          locked={!isPro}
+          onPress={() => (isPro ? onChoose(id) : openPaywall())}
+        />
+      ))}
+    </Line>
+  );
+}
 
 export function Library(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -50,47 +79,22 @@ export function Library(): ReactElement {
   const isBrowsing =
     filters.search.trim() === '' && !filters.saved && !filters.flagged && filters.packId === null;
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    if (typeof item !== 'string') {
-      const access =
-        item.id === dailyId
-          ? 'daily'
-          : isPro
-            ? undefined
-            : item.isSample
-              ? 'sample'
-              : item.packId
-                ? 'locked'
-                : undefined;
-      return (
-        <QuestionCard
-          question={item}
-          best={best.get(item.id)}
-          saved={marks.saved.has(item.id)}
-          access={access}
-        />
-      );
-    }
-    return (
+  const renderItem = ({ item }: { item: Item }): ReactElement =>
+    typeof item === 'string' ? (
       <Column style={styles.heading}>
         <Heading>{CATEGORY_LABELS[item].full}</Heading>
         {item === 'specialty' && isBrowsing && (
-          <Line wrap gap="xs">
-            {catalog.packs.map(({ id, title }) => (
-              <Chip
-                key={id}
-                role="button"
-                label={title}
-                on={false}
-                locked={!isPro}
-                onPress={() => (isPro ? setFilters({ ...NO_FILTERS, packId: id }) : openPaywall())}
-              />
-            ))}
-          </Line>
+          <Packs onChoose={(packId) => setFilters({ ...NO_FILTERS, packId })} />
         )}
       </Column>
+    ) : (
+      <QuestionCard
+        question={item}
+        best={best.get(item.id)}
+        saved={marks.saved.has(item.id)}
+        access={accessTo(item, dailyId, isPro)}
+      />
     );
-  }
 
   return (
     <ListScreen

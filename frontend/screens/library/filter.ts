@@ -1,6 +1,6 @@
 import type { Category, QuestionSummary } from '@nursing/shared/bank';
 import { foldForSearch } from '@nursing/shared/text';
-import { groupName } from '../common/QuestionCard';
+import { groupName } from '@/queries/bank';
 
 export interface Filters {
   search: string;

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
 import { MOCK_SECONDS } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
 import { cleanText } from '@nursing/shared/text';
 import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
 import { Button, TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
 import { minutesAndSeconds } from '@/constants/labels';
@@ -40,9 +42,10 @@ function MockQuestion({
 }): ReactElement {
   const { id, position, questionIds, timed } = session;
   const draft = useDraft(attemptId, question, 'mock', () => moveMock(id));
+  const [text, setText] = useState(draft.opened.text);
+  const isFinal = isSent(draft.opened);
   const isLast = position === questionIds.length - 1;
-  const label =
-    cleanText(draft.text) === '' ? (isLast ? 'Skip and finish' : 'Skip') : isLast ? 'Finish' : 'Next';
+  const label = cleanText(text) === '' ? (isLast ? 'Skip and finish' : 'Skip') : isLast ? 'Finish' : 'Next';
 
   const move = (by: number): void => void draft.save().then(() => moveMock(id, position + by));
 
@@ -50,7 +53,17 @@ function MockQuestion({
 
   return (
     <Composer
-      draft={draft}
+      text={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        draft.changed(typed);
+      }}
+      readOnly={isFinal}
+      notice={
+        isFinal && (
+          <Banner icon="lock-closed" message="You sent this answer for review, so it can't be changed." />
+        )
+      }
       prompt={question.prompt}
       topBar={<TopBar title={`${position + 1} of ${questionIds.length}`}>{timed && <Timer />}</TopBar>}
       tools={

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { isSent } from '@nursing/shared/attempts';
 import type { Attempt, MockSession } from '@nursing/shared/records';
 import { Badge } from '@/components/Badge';
 import { Button, TextButton } from '@/components/Button';
@@ -16,8 +17,8 @@ import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 
 function Answer({ attempt }: { attempt: Attempt }): ReactElement {
-  const { id, questionId, text, status, rubric, selfRating } = attempt;
-  const { submit, notice } = useSubmit(id, text, () => router.navigate(`/attempt/${id}`));
+  const { id, questionId, text, rubric, selfRating } = attempt;
+  const { submit, notice } = useSubmit(id, () => router.navigate(`/attempt/${id}`));
   return (
     <>
       <AttemptStatus attempt={attempt} />
@@ -27,7 +28,7 @@ function Answer({ attempt }: { attempt: Attempt }): ReactElement {
       </Text>
       <Criteria rubric={rubric} scores={selfRating} />
       {notice}
-      {status === 'submitted' || status === 'graded' ? (
+      {isSent(attempt) ? (
         <Button label="See feedback" onPress={() => openAttempt(attempt)} />
       ) : (
         <>

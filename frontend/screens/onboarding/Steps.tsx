@@ -10,7 +10,7 @@ import { Heading, Text } from '@/components/Text';
 import { size, space } from '@/constants/theme';
 import { SpecialtyChoices, TrackChoices } from '../common/Choices';
 import { Notices } from '../common/Notices';
-import type { OnboardingAnswers } from './OnboardingStack';
+import type { OnboardingAnswers } from './answers';
 
 const STEPS = 3;
 
@@ -23,13 +23,11 @@ function Step({
   number: number;
   title: string;
   hint?: string;
-
   children: ReactNode;
 }): ReactElement {
   return (
     <Screen
       gap="gutter"
-
       header={
         <TopBar>
           <View style={styles.progress}>

@@ -12,6 +12,7 @@ import { plural } from '@/constants/labels';
 import { space } from '@/constants/theme';
 import { formatDay } from '@/device/clock';
 import { feel } from '@/device/haptics';
+import { attempts } from '@/queries/attempts';
 import { type Allowance, useAllowance } from '@/queries/entitlement';
 import { buyPro, restorePro, useBilling } from '@/queries/purchases';
 import { showToast } from '@/queries/toast';
@@ -38,6 +39,7 @@ function pitch(
   { isPro, left, limit }: Allowance,
   reason: PaywallReason | undefined,
   today: string,
+  isAllSaved: boolean,
 ): [title: string, line: string] {
   if (isPro) {
     const renewal = `Your ${limit} reviews renew on ${formatDay(firstOfNextMonth(today))}.`;
@@ -48,7 +50,7 @@ function pitch(
   return [
     'Unlock Pro',
     reason === 'quota'
-      ? `You've used your ${limit} free reviews. Your writing is saved, and you can still rate today's question yourself.`
+      ? `You've used your ${limit} free reviews. ${isAllSaved ? 'Your writing is saved, and you' : 'You'} can still rate today's question yourself.`
       : 'Full coaching for every question a panel asks.',
   ];
 }
@@ -57,7 +59,8 @@ export function Paywall(): ReactElement {
   const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();
   const navigation = useNavigation();
   const allowance = useAllowance();
-  const [title, line] = pitch(allowance, reason, useToday());
+  const isAllSaved = attempts.useUnstored().length === 0;
+  const [title, line] = pitch(allowance, reason, useToday(), isAllSaved);
   const { data: billing } = useBilling();
   const leave = (): void => (navigation.isFocused() ? goBack() : undefined);
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { PRO_REVIEWS_PER_MONTH } from '@nursing/shared/quota';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { PRO_REVIEWS_PER_MONTH } from '@nursing/shared/quota';
 import type { IconName } from '@/constants/labels';
 import type { LocalBilling, LocalOutcome } from '@/device/billing/local';
 import { catalog } from '@/queries/bank';

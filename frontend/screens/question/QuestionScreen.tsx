@@ -9,12 +9,12 @@ import { Section } from '@/components/Section';
 import { Column, Line } from '@/components/Stack';
 import { Heading } from '@/components/Text';
 import { useAttemptsAt } from '@/queries/attempts';
+import { groupName } from '@/queries/bank';
 import { useDaily } from '@/queries/daily';
 import { savedQuestions, setSaved } from '@/queries/saved';
 import { AttemptCard } from '../common/AttemptCard';
 import { Expectations } from '../common/Expectations';
 import { editorHref } from '../common/navigation';
-import { groupName } from '../common/QuestionCard';
 import { WithQuestion } from '../common/WithBank';
 import { Coaching } from './Coaching';
 

@@ -15,7 +15,6 @@ import { color, size } from '@/constants/theme';
 import { queryClient } from '@/queries/client';
 import { useDeviceData } from '@/queries/device-data';
 import { useStoredProfile } from '@/queries/profile';
-import { ToastHost } from './ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -66,7 +65,6 @@ export function Root(): ReactElement {
             <StatusBar style="light" />
             <View style={styles.column}>
               <Routes />
-              <ToastHost />
             </View>
           </ThemeProvider>
         </QueryClientProvider>

@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { color, glow, size, space } from '@/constants/theme';
 import { usePath } from '@/queries/progress';
 import { openQuestion } from '../common/navigation';
+import { useWarmUp } from './useWarmUp';
 
 const TABS = [
   { name: 'index', label: 'Home', icon: 'home' },
@@ -38,26 +39,35 @@ function PracticeAction(): ReactElement {
   );
 }
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isCurrent: boolean;
+}
+
+function Tab({ tab: { name, label, icon }, isCurrent, navigation }: TabProps): ReactElement {
+  const tone = isCurrent ? 'lilac' : 'soft';
+  return (
+    <Tap
+      aria-current={isCurrent && 'page'}
+      accessibilityState={{ selected: isCurrent }}
+      haptic="light"
+      onPress={() => navigation.navigate(name)}
+      style={styles.item}
+    >
+      <Icon name={isCurrent ? icon : `${icon}-outline`} tone={tone} size={24} />
+      <Text face="caption" tone={tone} maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const tabs = TABS.map(({ name, label, icon }) => {
-    const isCurrent = state.routes[state.index]?.name === name;
-    const tone = isCurrent ? 'lilac' : 'soft';
-    return (
-      <Tap
-        key={name}
-        aria-current={isCurrent && 'page'}
-        accessibilityState={{ selected: isCurrent }}
-        haptic="light"
-        onPress={() => navigation.navigate(name)}
-        style={styles.item}
-      >
-        <Icon name={isCurrent ? icon : `${icon}-outline`} tone={tone} size={24} />
-        <Text face="caption" tone={tone} maxFontSizeMultiplier={1}>
-          {label}
-        </Text>
-      </Tap>
-    );
-  });
+  useWarmUp(navigation);
+  const current = state.routes[state.index]?.name;
+  const tabs = TABS.map((tab) => (
+    <Tab key={tab.name} tab={tab} isCurrent={tab.name === current} navigation={navigation} />
+  ));
   const foot = Math.max(insets.bottom, space.md);
   return (
     <View
@@ -74,11 +84,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
-/** A browser would otherwise leave a covered tab's controls in the keyboard's order. */
+/** A preloaded tab renders in the background. A browser hides a covered one, to take it out of the keyboard's order. */
 function TabScene({ children }: { children: ReactElement }): ReactElement {
   const isFocused = useIsFocused();
+  const isRendered = useDeferredValue(true, isFocused) || isFocused;
   return (
-    <View style={[styles.scene, Platform.OS === 'web' && !isFocused && styles.covered]}>{children}</View>
+    <View style={[styles.scene, Platform.OS === 'web' && !isFocused && styles.covered]}>
+      {isRendered && children}
+    </View>
   );
 }
 
