@@ -32,6 +32,21 @@ const cutOffText = (page) =>
       .map((text) => `cut off: ${text.textContent.slice(0, 40)}`),
   );
 
+const brokenWords = (page) =>
+  page.$$eval('[dir=auto]', (texts) =>
+    texts
+      .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+      .flatMap((text) => [...text.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE))
+      .flatMap((node) =>
+        [...node.data.matchAll(/[a-z]+/gi)].flatMap(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1 ? [`broken word: ${word}`] : [];
+        }),
+      ),
+  );
+
 /** What a phone's text-size setting does: every size but the icons' and the tab bar's is doubled. */
 const doubleText = (page) =>
   page.$$eval(
@@ -52,10 +67,15 @@ const VIEWS = [
   {
     name: '390',
     viewport: { width: 390, height: 844 },
-    checks: [seriousViolations, smallTargets, cutOffText],
+    checks: [seriousViolations, smallTargets, cutOffText, brokenWords],
   },
-  { name: '320', viewport: { width: 320, height: 568 }, checks: [smallTargets, cutOffText] },
-  { name: 'large-text', viewport: { width: 390, height: 844 }, prepare: doubleText, checks: [cutOffText] },
+  { name: '320', viewport: { width: 320, height: 568 }, checks: [smallTargets, cutOffText, brokenWords] },
+  {
+    name: 'large-text',
+    viewport: { width: 390, height: 844 },
+    prepare: doubleText,
+    checks: [cutOffText, brokenWords],
+  },
 ];
 
 for (const { name, viewport, prepare, checks } of VIEWS) {

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/labels';
 import { accent, color, radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Line } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useShare } from './useShare';
 
 interface Props {
   title: string;
@@ -17,8 +18,31 @@ interface Props {
   chosen?: boolean;
 }
 
+function Beside({ trailing, children }: { trailing: ReactNode; children: ReactNode }): ReactElement {
+  return (
+    <Line fill wrap>
+      <Column gap="xs" style={useShare(45)}>
+        {children}
+      </Column>
+      {trailing}
+    </Line>
+  );
+}
+
 export function Row({ title, subtitle, icon, trailing, onPress, chosen }: Props): ReactElement {
   const isChoice = chosen !== undefined;
+  const words = (
+    <>
+      <Text face="row" tone={chosen ? 'lilac' : 'ink'}>
+        {title}
+      </Text>
+      {subtitle && (
+        <Text face="small" tone="soft">
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Tap
       role={isChoice ? 'radio' : 'button'}
@@ -27,17 +51,13 @@ export function Row({ title, subtitle, icon, trailing, onPress, chosen }: Props)
       style={[styles.row, chosen && styles.chosen]}
     >
       {icon && <Icon name={icon} tone="lilac" size={22} />}
-      <Column gap="xs" fill>
-        <Text face="row" tone={chosen ? 'lilac' : 'ink'}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text face="small" tone="soft">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      {trailing}
+      {trailing ? (
+        <Beside trailing={trailing}>{words}</Beside>
+      ) : (
+        <Column gap="xs" fill>
+          {words}
+        </Column>
+      )}
       {chosen && <Icon name="checkmark" tone="lilac" />}
       {!isChoice && <Icon name="chevron-forward" tone="faint" />}
     </Tap>

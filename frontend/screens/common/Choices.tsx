@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Track, TRACKS } from '@nursing/shared/bank';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Column, Line } from '@/components/Stack';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useShare } from '@/components/useShare';
 import { packIcon, TRACK_LABELS } from '@/constants/labels';
 import { accent, color, radius, space } from '@/constants/theme';
 import { catalog } from '@/queries/bank';
@@ -38,7 +39,7 @@ export function TrackChoices({ value, onChoose }: Props<Track>): ReactElement {
 export const NO_SPECIALTY = 'Not sure yet';
 
 export function SpecialtyChoices({ value, onChoose }: Props<string | null>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const share = useShare(30);
   const choices = [
     ...catalog.packs.map(({ id, specialty, title }) => ({ specialty, title, icon: packIcon(id) })),
     { specialty: null, title: NO_SPECIALTY, icon: 'help-circle-outline' as const },
@@ -53,7 +54,7 @@ export function SpecialtyChoices({ value, onChoose }: Props<string | null>): Rea
             role="radio"
             aria-checked={chosen}
             onPress={() => onChoose(specialty)}
-            style={[styles.tile, { flexBasis: `${Math.min(100, 30 * fontScale)}%` }, chosen && styles.chosen]}
+            style={[styles.tile, share, chosen && styles.chosen]}
           >
             <Icon name={icon} tone={chosen ? 'lilac' : 'body'} size={26} />
             <Text face="caption" tone={chosen ? 'lilac' : 'ink'} centered>
@@ -69,13 +70,11 @@ export function SpecialtyChoices({ value, onChoose }: Props<string | null>): Rea
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: space.sm,
-    // In a browser, no narrower than its longest word, whatever the text size.
-    minWidth: 'auto',
     minHeight: 100,
-    padding: space.xs,
+    paddingVertical: space.row,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: 'transparent',

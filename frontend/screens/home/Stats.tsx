@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useShare } from '@/components/useShare';
 import { space } from '@/constants/theme';
 import { useAllowance } from '@/queries/entitlement';
 import { useReadiness } from '@/queries/progress';
@@ -21,8 +22,9 @@ function Stat({
   onPress: () => void;
   testID: string;
 }): ReactElement {
+  const share = useShare(35);
   return (
-    <Card compact style={styles.stat} {...card}>
+    <Card compact style={[styles.stat, share]} {...card}>
       <Text face="label" tone="soft">
         {label}
       </Text>
@@ -40,7 +42,7 @@ export function Stats(): ReactElement {
   const { score } = useReadiness();
   const { isPro, left, limit } = useAllowance();
   return (
-    <Line gap="row" style={styles.stats}>
+    <Line gap="row" wrap style={styles.stats}>
       <Stat
         label="Readiness"
         value={score}
@@ -61,5 +63,5 @@ export function Stats(): ReactElement {
 
 const styles = StyleSheet.create({
   stats: { alignItems: 'stretch' },
-  stat: { flex: 1, gap: space.xs, justifyContent: 'flex-start' },
+  stat: { gap: space.xs, justifyContent: 'flex-start' },
 });
