@@ -225,6 +225,12 @@ test('everything but Submit works offline', async ({ app, context }) => {
   await expect(app.text('not medical, clinical, legal or employment advice')).toBeVisible();
 });
 
+test('every font loads', async ({ page }) => {
+  await expect
+    .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+    .toEqual(Array(5).fill('loaded'));
+});
+
 test('the privacy policy opens from the backend', async ({ app, context }) => {
   await app.tap('Settings');
   const [policy] = await Promise.all([context.waitForEvent('page'), app.tap('Privacy policy')]);

@@ -2,8 +2,8 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ProBadge } from '@/components/Badge';
 import { LabeledBar } from '@/components/Bar';
-import { BelowFold } from '@/components/BelowFold';
 import { IconButton } from '@/components/Button';
+import { Later } from '@/components/Later';
 import { Row } from '@/components/Row';
 import { Screen, TabTitle } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -102,10 +102,10 @@ export function Home(): ReactElement {
         <Stats />
       </Column>
       <Path />
-      <BelowFold>
+      <Later>
         <Recent />
         <Shortcuts />
-      </BelowFold>
+      </Later>
     </Screen>
   );
 }

@@ -2,8 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { isUnfinished } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
+import type { Attempt } from '@nursing/shared/records';
 import { Badge } from '@/components/Badge';
 import { Button, TextButton } from '@/components/Button';
+import { Later } from '@/components/Later';
 import { Screen, TopBar } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column, Line } from '@/components/Stack';
@@ -21,11 +23,25 @@ import { Coaching } from './Coaching';
 const ATTEMPTS_AT_FIRST = 5;
 const LONG_PROMPT = 110;
 
+function Attempts({ attempts }: { attempts: Attempt[] }): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(false);
+  if (attempts.length === 0) return null;
+  return (
+    <Section title="Your attempts">
+      {attempts.slice(0, showsAll ? undefined : ATTEMPTS_AT_FIRST).map((attempt) => (
+        <AttemptCard key={attempt.id} attempt={attempt} shows="text" />
+      ))}
+      {!showsAll && attempts.length > ATTEMPTS_AT_FIRST && (
+        <TextButton label={`Show all ${attempts.length}`} onPress={() => setShowsAll(true)} />
+      )}
+    </Section>
+  );
+}
+
 function Detail({ question }: { question: Question }): ReactElement {
   const isSaved = savedQuestions.useOne(question.id) !== undefined;
   const isDaily = useDaily()?.questionId === question.id;
   const attempts = useAttemptsAt(question.id);
-  const [showsAll, setShowsAll] = useState(false);
   const draft = attempts.find((attempt) => isUnfinished(attempt) && attempt.source !== 'mock');
 
   return (
@@ -56,16 +72,9 @@ function Detail({ question }: { question: Question }): ReactElement {
       </Column>
       <Expectations question={question} />
       <Coaching question={question} />
-      {attempts.length > 0 && (
-        <Section title="Your attempts">
-          {attempts.slice(0, showsAll ? undefined : ATTEMPTS_AT_FIRST).map((attempt) => (
-            <AttemptCard key={attempt.id} attempt={attempt} shows="text" />
-          ))}
-          {!showsAll && attempts.length > ATTEMPTS_AT_FIRST && (
-            <TextButton label={`Show all ${attempts.length}`} onPress={() => setShowsAll(true)} />
-          )}
-        </Section>
-      )}
+      <Later>
+        <Attempts attempts={attempts} />
+      </Later>
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
 import { StyledProvider } from '@gluestack-style/react';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { FONTS } from '@/constants/fonts';
 import { gluestackConfig } from '@/constants/gluestack';
 import { color, size } from '@/constants/theme';
+import { useFontsReady } from '@/device/fonts';
 import { queryClient } from '@/queries/client';
 import { useDeviceData } from '@/queries/device-data';
 import { useStoredProfile } from '@/queries/profile';
@@ -22,10 +21,9 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.g
 
 function Routes(): ReactElement | null {
   const data = useDeviceData();
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const fontsReady = useFontsReady();
   const isOnboarded = useStoredProfile() !== undefined;
-  // A browser lays the first screen out while its fonts arrive.
-  const isReady = !data.isPending && (Platform.OS === 'web' || fontsLoaded || fontError !== null);
+  const isReady = !data.isPending && fontsReady;
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
