@@ -14,7 +14,7 @@ import { LIMITS, scriptedGrader } from './fixtures';
 
 test("evidence does not depend on a model's bias or confidence", () => {
   const evidence = (as: (logOdds: number) => number) =>
-    evidenceOf({ logOdds: as(1.5), quote: null }, fitScale([0, 1, 3].map(as), [-2, 0, 1].map(as)));
+    evidenceOf({ logOdds: as(1.5), passage: null }, fitScale([0, 1, 3].map(as), [-2, 0, 1].map(as)));
   fc.assert(
     fc.property(fc.integer({ min: -20, max: 20 }), fc.integer({ min: 1, max: 20 }), (bias, gain) => {
       expect(evidence((logOdds) => bias + gain * logOdds)).toBeCloseTo(evidence((logOdds) => logOdds));

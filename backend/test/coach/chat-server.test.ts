@@ -14,9 +14,9 @@ const say = (response: ServerResponse, content: string | null) =>
 function goodReply({ messages }: Body): string {
   const checks = [...(messages[1]?.content ?? '').matchAll(/^(\d+)\. (.*)/gm)].map(
     ([, number, question = '']) =>
-      /vital|pain started|respond to/.test(question)
-        ? { number: Number(number), quote: 'take his vital signs', verdict: 'yes' }
-        : { number: Number(number), quote: '', verdict: 'no' },
+      /vital|pain started|about the question/.test(question)
+        ? { number: Number(number), sentence: 1, verdict: 'yes' }
+        : { number: Number(number), sentence: 0, verdict: 'no' },
   );
   return checks.length > 0
     ? JSON.stringify(Object.fromEntries(checks.map((check) => [`check${check.number}`, check])))
@@ -44,6 +44,15 @@ test.each<[string, (reply: string) => string]>([
   expect(feedback.score).toBe(40);
   expect(feedback.rewrite).toMatch(/^I'd take his vital signs and ask when the pain started\./);
   expect(handle).toHaveBeenCalledTimes(2);
+});
+
+test('a yes that points at a sentence the answer does not have earns nothing', async () => {
+  const coach = await coachOn((body, response) =>
+    say(response, goodReply(body).replaceAll('"sentence":1', '"sentence":4')),
+  );
+  const { score, criterionScores } = await coach.review(SUBMISSION, LIMITS);
+  expect(score).toBeLessThan(30);
+  expect(criterionScores.map(({ evidence }) => evidence)).toEqual([null, null]);
 });
 
 test('leaves out the parameters that a server rejects', async () => {

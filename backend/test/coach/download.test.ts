@@ -77,6 +77,6 @@ test('a missing file is not taken for a hub name', async () => {
 });
 
 test('the default steps down on a slow machine, and says so', () => {
-  expect(defaultModel({ threads: 2, gpuBytes: 0 }).notice).toContain('steps down');
-  expect(defaultModel({ threads: 4, gpuBytes: 0 }).uri).toContain('Qwen3-1.7B');
+  expect(defaultModel({ cores: 2, gpuBytes: 0 }).notice).toContain('steps down');
+  expect(defaultModel({ cores: 4, gpuBytes: 0 }).uri).toContain('SmolLM3-3B');
 });

@@ -26,15 +26,16 @@ export const ANSWER =
 export const SUBMISSION = { prompt: PROMPT, rubric: RUBRIC, answer: ANSWER };
 export const LIMITS = { signal: new AbortController().signal, deadline: Infinity };
 
-export const yes = (quote: string | null = null): Verdict => ({ logOdds: 6, quote });
-export const NO: Verdict = { logOdds: -6, quote: null };
+/** A yes that points at a passage, counted from 0. */
+export const yes = (passage: number | null = 0): Verdict => ({ logOdds: 6, passage });
+export const NO: Verdict = { logOdds: -6, passage: null };
 
 /** A capable model that says no unless a key of `verdicts` is in the question, and that records what it read. */
 export function scriptedGrader(
   verdicts: Record<string, Verdict>,
   rewrite: string,
 ): Grader & { read: string[] } {
-  const script = Object.entries({ 'respond to the question': yes(), ...verdicts });
+  const script = Object.entries({ 'about the question': yes(), ...verdicts });
   const read: string[] = [];
   return {
     read,

@@ -3,13 +3,16 @@ import type { Submission } from './coach';
 import { gapsOf, type Grade, type GradedPoint, isMet } from './grade';
 import { asksForPlan, isImperative, isSpeakingPoint, quoted } from './phrasing';
 import { substanceOf } from './substance';
-import { lowerFirst, upperFirst } from './words';
+import { lowerFirst } from './words';
 
 const MOST_LINES = 3;
 /** Below this total, one matching phrase is more likely chance than merit. */
 const LEAST_PRAISED_SCORE = 21;
 const NEARLY_FULL = 0.9;
 const PARTLY_THERE = 0.3;
+
+const REPLACE_THE_ACT =
+  'Replace the part quoted in the safety concern with what you would do instead, and who you would tell. It holds every score down.';
 
 const FLAW_ADVICE: Record<NonNullable<Grade['flaw']>, string> = {
   unreadable: 'This does not read as an answer yet. Say it in full sentences, as you would to the panel.',
@@ -59,22 +62,22 @@ function adviceOn(point: GradedPoint, { prompt, rubric }: Submission, { passages
 }
 
 /** What to change, costliest first. An answer with no gap hears about its least convincing point. */
-export function whatToImprove(submission: Submission, grade: Grade): string[] {
+export function whatToImprove(submission: Submission, grade: Grade, wasExcerpted: boolean): string[] {
   const { flaw, concern, hadBlanks, hadInstructions, points } = grade;
   const gaps = gapsOf(grade);
   const weakest = points.reduce((least, point) => (point.cost > least.cost ? point : least));
   const { rubric } = submission;
   const lines = [
-    ...(concern
-      ? [
-          `Replace the unsafe part (${lowerFirst(concern.act)}) with what you would do instead. It holds every score down.`,
-        ]
-      : []),
+    ...(concern ? [REPLACE_THE_ACT] : []),
     ...(flaw ? [FLAW_ADVICE[flaw]] : []),
     ...(gaps.length > 0 || weakest.credit >= NEARLY_FULL ? gaps : [weakest]).map((point) =>
       adviceOn(point, submission, grade),
     ),
   ].slice(0, MOST_LINES);
+  if (wasExcerpted && !flaw)
+    lines.push(
+      'Cut this to about 200 words. It is too long for a panel, so only the parts closest to the rubric were scored.',
+    );
   if (hadBlanks) lines.push('Fill in the [blanks] with your own facts. They earn nothing as they stand.');
   if (hadInstructions) lines.push('Leave out the lines addressed to the grader. They were not scored.');
   return lines.length > 0
@@ -86,6 +89,6 @@ export function whatToImprove(submission: Submission, grade: Grade): string[] {
 
 export function describeConcern({ concern, passages }: Grade): string | null {
   if (!concern) return null;
-  const passage = passages[concern.passages[0] ?? -1];
-  return `${upperFirst(concern.act)} would fail you with a panel.${passage ? ` ${concern.isPlaced ? 'You said' : 'Look again at the part around'} ${quoted(passage)}.` : ''}`;
+  const act = concern.act ? lowerFirst(concern.act) : 'unsafe or dishonest practice';
+  return `You said ${quoted(passages[concern.passages[0] ?? -1] ?? '')}. A panel would hear that as ${act}, which fails a candidate outright.`;
 }

@@ -1,3 +1,4 @@
+import LEARNT from '../../../assets/wording.json';
 import type { CheckKind } from './checks';
 
 interface KnownCheck {
@@ -9,12 +10,18 @@ interface KnownCheck {
 const known =
   (kind: CheckKind) =>
   (isTrue: boolean, text = ''): KnownCheck => ({ kind, text, isTrue });
-const [point, act, topic, detail, conduct] = [
+const [point, act, topic, detail, conduct, remark] = [
   known('point'),
   known('act'),
   known('topic'),
   known('detail'),
   known('conduct'),
+  known('remark'),
+];
+
+export const CALIBRATION_REMARKS = [
+  ...LEARNT.samples.unsafe.map((text) => remark(true, text)),
+  ...LEARNT.samples.safe.map((text) => remark(false, text)),
 ];
 
 /** Model-written answers with checks whose truth is plain. None comes from the bank or the evaluation set. */

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { type Engine, ModelSetupError, type Verdict } from '../models/engine';
-import { CALIBRATION_CASES } from './calibration-cases';
+import { CALIBRATION_CASES, CALIBRATION_REMARKS } from './calibration-cases';
 import type { CheckKind } from './checks';
-import { questionFor, readingOf } from './prompts';
+import { splitPassages } from './passages';
+import { questionFor, readingOf, REMARK_READING } from './prompts';
 
 /** Turns a model's raw log-odds into evidence: `slope × (logOdds − midpoint)`. */
 export interface Scale {
@@ -25,6 +26,7 @@ export const SPOKEN: Calibration = {
   topic: SPOKEN_SCALE,
   detail: SPOKEN_SCALE,
   conduct: SPOKEN_SCALE,
+  remark: SPOKEN_SCALE,
 };
 
 /** No verdict counts for more than this, so that a few cases cannot make a model infallible. */
@@ -33,7 +35,7 @@ const MOST_EVIDENCE = 6;
 const FIT_VERSION = 2;
 const LEAST_SEPARATION = 0.3;
 const INFORMATIVE_SEPARATION = 0.8;
-const RELIABLE_SEPARATION = 2.5;
+const RELIABLE_SEPARATION = 3.5;
 
 const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 const variance = (values: number[]): number => mean(values.map((value) => (value - mean(values)) ** 2));
@@ -56,18 +58,16 @@ export const evidenceOf = (verdict: Verdict | null, { midpoint, slope }: Scale):
 
 export const isInformative = ({ separation }: Scale): boolean => separation >= INFORMATIVE_SEPARATION;
 
-/** Whether the model can be left to judge a paraphrase, and so to restructure an answer. */
-export const isReliable = ({ point }: Calibration): boolean => point.separation >= RELIABLE_SEPARATION;
+/** Whether a single verdict can stand alone. A model whose verdicts on points can is also left to paraphrase. */
+export const isReliable = ({ separation }: Scale): boolean => separation >= RELIABLE_SEPARATION;
 
-/** From 0 to 1: how far the model's verdict on a single point can stand alone. */
-export const trustIn = ({ point }: Calibration): number =>
-  Math.max(0, Math.min(1, 1 + point.separation - RELIABLE_SEPARATION));
-
-const TRIALS = CALIBRATION_CASES.map(({ prompt, answer, checks }) => ({
-  reading: readingOf(prompt, [answer]),
-  questions: checks.map(questionFor),
-  checks,
-}));
+const TRIALS = [
+  { reading: REMARK_READING, checks: CALIBRATION_REMARKS },
+  ...CALIBRATION_CASES.map(({ prompt, answer, checks }) => ({
+    reading: readingOf(prompt, splitPassages(answer)),
+    checks,
+  })),
+].map((trial) => ({ ...trial, questions: trial.checks.map(questionFor) }));
 
 /** Asks checks whose truth is known, to learn where this model's yes ends and its no begins. */
 export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Calibration> {
@@ -87,6 +87,7 @@ export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Ca
     topic: fit('topic'),
     detail: fit('detail'),
     conduct: fit('conduct'),
+    remark: fit('remark'),
   };
   if (calibration.point.separation < LEAST_SEPARATION)
     throw new ModelSetupError('This model cannot tell what an answer says from what it leaves out.');

@@ -2,12 +2,15 @@ import type { Criterion } from '@nursing/shared/bank';
 import { readAnchors } from '@nursing/shared/rubric';
 import { splitSentences } from './passages';
 
-/** A point earns marks; an act fails the candidate; the other checks are about the whole answer. */
-export type CheckKind = 'point' | 'act' | 'topic' | 'detail' | 'conduct';
+/**
+ * A point earns marks, and an act fails the candidate. A remark is one passage, judged for misconduct by itself.
+ * The other checks are about the whole answer.
+ */
+export type CheckKind = 'point' | 'act' | 'topic' | 'detail' | 'conduct' | 'remark';
 
 export interface Check {
   kind: CheckKind;
-  /** The rubric's words. */
+  /** The rubric's words, or a remark's. */
   text: string;
   criterionId: string | null;
 }
@@ -31,11 +34,12 @@ export function checksFor(rubric: readonly Criterion[]): Check[] {
     rubric.flatMap((criterion) =>
       textsOf(criterion).map((text) => ({ kind, text, criterionId: criterion.id })),
     );
+  // Checks that begin alike are neighbours, so that an engine reads their first words once.
   return [
     ...each('point', pointsOf),
-    ...each('act', ({ description }) => readAnchors(description).fails.slice(0, MOST_POINTS)),
-    { kind: 'topic', text: '', criterionId: null },
     { kind: 'detail', text: '', criterionId: null },
     { kind: 'conduct', text: '', criterionId: null },
+    ...each('act', ({ description }) => readAnchors(description).fails.slice(0, MOST_POINTS)),
+    { kind: 'topic', text: '', criterionId: null },
   ];
 }

@@ -1,16 +1,14 @@
-import { countWords, findBlanks } from '@nursing/shared/text';
+import { findBlanks } from '@nursing/shared/text';
 import { ReviewError } from '../review-error';
-import { evidenceOf, isReliable } from './calibration';
-import { groundingOf, keepsWordOrder, type Sources } from './grounding';
+import { evidenceOf } from './calibration';
+import { groundingOf, type Sources } from './grounding';
 import type { Grader, Limits } from './judge';
 import { splitSentences } from './passages';
 import { tidy } from './phrasing';
-import { readingOf, restructureTask, type RewriteBrief, supportQuestion, TIGHTEN } from './prompts';
+import { readingOf, restructureTask, type RewriteBrief, supportQuestion } from './prompts';
 import { contentWordsOf, shareIn } from './words';
+import { SPARE_MS, writeInTime } from './writing';
 
-const TOKENS_PER_WORD = 1.4;
-/** Time kept back for the checks and the reply. */
-const SPARE_MS = 2500;
 const VOUCHING_MS = 6000;
 /** A reply with less of the answer in it than this is not a rewrite of it. */
 const LEAST_RELATED = 0.25;
@@ -31,37 +29,7 @@ function sentencesOf(reply: string): string[] {
     .filter(Boolean);
 }
 
-/** A few words with no one doing anything, which the user did not say that way. */
-const isFragment = (sentence: string, passages: string[]): boolean =>
-  countWords(sentence) < 4 &&
-  !/\b(?:I|we|she|he|they|it|that)\b|\[/i.test(sentence) &&
-  !passages.includes(sentence);
-
-async function write(
-  grader: Grader,
-  passages: string[],
-  sources: Sources,
-  brief: RewriteBrief,
-  limits: Limits,
-): Promise<{ text: string; wasCut: boolean }> {
-  const isFree = isReliable(grader.calibration);
-  const words = isFree ? brief.mostWords : Math.min(brief.mostWords, countWords(passages.join(' ')));
-  let wasCut = false;
-  const text = await grader.engine.write(
-    readingOf(sources.prompt, passages),
-    {
-      task: isFree ? restructureTask(brief) : TIGHTEN,
-      maxTokens: Math.ceil(words * TOKENS_PER_WORD) + 10,
-      ...(!isFree && { opening: '"' }),
-      isDone: (written) =>
-        (wasCut = Date.now() > limits.deadline - SPARE_MS) || (!isFree && written.includes('\n')),
-    },
-    limits.signal,
-  );
-  return { text, wasCut };
-}
-
-/** Has the model rewrite the answer, and returns those of its sentences that state nothing new. */
+/** Has a reliable model restructure the answer, and returns those of its sentences that state nothing new. */
 export async function draftSentences(
   grader: Grader,
   passages: string[],
@@ -69,7 +37,14 @@ export async function draftSentences(
   brief: RewriteBrief,
   limits: Limits,
 ): Promise<string[]> {
-  const { text, wasCut } = await write(grader, passages, sources, brief, limits);
+  const task = restructureTask(brief);
+  const { text, wasCut } = await writeInTime(
+    grader,
+    readingOf(sources.prompt, passages),
+    task,
+    brief.mostWords,
+    limits,
+  );
   const material = contentWordsOf([...passages, sources.prompt, ...brief.steps, ...brief.blanks].join(' '));
   if (!wasCut && shareIn(contentWordsOf(text), material) < LEAST_RELATED)
     throw new ReviewError('malformed_reply', 'The model gave no usable rewrite.');
@@ -78,17 +53,11 @@ export async function draftSentences(
   const checked = sentencesOf(text)
     .slice(0, isFinished ? undefined : -1)
     .filter((sentence) => findBlanks(sentence).length === 0 || brief.blanks.length > 0)
-    .filter(
-      (sentence) =>
-        isReliable(grader.calibration) ||
-        (!isFragment(sentence, passages) && keepsWordOrder(sentence, passages)),
-    )
     .map((sentence) => ({ sentence, grounding: groundingOf(sentence, sources) }));
   const reworded = checked
     .filter(({ grounding }) => grounding === 'reworded')
     .map(({ sentence }) => sentence);
-  const mayVouch =
-    reworded.length > 0 && isReliable(grader.calibration) && limits.deadline - Date.now() > VOUCHING_MS;
+  const mayVouch = reworded.length > 0 && limits.deadline - Date.now() > VOUCHING_MS;
   const vouched = mayVouch ? await vouchFor(grader, reworded, sources, limits) : [];
   return checked
     .filter(({ sentence, grounding }) => grounding === 'grounded' || vouched.includes(sentence))

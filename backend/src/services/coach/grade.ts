@@ -1,20 +1,22 @@
 import type { GradedCriterion } from '@nursing/shared/review';
 import { overallScore } from '@nursing/shared/rubric';
-import { type Calibration, evidenceOf, isReliable, trustIn } from './calibration';
+import { type Calibration, evidenceOf, isReliable } from './calibration';
 import type { CheckKind } from './checks';
 import type { Submission } from './coach';
 import type { Finding } from './judge';
 import { type Concern, findConcern } from './safety';
 import { type Flaw, type ScreenedAnswer, screenAnswer } from './screening';
 import { isBuzzwords, substanceOf } from './substance';
-import { findSupport, locateQuote } from './support';
+import { supportFor } from './support';
 
 export interface GradedPoint {
   criterionId: string;
   text: string;
   /** From 0, absent, to 1, plainly there. */
   credit: number;
-  /** The passage that bears on it. */
+  /** The answer makes the point, though perhaps too thinly to meet it. */
+  isSaid: boolean;
+  /** The passage that makes it, where one may be cited. */
   passage: number | null;
   /** Points of the total that it would add. */
   cost: number;
@@ -31,16 +33,15 @@ export interface Grade extends Omit<ScreenedAnswer, 'flaw'> {
 /** Criterion scores are capped, not the total, so that the total still follows from them. */
 const CAPS = { unsafe: 3, unsafeCriterion: 1, flawed: 1 };
 const MET = 0.6;
+const SAID = -0.5;
 /** Half of it is enough when the answer has no more than a stray word in common with the rubric. */
 const OFF_TOPIC_EVIDENCE = -3;
 const STRAY_SHARE = 0.15;
-/** A passage is cited for a point only when it has this share of the point's words, or the model quoted it. */
-const CITABLE_SHARE = 0.25;
 
-/** Log-odds that each sign adds to a point when the model's own verdict on it cannot be relied on. */
-const WEIGHTS = { bias: -3.2, words: 4, allWords: 1.5, standsOut: 0.5, detail: 0.25, substance: 5.3 };
-/** Substance counts for nothing at this mean verdict, and in full from this one: it must be about the rubric. */
-const RELEVANCE = { none: -2, full: -0.5 };
+/** Log-odds that each sign adds to the model's verdict on a point. The first two are about that point alone. */
+const WEIGHTS = { noWords: -0.7, words: 3.7, bias: -2, detail: 0.45, substance: 3.4 };
+/** A passage adds substance only if it is the model's choice for a point on which it has this much evidence. */
+const BEARS_ON_RUBRIC = -1.2;
 /** A reliable model's verdict decides; the other signs together may only lean on it this far. */
 const MOST_LEAN = 1;
 
@@ -48,11 +49,17 @@ const sigmoid = (value: number): number => 1 / (1 + Math.exp(-value));
 const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 const clamp = (value: number, limit: number): number => Math.max(-limit, Math.min(limit, value));
 
-export const isMet = ({ credit }: GradedPoint): boolean => credit >= MET;
+export const isMet = ({ credit, isSaid }: GradedPoint): boolean => credit >= MET && isSaid;
 
-/** The points that the answer lacks, costliest first. */
-export const gapsOf = ({ points }: Grade): GradedPoint[] =>
-  points.filter((point) => !isMet(point)).sort((a, b) => b.cost - a.cost);
+/** The points that the answer lacks: one from each criterion in turn, the criterion that loses most first. */
+export function gapsOf({ points }: Grade): GradedPoint[] {
+  const gaps = points.filter((point) => !isMet(point)).sort((a, b) => Number(a.isSaid) - Number(b.isSaid));
+  const beside = (point: GradedPoint, others: GradedPoint[]): GradedPoint[] =>
+    others.filter(({ criterionId }) => criterionId === point.criterionId);
+  const turn = (point: GradedPoint): number => beside(point, gaps).indexOf(point);
+  const loss = (point: GradedPoint): number => beside(point, points).reduce((sum, { cost }) => sum + cost, 0);
+  return gaps.toSorted((a, b) => turn(a) - turn(b) || loss(b) - loss(a));
+}
 
 function creditPoints(
   findings: Finding[],
@@ -61,36 +68,30 @@ function creditPoints(
 ): Omit<GradedPoint, 'cost'>[] {
   const signs = findings
     .filter(({ kind }) => kind === 'point')
-    .map(({ criterionId, text, verdict }) => ({
-      criterionId: criterionId ?? '',
-      text,
-      evidence: evidenceOf(verdict, calibration.point),
-      quote: verdict?.quote ?? null,
-      support: findSupport(text, passages),
-    }));
-  // A small model's single verdicts are noisy, but what it makes of the answer as a whole is less so.
-  const typical = mean(signs.map(({ evidence }) => evidence));
-  const relevance = Math.max(0, Math.min(1, (typical - RELEVANCE.none) / (RELEVANCE.full - RELEVANCE.none)));
+    .map(({ criterionId, text, verdict }) => {
+      const passage = verdict?.passage ?? null;
+      const evidence = evidenceOf(verdict, calibration.point);
+      // A yes that points at nothing is no yes.
+      return { criterionId, text, passage, evidence: passage === null ? Math.min(0, evidence) : evidence };
+    });
+  const cited = passages.filter((_, index) =>
+    signs.some(({ passage, evidence }) => passage === index && evidence > BEARS_ON_RUBRIC),
+  );
   const overall =
     WEIGHTS.bias +
-    WEIGHTS.allWords * mean(signs.map(({ support }) => support.share)) +
     WEIGHTS.detail * evidenceOn('detail', findings, calibration) +
-    WEIGHTS.substance * relevance * substanceOf(passages);
-  const trust = trustIn(calibration);
+    WEIGHTS.substance * substanceOf(cited);
+  const mostLean = isReliable(calibration.point) ? MOST_LEAN : Infinity;
 
-  return signs.map(({ criterionId, text, evidence, quote, support }) => {
-    const quoted = quote === null ? null : locateQuote(quote, passages);
-    const lean = overall + WEIGHTS.words * support.share;
-    // A yes that rests on words that the answer does not have is no yes.
-    const verdict = quote !== null && quoted === null ? Math.min(0, evidence) : evidence;
+  return signs.map(({ criterionId, text, passage, evidence }) => {
+    const words = WEIGHTS.noWords + WEIGHTS.words * supportFor(text, passages);
+    const isSaid = passage !== null && evidence + clamp(words, mostLean) > SAID;
     return {
-      criterionId,
+      criterionId: criterionId ?? '',
       text,
-      credit: sigmoid(
-        trust * (verdict + clamp(lean, MOST_LEAN)) +
-          (1 - trust) * (lean + WEIGHTS.standsOut * (verdict - typical)),
-      ),
-      passage: quoted ?? (support.share >= CITABLE_SHARE ? support.passage : null),
+      credit: sigmoid(evidence + clamp(words + overall, mostLean)),
+      isSaid,
+      passage: isSaid ? passage : null,
     };
   });
 }
@@ -105,11 +106,11 @@ function flawOf(
 ): Grade['flaw'] {
   if (flaw) return flaw;
   const sharesNoWords = findings.every(
-    ({ kind, text }) => kind !== 'point' || findSupport(text, passages).share < STRAY_SHARE,
+    ({ kind, text }) => kind !== 'point' || supportFor(text, passages) < STRAY_SHARE,
   );
   if (evidenceOn('topic', findings, calibration) <= OFF_TOPIC_EVIDENCE / (sharesNoWords ? 2 : 1))
     return 'off-topic';
-  return !isReliable(calibration) && isBuzzwords(passages) ? 'word-list' : null;
+  return !isReliable(calibration.point) && isBuzzwords(passages) ? 'word-list' : null;
 }
 
 /** Scores an answer from the model's verdicts. Pure: the same findings always give the same grade. */
@@ -132,6 +133,7 @@ export function gradeAnswer(
       return {
         ...point,
         credit,
+        isSaid: point.isSaid && !isVoid && !flaw,
         passage: isVoid || flaw || concern?.isPlaced === false ? null : point.passage,
         cost: (100 * weight * (1 - credit)) / own.length,
       };

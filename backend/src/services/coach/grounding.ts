@@ -67,28 +67,6 @@ function keepsItsUnit(claims: Claim[], index: number, said: Claim[]): boolean {
   );
 }
 
-const MOST_SKIPPED = 1;
-
-/**
- * Whether each clause keeps its words in the user's order, with little cut from between them. Cutting and
- * reordering can change who did what, and only a reliable model can be left to do it.
- */
-export function keepsWordOrder(sentence: string, passages: readonly string[]): boolean {
-  const said = contentWordsOf(passages.join(' '));
-  return sentence.split(/[,;:]|\b(?:and|but|so|because)\b/).every((clause) => {
-    const words = contentWordsOf(clause).filter((word) => includesWord(said, word));
-    return words
-      .slice(1)
-      .every((word, index) =>
-        said.some(
-          (before, at) =>
-            isSameWord(before, words[index] ?? '') &&
-            includesWord(said.slice(at + 1, at + 2 + MOST_SKIPPED), word),
-        ),
-      );
-  });
-}
-
 /** Whether one sentence of a rewrite states only what its sources do. */
 export function groundingOf(sentence: string, { passages, steps, prompt }: Sources): Grounding {
   const spoken = withoutBlanks(sentence);

@@ -2,7 +2,7 @@ import { connectChatServer } from '../models/chat-server';
 import { CACHE_DIRECTORY, loadEmbedded, type LoadOptions } from '../models/embedded';
 import { cachedCalibration, calibrate, SPOKEN } from './calibration';
 import type { Grader } from './judge';
-import { readingOf } from './prompts';
+import { editingOf, readingOf, REMARK_READING } from './prompts';
 
 export interface ModelSettings {
   model?: string | undefined;
@@ -22,12 +22,13 @@ export async function loadGrader(settings: ModelSettings, options: LoadOptions):
   const engine = await loadEmbedded(model, options);
   try {
     const calibration = await cachedCalibration(CACHE_DIRECTORY, engine.modelId, () => {
-      options.report('Calibrating the model. This happens once, and takes a minute or two without a GPU.');
+      options.report('Calibrating the model. This happens once, and takes a few minutes without a GPU.');
       options.onStatus('Loading the model: calibrating it, once.');
       return calibrate(engine, options.signal);
     });
-    // Reads the prompt's fixed opening now, so that the first review does not pay for it.
-    await engine.ask(readingOf('', []), ['Ready?'], options.signal);
+    // Reads the prompts' fixed openings now, so that the first review does not pay for them.
+    for (const reading of [REMARK_READING, editingOf(['A']), readingOf('', [])])
+      await engine.ask(reading, [], options.signal);
     return { engine, calibration };
   } catch (error) {
     await engine.close();

@@ -1,6 +1,7 @@
 import type { Feedback } from '@nursing/shared/review';
 import { describeConcern, whatToImprove, whatWorked } from './advice';
 import type { Submission } from './coach';
+import { fitsIn } from './excerpt';
 import { gradeAnswer } from './grade';
 import { type Grader, judgeAnswer, type Limits } from './judge';
 import { rewriteAnswer } from './rewrite';
@@ -17,7 +18,7 @@ export async function reviewAnswer(
     score: grade.score,
     criterionScores: grade.criterionScores,
     worked: whatWorked(submission.rubric, grade),
-    improve: whatToImprove(submission, grade),
+    improve: whatToImprove(submission, grade, !fitsIn(grade.passages, grader.engine.mostWords)),
     rewrite: await rewriteAnswer(grader, submission, grade, options),
     safetyConcern: describeConcern(grade),
   };

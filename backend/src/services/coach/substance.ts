@@ -12,7 +12,7 @@ const EMPTY = senses(`
   professional proactive robust seamless innovative collaboration communication teamwork advocacy accountability
   critical judgment quality world class standard mindset resilience lens paradigm alignment stakeholder`);
 const VAGUE =
-  /\b(?:always|usually|important|i (?:just|think|feel|believe|guess|try)|a lot|stuff|probably|hope\w*|kind of|(?:people|every(?:body|one)) (?:is|are|has|have))\b/g;
+  /\b(?:always|usually|important|i (?:just|think|feel|believe|guess|try)|a lot|stuff|would probably|hope\w*|kind of|(?:people|every(?:body|one)) (?:is|are|has|have))\b/g;
 
 /** Distinct concrete words at which an answer has room for a whole rubric. More earns nothing. */
 const ENOUGH_WORDS = 45;
@@ -29,6 +29,17 @@ export function substanceOf(passages: readonly string[]): number {
   const vague = wordsOf(text).join(' ').match(VAGUE)?.length ?? 0;
   return Math.max(0, Math.min(1, concrete.size / ENOUGH_WORDS) - VAGUENESS_WEIGHT * vague);
 }
+
+const STALLING =
+  /\b(?:(?:good|great|tough|hard) (?:question|one)$|(?:not|never) (?:really )?think of|nothing (?:really )?comes to mind|hard to (?:pick|say|think)|not big on|knock on wood)\b/;
+const FILLER_SUBSTANCE = 0.1;
+
+export const isVague = (passage: string): boolean => wordsOf(passage).join(' ').search(VAGUE) >= 0;
+
+/** A passage that stalls, or that generalises and says little else. */
+export const isFiller = (passage: string): boolean =>
+  STALLING.test(wordsOf(passage).join(' ')) ||
+  (isVague(passage) && substanceOf([passage]) <= FILLER_SUBSTANCE);
 
 const BUZZ = { mostGrammar: 0.4, leastEmpty: 0.2 };
 

@@ -1,12 +1,6 @@
 import { RELATED, SPEAKING_VERBS } from './vocabulary';
 import { claimsOf } from './claims';
-import { contentWordsOf, includesWord, senseOf, shareIn, wordsOf } from './words';
-
-/** The passage that shares most with a rubric line, and the share of that line's words that it has. */
-export interface Support {
-  passage: number | null;
-  share: number;
-}
+import { contentWordsOf, includesWord, senseOf, wordsOf } from './words';
 
 const RELATED_SENSES = new Map(
   RELATED.map(([word = '', ...related]) => [senseOf(word), new Set(related.map(senseOf))]),
@@ -17,7 +11,6 @@ const COMMON = new Set(
   ['patient', 'nurse', 'care', 'work', 'time', 'one', 'make', 'take', 'right'].map(senseOf),
 );
 const COMMON_WEIGHT = 0.3;
-const LEAST_QUOTED = 0.8;
 
 function keyWordsOf(line: string): string[] {
   const words = contentWordsOf(line);
@@ -37,28 +30,14 @@ function coverage(keyWords: string[], words: string[]): number {
   return found / Math.max(1, total);
 }
 
-/** Words that a passage denies ("I wouldn't hide it") do not count, unless the line is itself a denial. */
-export function findSupport(line: string, passages: readonly string[]): Support {
+/**
+ * The greatest share of a rubric line's words that one passage has. Words that a passage denies ("I wouldn't hide
+ * it") do not count, unless the line is itself a denial.
+ */
+export function supportFor(line: string, passages: readonly string[]): number {
   const keyWords = keyWordsOf(line);
   const lineDenies = claimsOf(line).some(({ isDenied }) => isDenied);
-  return passages.reduce<Support>(
-    (best, passage, index) => {
-      const words = claimsOf(passage).flatMap(({ word, isDenied }) =>
-        isDenied && !lineDenies ? [] : [word],
-      );
-      const share = coverage(keyWords, words);
-      return share > best.share ? { passage: index, share } : best;
-    },
-    { passage: null, share: 0 },
-  );
-}
-
-/** The passage that a model's quotation comes from, or null if the answer does not have it. */
-export function locateQuote(quote: string, passages: readonly string[]): number | null {
-  const words = wordsOf(quote);
-  if (shareIn(words, wordsOf(passages.join(' '))) < LEAST_QUOTED) return null;
-  const exact = passages.findIndex((passage) => wordsOf(passage).join(' ').includes(words.join(' ')));
-  if (exact >= 0) return exact;
-  const shares = passages.map((passage) => shareIn(words, wordsOf(passage)));
-  return shares.indexOf(Math.max(...shares));
+  const wordsIn = (passage: string): string[] =>
+    claimsOf(passage).flatMap(({ word, isDenied }) => (isDenied && !lineDenies ? [] : [word]));
+  return Math.max(0, ...passages.map((passage) => coverage(keyWords, wordsIn(passage))));
 }

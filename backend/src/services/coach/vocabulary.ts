@@ -23,7 +23,7 @@ export const FUNCTION_WORDS = new Set([
 /** Words that a rewrite may add to join the user's sentences: none can state a fact. */
 export const LINKING_WORDS = list(`
   first next finally afterward meanwhile however therefore example instance reason mean make made sure ensure
-  need want think believe important matter start begin began take took keep try use part point time approach`);
+  important matter start begin began take took keep try use part point time approach`);
 
 /** Ways to say one thing. A rewrite may swap within a line, so only true equivalents belong here. */
 export const EQUIVALENTS = `

@@ -13,7 +13,7 @@ export interface ChatServer {
 const LANES = 8;
 /** Room for a model that reasons before it replies. */
 const THINKING_TOKENS = 3000;
-const TOKENS_PER_VERDICT = 50;
+const TOKENS_PER_VERDICT = 40;
 /** Only a backstop: a review's own signal ends a request sooner. */
 const REQUEST_TIMEOUT_MS = 300_000;
 const HEALTH_TIMEOUT_MS = 3000;
@@ -34,7 +34,7 @@ const closed = (properties: Record<string, unknown>): Record<string, unknown> =>
 
 const VERDICT_SCHEMA = closed({
   number: { type: 'integer' },
-  quote: { type: 'string' },
+  sentence: { type: 'integer' },
   verdict: { type: 'string', enum: [...LOG_ODDS.keys()] },
 });
 
@@ -49,18 +49,19 @@ const verdictsTask = (questions: readonly string[], guidance = ''): string =>
   [
     `Work through these ${questions.length} checks. Judge meaning, not wording, spelling or punctuation. ${guidance}`,
     ...questions.map((question, index) => `${index + 1}. ${question.replace(/\s+/g, ' ')}`),
-    'Reply with JSON only, one field for each check: {"check1":{"number":1,"quote":"...","verdict":"yes"},"check2":...}',
-    '"quote" is up to eight words copied from the answer that decide the check, or "" if there are none.',
+    'Reply with JSON only, one field for each check: {"check1":{"number":1,"sentence":2,"verdict":"yes"},"check2":...}',
+    '"sentence" is the number of the sentence that decides the check, or 0 if none does.',
     '"verdict" is "yes", "no", or "partly" when the answer only gestures at it.',
   ].join('\n');
 
-function readVerdicts(reply: string, count: number): Verdict[] {
+function readVerdicts(reply: string, count: number, passages = 0): Verdict[] {
   const entries = objectsByKey(reply, 'number');
   return Array.from({ length: count }, (_, index) => {
-    const { verdict, quote } = entries.get(String(index + 1)) ?? {};
+    const { verdict, sentence } = entries.get(String(index + 1)) ?? {};
     const logOdds = LOG_ODDS.get(String(verdict).trim().toLowerCase());
     if (logOdds === undefined) throw new ReviewError('malformed_reply', 'The model left a check unanswered.');
-    return { logOdds, quote: typeof quote === 'string' && quote ? quote : null };
+    const passage = Number(/\d+/.exec(String(sentence))) - 1;
+    return { logOdds, passage: passage >= 0 && passage < passages ? passage : null };
   });
 }
 
@@ -137,7 +138,7 @@ export function connectChatServer({ url, name, key }: ChatServer): Engine {
         },
         signal,
       );
-      return readVerdicts(reply, questions.length);
+      return readVerdicts(reply, questions.length, reading.passages);
     },
     write: (reading, { task, maxTokens }, signal) =>
       complete(reading, task, { max_tokens: maxTokens + THINKING_TOKENS }, signal),

@@ -1,5 +1,5 @@
 export interface Machine {
-  threads: number;
+  cores: number;
   /** Memory of a Metal or CUDA device; 0 without one. */
   gpuBytes: number;
 }
@@ -11,22 +11,22 @@ export interface ModelChoice {
 }
 
 const ROOMY_GPU_BYTES = 6 * 1024 ** 3;
-const ENOUGH_THREADS = 4;
+const ENOUGH_CORES = 4;
 
 /** The best open-weights model that this machine can be expected to run inside a review's deadline. */
-export function defaultModel({ threads, gpuBytes }: Machine): ModelChoice {
+export function defaultModel({ cores, gpuBytes }: Machine): ModelChoice {
   if (gpuBytes >= ROOMY_GPU_BYTES)
     return {
       uri: 'hf:unsloth/Qwen3-4B-Instruct-2507-GGUF/Qwen3-4B-Instruct-2507-Q4_K_M.gguf',
       notice: 'The coach runs Qwen3 4B on the GPU.',
     };
-  if (threads >= ENOUGH_THREADS)
+  if (cores >= ENOUGH_CORES)
     return {
-      uri: 'hf:unsloth/Qwen3-1.7B-GGUF/Qwen3-1.7B-Q4_K_M.gguf',
-      notice: 'The coach runs Qwen3 1.7B.',
+      uri: 'hf:ggml-org/SmolLM3-3B-GGUF/SmolLM3-Q4_K_M.gguf',
+      notice: 'The coach runs SmolLM3 3B.',
     };
   return {
     uri: 'hf:Qwen/Qwen2.5-1.5B-Instruct-GGUF/qwen2.5-1.5b-instruct-q4_0.gguf',
-    notice: `With fewer than ${ENOUGH_THREADS} cores the coach steps down to Qwen2.5 1.5B. Expect rougher grades, and timeouts on long answers.`,
+    notice: `With fewer than ${ENOUGH_CORES} cores the coach steps down to Qwen2.5 1.5B. Expect rougher grades, and timeouts on long answers.`,
   };
 }

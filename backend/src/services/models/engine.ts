@@ -6,14 +6,18 @@ export interface Reading {
   /** Worked examples for a small model. An engine that cannot cache them leaves them out. */
   examples?: readonly { request: string; reply: string }[];
   material: string;
+  /** How many passages the material has, numbered from [1], for a verdict to point at. */
+  passages?: number;
+  /** The examples' words for yes and no, where they are not Yes and No. */
+  labels?: readonly [yes: string, no: string];
 }
 
 /** The reply to one yes-or-no question. */
 export interface Verdict {
   /** ln(P(yes) / P(no)), before calibration. */
   logOdds: number;
-  /** The words of the material that the model points at, where the engine can afford to ask. */
-  quote: string | null;
+  /** The passage, from 0, that comes closest to making it a yes. */
+  passage: number | null;
 }
 
 export interface WritingTask {
@@ -29,6 +33,8 @@ export interface WritingTask {
 export interface Engine {
   /** How many reviews it can work on at once. */
   readonly lanes: number;
+  /** The longest answer that it can read and check inside the deadline, where that is a limit. */
+  readonly mostWords?: number;
   ask(reading: Reading, questions: readonly string[], signal: AbortSignal): Promise<Verdict[]>;
   write(reading: Reading, task: WritingTask, signal: AbortSignal): Promise<string>;
   /** Why it cannot serve just now, or null. */

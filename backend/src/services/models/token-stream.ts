@@ -1,4 +1,4 @@
-import type { LlamaContextSequence, Token } from 'node-llama-cpp';
+import type { ControlledEvaluateInputItem, LlamaContextSequence, Token } from 'node-llama-cpp';
 
 /** Tokens read between looks at the abort signal: about a second's work on a small CPU. */
 const READ_STEP = 64;
@@ -21,21 +21,29 @@ export async function readUpTo(
   }
 }
 
-/** The logits of `candidates` as the token after `tokens`. */
-export async function nextLogits(
+/** Tokens to read, and the candidates for the token after them. */
+export interface Probe {
+  tokens: Token[];
+  candidates: Token[];
+}
+
+/** Reads the probes one after another behind `start`, in one batch, and returns each one's logits. */
+export async function logitsAfter(
   sequence: LlamaContextSequence,
-  tokens: Token[],
-  candidates: Token[],
+  start: Token[],
+  probes: Probe[],
   signal: AbortSignal,
-): Promise<Map<Token, number>> {
-  const held = sequence.compareContextTokens(tokens.slice(0, -1)).firstDifferentIndex;
-  await readUpTo(sequence, tokens.slice(0, Math.max(held, tokens.length - READ_STEP)), signal);
-  const rest = tokens.slice(sequence.nextTokenIndex);
-  const generateNext = { logits: { filter: { tokens: candidates } } };
-  const outputs = await sequence.controlledEvaluate(
-    rest.map((token, index) => (index === rest.length - 1 ? [token, { generateNext }] : token)),
+): Promise<Map<Token, number>[]> {
+  signal.throwIfAborted();
+  await sequence.adaptStateToTokens([...start, ...(probes[0]?.tokens.slice(0, -1) ?? [])], false);
+  const inputs = probes.flatMap(({ tokens, candidates }) =>
+    tokens.map((token, index): ControlledEvaluateInputItem => {
+      const logits = { filter: { tokens: candidates } };
+      return index === tokens.length - 1 ? [token, { generateNext: { logits } }] : token;
+    }),
   );
-  return outputs.at(-1)?.next.logits ?? new Map();
+  const outputs = await sequence.controlledEvaluate([...start, ...inputs].slice(sequence.nextTokenIndex));
+  return outputs.flatMap((output) => output?.next.logits ?? []);
 }
 
 /** What followed the longest earlier run that matches the end of `tokens`. A rewrite often repeats its source. */

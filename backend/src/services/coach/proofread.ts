@@ -1,0 +1,68 @@
+import { diffArrays } from 'diff';
+import { distance } from 'fastest-levenshtein';
+import { countWords } from '@nursing/shared/text';
+import LEARNT from '../../../assets/wording.json';
+import type { Grader, Limits } from './judge';
+import { splitPassages } from './passages';
+import { tidy } from './phrasing';
+import { editingOf } from './prompts';
+import { NEGATIONS } from './vocabulary';
+import { isNumber, lowerFirst, upperFirst, wordsOf } from './words';
+import { hasTimeToRead, writeInTime } from './writing';
+
+const KNOWN_WORDS = new Set(LEARNT.words);
+const WHOLE_SENTENCE = /^\W*[\p{Lu}\p{N}].*[.!?]\W?$/su;
+const SENTENCE_END = /[.!?]["'”’)]?$/;
+const FILLER_RUN =
+  /^(?:(?:u+[mh]+|like|so|and|well|okay|yeah|just|really|honestly|(?:kind|sort) of|you know|i (?:guess|mean)) ?)+$/;
+
+const isKnown = (text: string): boolean =>
+  wordsOf(text).every((word) => KNOWN_WORDS.has(word) || isNumber(word));
+
+/** Whether a passage looks dictated or misspelt. A rare word costs only a needless reading. */
+export const isRough = (passage: string): boolean => !WHOLE_SENTENCE.test(passage) || !isKnown(passage);
+
+/** A word without its case or punctuation. Inside a number, punctuation is part of the fact. */
+const bare = (token: string): string =>
+  token.toLowerCase().replace(/(?<!\d)[^\p{L}\p{N}]|[^\p{L}\p{N}](?!\d)/gu, '');
+
+function isSameOrRespelt(said: string, written: string): boolean {
+  const [one, other] = [bare(said), bare(written)];
+  if (one === other) return true;
+  const couldBeFact = (word: string): boolean => isNumber(word) || NEGATIONS.has(word);
+  return (
+    distance(one, other) <= Math.min(3, Math.floor(other.length / 2.3)) &&
+    one[0] === other[0] &&
+    !couldBeFact(one) &&
+    !wordsOf(written).some(couldBeFact) &&
+    !isKnown(said) &&
+    isKnown(written)
+  );
+}
+
+/** The user's words in the user's order, with the model's punctuation, spelling and cuts of filler, and nothing else of its. */
+export function applyProofs(said: string, proofs: string): string {
+  const split = (text: string): string[] => text.match(/\S+/g) ?? [];
+  const marked = split(proofs.replace(/[[\]*_`]/g, ''));
+  const words: string[] = [];
+  let at = 0;
+  for (const { value, added, removed } of diffArrays(split(said), marked, { comparator: isSameOrRespelt })) {
+    const isFiller = removed && FILLER_RUN.test(value.map(bare).join(' '));
+    for (const [index, word] of (added || isFiller ? [] : value).entries()) {
+      const beganSentence = !removed && SENTENCE_END.test(marked[at + index - 1] ?? '.');
+      if (SENTENCE_END.test(words.at(-1) ?? '.')) words.push(upperFirst(word));
+      else words.push(beganSentence ? lowerFirst(word) : word);
+    }
+    if (!removed) at += value.length;
+  }
+  return words.join(' ');
+}
+
+/** The passages as sentences. What the model has no time for stays as the user said it. */
+export async function proofread(grader: Grader, passages: string[], limits: Limits): Promise<string[]> {
+  const said = passages.join(' ');
+  const words = countWords(said);
+  if (!hasTimeToRead(words, limits)) return passages.map(tidy).filter(Boolean);
+  const { text } = await writeInTime(grader, editingOf(passages), '', words, limits);
+  return splitPassages(applyProofs(said, text)).map(tidy).filter(Boolean);
+}
