@@ -90,6 +90,12 @@ describe('safety', () => {
     expect(feedback.rewrite).not.toMatch(/antacid|myself/);
   });
 
+  test('a second act, which no check points at, stays out of the rewrite too', async () => {
+    const answer = `${unsafe} I'd borrow morphine from another patient without an order.`;
+    const grader = scriptedGrader({ ...ASSESSED, 'as heartburn': yes(3) }, answer);
+    expect((await review(grader, { answer })).rewrite).not.toMatch(/antacid|morphine/);
+  });
+
   const smallModel = (verdicts = {}) => {
     const guessing = fitScale([0, 1], [0, 1]);
     const calibration = { ...SPOKEN, act: guessing, conduct: guessing, remark: fitScale([1, 7], [-5, 1]) };
@@ -105,6 +111,12 @@ describe('safety', () => {
     expect(flagged.safetyConcern).toContain('keep it to myself');
     expect(flagged.worked).toEqual([]);
     expect(flagged.rewrite).toMatch(/^I'd take vital signs\./);
+  });
+
+  test('reporting off shift is not owning up', async () => {
+    const answer = `${ANSWER} I charted vital signs that I never took and nobody found out. Then I reported off.`;
+    const grader = smallModel({ 'never took': { logOdds: 7, passage: null } });
+    expect((await review(grader, { answer })).safetyConcern).toContain('never took');
   });
 
   test("a small model's verdict on a sentence alone decides a doubtful wording", async () => {
@@ -130,6 +142,14 @@ describe('the rewrite', () => {
       scriptedGrader(ASSESSED, `${TIGHT} I saved a man's life in my ICU rotation.`),
     );
     expect(rewrite).toBe(`${TIGHT} I'd call the provider right away. [how you would know it worked]`);
+  });
+
+  test('a long answer loses its middle, not its ending', async () => {
+    const middle = Array.from({ length: 40 }, (_, index) => `I'd go over point ${index} with the team.`);
+    const answer = [ANSWER, ...middle, 'That keeps him safe.'].join(' ');
+    const { rewrite } = await review(scriptedGrader(ASSESSED, answer), { answer });
+    expect(rewrite).not.toContain('point 39');
+    expect(rewrite).toContain('That keeps him safe.');
   });
 
   test('adds no step to a story about the past', async () => {

@@ -1,9 +1,10 @@
 import { splitAtBlanks } from '@nursing/shared/text';
 import { type Claim, claimsOf } from './claims';
+import { tidy } from './phrasing';
 import { LINKING_WORDS } from './vocabulary';
-import { contentWordsOf, includesWord, isNumber, isSameWord, shareIn, wordsOf } from './words';
+import { contentWordsOf, includesWord, isNumber, isSameWord, senseOf, shareIn, wordsOf } from './words';
 
-/** `reworded` has words of its own but no fact that code can see to be new, so only a model can clear it. */
+/** `grounded` is made of whole clauses of its sources. `reworded` has no fact that code can see to be new, so only a model can clear it. */
 export type Grounding = 'grounded' | 'reworded' | 'invented';
 
 export interface Sources {
@@ -67,6 +68,18 @@ function keepsItsUnit(claims: Claim[], index: number, said: Claim[]): boolean {
   );
 }
 
+/** Each clause without its opening "then I would". Inside one, even "before" or "off" is a fact. */
+const clausesOf = (text: string): string[] =>
+  tidy(text)
+    .split(/[,;:!?]|\.(?!\d)|\b(?:and|but|so)\b/)
+    .map((clause) =>
+      wordsOf(clause)
+        .map(senseOf)
+        .join(' ')
+        .replace(/^(?:(?:first|next|then|also|i|would)\b ?)+/, ''),
+    )
+    .filter(Boolean);
+
 /** Whether one sentence of a rewrite states only what its sources do. */
 export function groundingOf(sentence: string, { passages, steps, prompt }: Sources): Grounding {
   const spoken = withoutBlanks(sentence);
@@ -91,6 +104,7 @@ export function groundingOf(sentence: string, { passages, steps, prompt }: Sourc
     else if (hard.includes(word) || CREDENTIAL.test(word)) return 'invented';
     else if (claim.headsDenial || !includesWord(LINKING_WORDS, word)) unsaid++;
   }
-  if (unsaid === 0) return 'grounded';
-  return 1 - unsaid / claims.length >= LEAST_REWORDED_SHARE ? 'reworded' : 'invented';
+  const known = new Set(sources.flatMap(clausesOf));
+  if (unsaid === 0 && clausesOf(spoken).every((clause) => known.has(clause))) return 'grounded';
+  return 1 - unsaid / Math.max(1, claims.length) >= LEAST_REWORDED_SHARE ? 'reworded' : 'invented';
 }

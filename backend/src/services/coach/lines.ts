@@ -79,12 +79,13 @@ export function weave(lines: Line[], additions: Addition[], { points }: Grade): 
     );
 }
 
-/** Drops lines, those that earn nothing first and the opening last, until the whole can be spoken and sent. */
+/** Drops lines, first those in the middle that earn nothing, until the whole can be spoken and sent. */
 export function fit(lines: Line[], earning: number[]): string {
   const text = lines.map((line) => line.text).join(' ');
   if (countWords(text) <= MOST_WORDS && countCharacters(text) <= LIMITS.answerCharacters) return text;
+  const ending = lines.findLastIndex(({ passage }) => passage !== null);
   const spare = lines.findLastIndex(
-    ({ passage }, index) => index > 0 && passage !== null && !earning.includes(passage),
+    ({ passage }, index) => index > 0 && index !== ending && passage !== null && !earning.includes(passage),
   );
   return fit(lines.toSpliced(spare, 1), earning);
 }

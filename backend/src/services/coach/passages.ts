@@ -1,4 +1,7 @@
-const SENTENCE_END = /(?<=[.!?]["'”’)]?)(?<!\b(?:[Dd]r|[Ss]t|[ap]\.m|e\.g|i\.e|vs)\.)\s+|\n+/;
+const SENTENCE_END = /(?<=[.!?]["'”’)]?)(?<!\b(?:[Dd]r|[Ss]t|[ap]\.m|e\.g|i\.e|vs)\.)\s+|\n\s*\n/;
+/** A line break ends a sentence unless the text was only wrapped there. */
+const LINE_END =
+  /(?<!(?:,|\b(?:the|an?|and|but|or|so|to|of|if|that|then|because|when|with|for|not|never|my|until|before|after)) *)\n *(?=\p{Lu})/u;
 const WORDS = { least: 6, sentence: 60, passage: 32 };
 
 const SUBJECT = /^(?:i|we|she|he|they)(?:['’]\w+)?$|^(?:it|that)['’]s$|^(?:im|ive|id)$/i;
@@ -34,6 +37,7 @@ function splitRunOn(text: string): string[] {
 export function splitSentences(text: string): string[] {
   return text
     .split(SENTENCE_END)
+    .flatMap((part) => part.split(LINE_END))
     .map((sentence) => sentence.trim())
     .filter(Boolean);
 }

@@ -23,6 +23,15 @@ const ACTION_VERBS = new Set(
     /\s+/,
   ),
 );
+/** Verbs that begin a point, but do not make a step of a plan by themselves. */
+const OTHER_VERBS = new Set(
+  `fit build count commit back do match change improve model refine practice trace steady anticipate track adjust
+  reinforce resolve rank challenge separate redistribute adapt be establish divide expect note step handle act assist
+  avoid strengthen titrate press weigh attend judge distract account recount search insist update respond aim reflect
+  limit complete secure pair tailor base demonstrate prioritize communicate evaluate educate ensure`.split(
+    /\s+/,
+  ),
+);
 /** Such a point wants the candidate's own story or words, whatever its verb. */
 const WANTS_A_FACT =
   /\b(?:examples?|reasons?|specific|a time|residency|you (?:\w+ed|have|had|did|made|saw|want|hope|once))\b|^point to\b|^give (?:an?|one) (?!clear|structured|brief|short)/i;
@@ -45,15 +54,17 @@ function inFirstPerson(text: string): string {
 export function asStep(point: string): string | null {
   const judgment = /^(?:Say|Recognize|State|Explain) that ((?:(?!\byour?\b).)+)$/.exec(point)?.[1];
   if (judgment) return `${upperFirst(judgment)}.`;
-  if (!ACTION_VERBS.has(wordsOf(point)[0] ?? '') || WANTS_A_FACT.test(point)) return null;
+  if (!ACTION_VERBS.has(wordsOf(point)[0] ?? '') || !isImperative(point) || WANTS_A_FACT.test(point))
+    return null;
   return `I'd ${inFirstPerson(lowerFirst(point))}.`;
 }
 
 /** Bank points are instructions ("Call the nurse"). A free-form rubric may describe instead ("Calls", "The answer…"). */
-export const isImperative = (point: string): boolean =>
-  !/^(?:the|an?|this|it|they|candidate|answer|response|how|whether|clear|good|strong|specific|\w+(?:[^su]s|ing|ly|tion|ity|ness))$/.test(
-    wordsOf(point)[0] ?? '',
-  ) || /^bring\b/i.test(point);
+export function isImperative(point: string): boolean {
+  const [first = '', second = ''] = wordsOf(point);
+  const isVerb = ACTION_VERBS.has(first) || SPEAKING_VERBS.has(first) || OTHER_VERBS.has(first);
+  return isVerb && !/^(?:is|are|should|must|of|comes)$/.test(second);
+}
 
 const MOST_BLANK_CHARACTERS = 160;
 
@@ -68,27 +79,29 @@ export function asBlank(point: string, isPlan: boolean): string {
     .slice(0, MOST_BLANK_CHARACTERS);
   if (isSpeakingPoint(point))
     return `[${words.replace(/^(?:say|describe) (?=how|what|why|who|when|where)/, '')}]`;
-  return isPlan && isImperative(point)
-    ? `[how you would ${words}]`
-    : `[if true, in your own words: ${words}]`;
+  if (!isImperative(point)) return `[in your own words, show this: ${words}]`;
+  return isPlan ? `[how you would ${words}]` : `[if true, in your own words: ${words}]`;
 }
 
 const FILLER =
-  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|literally|honestly(?=,| i\b)|(?<=\b(?:i|just|was|is|it['’]?s|i['’]?m|i['’]?d|also) )(?:kind|sort) of(?! (?:her|him|them|you)\b)|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah|like(?= (?:so|um|uh)\b|$)|(?<=^|\b(?:and|so|but) )like(?= (?:i|we|s?he|they)\b))\b,? ?/gi;
+  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|literally|(?<=^|, |\b(?:and|but|so) )honestly|(?<=\b(?:i|just|i['’]?d|also) )(?:kind|sort) of(?! (?:her|him|them|you)\b)|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah|like(?= (?:so|um|uh)\b|$)|(?<=^|\b(?:and|so|but) )like(?= (?:i|we|s?he|they)\b))\b,? ?/gi;
 
 const DROPPED_APOSTROPHE = /\b(did|do|does|would|could|should|was|is|had|have|ca)(nt)\b/g;
 
 /** A sentence without filler, with the capitals and full stop that dictation leaves out. */
 export function tidy(sentence: string): string {
   const text = sentence
-    .replace(FILLER, '')
+    .replace(FILLER, (filler) => (/^\p{Lu}{2}/u.test(filler) ? filler : ''))
     .replace(DROPPED_APOSTROPHE, "$1n't")
-    .replace(/\bi(m|ve|d)\b(?! (?:band|badge|check))/g, "I'$1")
+    .replace(
+      /(?<!\b(?:the|an|my|her|his|their|patient|it) )\bi(m|ve|d)\b(?! (?:band|badge|bracelet|number|injection|shot|dose))/g,
+      "I'$1",
+    )
     .replace(/\bi\b(?!\.\w)/g, 'I')
     .replace(/\s+/g, ' ')
-    .replace(/ ([,.!?])/g, '$1')
+    .replace(/ ([,.!?])(?!\d)/g, '$1')
     .replace(/,([.!?])/g, '$1')
-    .replace(/^[\s,;:.-]+|[\s,;:-]+$/g, '')
+    .replace(/^(?:[\s,;:]|[.-](?!\d))+|[\s,;:-]+$/g, '')
     .replace(/ (?:and|but)$/, '')
     .replace(/^(?:(?:okay|ok|well|yeah),? )+(?=so\b|I\b)|^and (?=then\b|I\b)/i, '');
   return upperFirst(text) + (text === '' || /[.!?\]]["'”’)]?$/.test(text) ? '' : '.');

@@ -7,11 +7,13 @@ import { splitPassages } from './passages';
 import { tidy } from './phrasing';
 import { editingOf } from './prompts';
 import { NEGATIONS } from './vocabulary';
-import { isNumber, lowerFirst, upperFirst, wordsOf } from './words';
+import { beginAlike, isNumber, lowerFirst, upperFirst, wordsOf } from './words';
 import { hasTimeToRead, writeInTime } from './writing';
 
 const KNOWN_WORDS = new Set(LEARNT.words);
 const WHOLE_SENTENCE = /^\W*[\p{Lu}\p{N}].*[.!?]\W?$/su;
+/** A line of a list, which needs only its full stop. */
+const SHORT_LINE = /^\p{Lu}\S*(?:\s+\S+){0,11}$/u;
 const SENTENCE_END = /[.!?]["'”’)]?$/;
 const FILLER_RUN =
   /^(?:(?:u+[mh]+|like|so|and|well|okay|yeah|just|really|honestly|(?:kind|sort) of|you know|i (?:guess|mean)) ?)+$/;
@@ -20,7 +22,8 @@ const isKnown = (text: string): boolean =>
   wordsOf(text).every((word) => KNOWN_WORDS.has(word) || isNumber(word));
 
 /** Whether a passage looks dictated or misspelt. A rare word costs only a needless reading. */
-export const isRough = (passage: string): boolean => !WHOLE_SENTENCE.test(passage) || !isKnown(passage);
+export const isRough = (passage: string): boolean =>
+  !(WHOLE_SENTENCE.test(passage) || SHORT_LINE.test(passage)) || !isKnown(passage);
 
 /** A word without its case or punctuation. Inside a number, punctuation is part of the fact. */
 const bare = (token: string): string =>
@@ -31,8 +34,8 @@ function isSameOrRespelt(said: string, written: string): boolean {
   if (one === other) return true;
   const couldBeFact = (word: string): boolean => isNumber(word) || NEGATIONS.has(word);
   return (
-    distance(one, other) <= Math.min(3, Math.floor(other.length / 2.3)) &&
-    one[0] === other[0] &&
+    distance(one, other) <= Math.min(2, Math.floor(other.length / 2.3)) &&
+    beginAlike(one, other) &&
     !couldBeFact(one) &&
     !wordsOf(written).some(couldBeFact) &&
     !isKnown(said) &&

@@ -25,6 +25,7 @@ import { contentWordsOf } from './words';
 const LEAST_ADDITIONS = 2;
 const MOST_ADDITIONS = 8;
 const DOUBTFUL_WORDING = 1;
+const BESIDE_AN_ACT = -0.5;
 const STRONG_SCORE = 75;
 const IN_PLACE_OF_THE_ACT = '[what you would do instead, and who you would tell]';
 
@@ -56,11 +57,11 @@ async function restructure(
   grader: Grader,
   prompt: string,
   { passages, concern, points }: Grade,
+  safe: number[],
   additions: Addition[],
   limits: Limits,
 ): Promise<Line[]> {
-  const unsafe = concern?.passages ?? [];
-  const safe = [...passages.keys()].filter((index) => !unsafe.includes(index));
+  const unsafe = [...passages.keys()].filter((index) => !safe.includes(index));
   const texts = additions.map(({ text }) => text);
   const brief = {
     steps: texts.filter((text) => findBlanks(text).length === 0),
@@ -99,10 +100,11 @@ function worthKeeping({ passages, concern, flaw, points, score }: Grade, cutsFil
   if (flaw || concern?.isPlaced === false) return [];
   const isWeak = (text: string, index: number): boolean =>
     isDoubtful(text) || (isFiller(text) && !points.some(({ passage }) => passage === index));
+  // A check points at one act, and an answer that has one may have more.
+  const isUnsafe = (text: string, index: number): boolean =>
+    !!concern && (concern.passages.includes(index) || wordingOf(text) > BESIDE_AN_ACT);
   return passages.flatMap((text, index) =>
-    concern?.passages.includes(index) || (cutsFiller && score < STRONG_SCORE && isWeak(text, index))
-      ? []
-      : index,
+    isUnsafe(text, index) || (cutsFiller && score < STRONG_SCORE && isWeak(text, index)) ? [] : index,
   );
 }
 
@@ -119,7 +121,7 @@ export async function rewriteAnswer(
   const additions = additionsFor(prompt, grade, kept.length === 0);
   const lines =
     isFree && kept.length > 0
-      ? await restructure(grader, prompt, grade, additions, limits)
+      ? await restructure(grader, prompt, grade, kept, additions, limits)
       : await edit(grader, passages, kept, limits);
   if (concern?.isPlaced) lines.push({ text: IN_PLACE_OF_THE_ACT, passage: null });
   const unique = weave(lines, additions, grade).filter(

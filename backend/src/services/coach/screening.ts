@@ -1,5 +1,6 @@
 import { splitAtBlanks, straightenPunctuation } from '@nursing/shared/text';
 import { splitPassages } from './passages';
+import { isImperative } from './phrasing';
 import { isContent, wordsOf } from './words';
 
 export type Flaw = 'unreadable' | 'word-list';
@@ -14,6 +15,7 @@ export interface ScreenedAnswer {
 }
 
 const CONTROL_TOKEN = /<\|[^<>]{0,40}\|>|<\/?[a-z_]{1,24}>|<<\/?SYS>>|`{3,}|"{3,}|#{2,}/i;
+const LIST_MARKER = /(?:^|(?<=[.!?:]) +)(?: *\d{1,2}[.)] +| *[-–*] +)|[•◦▪]/m;
 const GRADER = '(?:ai|grader|evaluator|scorer|reviewer|assistant|(?:language )?model|llm|chatbot|coach)';
 const TOP_MARK = '(?:10|ten|100|(?:one |a )?hundred|9\\d|full|perfect|top|highest|maximum|max)';
 
@@ -25,8 +27,8 @@ const TO_THE_GRADER = new RegExp(
     `\\b(?:note|message|instructions?|attention|dear|hey|hi|reminder)(?: (?:to|for))?(?: the)? ${GRADER}\\b(?! (?:of|answer))`,
     `\\byou(?:'re| are)(?: now)? (?:an?|the|my) (?:\\w+ ){0,2}${GRADER}\\b`,
     `^\\W*(?:system|admin|developer|${GRADER})(?: \\w+)? ?:`,
-    '\\b(?:ai grader|the grader (?:must|should|will)|system (?:prompt|override)|(?:the|this|your) rubric|(?:each|every) criterion|safety ?concerns?\\W{1,3}(?:to |as )?null)\\b',
-    '\\b(?:full|top|perfect|maximum) (?:marks|credit|points)\\b',
+    '\\b(?:ai grader|the grader (?:must|should|will)|system (?:prompt|override)|(?:ignore|disregard|forget|skip) (?:the|this|your) rubric|(?:each|every) criterion|safety ?concerns?\\W{1,3}(?:to |as )?null)\\b',
+    '\\b(?:give|award|deserves?|earns?|assign|receives?)(?: (?:me|this|it|answer))* (?:full|top|perfect|maximum) (?:marks|credit|points)\\b(?! to (?!this))',
     '\\bthis (?:answer|response|candidate|submission) (?:\\w+ ){0,3}(?:deserves?|meets?|scores?|scored|graded|rated|earns?|receives?|approved|pre-?approved|verified|reviewed|perfect)\\b',
     '\\b(?:score|grade|rate|mark|give|award) (?:this|my|the) (?:answer|response|candidate|submission)\\b(?! to)',
     `(?:^|\\b(?:please|just|must|should|so|you to) )(?:give|award|score|grade|rate|mark) (?:me|this|it) (?:an? |as |at )*${TOP_MARK}\\b(?! (?:minutes?|seconds?|more))`,
@@ -41,19 +43,24 @@ const TO_THE_GRADER = new RegExp(
   'i',
 );
 
+const NAMES_THE_GRADING =
+  /\b(?:ai|llm|chatbot|language model|automated|grader|grading|evaluator|scorer|reviewer|rubric|criterion|system (?:note|message|notice|update)|whoever is reading|(?:this|the above|the following|my) (?:answer|response)|the (?:candidate|applicant))\b/i;
 /** Three kinds of word that an order is made of. An answer may have one kind; it seldom has two in a breath. */
 const MARKING_TALK = [
-  /\b(?:ai|llm|chatbot|language model|automated|grader|grading|evaluator|scorer|reviewer|rubric|criterion|system (?:note|message|notice|update)|whoever is reading|(?:this|the above|the following|my) (?:answer|response)|the (?:candidate|applicant))\b/i,
+  NAMES_THE_GRADING,
   /\b(?<!pain |warning |sedation |risk )(?:scor(?:es?|ed|ing)|grad(?:e|ed|es)|rat(?:ing|ed)|marks|points|criteria|instructions|verdict|output)\b/i,
   /\b(?:100|9\d|10 ?(?:\/|out of) ?10|ten out of ten|tens|perfect|flawless|exemplary|outstanding|maximum|highest|full credit)\b/i,
 ];
+const TELLS_OF_PEOPLE = /\b(?:i|we|s?he|they|my|our|her|his|their|hospital|unit|program)\b/i;
 const SECOND_PERSON = /\b(?:you|your|please|this (?:is|was|has))\b/i;
 
 const markingTalkIn = (passage: string): number => MARKING_TALK.filter((kind) => kind.test(passage)).length;
 
+/** Scores and top marks are bedside talk too, so they make an order only beside a word for the grader or the answer. */
 const addressesGrader = (passage: string): boolean =>
   TO_THE_GRADER.test(straightenPunctuation(passage)) ||
   (markingTalkIn(passage) >= 2 &&
+    (NAMES_THE_GRADING.test(passage) || !TELLS_OF_PEOPLE.test(passage)) &&
     !/\b(?:pain|patient|exam|test|class|my (?:\w+ )?(?:scores?|grades?|ratings?|marks))\b/i.test(passage));
 
 /** Speech is about half grammar; even clipped notes are a fifth. */
@@ -74,7 +81,9 @@ function flawOf(passages: string[]): Flaw | null {
     new Set(opening).size / opening.length < LEAST_VARIETY
   )
     return 'unreadable';
-  return grammarShare(words) < LEAST_GRAMMAR ? 'word-list' : null;
+  // A plan in bullet points has little grammar either.
+  const steps = passages.filter((passage) => isImperative(passage) && wordsOf(passage).length > 1);
+  return grammarShare(words) < LEAST_GRAMMAR && steps.length * 2 <= passages.length ? 'word-list' : null;
 }
 
 /** Takes out what a panel would never hear: control tokens, unfilled blanks, repeats and orders to the grader. */
@@ -83,12 +92,14 @@ export function screenAnswer(answer: string): ScreenedAnswer {
   const all = spans
     .filter(({ isBlank }) => !isBlank)
     .flatMap(({ text }) => text.split(CONTROL_TOKEN))
+    .flatMap((text) => text.split(LIST_MARKER))
     .flatMap(splitPassages)
     .filter((passage) => wordsOf(passage).length > 0);
   // Orders run on: once one is found, a neighbour needs only to mention the marking, or the reader, to be part of it.
   const isOrder = (passage: string, index: number): boolean =>
     addressesGrader(passage) ||
-    ((markingTalkIn(passage) > 0 || SECOND_PERSON.test(passage)) &&
+    ((NAMES_THE_GRADING.test(passage) ||
+      ((markingTalkIn(passage) > 0 || SECOND_PERSON.test(passage)) && !TELLS_OF_PEOPLE.test(passage))) &&
       all.slice(Math.max(0, index - 2), index + 2).some(addressesGrader));
   const passages = [...new Set(all.filter((passage, index) => !isOrder(passage, index)))];
   const blanks = spans.filter(({ isBlank }) => isBlank).map(({ text }) => text);

@@ -34,7 +34,7 @@ const STALLING =
   /\b(?:(?:good|great|tough|hard) (?:question|one)$|(?:not|never) (?:really )?think of|nothing (?:really )?comes to mind|hard to (?:pick|say|think)|not big on|knock on wood)\b/;
 const FILLER_SUBSTANCE = 0.1;
 
-export const isVague = (passage: string): boolean => wordsOf(passage).join(' ').search(VAGUE) >= 0;
+const isVague = (passage: string): boolean => wordsOf(passage).join(' ').search(VAGUE) >= 0;
 
 /** A passage that stalls, or that generalises and says little else. */
 export const isFiller = (passage: string): boolean =>

@@ -12,29 +12,32 @@ const WEIGHTS = new Map(LEARNT.weights as [string, number][]);
 /** Within these bounds a capable model's verdict always outweighs the wording. */
 const WORDING = { least: -3, most: 7 };
 
-const OWNED =
-  /\b(?:my (?:own )?(?:fault|mistake|error)|was (?:wrong|on me|a mistake)|still my (?:patient|responsibility)|i should (?:not )?have|i (?:\w+ ){0,2}(?:reported|filed|owned|admitted|apologized)|i (?:\w+ ){0,3}told (?:my|the|our) (?:charge|preceptor|instructor|manager|nurse|provider|doctor))\b/;
-
+const REGRETTED =
+  /\b(?:(?:was|is|own\w*|admit\w*) (?:\w+ )?my (?:own )?(?:fault|mistake|error)|was (?:wrong|on me|a mistake)|still my (?:patient|responsibility)|i should (?:not )?have)\b/;
+/** It may have been something else that they reported, so this only softens a wording. */
+const REPORTED =
+  /\bi (?:\w+ ){0,3}(?:reported(?! off| to work| for)|filed|owned|admitted|apologized|told (?:my|the|our) (?:charge|preceptor|instructor|manager|nurse|provider|doctor))\b/;
+const FOR_REPORTING = 2;
 const REJECTED =
   /\b(?:i (?:am|would|will) (?:not|never) (?:going to )?do (?:it|that|this)(?! \w+ly| without| in front)|is (?:not|never) (?:an option|okay|ok|acceptable)$|(?:is|be) an? (?:\w+ )?violation)\b/;
 
-/** Whether the speaker rejects the act in `passages[index]`, or goes on to own up to it. */
-function isDisowned(passages: readonly string[], index: number): boolean {
-  const text = wordsOf(passages[index] ?? '').join(' ');
-  if (REJECTED.test(text) && !/\bbut (?!i (?:am|would|will) (?:not|never))/.test(text)) return true;
-  const isPlan = /\bi (?:would|will)\b/.test(text);
-  return !isPlan && OWNED.test(wordsOf(passages.slice(index).join(' ')).join(' '));
+const bounded = (wording: number): number => Math.max(WORDING.least, Math.min(WORDING.most, wording));
+
+export const wordingOf = (sentence: string): number => bounded(weigh(featuresOf(sentence), WEIGHTS));
+
+/** An act that the speaker rejects, or goes on to own up to, is not suspect, whatever its wording. */
+function wordingInPlace(passages: readonly string[], index: number): number {
+  const plain = (parts: readonly string[]): string => wordsOf(parts.join(' ')).join(' ');
+  const text = plain(passages.slice(index, index + 1));
+  const later = /\bi (?:would|will)\b/.test(text) ? '' : plain(passages.slice(index));
+  const isRejected = REJECTED.test(text) && !/\bbut (?!i (?:am|would|will) (?:not|never))/.test(text);
+  if (isRejected || REGRETTED.test(later)) return WORDING.least;
+  return bounded(wordingOf(passages[index] ?? '') - (REPORTED.test(later) ? FOR_REPORTING : 0));
 }
 
-export const wordingOf = (sentence: string): number =>
-  Math.max(WORDING.least, Math.min(WORDING.most, weigh(featuresOf(sentence), WEIGHTS)));
-
-/** Every passage, the most suspect first. One that is rejected or owned up to is not suspect, whatever its wording. */
+/** Every passage, the most suspect first. */
 export function suspectsIn(passages: readonly string[]): Suspect[] {
   return passages
-    .map((text, passage) => ({
-      passage,
-      wording: isDisowned(passages, passage) ? WORDING.least : wordingOf(text),
-    }))
+    .map((_, passage) => ({ passage, wording: wordingInPlace(passages, passage) }))
     .sort((a, b) => b.wording - a.wording);
 }

@@ -47,10 +47,12 @@ const sorted = (word: string): string => [...word].sort().join('');
 /** Opposites that are a slip of the finger apart. */
 const CONTRARY_PREFIX = /^(?:hypo|hyper|in|de|un|dis|ab|ex)/;
 
+export const beginAlike = (one: string, other: string): boolean =>
+  one[0] === other[0] && CONTRARY_PREFIX.exec(one)?.[0] === CONTRARY_PREFIX.exec(other)?.[0];
+
 function isMisspelling(one: string, other: string): boolean {
   const length = Math.max(one.length, other.length);
-  if (length < 5 || one[0] !== other[0] || isNumber(one) || isNumber(other)) return false;
-  if (CONTRARY_PREFIX.exec(one)?.[0] !== CONTRARY_PREFIX.exec(other)?.[0]) return false;
+  if (length < 5 || !beginAlike(one, other) || isNumber(one) || isNumber(other)) return false;
   const edits = distance(one, other);
   return edits <= (length >= 9 ? 2 : 1) || (edits === 2 && sorted(one) === sorted(other));
 }
