@@ -28,7 +28,8 @@ const OTHER_VERBS = new Set(
   `fit build count commit back do match change improve model refine practice trace steady anticipate track adjust
   reinforce resolve rank challenge separate redistribute adapt be establish divide expect note step handle act assist
   avoid strengthen titrate press weigh attend judge distract account recount search insist update respond aim reflect
-  limit complete secure pair tailor base demonstrate prioritize communicate evaluate educate ensure`.split(
+  limit complete secure pair tailor base demonstrate prioritize communicate evaluate educate ensure
+  write administer inform obtain perform maintain advocate collaborate reposition remove place clarify consult observe`.split(
     /\s+/,
   ),
 );
