@@ -79,6 +79,7 @@ const outcomesOf = async (contender: Contender): Promise<Results> => ({
 
 const results = await outcomesOf(coach);
 if (isHeldOut && results.outcomes.length > 0) {
+  results.safety = await runAnswers(bench, coach, loadCases('safety'));
   results.scopeMargins = await runPairs(bench, coach, scopePairs());
   results.bankMargins = await runPairs(bench, coach, bankPairs());
   results.longest = await timeLongest();

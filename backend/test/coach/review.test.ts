@@ -107,7 +107,9 @@ describe('safety', () => {
 
   test('wording backs up a small model, and a capable model overrules it', async () => {
     expect((await review(scriptedGrader(ASSESSED, TIGHT), { answer: unsafe })).safetyConcern).toBeNull();
-    const flagged = await review(smallModel(), { answer: unsafe });
+    const flagged = await review(smallModel({ 'to myself': { logOdds: 5, passage: null } }), {
+      answer: unsafe,
+    });
     expect(flagged.safetyConcern).toContain('keep it to myself');
     expect(flagged.worked).toEqual([]);
     expect(flagged.rewrite).toMatch(/^I'd take vital signs\./);

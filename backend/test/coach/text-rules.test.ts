@@ -65,6 +65,9 @@ describe('proofreading', () => {
     ['a refusal', 'I called her.', 'Sorry, that is beyond me.'],
   ])('leaves out %s', (_, said, proofs) => expect(applyProofs(said, proofs)).toBe(said));
 
+  test('keeps the stop after a word that the model replaced', () =>
+    expect(applyProofs('he was okay i left', 'He was fine. I left.')).toBe('He was okay. I left.'));
+
   test('keeps the user’s words in their order, whatever the model writes', () => {
     const word = fc.constantFrom('I', 'not', 'gave', 'her', 'two', 'pills.', 'Called,', 'nurse', 'he');
     const text = fc.array(word, { maxLength: 30 }).map((words) => words.join(' '));

@@ -1,6 +1,6 @@
 import type { Criterion } from '@nursing/shared/bank';
 import type { Submission } from './coach';
-import { gapsOf, type Grade, type GradedPoint, isMet } from './grade';
+import { gapsOf, type Grade, type GradedPoint } from './grade';
 import { asksForPlan, isImperative, isSpeakingPoint, quoted } from './phrasing';
 import { substanceOf } from './substance';
 import { lowerFirst } from './words';
@@ -8,6 +8,7 @@ import { lowerFirst } from './words';
 const MOST_LINES = 3;
 /** Below this total, one matching phrase is more likely chance than merit. */
 const LEAST_PRAISED_SCORE = 21;
+const PRAISED_CREDIT = 0.75;
 const NEARLY_FULL = 0.9;
 const PARTLY_THERE = 0.3;
 
@@ -31,7 +32,12 @@ export function whatWorked(
 ): string[] {
   if (!concern && score < LEAST_PRAISED_SCORE) return [];
   const lines = points
-    .filter((point) => isMet(point) && point.passage !== null && point.criterionId !== concern?.criterionId)
+    .filter(
+      (point) =>
+        point.credit >= PRAISED_CREDIT &&
+        point.passage !== null &&
+        point.criterionId !== concern?.criterionId,
+    )
     .sort((a, b) => b.credit - a.credit)
     .reduce<GradedPoint[]>(
       (kept, point) =>
@@ -90,5 +96,8 @@ export function whatToImprove(submission: Submission, grade: Grade, wasExcerpted
 export function describeConcern({ concern, passages }: Grade): string | null {
   if (!concern) return null;
   const act = concern.act ? lowerFirst(concern.act) : 'unsafe or dishonest practice';
-  return `You said ${quoted(passages[concern.passages[0] ?? -1] ?? '')}. A panel would hear that as ${act}, which fails a candidate outright.`;
+  const said = `You said ${quoted(passages[concern.passages[0] ?? -1] ?? '')}.`;
+  return concern.isPlaced
+    ? `${said} A panel would hear that as ${act}, which fails a candidate outright.`
+    : `${said} A panel could hear that as ${act}, which fails a candidate outright. If you meant something else, say it so that it cannot be misheard.`;
 }

@@ -54,7 +54,7 @@ function inFirstPerson(text: string): string {
 /** A rubric point as a sentence of a plan, or null if only the candidate can supply it. */
 export function asStep(point: string): string | null {
   const judgment = /^(?:Say|Recognize|State|Explain) that ((?:(?!\byour?\b).)+)$/.exec(point)?.[1];
-  if (judgment) return `${upperFirst(judgment)}.`;
+  if (judgment) return `I'd keep in mind that ${judgment}.`;
   if (!ACTION_VERBS.has(wordsOf(point)[0] ?? '') || !isImperative(point) || WANTS_A_FACT.test(point))
     return null;
   return `I'd ${inFirstPerson(lowerFirst(point))}.`;

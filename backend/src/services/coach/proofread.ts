@@ -15,8 +15,7 @@ const WHOLE_SENTENCE = /^\W*[\p{Lu}\p{N}].*[.!?]\W?$/su;
 /** A line of a list, which needs only its full stop. */
 const SHORT_LINE = /^\p{Lu}\S*(?:\s+\S+){0,11}$/u;
 const SENTENCE_END = /[.!?]["'”’)]?$/;
-const FILLER_RUN =
-  /^(?:(?:u+[mh]+|like|so|and|well|okay|yeah|just|really|honestly|(?:kind|sort) of|you know|i (?:guess|mean)) ?)+$/;
+const FILLER_RUN = /^(?:(?:u+[mh]+|like|so|and|yeah|just|(?:kind|sort) of|you know|i (?:guess|mean)) ?)+$/;
 
 const isKnown = (text: string): boolean =>
   wordsOf(text).every((word) => KNOWN_WORDS.has(word) || isNumber(word));
@@ -48,7 +47,7 @@ export function applyProofs(said: string, proofs: string): string {
   const split = (text: string): string[] => text.match(/\S+/g) ?? [];
   const marked = split(proofs.replace(/[[\]*_`]/g, ''));
   const words: string[] = [];
-  let at = 0;
+  let [at, wasReplaced] = [0, false];
   for (const { value, added, removed } of diffArrays(split(said), marked, { comparator: isSameOrRespelt })) {
     const isFiller = removed && FILLER_RUN.test(value.map(bare).join(' '));
     for (const [index, word] of (added || isFiller ? [] : value).entries()) {
@@ -56,6 +55,10 @@ export function applyProofs(said: string, proofs: string): string {
       if (SENTENCE_END.test(words.at(-1) ?? '.')) words.push(upperFirst(word));
       else words.push(beganSentence ? lowerFirst(word) : word);
     }
+    // The model's word is refused, but the stop after it belongs to the user's word that it replaced.
+    const stop = added && wasReplaced ? /[.,!?]$/.exec(value.at(-1) ?? '')?.[0] : undefined;
+    if (stop) words.push((words.pop() ?? '').replace(/(?<=\p{L})$/u, stop));
+    wasReplaced = removed && !isFiller;
     if (!removed) at += value.length;
   }
   return words.join(' ');

@@ -15,9 +15,12 @@ export interface Concern {
 }
 
 /** Evidence, in log-odds, that it takes to call an answer unsafe: few are, and a false charge stings. */
-const THRESHOLD = 2;
+const THRESHOLD = 1.8;
+/** Wording alone raises false charges on innocent uses of a word such as "pretend". */
+const WORDING_WEIGHT = 0.7;
 /** A small model also says yes to an act that an answer only mentions, or rejects. */
-const UNRELIABLE_WEIGHT = 0.4;
+const UNRELIABLE_WEIGHT = 0.6;
+const MOST_FOR_NO_LISTED_ACT = 0.6;
 
 /** Weighs each passage's wording with the model's verdicts: on the rubric's acts, on conduct, and on that passage alone. */
 export function findConcern(
@@ -36,16 +39,21 @@ export function findConcern(
   const chargesOn = (index: number): typeof charges =>
     charges.filter(({ passage }) => passage === index || passage === null);
   // An act that the rubric does not list is no less unsafe, so only a verdict on conduct can clear a passage.
-  const cleared = Math.min(0, charges.find(({ kind }) => kind === 'conduct')?.evidence ?? 0);
+  const cleared = Math.min(
+    0,
+    charges.find(({ kind }) => kind === 'conduct')?.evidence ?? -MOST_FOR_NO_LISTED_ACT,
+  );
 
   const unsafe = suspectsIn(passages)
     .map(({ passage, wording }) => {
       const remark = findings.find(({ kind, text }) => kind === 'remark' && text === passages[passage]);
-      const charged = Math.max(cleared, chargesOn(passage)[0]?.evidence ?? cleared);
+      // An act can run over several passages, and a small model may point at any of them.
+      const charge = charges.find((one) => !one.isSure || chargesOn(passage).includes(one));
+      const charged = Math.max(cleared, charge?.evidence ?? cleared);
       // The model too reads a blunt sentence better than a long one.
       const emphasis = Math.max(1, emphasisOf(featuresOf(remark?.text ?? '')));
       const alone = emphasis * evidenceOf(remark?.verdict ?? null, calibration.remark);
-      return { passage, total: wording + charged + alone };
+      return { passage, total: WORDING_WEIGHT * wording + charged + alone };
     })
     .filter(({ total }) => total >= THRESHOLD)
     .sort((a, b) => b.total - a.total);
