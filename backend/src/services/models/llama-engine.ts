@@ -32,7 +32,7 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
     },
   });
   const context = await model.createContext({ contextSize: CONTEXT_TOKENS, sequences: SEQUENCES, threads });
-  let byLastUse = Array.from({ length: SEQUENCES }, () => context.getSequence());
+  const byLastUse: LlamaContextSequence[] = [];
 
   // Both tokenize users' text as plain text, so an answer cannot forge a control token.
   const tokensOf = (text: string): Token[] => model.tokenize(text, false, 'trimLeadingSpace');
@@ -64,8 +64,10 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
       promptFor({ ...reading, material: 'A' }),
       promptFor({ ...reading, material: 'B' }),
     );
-    const sequence = byLastUse.find((one) => holds(one, opening)) ?? byLastUse[0]!;
-    byLastUse = [...byLastUse.filter((one) => one !== sequence), sequence];
+    const held = byLastUse.findIndex((one) => holds(one, opening));
+    const [sequence = context.getSequence()] =
+      held >= 0 || context.sequencesLeft === 0 ? byLastUse.splice(Math.max(0, held), 1) : [];
+    byLastUse.push(sequence);
     if (!holds(sequence, opening)) await sequence.clearHistory();
     for (const part of holds(sequence, prompt) ? [prompt] : [opening, prompt]) {
       await readUpTo(sequence, part, signal);
@@ -90,20 +92,15 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
     const nextTokens = (at: number): Token[] => numbers.flatMap(({ tokens }) => tokens[at] ?? []);
     const probes = [{ tokens: asked, candidates: [yes, no] }];
     if (passages > 1) probes.push({ tokens: citing, candidates: nextTokens(0) });
-    let [verdict, digits] = await logitsAfter(sequence, prompt, probes, signal);
+    const [verdict, firstDigits] = await logitsAfter(sequence, prompt, probes, signal);
     const logOdds = (verdict?.get(yes) ?? NaN) - (verdict?.get(no) ?? NaN);
     if (!Number.isFinite(logOdds)) throw new ReviewError('malformed_reply', 'The model gave no verdict.');
 
     // Some models write a number a digit at a time, so that 1 and 12 begin alike.
     const written = [...asked, ...citing];
     for (let at = 0; numbers.length > 1; at++) {
-      if (at > 0)
-        [digits] = await logitsAfter(
-          sequence,
-          prompt,
-          [{ tokens: written, candidates: nextTokens(at) }],
-          signal,
-        );
+      const probe = { tokens: written, candidates: nextTokens(at) };
+      const [digits] = at === 0 ? [firstDigits] : await logitsAfter(sequence, prompt, [probe], signal);
       const logit = (token: Token): number => digits?.get(token) ?? -Infinity;
       const best = nextTokens(at).reduce((one, other) => (logit(other) > logit(one) ? other : one));
       numbers = numbers.filter(({ tokens }) => tokens[at] === best);
