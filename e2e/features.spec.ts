@@ -147,6 +147,22 @@ test('a mock session keeps text past its timer and a restart, and sends an answe
   ]);
 });
 
+test('a mock answer too short to submit cannot be self-rated either', async ({ app }) => {
+  await app.buyPro();
+  await app.tap('Mock Session');
+  await app.role('radio', '10 questions').click();
+  await app.tap('Start session');
+  await app.field().fill('No idea');
+  await app.tap('Next');
+  for (let position = 2; position <= 10; position += 1) {
+    await expect(app.heading(`${position} of 10`)).toBeVisible();
+    await app.tap(/^Skip/);
+  }
+  await app.tap('Rate it myself');
+  await expect(app.text('Write at least 5 words.')).toBeVisible();
+  await expect(app.heading('Self-check')).toBeHidden();
+});
+
 test("a toast covers neither a mock session's prompt nor anything that can be tapped", async ({
   app,
   page,

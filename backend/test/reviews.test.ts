@@ -1,5 +1,6 @@
 import { request as httpRequest } from 'node:http';
-import { LIMITS, parseReviewReply } from '@nursing/shared/review';
+import { LIMITS } from '@nursing/shared/review';
+import { parseReviewReply } from '@nursing/shared/review-reply';
 import { describe, expect, it } from 'vitest';
 import { ReviewError } from '../src/services/review-error';
 import { aRequest, localReceipt, MARKER, post } from './support/requests';

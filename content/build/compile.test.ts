@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { parse, stringify } from 'yaml';
 import { TRACKS } from '@nursing/shared/bank';
-import { parseReviewRequest } from '@nursing/shared/review';
+import { parseReviewRequest } from '@nursing/shared/review-request';
 import { rubricFor } from '@nursing/shared/rubric';
 import { compileBank } from './compile';
 

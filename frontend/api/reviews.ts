@@ -1,13 +1,7 @@
 import { isAxiosError } from 'axios';
 import type { Failure } from '@nursing/shared/records';
-import {
-  ERROR_STATUS,
-  type ErrorCode,
-  type ParsedReply,
-  parseReviewReply,
-  REVIEW_TIMEOUT_MS,
-  type ReviewRequest,
-} from '@nursing/shared/review';
+import { ERROR_STATUS, type ErrorCode, REVIEW_TIMEOUT_MS, type ReviewRequest } from '@nursing/shared/review';
+import { type ParsedReply, parseReviewReply } from '@nursing/shared/review-reply';
 import { client } from './client';
 
 export type ReviewResult = { reply: ParsedReply } | { failure: Failure | 'quota' };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { countReview, markSpent, newEntitlement, reviewsLeft } from '../src/quota';
-import { checkAnswer, parseReviewReply } from '../src/review';
+import { checkAnswer } from '../src/review';
+import { parseReviewReply } from '../src/review-reply';
 import { describeAnchors, overallScore, readAnchors } from '../src/rubric';
 import { storySchema } from '../src/story';
 import { cleanText, findBlanks, foldForSearch, splitAtBlanks, withCommas } from '../src/text';

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { parseReviewRequest } from '@nursing/shared/review';
+import { parseReviewRequest } from '@nursing/shared/review-request';
 import type { FastifyInstance } from 'fastify';
 import type { Log } from '../log';
 import { ReviewError } from '../services/review-error';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { findIdentifiers } from '@nursing/shared/privacy';
-import { parseReviewReply } from '@nursing/shared/review';
+import { parseReviewReply } from '@nursing/shared/review-reply';
 import { countWords, findBlanks } from '@nursing/shared/text';
 import { fitScale, SPOKEN } from '../../src/services/coach/calibration';
+import { PROBES } from '../../src/services/coach/probe';
 import { reviewAnswer } from '../../src/services/coach/review';
 import { MOST_WORDS } from '../../src/services/coach/lines';
 import { ANSWER, LIMITS, NO, RUBRIC, scriptedGrader, SUBMISSION, yes } from './fixtures';

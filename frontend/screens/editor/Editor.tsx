@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
-import { ANSWER_FAULTS, isLongEnough } from '@nursing/shared/review';
 import { cleanText } from '@nursing/shared/text';
 import { Button, TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
@@ -13,7 +12,7 @@ import { sourceFor, useCanSelfRate } from '@/queries/daily';
 import { showToast } from '@/queries/toast';
 import { Expectations } from '../common/Expectations';
 import { FaultNotice } from '../common/HoldNotice';
-import { openPaywall } from '../common/navigation';
+import { openPaywall, openSelfCheck } from '../common/navigation';
 import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 import { WithQuestion } from '../common/WithBank';
@@ -26,9 +25,8 @@ function RateButton({ draft }: { draft: Draft }): ReactElement {
 
   async function rate(): Promise<void> {
     const { text } = await draft.save();
-    if (!canSelfRate) openPaywall();
-    else if (!isLongEnough(text)) showToast(ANSWER_FAULTS.too_short, 'info');
-    else router.navigate({ pathname: `/self-check/${draft.opened.id}`, params: { from: 'editor' } });
+    if (canSelfRate) openSelfCheck({ ...draft.opened, text }, { from: 'editor' });
+    else openPaywall();
   }
 
   return (

@@ -12,7 +12,7 @@ import { attempts } from '@/queries/attempts';
 import { findSummary } from '@/queries/bank';
 import { AttemptStatus } from '../common/AttemptCard';
 import { Criteria } from '../common/Criteria';
-import { editorHref, openAttempt } from '../common/navigation';
+import { editorHref, openAttempt, openSelfCheck } from '../common/navigation';
 import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 
@@ -33,7 +33,7 @@ function Answer({ attempt }: { attempt: Attempt }): ReactElement {
       ) : (
         <>
           <Line wrap>
-            <Button grow label="Rate it myself" onPress={() => router.navigate(`/self-check/${id}`)} />
+            <Button grow label="Rate it myself" onPress={() => openSelfCheck(attempt)} />
             <Button grow label="Send to AI" tone="lilac" onPress={() => void submit()} />
           </Line>
           <TextButton
