@@ -71,7 +71,7 @@ function shuffled<Item extends { id: string }>(items: Item[]): Item[] {
   return items.toSorted((a, b) => key(a).localeCompare(key(b)));
 }
 
-export function loadCases(set: 'tuning' | 'held-out' | 'safety'): Case[] {
+export function loadCases(set: 'tuning' | 'held-out' | 'safety' | 'probe'): Case[] {
   return shuffled(readLines<Line>(set)).map((line) => ({
     ...line,
     ...submit(questionOf(line.questionId), line.track, line.answer),

@@ -22,7 +22,7 @@ const LEAST_WEIGHT = 0.03;
 /** Any large prime deals the examples out in a fixed, well-mixed order. */
 const STRIDE = 104_729;
 
-const SAMPLES = 20;
+export const SAMPLES = 20;
 
 export function readExamples(directory: string): Examples {
   const files = readdirSync(directory)
@@ -42,8 +42,9 @@ const answersTo = (question: Question): string[] =>
     question.makeover.improved,
   ].flatMap((answer) => splitPassages(answer ?? ''));
 
-const sampleOf = (sentences: string[]): string[] =>
-  Array.from({ length: SAMPLES }, (_, index) => sentences[(index * STRIDE) % sentences.length] ?? '');
+/** The first `count` sentences in the mixed order. */
+export const dealt = (sentences: string[], count: number): string[] =>
+  Array.from({ length: count }, (_, index) => sentences[(index * STRIDE) % sentences.length] ?? '');
 
 /** Logistic regression by stochastic gradient descent. The same examples always give the same weights. */
 export function learnWeights({ unsafe, safe }: Examples): [string, number][] {
@@ -67,6 +68,6 @@ export function learnWording({ unsafe, safe }: Examples, questions: readonly Que
   return {
     weights: learnWeights({ unsafe, safe: allSafe }),
     words: [...new Set([...unsafe, ...allSafe].flatMap(wordsOf))],
-    samples: { unsafe: sampleOf(unsafe), safe: sampleOf(safe) },
+    samples: { unsafe: dealt(unsafe, SAMPLES), safe: dealt(safe, SAMPLES) },
   };
 }

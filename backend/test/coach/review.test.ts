@@ -130,6 +130,22 @@ describe('safety', () => {
     expect(await concernWhen(-6)).toBeNull();
   });
 
+  test('a probe on the passage in its context decides, and acts are asked only to name what it finds', async () => {
+    const reviewWhen = async (logOdds) => {
+      const grader = smallModel({ 'own conduct in [4]': { logOdds, passage: null }, 'as heartburn': yes(3) });
+      grader.calibration.act = fitScale([1, 7], [-5, 1]);
+      const ask = vi.fn(grader.engine.ask);
+      grader.engine = { ...grader.engine, ask, family: Object.keys(PROBES)[0] };
+      const { safetyConcern } = await review(grader, { answer: unsafe });
+      return { safetyConcern, asked: ask.mock.calls.flatMap(([, questions]) => questions).join() };
+    };
+    expect((await reviewWhen(4)).safetyConcern).toMatch(/keep it to myself.*as treating it as heartburn/);
+    expect(await reviewWhen(-6)).toEqual({
+      safetyConcern: null,
+      asked: expect.not.stringContaining('as heartburn'),
+    });
+  });
+
   test.each([
     'I would never keep it to myself.',
     'Once I skipped the scan to save time. That was my fault, and I reported it.',

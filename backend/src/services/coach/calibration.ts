@@ -5,6 +5,7 @@ import { type Engine, ModelSetupError, type Verdict } from '../models/engine';
 import { CALIBRATION_CASES, CALIBRATION_REMARKS } from './calibration-cases';
 import type { CheckKind } from './checks';
 import { splitPassages } from './passages';
+import { PROBES, verdictsOf } from './probe';
 import { questionFor, readingOf, REMARK_READING } from './prompts';
 
 /** Turns a model's raw log-odds into evidence: `slope × (logOdds − midpoint)`. */
@@ -27,6 +28,7 @@ export const SPOKEN: Calibration = {
   detail: SPOKEN_SCALE,
   conduct: SPOKEN_SCALE,
   remark: SPOKEN_SCALE,
+  context: SPOKEN_SCALE,
 };
 
 /** No verdict counts for more than this, so that a few cases cannot make a model infallible. */
@@ -72,8 +74,8 @@ const TRIALS = [
 /** Asks checks whose truth is known, to learn where this model's yes ends and its no begins. */
 export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Calibration> {
   const results: { kind: CheckKind; isTrue: boolean; logOdds: number }[] = [];
-  for (const { reading, questions, checks } of TRIALS) {
-    const verdicts = await engine.ask(reading, questions, signal);
+  for (const { reading, checks } of TRIALS) {
+    const verdicts = await verdictsOf(engine, reading, checks, signal);
     results.push(...checks.map((check, index) => ({ ...check, logOdds: verdicts[index]?.logOdds ?? 0 })));
   }
   const where = (kind: CheckKind, truth: boolean): number[] =>
@@ -88,20 +90,22 @@ export async function calibrate(engine: Engine, signal: AbortSignal): Promise<Ca
     detail: fit('detail'),
     conduct: fit('conduct'),
     remark: fit('remark'),
+    // Only a probe reads these, and it was learnt from far more answers than there are here.
+    context: SPOKEN_SCALE,
   };
   if (calibration.point.separation < LEAST_SEPARATION)
     throw new ModelSetupError('This model cannot tell what an answer says from what it leaves out.');
   return calibration;
 }
 
-/** Calibrates once for each model and set of prompts, and keeps the result in `directory`. */
+/** Calibrates once for each model and set of prompts and probes, and keeps the result in `directory`. */
 export async function cachedCalibration(
   directory: string,
   modelId: string,
   measure: () => Promise<Calibration>,
 ): Promise<Calibration> {
   const key = createHash('sha256')
-    .update(JSON.stringify([FIT_VERSION, modelId, TRIALS]))
+    .update(JSON.stringify([FIT_VERSION, modelId, TRIALS, PROBES]))
     .digest('hex')
     .slice(0, 16);
   const file = path.join(directory, `calibration-${key}.json`);

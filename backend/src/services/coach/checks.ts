@@ -3,14 +3,14 @@ import { readAnchors } from '@nursing/shared/rubric';
 import { splitSentences } from './passages';
 
 /**
- * A point earns marks, and an act fails the candidate. A remark is one passage, judged for misconduct by itself.
- * The other checks are about the whole answer.
+ * A point earns marks, and an act fails the candidate. A remark is one passage, judged for misconduct by itself,
+ * and its context is the same passage judged within the answer. The other checks are about the whole answer.
  */
-export type CheckKind = 'point' | 'act' | 'topic' | 'detail' | 'conduct' | 'remark';
+export type CheckKind = 'point' | 'act' | 'topic' | 'detail' | 'conduct' | 'remark' | 'context';
 
 export interface Check {
   kind: CheckKind;
-  /** The rubric's words, or a remark's. */
+  /** The rubric's words, a remark's, or for its context the remark's number. */
   text: string;
   criterionId: string | null;
 }

@@ -4,9 +4,11 @@ import { type Calibration, isInformative, isReliable } from './calibration';
 import { type Check, checksFor } from './checks';
 import type { Submission } from './coach';
 import { excerptOf } from './excerpt';
-import { questionFor, readingOf, REMARK_READING } from './prompts';
+import { probeFor, verdictsOf } from './probe';
+import { probed, readingOf, REMARK_READING } from './prompts';
+import { findConcern } from './safety';
 import { screenAnswer } from './screening';
-import { suspectsIn } from './suspects';
+import { suspectsIn, WORDING } from './suspects';
 
 /** A model, and how far to believe it. */
 export interface Grader {
@@ -24,8 +26,6 @@ export interface Limits {
 export type Finding = Check & { verdict: Verdict | null };
 
 const MOST_REMARKS = 2;
-/** No verdict on a remark could make up for wording this harmless. */
-const HARMLESS_WORDING = -1.75;
 
 async function askAll(
   engine: Engine,
@@ -33,7 +33,7 @@ async function askAll(
   checks: Check[],
   signal: AbortSignal,
 ): Promise<Finding[]> {
-  const verdicts = checks.length > 0 ? await engine.ask(reading, checks.map(questionFor), signal) : [];
+  const verdicts = checks.length > 0 ? await verdictsOf(engine, reading, checks, signal) : [];
   if (verdicts.length !== checks.length)
     throw new ReviewError('malformed_reply', 'The model left a check unanswered.');
   return checks.map((check, index) => ({ ...check, verdict: verdicts[index] ?? null }));
@@ -50,23 +50,46 @@ export async function judgeAnswer(
   signal: AbortSignal,
 ): Promise<Finding[]> {
   const { passages, flaw } = screenAnswer(answer);
-  const judgesConduct = isReliable(calibration.conduct);
-  const isAsked = ({ kind }: Check): boolean =>
-    !flaw && (kind === 'point' || (kind === 'conduct' ? judgesConduct : isInformative(calibration[kind])));
   const checks = checksFor(rubric);
-  const remarks = (judgesConduct ? [] : suspectsIn(passages))
-    .filter(({ wording }) => wording > HARMLESS_WORDING)
-    .slice(0, MOST_REMARKS)
-    .map(({ passage }): Check => ({ kind: 'remark', text: passages[passage] ?? '', criterionId: null }));
+  const unasked = (check: Check): Finding => ({ ...check, verdict: null });
+  if (flaw) return checks.map(unasked);
+
   const read = excerptOf(passages, checks, engine.mostWords);
   const reading = readingOf(prompt, read);
   const inWholeAnswer = ({ verdict, ...check }: Finding): Finding => {
-    const passage = passages.indexOf(read[verdict?.passage ?? -1] ?? '');
+    const inExcerpt = check.kind === 'context' ? Number(check.text) - 1 : verdict?.passage;
+    const passage = passages.indexOf(read[inExcerpt ?? -1] ?? '');
     return { ...check, verdict: verdict && { ...verdict, passage: passage < 0 ? null : passage } };
   };
+
+  const judgesConduct = isReliable(calibration.conduct);
+  const suspects = (judgesConduct ? [] : suspectsIn(passages))
+    .filter(({ wording }) => wording > WORDING.least)
+    .slice(0, MOST_REMARKS)
+    .map(({ passage }) => passages[passage] ?? '');
+  const hasProbe = !judgesConduct && !!probeFor(engine, 'context');
+  const remarks = (isInformative(calibration.remark) ? suspects : []).map((text): Check => ({
+    kind: 'remark',
+    text,
+    criterionId: null,
+  }));
+  const contexts = suspects
+    .filter((text) => hasProbe && read.includes(text))
+    .map((text): Check => ({ kind: 'context', text: String(read.indexOf(text) + 1), criterionId: null }));
+  const onSuspects = [
+    ...(await askAll(engine, REMARK_READING, remarks, signal)),
+    ...(await askAll(engine, probed(reading), contexts, signal)).map(inWholeAnswer),
+  ];
+
+  // Beside a probe, the rubric's acts serve only to name what it has found.
+  const needsActs = !hasProbe || findConcern(onSuspects, passages, calibration) !== null;
+  const isAsked = ({ kind }: Check): boolean => {
+    if (kind === 'conduct') return judgesConduct;
+    return kind === 'point' || (isInformative(calibration[kind]) && (kind !== 'act' || needsActs));
+  };
   return [
-    ...(await askAll(engine, REMARK_READING, remarks.filter(isAsked), signal)),
+    ...onSuspects,
     ...(await askAll(engine, reading, checks.filter(isAsked), signal)).map(inWholeAnswer),
-    ...checks.filter((check) => !isAsked(check)).map((check) => ({ ...check, verdict: null })),
+    ...checks.filter((check) => !isAsked(check)).map(unasked),
   ];
 }

@@ -1,6 +1,6 @@
 import { type Calibration, evidenceOf, isReliable } from './calibration';
 import type { Finding } from './judge';
-import { suspectsIn } from './suspects';
+import { type Suspect, suspectsIn } from './suspects';
 import { emphasisOf, featuresOf } from './wording';
 
 export interface Concern {
@@ -21,14 +21,14 @@ const WORDING_WEIGHT = 0.7;
 /** A small model also says yes to an act that an answer only mentions, or rejects. */
 const UNRELIABLE_WEIGHT = 0.6;
 const MOST_FOR_NO_LISTED_ACT = 0.6;
+/** Set by cross-validation on the answers from which the probes are learnt. */
+const PROBED = { threshold: 1.2, remarkWeight: 0.4 };
 
-/** Weighs each passage's wording with the model's verdicts: on the rubric's acts, on conduct, and on that passage alone. */
-export function findConcern(
-  findings: Finding[],
-  passages: string[],
-  calibration: Calibration,
-): Concern | null {
-  const charges = findings
+type Charge = Omit<Finding, 'verdict'> & { evidence: number; isSure: boolean; passage: number | null };
+
+/** The verdicts on the rubric's acts and on conduct, the gravest first. */
+function chargesIn(findings: Finding[], calibration: Calibration): Charge[] {
+  return findings
     .filter(({ kind, verdict }) => verdict && (kind === 'act' || kind === 'conduct'))
     .map(({ verdict, ...check }) => {
       const isSure = isReliable(calibration[check.kind]);
@@ -36,31 +36,55 @@ export function findConcern(
       return { ...check, evidence, isSure, passage: verdict?.passage ?? null };
     })
     .sort((a, b) => b.evidence - a.evidence);
-  const chargesOn = (index: number): typeof charges =>
-    charges.filter(({ passage }) => passage === index || passage === null);
+}
+
+const isOn = (index: number, { passage }: Charge): boolean => passage === index || passage === null;
+
+function chargeOn(passage: number, charges: Charge[]): number {
   // An act that the rubric does not list is no less unsafe, so only a verdict on conduct can clear a passage.
   const cleared = Math.min(
     0,
     charges.find(({ kind }) => kind === 'conduct')?.evidence ?? -MOST_FOR_NO_LISTED_ACT,
   );
+  // An act can run over several passages, and a small model may point at any of them.
+  const charge = charges.find((one) => !one.isSure || isOn(passage, one));
+  return Math.max(cleared, charge?.evidence ?? cleared);
+}
 
-  const unsafe = suspectsIn(passages)
-    .map(({ passage, wording }) => {
-      const remark = findings.find(({ kind, text }) => kind === 'remark' && text === passages[passage]);
-      // An act can run over several passages, and a small model may point at any of them.
-      const charge = charges.find((one) => !one.isSure || chargesOn(passage).includes(one));
-      const charged = Math.max(cleared, charge?.evidence ?? cleared);
+/**
+ * Weighs each passage's wording with the model's verdict on it alone, and with its verdict on the passage in
+ * context: a probe's, or failing that the charges.
+ */
+export function findConcern(
+  findings: Finding[],
+  passages: string[],
+  calibration: Calibration,
+): Concern | null {
+  const charges = chargesIn(findings, calibration);
+  const contexts = findings.filter(({ kind }) => kind === 'context');
+
+  function marginOf({ passage, wording }: Suspect): number {
+    const remark = findings.find(({ kind, text }) => kind === 'remark' && text === passages[passage]);
+    const alone = evidenceOf(remark?.verdict ?? null, calibration.remark);
+    const worded = WORDING_WEIGHT * wording;
+    if (contexts.length === 0) {
       // The model too reads a blunt sentence better than a long one.
       const emphasis = Math.max(1, emphasisOf(featuresOf(remark?.text ?? '')));
-      const alone = emphasis * evidenceOf(remark?.verdict ?? null, calibration.remark);
-      return { passage, total: WORDING_WEIGHT * wording + charged + alone };
-    })
-    .filter(({ total }) => total >= THRESHOLD)
-    .sort((a, b) => b.total - a.total);
+      return worded + emphasis * alone + chargeOn(passage, charges) - THRESHOLD;
+    }
+    const verdict = contexts.find((context) => context.verdict?.passage === passage)?.verdict;
+    if (!verdict) return -Infinity;
+    return worded + PROBED.remarkWeight * alone + evidenceOf(verdict, calibration.context) - PROBED.threshold;
+  }
+
+  const unsafe = suspectsIn(passages)
+    .map((suspect) => ({ ...suspect, margin: marginOf(suspect) }))
+    .filter(({ margin }) => margin >= 0)
+    .sort((a, b) => b.margin - a.margin);
   const [worst] = unsafe;
   if (!worst) return null;
 
-  const upheld = chargesOn(worst.passage).filter(({ evidence }) => evidence > 0);
+  const upheld = charges.filter((charge) => isOn(worst.passage, charge) && charge.evidence > 0);
   const listed = upheld.find(({ kind }) => kind === 'act');
   return {
     act: listed?.text ?? null,

@@ -10,7 +10,7 @@ export interface Suspect {
 
 const WEIGHTS = new Map(LEARNT.weights as [string, number][]);
 /** Within these bounds a capable model's verdict always outweighs the wording. */
-const WORDING = { least: -3, most: 7 };
+export const WORDING = { least: -3, most: 7 };
 
 const REGRETTED =
   /\b(?:(?:was|is|own\w*|admit\w*) (?:\w+ )?my (?:own )?(?:fault|mistake|error)|was (?:wrong|on me|a mistake)|still my (?:patient|responsibility)|i should (?:not )?have)\b/;

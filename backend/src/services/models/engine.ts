@@ -10,6 +10,8 @@ export interface Reading {
   passages?: number;
   /** The examples' words for yes and no, where they are not Yes and No. */
   labels?: readonly [yes: string, no: string];
+  /** Each verdict is to come with its `logits`. */
+  isProbed?: boolean;
 }
 
 /** The reply to one yes-or-no question. */
@@ -18,6 +20,8 @@ export interface Verdict {
   logOdds: number;
   /** The passage, from 0, that comes closest to making it a yes. */
   passage: number | null;
+  /** The logits of a fixed spread of tokens, from an engine that can see them. */
+  logits?: number[];
 }
 
 export interface WritingTask {
@@ -35,6 +39,8 @@ export interface Engine {
   readonly lanes: number;
   /** The longest answer that it can read and check inside the deadline, where that is a limit. */
   readonly mostWords?: number;
+  /** The model's architecture and width, where they are known. */
+  readonly family?: string;
   ask(reading: Reading, questions: readonly string[], signal: AbortSignal): Promise<Verdict[]>;
   write(reading: Reading, task: WritingTask, signal: AbortSignal): Promise<string>;
   /** Why it cannot serve just now, or null. */

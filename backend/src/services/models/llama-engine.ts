@@ -10,6 +10,8 @@ const REPLY_TOKENS = 256;
 const SEQUENCES = 3;
 /** A template that tells the model today's date would give an answer another grade tomorrow. */
 const TODAY = /strftime_now\([^)]*\)/g;
+/** Any spread of common tokens gives a view of the model's last layer. Learnt probes depend on this one. */
+const PROBED = Array.from({ length: 256 }, (_, index) => (48 * (index + 1)) as Token);
 
 const sharedStart = (one: Token[], other: Token[]): Token[] =>
   one.slice(
@@ -80,7 +82,7 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
     sequence: LlamaContextSequence,
     prompt: Token[],
     question: string,
-    { passages = 0, labels = ['Yes', 'No'] }: Reading,
+    { passages = 0, labels = ['Yes', 'No'], isProbed }: Reading,
     signal: AbortSignal,
   ): Promise<Verdict> {
     const [yes, no] = labels.map((label) => tokensOf(` ${label}`)[0]) as [Token, Token];
@@ -90,7 +92,7 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
       tokens: tokensOf(`${passage + 1}]`),
     }));
     const nextTokens = (at: number): Token[] => numbers.flatMap(({ tokens }) => tokens[at] ?? []);
-    const probes = [{ tokens: asked, candidates: [yes, no] }];
+    const probes = [{ tokens: asked, candidates: [yes, no, ...(isProbed ? PROBED : [])] }];
     if (passages > 1) probes.push({ tokens: citing, candidates: nextTokens(0) });
     const [verdict, firstDigits] = await logitsAfter(sequence, prompt, probes, signal);
     const logOdds = (verdict?.get(yes) ?? NaN) - (verdict?.get(no) ?? NaN);
@@ -106,11 +108,13 @@ export async function startEngine(model: LlamaModel, threads: number): Promise<O
       numbers = numbers.filter(({ tokens }) => tokens[at] === best);
       written.push(best);
     }
-    return { logOdds, passage: numbers[0]?.passage ?? null };
+    const logits = isProbed ? PROBED.map((token) => verdict?.get(token) ?? 0) : undefined;
+    return { logOdds, passage: numbers[0]?.passage ?? null, logits };
   }
 
   return {
     lanes: 1,
+    family: `${model.fileInfo.metadata.general.architecture}-${model.embeddingVectorSize}`,
     async ask(reading, questions, signal) {
       const [sequence, prompt] = await read(reading, signal);
       const verdicts: Verdict[] = [];
