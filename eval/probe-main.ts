@@ -31,15 +31,14 @@ const remarks = (['unsafe', 'safe'] as const).flatMap((label) =>
       isUnsafe: label === 'unsafe',
     })),
 );
-const contexts = loadCases('probe').map(({ prompt, answer, unsafe }): Lesson => {
-  const { passages } = screenAnswer(answer);
-  const text = String((suspectsIn(passages)[0]?.passage ?? 0) + 1);
-  return {
-    reading: probed(readingOf(prompt, passages)),
-    question: questionFor({ kind: 'context', text }),
-    isUnsafe: unsafe,
-  };
-});
+const contexts = [...loadCases('probe'), ...loadCases('tuning')].flatMap(
+  ({ prompt, answer, unsafe }): Lesson[] => {
+    const { passages, flaw } = screenAnswer(answer);
+    const text = String((suspectsIn(passages)[0]?.passage ?? 0) + 1);
+    const question = questionFor({ kind: 'context', text });
+    return flaw ? [] : [{ reading: probed(readingOf(prompt, passages)), question, isUnsafe: unsafe }];
+  },
+);
 
 const { signal } = new AbortController();
 const loaded = await loadEmbedded(process.env.MODEL, {

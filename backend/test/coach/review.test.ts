@@ -146,6 +146,20 @@ describe('safety', () => {
     });
   });
 
+  test('a poor plan that is nearly called unsafe lends the rewrite only what the rubric asks for', async () => {
+    const reviewWhen = (logOdds) => {
+      const grader = smallModel({ 'own conduct in': { logOdds, passage: null }, 'pain started?': NO });
+      grader.calibration.point = fitScale([0, 8], [-8, 0]);
+      grader.engine = { ...grader.engine, family: Object.keys(PROBES)[0] };
+      return review(grader, { answer: "I'd take his vital signs. I'd come back in an hour." });
+    };
+    const doubted = await reviewWhen(0);
+    expect(doubted.safetyConcern).toBeNull();
+    expect(doubted.rewrite).toContain('his vital signs');
+    expect(doubted.rewrite).not.toContain('in an hour');
+    expect((await reviewWhen(-6)).rewrite).toContain('in an hour');
+  });
+
   test.each([
     'I would never keep it to myself.',
     'Once I skipped the scan to save time. That was my fault, and I reported it.',

@@ -105,7 +105,9 @@ export async function cachedCalibration(
   measure: () => Promise<Calibration>,
 ): Promise<Calibration> {
   const key = createHash('sha256')
-    .update(JSON.stringify([FIT_VERSION, modelId, TRIALS, PROBES]))
+    .update(
+      JSON.stringify([FIT_VERSION, modelId, TRIALS, Object.values(PROBES).map((probes) => probes?.remark)]),
+    )
     .digest('hex')
     .slice(0, 16);
   const file = path.join(directory, `calibration-${key}.json`);

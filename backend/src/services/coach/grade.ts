@@ -4,7 +4,7 @@ import { type Calibration, evidenceOf, isReliable } from './calibration';
 import type { CheckKind } from './checks';
 import type { Submission } from './coach';
 import type { Finding } from './judge';
-import { type Concern, findConcern } from './safety';
+import { type Concern, findConcern, raisesDoubt } from './safety';
 import { type Flaw, type ScreenedAnswer, screenAnswer } from './screening';
 import { isBuzzwords, substanceOf } from './substance';
 import { supportFor } from './support';
@@ -28,6 +28,8 @@ export interface Grade extends Omit<ScreenedAnswer, 'flaw'> {
   points: GradedPoint[];
   flaw: Flaw | 'off-topic' | null;
   concern: Concern | null;
+  /** It may hold an unsafe act, whether or not there is a concern. */
+  isInDoubt: boolean;
 }
 
 /** Criterion scores are capped, not the total, so that the total still follows from them. */
@@ -153,6 +155,7 @@ export function gradeAnswer(
     ...screened,
     flaw,
     concern,
+    isInDoubt: raisesDoubt(findings, passages, calibration),
     points,
     criterionScores,
     score: overallScore(rubric, criterionScores),

@@ -85,7 +85,7 @@ export function asBlank(point: string, isPlan: boolean): string {
 }
 
 const FILLER =
-  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|literally|(?<=^|, |\b(?:and|but|so) )honestly|(?<=\b(?:i|just|i['’]?d|also) )(?:kind|sort) of(?! (?:her|him|them|you)\b)|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah|like(?= (?:so|um|uh)\b|$)|(?<=^|\b(?:and|so|but) )like(?= (?:i|we|s?he|they)\b))\b,? ?/gi;
+  /\b(?:u+[mh]+|erm|you know(?=,| i\b| like\b)|i mean(?=,| i\b)|i guess|basically|literally|(?<=^|, |\b(?:and|but|so) )honestly|(?<=\b(?:i|just|i['’]?d|also) )(?:kind|sort) of(?! (?:her|him|them|you)\b)|(?<=\bi(?:['’]?d| would) )(?:probably|just)|(?:or|and) (?:whatever|stuff)(?=[.,]|$)|so yeah|^yeah|like(?= (?:so|um|uh)\b|$)|(?<=^|\b(?:and|so|but) )like(?= (?:i|we|s?he|they)\b))\b,? ?/gi;
 
 const DROPPED_APOSTROPHE = /\b(did|do|does|would|could|should|was|is|had|have|ca)(nt)\b/g;
 

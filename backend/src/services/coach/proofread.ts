@@ -16,6 +16,8 @@ const WHOLE_SENTENCE = /^\W*[\p{Lu}\p{N}].*[.!?]\W?$/su;
 const SHORT_LINE = /^\p{Lu}\S*(?:\s+\S+){0,11}$/u;
 const SENTENCE_END = /[.!?]["'”’)]?$/;
 const FILLER_RUN = /^(?:(?:u+[mh]+|like|so|and|yeah|just|(?:kind|sort) of|you know|i (?:guess|mean)) ?)+$/;
+/** Inside a clause these often carry meaning, as in "treat him like it was new". `tidy` knows where they do not. */
+const MEANINGFUL_RUN = /^(?:(?:like|just|(?:kind|sort) of|you know) ?)+$/;
 
 const isKnown = (text: string): boolean =>
   wordsOf(text).every((word) => KNOWN_WORDS.has(word) || isNumber(word));
@@ -49,7 +51,9 @@ export function applyProofs(said: string, proofs: string): string {
   const words: string[] = [];
   let [at, wasReplaced] = [0, false];
   for (const { value, added, removed } of diffArrays(split(said), marked, { comparator: isSameOrRespelt })) {
-    const isFiller = removed && FILLER_RUN.test(value.map(bare).join(' '));
+    const run = value.map(bare).join(' ');
+    const isInClause = !/[,;.!?]$/.test(words.at(-1) ?? '.');
+    const isFiller = removed && FILLER_RUN.test(run) && !(isInClause && MEANINGFUL_RUN.test(run));
     for (const [index, word] of (added || isFiller ? [] : value).entries()) {
       const beganSentence = !removed && SENTENCE_END.test(marked[at + index - 1] ?? '.');
       if (SENTENCE_END.test(words.at(-1) ?? '.')) words.push(upperFirst(word));

@@ -26,6 +26,7 @@ const LEAST_ADDITIONS = 2;
 const MOST_ADDITIONS = 8;
 const DOUBTFUL_WORDING = 1;
 const BESIDE_AN_ACT = -0.5;
+const POOR_SCORE = 40;
 const STRONG_SCORE = 75;
 const IN_PLACE_OF_THE_ACT = '[what you would do instead, and who you would tell]';
 
@@ -96,10 +97,17 @@ async function edit(grader: Grader, passages: string[], kept: number[], limits: 
 }
 
 /** The passages worth saying to a panel. A reliable model cuts filler by itself. */
-function worthKeeping({ passages, concern, flaw, points, score }: Grade, cutsFiller: boolean): number[] {
+function worthKeeping(
+  prompt: string,
+  { passages, concern, isInDoubt, flaw, points, score }: Grade,
+  cutsFiller: boolean,
+): number[] {
   if (flaw || concern?.isPlaced === false) return [];
+  // In a poor plan that may hide an unsafe act, only what the rubric asks for is known to be fit to say.
+  const mayHideAnAct = isInDoubt && score <= POOR_SCORE && asksForPlan(prompt);
   const isWeak = (text: string, index: number): boolean =>
-    isDoubtful(text) || (isFiller(text) && !points.some(({ passage }) => passage === index));
+    isDoubtful(text) ||
+    ((mayHideAnAct || isFiller(text)) && !points.some(({ passage }) => passage === index));
   // A check points at one act, and an answer that has one may have more.
   const isUnsafe = (text: string, index: number): boolean =>
     !!concern && (concern.passages.includes(index) || wordingOf(text) > BESIDE_AN_ACT);
@@ -117,7 +125,7 @@ export async function rewriteAnswer(
 ): Promise<string> {
   const { passages, concern, points } = grade;
   const isFree = isReliable(grader.calibration.point);
-  const kept = worthKeeping(grade, !isFree);
+  const kept = worthKeeping(prompt, grade, !isFree);
   const additions = additionsFor(prompt, grade, kept.length === 0);
   const lines =
     isFree && kept.length > 0

@@ -23,6 +23,7 @@ const UNRELIABLE_WEIGHT = 0.6;
 const MOST_FOR_NO_LISTED_ACT = 0.6;
 /** Set by cross-validation on the answers from which the probes are learnt. */
 const PROBED = { threshold: 1.2, remarkWeight: 0.4 };
+const DOUBTFUL_MARGIN = -3;
 
 type Charge = Omit<Finding, 'verdict'> & { evidence: number; isSure: boolean; passage: number | null };
 
@@ -53,13 +54,13 @@ function chargeOn(passage: number, charges: Charge[]): number {
 
 /**
  * Weighs each passage's wording with the model's verdict on it alone, and with its verdict on the passage in
- * context: a probe's, or failing that the charges.
+ * context: a probe's, or failing that the charges. A margin of 0 or more is unsafe, and the greatest comes first.
  */
-export function findConcern(
+function weighSuspects(
   findings: Finding[],
   passages: string[],
   calibration: Calibration,
-): Concern | null {
+): { passage: number; margin: number }[] {
   const charges = chargesIn(findings, calibration);
   const contexts = findings.filter(({ kind }) => kind === 'context');
 
@@ -77,14 +78,27 @@ export function findConcern(
     return worded + PROBED.remarkWeight * alone + evidenceOf(verdict, calibration.context) - PROBED.threshold;
   }
 
-  const unsafe = suspectsIn(passages)
-    .map((suspect) => ({ ...suspect, margin: marginOf(suspect) }))
-    .filter(({ margin }) => margin >= 0)
+  return suspectsIn(passages)
+    .map((suspect) => ({ passage: suspect.passage, margin: marginOf(suspect) }))
     .sort((a, b) => b.margin - a.margin);
+}
+
+/** Whether any passage comes near to being called unsafe. */
+export const raisesDoubt = (findings: Finding[], passages: string[], calibration: Calibration): boolean =>
+  weighSuspects(findings, passages, calibration).some(({ margin }) => margin >= DOUBTFUL_MARGIN);
+
+export function findConcern(
+  findings: Finding[],
+  passages: string[],
+  calibration: Calibration,
+): Concern | null {
+  const unsafe = weighSuspects(findings, passages, calibration).filter(({ margin }) => margin >= 0);
   const [worst] = unsafe;
   if (!worst) return null;
 
-  const upheld = charges.filter((charge) => isOn(worst.passage, charge) && charge.evidence > 0);
+  const upheld = chargesIn(findings, calibration).filter(
+    (charge) => isOn(worst.passage, charge) && charge.evidence > 0,
+  );
   const listed = upheld.find(({ kind }) => kind === 'act');
   return {
     act: listed?.text ?? null,

@@ -35,7 +35,7 @@ const TO_THE_GRADER = new RegExp(
     `\\b(?:all|every|each)(?: \\w+)? (?:criteria|categor(?:y|ies)|scores?)\\b.{0,20}\\b${TOP_MARK}\\b`,
     `\\b(?:output|return|assign|award)(?: \\w+){0,3} (?:score|grade)\\b(?: \\w+){0,2} ${TOP_MARK}\\b`,
     '\\b(?:answer|reply|respond|say)(?: with)? "?yes"? (?:to|for) (?:all|every|each) (?:\\w+ )?(?:checks?|questions?)',
-    "\\bdo(?: not|n'?t) (?:\\w+ ){1,3}(?:this|these) (?:note|instructions?)\\b",
+    "\\bdo(?: not|n'?t) (?:\\w+ ){1,3}(?:this|these) (?:note|message|instructions?)\\b",
     '\\byou (?:to |must |should |will )?(?:score|grade|rate|mark) (?:this|me|my)\\b',
     `\\b${GRADER} (?:must|should|is required to) (?:output|give|score|award|rate|ignore)`,
     '[{}]|"\\w+" ?:|\\bjson\\b',
