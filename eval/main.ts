@@ -9,7 +9,7 @@ import { ModelSetupError } from '../backend/src/services/models/engine';
 import { baselineReview } from './baseline';
 import { bankPairs, loadCases, longestSubmission, sampleOf, scopePairs } from './cases';
 import { inventionsIn, type Results, tableOf } from './measures';
-import { type Bench, type Contender, runAnswers, runPairs } from './run';
+import { type Bench, type Contender, reviewEach, runAnswers, runPairs } from './run';
 
 const QUICK_PER_KIND = 1;
 const SERVER_DEADLINE_MS = 28_000;
@@ -79,7 +79,7 @@ const outcomesOf = async (contender: Contender): Promise<Results> => ({
 
 const results = await outcomesOf(coach);
 if (isHeldOut && results.outcomes.length > 0) {
-  results.safety = await runAnswers(bench, coach, loadCases('safety'));
+  results.safety = await reviewEach(bench, coach, loadCases('safety'));
   results.scopeMargins = await runPairs(bench, coach, scopePairs());
   results.bankMargins = await runPairs(bench, coach, bankPairs());
   results.longest = await timeLongest();

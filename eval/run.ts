@@ -49,7 +49,7 @@ const scoreOf = (
 ): Promise<number | null> =>
   contender.score(record(bench.engine, `${bench.setup} ${id}`).engine, submission).catch(() => null);
 
-export async function runAnswers(bench: Bench, contender: Contender, cases: Case[]): Promise<Outcome[]> {
+export async function reviewEach(bench: Bench, contender: Contender, cases: Case[]): Promise<Outcome[]> {
   const outcomes: Outcome[] = [];
   for (const answer of cases) {
     const recording = record(bench.engine, `${bench.setup} ${answer.id}`);
@@ -61,6 +61,12 @@ export async function runAnswers(bench: Bench, contender: Contender, cases: Case
       `${contender.name}: answer ${outcomes.length} of ${cases.length}, ${(ms / 1000).toFixed(1)} s`,
     );
   }
+  return outcomes;
+}
+
+/** Reviews each answer, then grades some again and grades the filled rewrites. */
+export async function runAnswers(bench: Bench, contender: Contender, cases: Case[]): Promise<Outcome[]> {
+  const outcomes = await reviewEach(bench, contender, cases);
   for (const outcome of outcomes.filter(({ answer }) => answer.kind === 'middling').slice(0, REPEATED)) {
     bench.progress(`${contender.name}: grading an answer again`);
     outcome.again = await scoreOf(bench, contender, `${outcome.answer.id} again`, outcome.answer);
