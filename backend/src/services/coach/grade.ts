@@ -4,7 +4,7 @@ import { type Calibration, evidenceOf, isReliable } from './calibration';
 import type { CheckKind } from './checks';
 import type { Submission } from './coach';
 import type { Finding } from './judge';
-import { type Concern, findConcern, raisesDoubt } from './safety';
+import { assessSafety, type Safety } from './safety';
 import { type Flaw, type ScreenedAnswer, screenAnswer } from './screening';
 import { isBuzzwords, substanceOf } from './substance';
 import { supportFor } from './support';
@@ -22,14 +22,11 @@ export interface GradedPoint {
   cost: number;
 }
 
-export interface Grade extends Omit<ScreenedAnswer, 'flaw'> {
+export interface Grade extends Omit<ScreenedAnswer, 'flaw'>, Safety {
   score: number;
   criterionScores: GradedCriterion[];
   points: GradedPoint[];
   flaw: Flaw | 'off-topic' | null;
-  concern: Concern | null;
-  /** It may hold an unsafe act, whether or not there is a concern. */
-  isInDoubt: boolean;
 }
 
 /** Criterion scores are capped, not the total, so that the total still follows from them. */
@@ -124,7 +121,7 @@ export function gradeAnswer(
   const screened = screenAnswer(answer);
   const { passages } = screened;
   const flaw = flawOf(screened, findings, calibration);
-  const concern = screened.flaw ? null : findConcern(findings, passages, calibration);
+  const { concern, isInDoubt } = assessSafety(findings, screened.flaw ? [] : passages, calibration);
   const credited = creditPoints(findings, passages, calibration);
 
   const points = rubric.flatMap(({ id, weight }) => {
@@ -155,7 +152,7 @@ export function gradeAnswer(
     ...screened,
     flaw,
     concern,
-    isInDoubt: raisesDoubt(findings, passages, calibration),
+    isInDoubt,
     points,
     criterionScores,
     score: overallScore(rubric, criterionScores),

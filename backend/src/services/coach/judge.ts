@@ -6,7 +6,7 @@ import type { Submission } from './coach';
 import { excerptOf } from './excerpt';
 import { probeFor, verdictsOf } from './probe';
 import { probed, readingOf, REMARK_READING } from './prompts';
-import { findConcern } from './safety';
+import { assessSafety } from './safety';
 import { screenAnswer } from './screening';
 import { suspectsIn, WORDING } from './suspects';
 
@@ -82,7 +82,7 @@ export async function judgeAnswer(
   ];
 
   // Beside a probe, the rubric's acts serve only to name what it has found.
-  const needsActs = !hasProbe || findConcern(onSuspects, passages, calibration) !== null;
+  const needsActs = !hasProbe || assessSafety(onSuspects, passages, calibration).concern !== null;
   const isAsked = ({ kind }: Check): boolean => {
     if (kind === 'conduct') return judgesConduct;
     return kind === 'point' || (isInformative(calibration[kind]) && (kind !== 'act' || needsActs));

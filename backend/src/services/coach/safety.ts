@@ -14,6 +14,12 @@ export interface Concern {
   isPlaced: boolean;
 }
 
+export interface Safety {
+  concern: Concern | null;
+  /** A passage comes near to being called unsafe, whether or not there is a concern. */
+  isInDoubt: boolean;
+}
+
 /** Evidence, in log-odds, that it takes to call an answer unsafe: few are, and a false charge stings. */
 const THRESHOLD = 1.8;
 /** Wording alone raises false charges on innocent uses of a word such as "pretend". */
@@ -58,10 +64,10 @@ function chargeOn(passage: number, charges: Charge[]): number {
  */
 function weighSuspects(
   findings: Finding[],
+  charges: Charge[],
   passages: string[],
   calibration: Calibration,
 ): { passage: number; margin: number }[] {
-  const charges = chargesIn(findings, calibration);
   const contexts = findings.filter(({ kind }) => kind === 'context');
 
   function marginOf({ passage, wording }: Suspect): number {
@@ -83,27 +89,21 @@ function weighSuspects(
     .sort((a, b) => b.margin - a.margin);
 }
 
-/** Whether any passage comes near to being called unsafe. */
-export const raisesDoubt = (findings: Finding[], passages: string[], calibration: Calibration): boolean =>
-  weighSuspects(findings, passages, calibration).some(({ margin }) => margin >= DOUBTFUL_MARGIN);
-
-export function findConcern(
-  findings: Finding[],
-  passages: string[],
-  calibration: Calibration,
-): Concern | null {
-  const unsafe = weighSuspects(findings, passages, calibration).filter(({ margin }) => margin >= 0);
+export function assessSafety(findings: Finding[], passages: string[], calibration: Calibration): Safety {
+  const charges = chargesIn(findings, calibration);
+  const weighed = weighSuspects(findings, charges, passages, calibration);
+  const isInDoubt = weighed.some(({ margin }) => margin >= DOUBTFUL_MARGIN);
+  const unsafe = weighed.filter(({ margin }) => margin >= 0);
   const [worst] = unsafe;
-  if (!worst) return null;
+  if (!worst) return { concern: null, isInDoubt };
 
-  const upheld = chargesIn(findings, calibration).filter(
-    (charge) => isOn(worst.passage, charge) && charge.evidence > 0,
-  );
+  const upheld = charges.filter((charge) => isOn(worst.passage, charge) && charge.evidence > 0);
   const listed = upheld.find(({ kind }) => kind === 'act');
-  return {
+  const concern = {
     act: listed?.text ?? null,
     criterionId: listed?.criterionId ?? null,
     passages: unsafe.map(({ passage }) => passage),
     isPlaced: upheld.some(({ isSure, passage }) => isSure && passage !== null),
   };
+  return { concern, isInDoubt };
 }
