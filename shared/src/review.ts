@@ -1,7 +1,7 @@
 import { string, ValidationError } from 'yup';
 import type { Criterion } from './bank';
 import { findIdentifiers } from './privacy';
-import type { CriterionScore } from './rubric';
+import type { CriterionScore, Verdict } from './rubric';
 import { charactersOver, cleanText, countWords, withCommas } from './text';
 
 export const LIMITS = {
@@ -41,9 +41,16 @@ export interface ReviewRequest {
   answer: string;
 }
 
+export interface GradedPoint {
+  text: string;
+  verdict: Verdict;
+  evidence: string | null;
+}
+
 export interface GradedCriterion extends CriterionScore {
   /** A passage of the answer word for word, or null where the answer has none. */
   evidence: string | null;
+  points?: GradedPoint[];
 }
 
 /** What the coach makes of one answer. */

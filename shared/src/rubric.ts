@@ -14,6 +14,17 @@ export interface CriterionScore {
   score: number;
 }
 
+export const VERDICTS = ['made', 'partly', 'missing'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+const CREDIT: Record<Verdict, number> = { made: 1, partly: 0.5, missing: 0 };
+
+/** A criterion's score from 0 to 10, in which each of its points counts alike. */
+export function scoreVerdicts(verdicts: readonly Verdict[]): number {
+  const credit = verdicts.reduce((sum, verdict) => sum + CREDIT[verdict], 0);
+  return Math.round((10 * credit) / Math.max(1, verdicts.length));
+}
+
 export function describeAnchors({ ten, zero, fails }: Anchors): string {
   return [
     `10: ${ten.join('; ')}.`,
