@@ -11,6 +11,9 @@ function reusedSentences(questions: Question[]): string[] {
   return questions.flatMap((question) =>
     Object.entries({
       model: question.model,
+      ...Object.fromEntries(
+        Object.entries(question.trackModels).map(([track, text]) => [`models.${track}`, text]),
+      ),
       sharper: question.sharper,
       'makeover.weak': question.makeover.weak,
       'makeover.improved': question.makeover.improved,

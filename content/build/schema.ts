@@ -31,33 +31,42 @@ function perTrack<Field extends Schema>(field: Field): Record<Track, Field> {
 const point = (max: number): StringSchema<string> =>
   words(2, max).matches(/^[^;]*[^.;]$/, 'must have no semicolon and no closing full stop');
 
-const anchorFields = {
-  ten: array(point(16)).min(2).max(3),
-  zero: point(18).optional(),
-  fails: array(point(16).matches(/^\S+ing\b/, 'must start with an -ing verb')).max(2),
-};
+const points = array(
+  object({ point: point(16), ask: words(2, 16).matches(/\?["']?$/, 'must end in a question mark') })
+    .noUnknown(UNKNOWN)
+    .required(),
+)
+  .min(1)
+  .max(3);
+const fails = array(point(16).matches(/^\S+ing\b/, 'must start with an -ing verb')).max(2);
 
-const anchors = object({ ...anchorFields, ten: anchorFields.ten.required(), zero: point(18) }).noUnknown(
-  UNKNOWN,
-);
+const addition = object({ ten: points, fails })
+  .noUnknown(UNKNOWN)
+  .optional()
+  .test('adds', 'needs ten or fails', (level) => !level || Boolean(level.ten ?? level.fails));
 
 const criterion = object({
   id: string().required().matches(ID, 'must be lower-case words joined by hyphens'),
   label: string().required().max(LIMITS.label),
   weight: number().required().moreThan(0).max(1),
-  ...anchorFields,
-  byTrack: object(perTrack(anchors.required())).noUnknown(UNKNOWN).optional(),
-})
-  .noUnknown(UNKNOWN)
-  .test('wording', 'needs either ten and zero, or byTrack', ({ ten, zero, fails, byTrack }) =>
-    byTrack ? !ten && !zero && !fails : Boolean(ten && zero),
-  );
+  ten: points.required(),
+  zero: point(18),
+  fails,
+  adds: object({ student: addition, licensed: addition, residency: addition, experienced: addition })
+    .noUnknown(UNKNOWN)
+    .optional(),
+}).noUnknown(UNKNOWN);
+
+const modelAnswer = words(110, 200);
 
 export const questionSchema = object({
   prompt: words(3, 120).max(LIMITS.prompt),
   tracks: array(string().required().oneOf(TRACKS)).required().min(1),
   sample: boolean(),
-  model: words(110, 200),
+  keywords: array(string().required()).required().min(4).max(12),
+  setting: words(1, 5).optional(),
+  model: modelAnswer,
+  models: object(perTrack(modelAnswer.optional())).noUnknown(UNKNOWN).optional(),
   sharper: words(90, 200),
   sharperMove: words(4, 45),
   avoid: array(

@@ -12,8 +12,11 @@ export interface Criterion {
 }
 
 export interface BankCriterion extends Criterion {
-  /** Replaces `description` for each track. */
-  trackDescriptions?: Record<Track, string>;
+  /** Each point of the description as a plain question. These are never sent for grading. */
+  asks: string[];
+  /** The whole description and asks of each track whose level adds to the common ones. */
+  trackDescriptions?: Partial<Record<Track, string>>;
+  trackAsks?: Partial<Record<Track, string[]>>;
 }
 
 export interface Question {
@@ -22,7 +25,13 @@ export interface Question {
   packId: string | null;
   tracks: Track[];
   prompt: string;
+  /** What people type to find it. */
+  keywords: string[];
+  /** The one place of work, outside the packs, where it is asked. */
+  setting?: string;
   model: string;
+  /** For each track that the common `model` does not suit. */
+  trackModels?: Partial<Record<Track, string>>;
   sharper: string;
   sharperMove: string;
   /** Each is a trap, then `PANEL_HEARS`, then what the panel hears. */
@@ -68,12 +77,20 @@ export interface Bank {
   confidenceScripts: ConfidenceScript[];
 }
 
+/** The free Model answer that this track could give. */
+export function modelFor(question: Question, track: Track): string {
+  return question.trackModels?.[track] ?? question.model;
+}
+
 export function roleVersion(question: Question, track: Track): string {
   return question[`${track}Version`];
 }
 
 /** What lists and rules need of a question. */
-export type QuestionSummary = Pick<Question, 'id' | 'category' | 'packId' | 'tracks' | 'prompt' | 'isSample'>;
+export type QuestionSummary = Pick<
+  Question,
+  'id' | 'category' | 'packId' | 'tracks' | 'prompt' | 'setting' | 'isSample'
+>;
 
 /** The bank without its coaching text: small enough to load with the first screen. */
 export interface Catalog extends Pick<Bank, 'version' | 'packs' | 'paths'> {
@@ -85,12 +102,13 @@ export function catalogOf({ version, questions, packs, paths }: Bank): Catalog {
     version,
     packs,
     paths,
-    questions: questions.map(({ id, category, packId, tracks, prompt, isSample }) => ({
+    questions: questions.map(({ id, category, packId, tracks, prompt, setting, isSample }) => ({
       id,
       category,
       packId,
       tracks,
       prompt,
+      setting,
       isSample,
     })),
   };

@@ -54,11 +54,21 @@ export function rubricFor(question: Pick<Question, 'rubric'>, track: Track): Cri
   }));
 }
 
-/** What a panel expects of this track in particular. */
+/** The track's points as plain questions, in the order of `rubricFor`. */
+export function asksFor(
+  question: Pick<Question, 'rubric'>,
+  track: Track,
+): { id: string; label: string; asks: string[] }[] {
+  return question.rubric.map(({ id, label, asks, trackAsks }) => ({
+    id,
+    label,
+    asks: trackAsks?.[track] ?? asks,
+  }));
+}
+
+/** What a panel expects of this track. */
 export function levelExpectations(question: Pick<Question, 'rubric'>, track: Track): string[] {
-  return question.rubric.flatMap(({ trackDescriptions }) =>
-    trackDescriptions ? readAnchors(trackDescriptions[track]).ten : [],
-  );
+  return rubricFor(question, track).flatMap(({ description }) => readAnchors(description).ten);
 }
 
 export function weightsSumToOne(rubric: readonly { weight: number }[]): boolean {
