@@ -9,6 +9,7 @@ import { Ledger } from './ledger/ledger';
 import type { Log } from './log';
 import { failureOf, sendFailure } from './routers/errors';
 import { policyRoutes } from './routers/policies';
+import { reportRoutes } from './routers/reports';
 import { reviewRoutes } from './routers/reviews';
 import { statusRoutes } from './routers/status';
 import { webRoutes } from './routers/web';
@@ -62,6 +63,7 @@ function createApp(options: ServerOptions, ledger: Ledger): FastifyInstance {
     deadlineMs: options.deadlineMs ?? DEADLINE_MS,
     log,
   });
+  app.register(reportRoutes, { log });
   app.register(statusRoutes, { coach, ledger, preview });
   app.register(policyRoutes);
   app.register(webRoutes, { root: options.webRoot ?? WEB_ROOT });

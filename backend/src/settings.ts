@@ -12,6 +12,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl: string | undefined;
   model: Record<'model' | 'modelUrl' | 'modelName' | 'modelKey', string | undefined>;
+  modelProvider: string | undefined;
   rateLimitPerMinute: number;
   freeReviewsPerDay: number;
   trustedProxies: string[];
@@ -47,6 +48,7 @@ const schema = object({
   MODEL_URL: url(['http:', 'https:'], 'http://127.0.0.1:8000/v1'),
   MODEL_NAME: string(),
   MODEL_KEY: string(),
+  MODEL_PROVIDER: string(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(60),
   FREE_REVIEWS_PER_DAY: wholeNumber(0, 1e9).default(5000),
   TRUST_PROXY: string().test(
@@ -125,6 +127,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       modelName: values.MODEL_NAME,
       modelKey: values.MODEL_KEY,
     },
+    modelProvider: values.MODEL_PROVIDER,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     freeReviewsPerDay: values.FREE_REVIEWS_PER_DAY,
     trustedProxies: splitList(values.TRUST_PROXY),

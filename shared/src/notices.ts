@@ -4,8 +4,13 @@ export interface Notice {
   body: string;
 }
 
+/** Who grades. `modelProvider` is the setting MODEL_PROVIDER, which the server and the app's build both read. */
+export function nameGrader(modelProvider?: string): string {
+  return modelProvider ? `a third party’s AI service (${modelProvider})` : 'an AI service';
+}
+
 /** What every user acknowledges. The app shows it offline and the server publishes it. */
-export const NOTICES: Notice[] = [
+export const noticesFor = (modelProvider?: string): Notice[] => [
   {
     id: 'disclaimer',
     title: 'For practice only',
@@ -19,6 +24,8 @@ export const NOTICES: Notice[] = [
   {
     id: 'ai',
     title: 'An AI grades your answers',
-    body: 'An answer that you submit goes to an AI service for grading, and the AI can be wrong. Everything else that you write stays on this device.',
+    body: `An answer that you submit goes to ${nameGrader(modelProvider)} for grading, and the AI can be wrong. Everything else that you write stays on this device unless you share it.`,
   },
 ];
+
+export const NOTICES: Notice[] = noticesFor();

@@ -1,7 +1,7 @@
 import { DATE_PATTERNS } from './privacy/dates';
 import { findTitledNames } from './privacy/names';
 import { DIGIT_WORD, MEASUREMENT, NUMBER_WORD, SPOKEN_NUMBER } from './privacy/numbers';
-import { cleanText, straightenPunctuation } from './text';
+import { readPlainly } from './privacy/plain';
 
 export type IdentifierKind = 'date' | 'phone' | 'email' | 'record' | 'place' | 'name';
 
@@ -9,6 +9,9 @@ export interface Identifier {
   kind: IdentifierKind;
   /** The words to change. */
   words: string;
+  /** Where they first stand in the text as it was typed. */
+  start: number;
+  end: number;
 }
 
 const CODE = `(?:[a-z]{1,3}-?|[b-hj-z] )?\\d{1,12}[a-z]?(?:[ .-]\\d{1,12}){0,11}`;
@@ -72,9 +75,7 @@ const RULES = Object.entries(PATTERNS).flatMap(([kind, sources]) =>
  * and the bank's build on every example.
  */
 export function findIdentifiers(input: string): Identifier[] {
-  const text = straightenPunctuation(cleanText(input).normalize('NFKC'))
-    .replace(/^ {0,8}\d{1,2}[.)] /gm, '. ')
-    .replace(/\s+/g, ' ');
+  const { text, asTyped } = readPlainly(input);
 
   // Lower-casing first is far cheaper to compile than case-blind patterns.
   const lower = text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
@@ -95,7 +96,7 @@ export function findIdentifiers(input: string): Identifier[] {
     if (end <= covered) continue;
     covered = end;
     const words = text.slice(start, end);
-    found.set(words, { kind, words });
+    if (!found.has(words)) found.set(words, { kind, words, ...asTyped({ start, end }) });
   }
   return [...found.values()];
 }

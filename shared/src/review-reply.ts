@@ -1,45 +1,20 @@
-import { array, number, object, string } from 'yup';
 import type { Criterion } from './bank';
-import type { Feedback, ReviewReply } from './review';
+import type { Balance, Feedback } from './review';
+import { balanceSchema, feedbackSchema } from './review-schema';
 import { overallScore } from './rubric';
 
-const replySchema = object({
-  score: number().required(),
-  criterionScores: array(
-    object({
-      criterionId: string().required(),
-      score: number().required().integer().min(0).max(10),
-      evidence: string().nullable(),
-    }).required(),
-  ).required(),
-  worked: array(string().required()).required(),
-  improve: array(string().required()).required(),
-  rewrite: string().required(),
-  safetyConcern: string().nullable(),
-  remaining: number().integer().min(0),
-  month: string().nullable(),
-}).required();
+/** The app keeps its own count, so it can do without the server's. */
+const usableReply = feedbackSchema.concat(balanceSchema.partial());
 
-export type ParsedReply = Feedback & Partial<Pick<ReviewReply, 'remaining' | 'month'>>;
+export type ParsedReply = Feedback & Partial<Balance>;
 
 /** A reply that scores exactly this rubric, with its total computed afresh; otherwise null. */
 export function parseReviewReply(body: unknown, rubric: readonly Criterion[]): ParsedReply | null {
-  if (!replySchema.isValidSync(body, { strict: true })) return null;
-  const criterionScores = rubric.flatMap(({ id }) => {
-    const entry = body.criterionScores.find(({ criterionId }) => criterionId === id);
-    return entry ? [{ criterionId: id, score: entry.score, evidence: entry.evidence || null }] : [];
-  });
-  if (criterionScores.length !== rubric.length || body.criterionScores.length !== rubric.length) return null;
-  const { worked, improve, rewrite, safetyConcern, remaining, month } = body;
-  const score = overallScore(rubric, criterionScores);
-  return {
-    score,
-    criterionScores,
-    worked,
-    improve,
-    rewrite,
-    safetyConcern: safetyConcern || null,
-    remaining,
-    month,
-  };
+  if (!usableReply.isValidSync(body)) return null;
+  const reply = usableReply.cast(body, { stripUnknown: true });
+  const criterionScores = rubric.flatMap(
+    ({ id }) => reply.criterionScores.find(({ criterionId }) => criterionId === id) ?? [],
+  );
+  if (criterionScores.length !== rubric.length || reply.criterionScores.length !== rubric.length) return null;
+  return { ...reply, criterionScores, score: overallScore(rubric, criterionScores) };
 }

@@ -1,7 +1,6 @@
-import { string, ValidationError } from 'yup';
-import type { Criterion } from './bank';
+import type { InferType } from 'yup';
 import { findIdentifiers } from './privacy';
-import type { CriterionScore, Verdict } from './rubric';
+import type * as contract from './review-schema';
 import { charactersOver, cleanText, countWords, withCommas } from './text';
 
 export const LIMITS = {
@@ -11,6 +10,8 @@ export const LIMITS = {
   criteria: 8,
   label: 80,
   description: 500,
+  key: 200,
+  undelivered: 10,
   receiptBytes: 16 * 1024,
   bodyBytes: 64 * 1024,
 } as const;
@@ -33,41 +34,18 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface ReviewRequest {
-  installId: string;
-  receipt: string | null;
-  prompt: string;
-  rubric: Criterion[];
-  answer: string;
-}
+/** `daily_cap` comes with `busy`, and `preparing` with `model_unavailable`. */
+export const ERROR_REASONS = ['daily_cap', 'preparing'] as const;
 
-export interface GradedPoint {
-  text: string;
-  verdict: Verdict;
-  evidence: string | null;
-}
-
-export interface GradedCriterion extends CriterionScore {
-  /** A passage of the answer word for word, or null where the answer has none. */
-  evidence: string | null;
-  points?: GradedPoint[];
-}
-
+export type ReviewRequest = InferType<typeof contract.requestSchema>;
+export type GradedPoint = InferType<typeof contract.pointSchema>;
+export type GradedCriterion = InferType<typeof contract.gradedCriterionSchema>;
 /** What the coach makes of one answer. */
-export interface Feedback {
-  score: number;
-  criterionScores: GradedCriterion[];
-  worked: string[];
-  improve: string[];
-  rewrite: string;
-  safetyConcern: string | null;
-}
-
-export interface ReviewReply extends Feedback {
-  remaining: number;
-  /** The "YYYY-MM" that a Pro review was charged to; null for a free one. */
-  month: string | null;
-}
+export type Feedback = InferType<typeof contract.feedbackSchema>;
+export type Balance = InferType<typeof contract.balanceSchema>;
+export type ReviewReply = Feedback & Balance;
+export type ErrorDetails = InferType<typeof contract.errorDetailsSchema>;
+export type ErrorReply = InferType<typeof contract.errorReplySchema>;
 
 export const ANSWER_FAULTS = {
   privacy: 'Remove details that could identify a patient.',
@@ -80,29 +58,15 @@ export function isLongEnough(answer: string): boolean {
   return countWords(cleanText(answer)) >= LIMITS.answerWords;
 }
 
-const answerSchema = string()
-  .defined()
-  .test('privacy', ANSWER_FAULTS.privacy, (value) => findIdentifiers(value).length === 0)
-  .test('too_short', ANSWER_FAULTS.too_short, isLongEnough)
-  .test('too_long', ANSWER_FAULTS.too_long, (value) => charactersOver(value, LIMITS.answerCharacters) <= 0);
-
 export interface Refusal<Code extends string> {
   code: Code;
   message: string;
 }
 
-export function refusalOf(validate: () => unknown): ValidationError | null {
-  try {
-    validate();
-    return null;
-  } catch (error) {
-    if (error instanceof ValidationError) return error;
-    throw error;
-  }
-}
-
 /** The first rule that an answer breaks, privacy before length, or null. */
 export function checkAnswer(answer: string): Refusal<AnswerFault> | null {
-  const error = refusalOf(() => answerSchema.validateSync(answer, { strict: true }));
-  return error && { code: error.type as AnswerFault, message: error.message };
+  const refuse = (code: AnswerFault): Refusal<AnswerFault> => ({ code, message: ANSWER_FAULTS[code] });
+  if (findIdentifiers(answer).length > 0) return refuse('privacy');
+  if (!isLongEnough(answer)) return refuse('too_short');
+  return charactersOver(answer, LIMITS.answerCharacters) > 0 ? refuse('too_long') : null;
 }

@@ -29,10 +29,28 @@ describe('the privacy check', () => {
 
   it('names the words to change, once each', () => {
     expect(findIdentifiers('Mrs. Whitlock in room 12 had MRN 4481923, and room 12 was loud.')).toEqual([
-      { kind: 'name', words: 'Mrs. Whitlock' },
-      { kind: 'place', words: 'room 12' },
-      { kind: 'record', words: 'MRN 4481923' },
+      { kind: 'name', words: 'Mrs. Whitlock', start: 0, end: 13 },
+      { kind: 'place', words: 'room 12', start: 17, end: 24 },
+      { kind: 'record', words: 'MRN 4481923', start: 29, end: 40 },
     ]);
+  });
+
+  it('points at the words in the text as it was typed, whatever stands around them', () => {
+    const litter = fc.string({
+      unit: fc.constantFrom(...' \n\r\t\u200B\u00A0\uFFFC…😀ﬁ', 'e\u0301', '\n1. '),
+    });
+    const typed = fc.constantFrom(
+      'room\u00A0 ４１２',
+      'Mrs.\u200B Nun\u0303ez',
+      'Mr. Andre\u0301',
+      'MRN\r\n4481923',
+    );
+    fc.assert(
+      fc.property(litter, typed, litter, (before, words, after) => {
+        const text = `${before} I saw ${words}, then ${after}`;
+        expect(findIdentifiers(text).map(({ start, end }) => text.slice(start, end))).toEqual([words]);
+      }),
+    );
   });
 
   it('blocks any six digits in a row, wherever they stand', () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ReviewReply } from '@nursing/shared/review';
+import type { Balance } from '@nursing/shared/review';
 import type { Log } from '../log';
 import { ReviewError } from '../services/review-error';
 import type { Claim } from './claim';
@@ -15,8 +15,6 @@ export const HOLD_MS = 5000;
 /** The account in which all free users' reviews are counted by day. No hash is this short. */
 const ALL_FREE = 'all-free';
 
-export type Balance = Pick<ReviewReply, 'remaining' | 'month'>;
-
 /** A place kept for one review while the coach works on it. */
 export interface Reservation {
   renew(): Promise<unknown>;
@@ -28,7 +26,9 @@ export interface Reservation {
 const quotaSpent = (): ReviewError => new ReviewError('quota_spent', 'No reviews are left.');
 // Not a 402: this user's own reviews are still theirs, and the app would record them as spent.
 const dayIsFull = (): ReviewError =>
-  new ReviewError('busy', 'Today’s free reviews have all been given out. Try again tomorrow.');
+  new ReviewError('busy', 'Today’s free reviews have all been given out. Try again tomorrow.', {
+    reason: 'daily_cap',
+  });
 
 const balance = (claim: Claim, period: string, used: number): Balance => ({
   remaining: claim.limit - used,

@@ -1,14 +1,14 @@
-import { ERROR_STATUS, type Refusal } from '@nursing/shared/review';
+import { ERROR_STATUS, type ErrorDetails, type ErrorReply, type Refusal } from '@nursing/shared/review';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { describeWithoutMessage, type Log } from '../log';
 import { ReviewError } from '../services/review-error';
 
 export const STATUS = { ...ERROR_STATUS, not_found: 404, internal: 500 } as const;
 
-type Failure = Refusal<keyof typeof STATUS>;
+type Failure = Refusal<keyof typeof STATUS> & { details?: ErrorDetails };
 
-export function sendFailure(reply: FastifyReply, { code, message }: Failure): FastifyReply {
-  return reply.code(STATUS[code]).send({ error: { code, message } });
+export function sendFailure(reply: FastifyReply, { code, message, details }: Failure): FastifyReply {
+  return reply.code(STATUS[code]).send({ error: { code, message, ...details } } satisfies ErrorReply);
 }
 
 /** Only a `ReviewError`'s message is passed on or logged. Others, such as a JSON parser's, can quote the body. */

@@ -12,7 +12,7 @@ export async function statusRoutes(app: FastifyInstance, { coach, ledger, previe
 
   app.get('/healthz', async () => {
     const [health] = await Promise.all([coach.health(), ledger.check()]);
-    if (!health.ready) throw new ReviewError('model_unavailable', health.cause);
+    if (!health.ready) throw new ReviewError('model_unavailable', health.cause, health.details);
     return { ready: true };
   });
   app.get('/v1/preview', async () => ({ preview }));

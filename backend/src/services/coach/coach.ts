@@ -1,8 +1,8 @@
-import type { Feedback, ReviewRequest } from '@nursing/shared/review';
+import type { ErrorDetails, Feedback, ReviewRequest } from '@nursing/shared/review';
 
 export type Submission = Pick<ReviewRequest, 'prompt' | 'rubric' | 'answer'>;
 
-export type CoachHealth = { ready: true } | { ready: false; cause: string };
+export type CoachHealth = { ready: true } | { ready: false; cause: string; details?: ErrorDetails };
 
 /** Turns an answer into feedback. The route knows nothing else about models. */
 export interface Coach {
