@@ -1,14 +1,16 @@
 prompt: Give us an example of a time you went above and beyond for a patient.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [extra mile, compassion, caring, kindness, patient experience, customer service, exceeded expectations]
 model: >-
-  I had a patient in my preceptorship who'd been in for two weeks with a foot infection, and one morning he
-  wouldn't eat or look at me. I asked what was on his mind. His granddaughter was graduating that afternoon,
-  and he'd promised her he would be there. I found out the school was streaming it. I checked with my
-  preceptor that nothing time-sensitive would slip, finished my other patients' care first, and asked physical
-  therapy if they could come earlier. Then I borrowed the unit's tablet, helped him shave, and got him up in
-  the chair in a real shirt. When they called her name he hollered so loudly that the aide came running. He
-  talked to her afterward, and he ate his whole dinner. It took maybe twenty minutes of my day, and he worked
-  harder in therapy the next morning than he had all week.
+  I had a patient who'd been in for two weeks with a foot infection, and one morning he wouldn't eat or look
+  at me. I asked what was on his mind. His granddaughter was graduating that afternoon, and he'd promised her
+  he would be there. I found out the school was streaming it. I checked with the charge nurse that nothing
+  time-sensitive would slip, finished the rest of my assignment first, and asked physical therapy if they
+  could come earlier. Then I borrowed the unit's tablet, helped him shave, and got him up in the chair in a
+  real shirt. When they called her name he hollered so loudly that the aide came running. He talked to her
+  afterward, and he ate his whole dinner. It took maybe twenty minutes of my day, and he worked harder in
+  therapy the next morning than he had all week.
 sharper: >-
   The best thing I've done for a patient took twenty minutes, and it came from a question I ask everyone
   during my morning assessment. I ask, "What are you missing by being here?" A man with a foot infection,
@@ -68,39 +70,33 @@ rubric:
     label: Notices what matters
     weight: 0.35
     ten:
-      - Say what one patient personally needed or cared about
-      - Describe the extra thing you did beyond routine care
+      - point: Describe one particular patient's situation
+        ask: Who was the patient, and what were they going through?
+      - point: Say what that patient personally needed or cared about
+        ask: What did you find out mattered to them?
     zero: Claims to always go the extra mile with no example
   - id: judgment
-    label: Does it responsibly
+    label: Takes the extra step
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Check with the nurse or instructor first
-          - Choose comfort or support that a student or aide may give
-        zero: Acts without asking the nurse
-      newGrad:
-        ten:
-          - Check the idea with a preceptor or the care team
-          - Show that your other patients were still cared for
-        zero: Lets other duties slide to do something special
-      residency:
-        ten:
-          - Use a preceptor's guidance on the right way to help
-          - Say what you want to learn from this for residency
-        zero: Acts alone and draws no lesson
+    ten:
+      - point: Describe the specific thing you did beyond routine care
+        ask: What did you do that nobody required of you?
+      - point: Involve someone else, such as a nurse, another department or the family
+        ask: Who did you check with or bring in?
+    zero: Describes only routine care
+    adds:
       experienced:
         ten:
-          - Coordinate other departments or staff to make it happen
-          - Name the clinical risk you weighed before going ahead
-        zero: Offers a small favor that took no planning or nursing judgment
+          - point: Show that you made the arrangements yourself
+            ask: What did you have to organize to make it happen?
   - id: impact
     label: Shows the difference it made
     weight: 0.3
     ten:
-      - Describe how the patient reacted
-      - Say what improved in the patient's comfort, mood or recovery
+      - point: Describe how the patient or family responded
+        ask: How did they react?
+      - point: Say why it mattered, such as for the patient's comfort, dignity or recovery
+        ask: What difference did it make?
     zero: Talks only about praise or personal sacrifice
     fails:
       - Exchanging money with a patient or starting a private relationship

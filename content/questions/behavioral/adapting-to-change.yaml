@@ -1,5 +1,6 @@
 prompt: Tell us about a time you had to adapt to a big change at work or school, especially one you didn't choose.
 tracks: [student, newGrad, residency, experienced]
+keywords: [flexibility, adaptability, flexible, new policy, new charting system, EHR, floating, resilience]
 model: >-
   A week before my final practicum, my placement on a day-shift surgical unit fell through, and I was moved to
   nights on a neuro floor. I was disappointed and a little scared, since I'd never worked nights and neuro was
@@ -9,6 +10,25 @@ model: >-
   repeat my neuro exams behind me, so that no patient depended on a skill I was still learning. By the fourth
   week our findings matched, and one night I was the one who noticed a new arm drift and called her in. I
   ended up loving that floor, and I'm far less attached to my own plans than I was.
+models:
+  student: >-
+    Two weeks into my second semester, our clinical site closed to students, and my group was moved from a
+    surgical floor to evenings on a stroke unit across town. I was disappointed and a little scared, since it
+    clashed with my job and neuro was my weakest subject. I gave myself one night to sulk. Then I traded my
+    work shifts, set up a carpool, and asked my new instructor what three things I should know before I came.
+    She said safe transfers, swallow precautions and how to talk with someone who has aphasia, so I practiced
+    those in open lab. For the first two weeks I asked her to watch my transfers. By midterm I was
+    comfortable, and I finished with my best clinical evaluation so far. I ended up loving that floor, and
+    I've learned that I settle fastest when I ask early what to prepare.
+  experienced: >-
+    Two years ago our surgical unit was merged with a neuro floor on a month's notice. I'd been the person
+    everyone came to, and suddenly I was taking stroke patients and didn't feel expert at all. I was unhappy
+    about it, and I told my manager so once. Then I got to work. I finished my stroke scale certification
+    before the move and asked one of the neuro nurses to repeat my exams until our findings matched. In return
+    I showed her group our drains and epidurals, and I suggested pairing one nurse from each old unit on every
+    hall. That took a lot of the tension out of the break room. Within three months I was back in charge, and
+    one night I caught a new arm drift early enough for treatment. I learned that I get through a change
+    faster when I'm willing to be a beginner for a while.
 sharper: >-
   My practicum was switched at the last minute from surgical days to neuro nights. I was disappointed, so to
   get moving I made two lists, what would carry over and what wouldn't. Medication safety, report and basic
@@ -66,39 +86,33 @@ rubric:
     label: Faces the change
     weight: 0.3
     ten:
-      - Name one specific change you had to adapt to
-      - Say honestly what made it hard for you
+      - point: Name one specific change you had to adapt to
+        ask: What changed?
+      - point: Say what made the change hard or unwelcome
+        ask: What was hard about it at first?
     zero: Claims to be flexible with no example
     fails:
       - Bypassing a new safety process because it is inconvenient
   - id: approach
-    label: Adapts at your level
+    label: Takes steps to adapt
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Follow the new way even while it feels awkward
-          - Ask a nurse, instructor or supervisor to guide you
-        zero: Keeps to the old way until made to stop
-      newGrad:
-        ten:
-          - Prepare or practice on your own initiative
-          - Have your work checked so patients stay safe while you learn
-        zero: Guesses through the new process without help
-      residency:
-        ten:
-          - Use feedback to change how you learn or work
-          - Say how you will handle the changes that come with residency
-        zero: Waits for the discomfort to pass
+    ten:
+      - point: Describe a specific step you took to adjust
+        ask: What did you do to get on top of it?
+      - point: Use help that was available, such as training, a coworker or an instructor
+        ask: Who or what did you turn to?
+    zero: Waits for the change to get easier
+    adds:
       experienced:
         ten:
-          - Help coworkers adopt the change
-          - Take problems with the change to leadership constructively
-        zero: Only adapts personally or feeds the unit's resistance
+          - point: Help the team with the change, such as by supporting coworkers or suggesting a fix
+            ask: How did you make it easier for your unit?
   - id: result
     label: Comes out ahead
     weight: 0.35
     ten:
-      - Give evidence that you became capable in the new situation
-      - Name something good that came from the change
+      - point: Say how things turned out once you had adjusted
+        ask: How were you doing in the end?
+      - point: Say what you took from it, such as a lesson or a changed view
+        ask: What did you take away from it?
     zero: Ends still complaining or merely used to it

@@ -1,5 +1,6 @@
 prompt: Tell me about a time you didn't know how to do something and had to ask for help.
 tracks: [student, newGrad, residency]
+keywords: [ask for help, didn't know, unfamiliar skill, knowing your limits, unsure, humility, new procedure]
 model: >-
   Until my practicum, I'd only ever seen a chest tube on a manikin, and then I was assigned a patient who had
   one. During my assessment I saw bubbling in one of the chambers and couldn't remember whether that was
@@ -10,6 +11,15 @@ model: >-
   me?" We traced the tubing and found a loose connection. She secured it and we updated the provider. That
   night I read the policy, and on the next shift I did the whole check while she watched. Now I tell my
   preceptor right after report what I haven't done before.
+models:
+  student: >-
+    On my second med-surg day, a nurse asked me to walk a patient who had a chest tube. I'd only ever seen one
+    on a manikin, and I had no idea what to do with the drainage unit or the suction tubing. She was busy, and
+    I wanted to look capable, but guessing could have pulled a tube out of someone's chest. So before I
+    touched anything, I told him I'd be right back and found her. I said, "I haven't walked anyone with a
+    chest tube. Can you do this one with me?" She checked the order, handled the suction herself, and showed
+    me how to keep the unit upright and below his chest. We did a full lap together, and he did well. She
+    thanked me for asking. Now I tell my nurse right after report which parts of the day are new to me.
 sharper: >-
   I had my first real chest tube in my practicum, and I saw constant bubbling that I didn't know how to
   interpret. I hated to ask, but I made sure the patient's breathing and oxygen were fine and called my
@@ -68,40 +78,29 @@ rubric:
     label: Knows the limit
     weight: 0.35
     ten:
-      - Name the specific thing you did not know
-      - Show that you asked before going ahead
+      - point: Name the specific thing you did not know how to do
+        ask: What was new to you?
+      - point: Say why asking mattered, such as the risk of guessing
+        ask: What could have gone wrong if you had guessed?
     zero: Claims never to need help or gives no example
     fails:
       - Performing an unfamiliar procedure on a patient by guessing
       - Lying about being trained to do a skill
   - id: asking
-    label: Asks well for your level
+    label: Asks well
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse or instructor plainly that this is new to you
-          - Do the task only with their supervision
-        zero: Stays quiet or relies on another student
-      newGrad:
-        ten:
-          - Say what you checked yourself before asking
-          - Take a clear question to the right person promptly
-        zero: Delays asking or hands over the problem with no thought
-      residency:
-        ten:
-          - Ask for practice or feedback to close the gap
-          - Name a gap you would bring to your residency preceptor or educator
-        zero: Waits for others to discover the gaps
-      experienced:
-        ten:
-          - Seek out the right specialist or policy despite your seniority
-          - Make it easier for other nurses to ask for help
-        zero: Lets pride delay the question or only asks the nearest nurse
+    ten:
+      - point: Go to someone qualified, such as a nurse or instructor, before going ahead
+        ask: Who did you ask, and what did you say?
+      - point: Describe the help that the person gave you
+        ask: What did they show you or do with you?
+    zero: Goes ahead alone or hands the task off
   - id: learning
     label: Keeps the lesson
     weight: 0.3
     ten:
-      - Say what you learned from the person who helped
-      - Show how you used that learning later
+      - point: Say how the task turned out
+        ask: How did it go in the end?
+      - point: Say what you carried forward, such as the skill or a habit of asking
+        ask: What do you do now because of it?
     zero: Lets someone else do it and learns nothing

@@ -1,15 +1,37 @@
 prompt: Tell me about a time you supported a patient or family who had just received bad news.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    breaking bad news,
+    new diagnosis,
+    empathy,
+    emotional support,
+    grief,
+    compassion,
+    therapeutic communication,
+    difficult conversation,
+  ]
 model: >-
-  I was in the room when a physician told my practicum patient that the mass in her pancreas was cancer. She
-  thanked him politely, and when he left she just stared at her lunch. I asked my preceptor to cover my other
-  patients for a bit, closed the door and sat down. I said, "That was a lot to hear," and then I stayed quiet.
-  After a few minutes she cried. When she was ready, I asked what she'd understood, and she said she hadn't
-  heard anything after the word cancer. She asked me how long she had. I told her honestly that I didn't know,
-  and that it was an important question for her doctor. I asked who she wanted with her, and we called her
-  sister. We wrote her questions down, and I arranged for the physician to come back once the sister arrived.
-  That evening she told me she felt less like she was falling. I made sure the night nurse knew what she'd
-  been told.
+  I was in the room when a physician told my patient that the mass in her pancreas was cancer. She thanked him
+  politely, and when he left she just stared at her lunch. I let the charge nurse know where I'd be, closed
+  the door and sat down. I said, "That was a lot to hear," and then I stayed quiet. After a few minutes she
+  cried. When she was ready, I asked what she'd understood, and she said she hadn't heard anything after the
+  word cancer. She asked me how long she had. I told her honestly that I didn't know, and that it was an
+  important question for her doctor. I asked who she wanted with her, and we called her sister. We wrote her
+  questions down, and I took them to the charge nurse so the physician could come back once the sister
+  arrived. That evening she told me she felt less like she was falling. I made sure the night nurse knew what
+  she'd been told.
+models:
+  experienced: >-
+    I was in the room when a physician told my patient that the mass in her pancreas was cancer. She thanked
+    him politely, and when he left she just stared at her lunch. I asked a colleague to cover my other
+    patients, closed the door and sat down. I said, "That was a lot to hear," and then I stayed quiet. After a
+    few minutes she cried. When she was ready, I asked what she'd understood, and she said she hadn't heard
+    anything after the word cancer. She asked me how long she had. I told her honestly that I didn't know, and
+    that it was an important question for her doctor. I asked who she wanted with her, and we called her
+    sister. We wrote her questions down, and I arranged for the physician to come back once the sister
+    arrived. I stayed for that talk and went over the next steps in plain words afterward. That evening she
+    told me she felt less like she was falling. I made sure the night nurse knew what she'd been told.
 sharper: >-
   My practicum patient had just been told she had pancreatic cancer. I got my other patients covered, sat down
   beside her and let it be quiet. I asked what she'd understood, and she said only the one word. Then she
@@ -69,40 +91,38 @@ rubric:
     label: Stays and listens
     weight: 0.35
     ten:
-      - Stay with the person and give them time to react
-      - Acknowledge their feelings in plain, honest words
+      - point: Say what news one particular patient or family had received
+        ask: Who was it, and what had they just heard?
+      - point: Stay with the person and give them time to react
+        ask: What did you do in the first few minutes?
     zero: Leaves quickly or offers only upbeat phrases
     fails:
       - Lying to a patient about their diagnosis or outlook
       - Revealing a new diagnosis yourself before the provider has discussed it
   - id: role
-    label: Handles questions at your level
+    label: Responds to what they need
     weight: 0.35
-    byTrack:
+    ten:
+      - point: Describe something specific you said or did to comfort them
+        ask: What did you say or do for them?
+      - point: Find out what they needed or wanted to know
+        ask: What did they need or ask?
+    zero: Talks over the person or guesses at answers
+    adds:
       student:
         ten:
-          - Leave medical questions for the nurse or provider to answer
-          - Tell the nurse how the person is reacting
-        zero: Guesses at answers or tells no one
-      newGrad:
-        ten:
-          - Ask what the person understood from the news
-          - Bring the provider back for questions you cannot answer
-        zero: Leaves confusion and questions unaddressed
-      residency:
-        ten:
-          - Describe what coaching taught you about these conversations
-          - Say how you want to practice hard conversations in residency
-        zero: Shows no effort to get better at hard conversations
+          - point: Bring in the nurse or instructor
+            ask: Who did you tell?
       experienced:
         ten:
-          - Work with the provider to shape how the news is explained
-          - Coordinate next steps around the patient's own goals
-        zero: Only offers comfort and leaves the follow-up to others
+          - point: Help them understand the news or next steps, yourself or through the provider
+            ask: How did you get their questions answered?
   - id: support
     label: Finds the right support
     weight: 0.3
     ten:
-      - Connect the person with someone they want, such as family or a chaplain
-      - Say how the person responded to your support
+      - point: Connect them with further support, such as family, a chaplain or the provider
+        ask: Who else did you bring in for them?
+      - point: Say how the person responded to your support
+        ask: How were they afterward?
     zero: Leaves the person alone with no further support

@@ -1,7 +1,8 @@
-prompt:
-  What's the most important thing you learned in your capstone or final preceptorship, and what taught it to
-  you?
+prompt: What's the most important thing you learned in your capstone or final preceptorship, and what taught
+  it to you?
 tracks: [newGrad]
+keywords:
+  [capstone, preceptorship, practicum, final semester, clinical rotation, lesson learned, nursing school]
 model: >-
   I learned that a normal number can still be bad news. My capstone was on a surgical floor, and in the third
   week I had a woman two days out from bowel surgery. Her heart rate was 96, nothing flagged, and I told my
@@ -70,39 +71,28 @@ rubric:
     label: One lesson, one story
     weight: 0.35
     ten:
-      - State one clear lesson
-      - Describe the specific event that taught it to you
+      - point: State one clear lesson
+        ask: What is the one thing you learned?
+      - point: Describe the specific event that taught it to you
+        ask: What happened that taught you this?
     zero: Lists hours and skills with no lesson
     fails:
       - Boasting of giving medications as a student without required supervision
   - id: judgment
-    label: Shows growth at your level
+    label: Shows growth
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Draw the lesson from basic care in a rotation or aide job
-          - Show that you report what you notice to the nurse
-        zero: Claims skills beyond a student's role
-      newGrad:
-        ten:
-          - Connect the lesson to safer nursing judgment
-          - Show that you took a concern to your preceptor or the provider
-        zero: Picks a lesson unrelated to patient care or claims to need no help
-      residency:
-        ten:
-          - Say what feedback from your preceptor shaped the lesson
-          - Name the next learning goal it gives you for residency
-        zero: Treats learning as finished at graduation
-      experienced:
-        ten:
-          - Show how the lesson has affected patients over years of practice
-          - Describe how you pass it on to newer nurses
-        zero: Tells a school story with no link to independent practice
+    ten:
+      - point: Say what you yourself did in that situation
+        ask: What was your part?
+      - point: Show why the lesson matters for patients, such as by giving the outcome
+        ask: What did it mean for the patient?
+    zero: Tells a story with no part of your own
   - id: carry-forward
     label: Carries it forward
     weight: 0.3
     ten:
-      - Name a habit you changed because of the lesson
-      - Say how you will use it in this job
+      - point: Name something you do differently because of the lesson
+        ask: What habit came out of it?
+      - point: Connect the lesson to how you will work as a nurse
+        ask: How will it show in this job?
     zero: Shows no change in how you work

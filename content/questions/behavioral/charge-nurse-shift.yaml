@@ -1,5 +1,17 @@
 prompt: Walk us through a tough shift when you were in charge. What decisions did you make, and why?
 tracks: [experienced]
+keywords:
+  [
+    charge nurse,
+    short staffed,
+    staffing,
+    assignments,
+    acuity,
+    delegation,
+    leadership,
+    call-outs,
+    prioritization,
+  ]
 model: >-
   I was charge one night on a thirty-bed telemetry unit when we lost two nurses to call-outs and the emergency
   department had four admissions for us. I made the assignment by acuity, since our two sickest patients were
@@ -69,41 +81,31 @@ rubric:
     label: Decides by risk
     weight: 0.3
     ten:
-      - Describe the specific pressures on that shift
-      - Explain how patient risk shaped your decisions
+      - point: Describe the specific pressures on that shift
+        ask: What made the shift so tough?
+      - point: Give the reason for a decision, such as which patients were most at risk
+        ask: Why did you decide as you did?
     zero: Describes chaos with no decisions or reasons
     fails:
       - Assigning care to someone you know is not qualified to give it
       - Choosing to leave patients with no nurse responsible for them
   - id: coordination
-    label: Coordinates at your level
+    label: Coordinates the unit
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Take direction from the charge nurse
-          - Give the nurse accurate updates on patients and unfinished work
-        zero: Makes decisions that belong to the nurse
-      newGrad:
-        ten:
-          - Organize your own patients and delegate suitable tasks
-          - Tell the charge nurse early when the load is unsafe
-        zero: Keeps the charge nurse in the dark
-      residency:
-        ten:
-          - Say what you learned from a charge nurse's feedback
-          - Name what you need to master before taking charge
-        zero: Expects to lead the unit without learning the role
-      experienced:
-        ten:
-          - Match assignments to patient acuity and each nurse's skill
-          - Ask the supervisor for specific help with staffing or patient flow
-          - Change assignments as the shift changes
-        zero: Does tasks all shift while nobody directs the unit
+    ten:
+      - point: Match the work to patient acuity or each person's skill
+        ask: How did you divide the patients?
+      - point: Ask for outside help, such as from the supervisor, with staffing or patient flow
+        ask: Who did you call, and what did you ask for?
+      - point: Say how you handled a specific problem that came up during the shift
+        ask: What went wrong, and what did you do?
+    zero: Tries to carry the whole shift alone
   - id: team
     label: Brings the team through
     weight: 0.3
     ten:
-      - Describe how you checked on or supported the staff
-      - Say how the shift ended for the patients
+      - point: Support the staff, such as with a huddle, check-ins or hands-on help
+        ask: How did you look after your team?
+      - point: Say how the shift ended
+        ask: How did it turn out for patients and staff?
     zero: Ignores the staff and gives no outcome

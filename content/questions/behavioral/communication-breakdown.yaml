@@ -1,5 +1,7 @@
 prompt: Describe a time when a miscommunication affected a patient's care, or nearly did. What did you do about it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [miscommunication, communication, handoff, shift report, SBAR, closed loop, read back, misunderstanding]
 model: >-
   The unclear message was mine. As a senior student, I asked an aide to "keep an eye on" a patient's blood
   pressure after a medication change. I meant recheck it in thirty minutes and tell me. She took it to mean
@@ -9,6 +11,26 @@ model: >-
   provider, who adjusted his medications. He was fine by afternoon. Then I found the aide and told her the gap
   was mine, because I hadn't given her a time or a number to report. Now I say exactly what I need, by when,
   and what reading should bring someone to find me. I ask to hear it back, and I set my own reminder too.
+models:
+  student: >-
+    The unclear message was mine. In clinical, I was leaving for post-conference and told the aide that my
+    patient was "all set in the bathroom." I meant that he was in there and would need help back. She took it
+    to mean he was finished, which was perfectly reasonable. He was a fall risk. At the elevator I saw her
+    heading the other way, so I went straight back, and he was already pulling himself up on the sink. I
+    stayed with him, used the call light, and we walked him to bed together. Then I told his nurse and my
+    instructor exactly what had happened. The nurse checked him, and he wasn't hurt. I told the aide the gap
+    was mine, and that I shouldn't have left him. Now I stay until someone takes over, I say exactly what's
+    needed, and I ask to hear it back.
+  experienced: >-
+    The unclear message was mine. On a busy telemetry shift, I asked an aide to "keep an eye on" a patient's
+    blood pressure after a medication change. I meant recheck it in thirty minutes and tell me. She took it to
+    mean the usual noon vitals, which was perfectly reasonable. An hour and a half later I went looking for
+    the number, and there wasn't one. I went straight in and took it myself. It was low, and he was
+    lightheaded when he sat up. I kept him in bed, assessed him, and called the provider about both the
+    pressure and the delay. I recommended holding his next dose, and she agreed. I filed a safety report too.
+    He was fine by afternoon. Then I found the aide and told her the gap was mine, because I hadn't given her
+    a time or a number to report. Now I say exactly what I need, by when, and what reading should bring
+    someone to find me. I ask to hear it back, and I set my own reminder too.
 sharper: >-
   Here's what I said to an aide in my preceptorship: "Can you keep an eye on his pressure?" I meant a recheck
   in thirty minutes after a new medication. She heard routine vitals at noon. When I realized, I took it
@@ -68,40 +90,34 @@ rubric:
     label: Finds what broke
     weight: 0.3
     ten:
-      - Say exactly what message was missed or misunderstood
-      - Explain how it happened without blaming someone else
+      - point: Say what message was missed or misunderstood
+        ask: What was said, and what was heard?
+      - point: Say how it affected the patient, or could have
+        ask: What was at stake for the patient?
     zero: Blames others or stays vague about the mix-up
     fails:
       - Covering up a communication error that put a patient at risk
       - Falsifying the chart to say that you notified someone
   - id: repair
-    label: Repairs it at your level
+    label: Repairs it
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Get the correct information to the nurse promptly
-          - Make sure the nurse has heard and can act on it
-        zero: Assumes someone else will sort it out
-      newGrad:
-        ten:
-          - Check the patient as soon as you discover the gap
-          - Tell your preceptor or the provider what was missed
-        zero: Clears up the message but never checks the patient
-      residency:
-        ten:
-          - Use feedback on how you communicate
-          - Name a communication skill you want coached in residency
-        zero: Seeks no feedback on your own communication
+    ten:
+      - point: Describe what you did as soon as you noticed the gap
+        ask: What did you do first?
+      - point: Get the correct information to the person who could act on it
+        ask: Who did you tell or clarify it with?
+    zero: Leaves the mix-up for someone else to find
+    adds:
       experienced:
         ten:
-          - Bring the people involved together to correct the plan
-          - Improve a handoff or rounding process for the whole unit
-        zero: Fixes one message and leaves the process as it was
+          - point: Follow up afterward, such as with the person involved or through a safety report
+            ask: How did you follow up once the patient was safe?
   - id: prevention
     label: Closes the loop now
     weight: 0.35
     ten:
-      - Say how things turned out for the patient
-      - Describe how you now confirm that a message was understood
+      - point: Say how things turned out for the patient
+        ask: How did it end for the patient?
+      - point: Name a specific way you communicate differently now, such as repeating back
+        ask: What do you do now to prevent it?
     zero: Only says that communication is important

@@ -1,5 +1,7 @@
 prompt: Describe a conflict you had with a coworker or classmate. What did you do about it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [conflict resolution, disagreement, difficult coworker, colleague, classmate, CNA, argument, interpersonal]
 model: >-
   An aide on my practicum unit and I got crosswise over blood sugars. I kept asking her for them while she was
   in the middle of baths, and one morning she said, in the hallway, that I could get them myself. I was stung,
@@ -9,6 +11,25 @@ model: >-
   I explained that I needed the readings close to when trays came. We agreed to meet for two minutes after
   report and split the list. I told my preceptor the plan and asked if I'd missed anything. Our sugars were on
   time for the rest of the practicum, and that aide became the person I learned the most from.
+models:
+  student: >-
+    An aide on my clinical unit and I got crosswise over morning care. I kept asking her to help me turn my
+    patient while she was in the middle of baths, and one day she said, in the hallway, that students just
+    made more work. I was stung, but he needed turning, so I got a classmate to help first. After lunch I
+    asked the aide if we could talk in the break room. I said I felt like we were working against each other
+    and asked what mornings looked like from her side. She had twelve patients, and I'd been bringing her
+    requests one at a time. I hadn't seen that, and I apologized. I explained that I couldn't move him safely
+    alone. We agreed to set turn times after report, and I'd help with two of her baths. His turns were on
+    time from then on, and she became the person I learned the most from.
+  experienced: >-
+    A night nurse and I got crosswise over morning labs. Three times in two weeks I came in to find timed
+    draws not done, and I made a sharp remark about it during report. She barely spoke to me after that, and
+    our handoffs got thin, which isn't safe. So I asked if we could talk in the break room before she went
+    home. I apologized for saying it in front of people. I explained that late levels were delaying my
+    antibiotics, and asked what the end of her shift looked like. Phlebotomy had cut its early round, and she
+    was doing six draws on top of her medication pass. I'd had no idea. We agreed she'd do the timed ones
+    first and hand me any routine ones, and we took the phlebotomy gap to our manager together. The levels
+    came back on time after that, and she's now one of my favorite people to follow.
 sharper: >-
   An aide in my practicum once told me, in the hallway, to get my own blood sugars. I did, since insulin was
   due, and later I asked her for five minutes in private. I'd thought about my first sentence, and it was, "I
@@ -67,41 +88,34 @@ rubric:
     label: Talks to the person
     weight: 0.35
     ten:
-      - Say what the disagreement was about
-      - Talk with the other person directly and in private
-      - Describe the other person's side fairly
+      - point: Say what one specific disagreement was about
+        ask: Who was it with, and what was it about?
+      - point: Talk with the other person directly
+        ask: How did you bring it up with them?
     zero: Avoids the person or only complains about them
     fails:
       - Getting back at a coworker through threats, rumors or sabotage
       - Refusing to help a patient because of a dispute with a coworker
   - id: resolution
-    label: Works it out at your level
+    label: Works it out
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say plainly what you needed from the other person
-          - Agree on a simple way to share the work
-        zero: Gives in silently or expects an instructor to fix it
-      newGrad:
-        ten:
-          - Agree on a specific change that keeps patient care running smoothly
-          - Say when you involved, or would involve, a preceptor or charge nurse
-        zero: Reaches no agreement or asks someone else to have the talk
-      residency:
-        ten:
-          - Use feedback on how you handled the conflict
-          - Say how you will handle disagreements with your cohort or unit
-        zero: Takes no lesson about your own way of handling conflict
+    ten:
+      - point: Describe the other person's side
+        ask: How did it look from their side?
+      - point: Name the specific solution you reached
+        ask: What did you agree to do?
+    zero: Gives in or insists on winning
+    adds:
       experienced:
         ten:
-          - Find the unit or workflow problem that caused the conflict
-          - Describe how the fix you led helped the wider team
-        zero: Smooths it over and leaves the cause in place for the team
+          - point: Connect the conflict to its effect on patient care or the unit
+            ask: Why did it matter for patients or the team?
   - id: repair
     label: Repairs the relationship
     weight: 0.3
     ten:
-      - Admit your own part in the conflict
-      - Say how the two of you worked together afterward
+      - point: Say what you told the person, such as your concern or an apology
+        ask: What did you say to them?
+      - point: Say how things went between you afterward
+        ask: How did you work together after that?
     zero: Puts all the blame on the other person and ends on bad terms

@@ -1,5 +1,7 @@
 prompt: Tell me about a time you received criticism that was hard to hear. What did you do with it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [constructive criticism, negative feedback, receiving feedback, coachable, evaluation, performance review]
 model: >-
   Halfway through my practicum, my preceptor told me, "You collect good data, and then you hand it to me and
   wait." That hurt, because I'd thought I was doing well. I could feel myself wanting to argue, so I thanked
@@ -9,6 +11,25 @@ model: >-
   Anything urgent I still told her immediately. I was wrong a fair amount at first, but she could finally see
   my reasoning and correct it. Two weeks later I asked her whether she saw a difference. She said I'd started
   sounding like a nurse, and clinical judgment was the most improved score on my final evaluation.
+models:
+  student: >-
+    Halfway through my first med-surg rotation, my instructor told me, "You write down good numbers, and then
+    you don't think about them." That hurt, because I'd thought I was doing well. I could feel myself wanting
+    to argue, so I thanked her and asked for an example. She reminded me that I'd charted a blood pressure
+    that morning without noticing it was thirty points below the one before. She was right, and the nurse had
+    needed to know. From then on I looked up the last two sets of vitals before I went into a room, and I took
+    any change straight to the nurse, along with how the patient looked. Two weeks later I asked my instructor
+    whether she saw a difference. She said I'd started thinking like a nurse, and it was the most improved
+    score on my evaluation. Now I ask for that kind of comment before midterm.
+  experienced: >-
+    At my review three years ago, my manager told me, "You're a strong nurse, and you don't let anyone help
+    you." That hurt, because I'd always been proud of carrying my own load. I could feel myself wanting to
+    argue, so I thanked her and asked for an example. She pointed to a shift when I'd done my own baths and
+    vitals while a discharge waited two hours, and she said the aides thought I didn't trust them. She was
+    right. My patients were waiting for things only a nurse could do. I started meeting my aide after report
+    to divide the work and agree on what to tell me right away, and I said yes when a colleague offered a
+    hand. Two months later I asked my manager and two aides whether they saw a difference. They did, and I was
+    leaving on time. The next year she asked me to take charge.
 sharper: >-
   My practicum preceptor told me I gathered good data and then waited for her to think about it. It stung, and
   on the drive home I worked out why. I'd always been a good student, and if I never offered an opinion, I
@@ -67,40 +88,34 @@ rubric:
     label: Hears it
     weight: 0.3
     ten:
-      - State the real criticism you were given
-      - Show that you listened or asked questions without arguing
+      - point: State the specific criticism you were given
+        ask: What were you told, and by whom?
+      - point: Say honestly how it felt to hear
+        ask: What was your first reaction?
     zero: Dismisses the criticism or offers a disguised compliment
     fails:
       - Refusing to stop an unsafe practice after being corrected
       - Retaliating against the person who gave the feedback
   - id: growth
-    label: Uses it at your level
+    label: Takes it on board
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Accept the correction from your instructor, nurse or supervisor
-          - Try their advice at your next chance
-        zero: Avoids the instructor or ignores the advice
-      newGrad:
-        ten:
-          - Connect the criticism to safe patient care
-          - Go back and ask whether you have improved
-        zero: Waits to be corrected again
-      residency:
-        ten:
-          - Show that you now ask for feedback regularly
-          - Say how you want to use feedback during residency
-        zero: Treats feedback as something to get through
+    ten:
+      - point: Show that you took it seriously, such as by reflecting or asking for examples
+        ask: How did you come to accept it?
+      - point: Say why the feedback mattered, such as for patients, coworkers or your growth
+        ask: Why was it worth hearing?
+    zero: Explains why the criticism was wrong
+    adds:
       experienced:
         ten:
-          - Recognize how your habit affected coworkers or the unit
-          - Model taking feedback by being open with your team about it
-        zero: Acts as if experience puts you beyond criticism
+          - point: Use criticism that you received while working as a nurse
+            ask: What part of your nursing practice was it about?
   - id: change
     label: Shows the change
     weight: 0.35
     ten:
-      - Describe exactly what you started doing differently
-      - Give evidence that you improved
+      - point: Describe exactly what you started doing differently
+        ask: What did you change?
+      - point: Give a sign that you improved, such as a later comment or result
+        ask: How do you know it worked?
     zero: Says only that you worked on it

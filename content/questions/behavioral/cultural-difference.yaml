@@ -1,5 +1,17 @@
 prompt: Tell me about a time you cared for someone whose culture, language or beliefs were different from your own.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    cultural competence,
+    diversity,
+    language barrier,
+    interpreter,
+    translator,
+    religion,
+    beliefs,
+    cultural humility,
+    inclusion,
+  ]
 model: >-
   Report said my postpartum patient, who spoke Mandarin, was refusing fluids and barely eating. Her husband
   offered to interpret, but I called a medical interpreter so she could speak for herself. I asked what was
@@ -9,6 +21,26 @@ model: >-
   preceptor that her diet order allowed food from home, and her mother came in with soup. She didn't want an
   ice pack either, so we went over her other options for pain. I put her preferences in the care plan. By
   evening she was drinking plenty, and I've learned to ask before I write down that someone refused.
+models:
+  student: >-
+    On my maternity rotation, report said my patient, who spoke Mandarin, was refusing fluids and barely
+    eating. Her husband offered to translate, but I asked her nurse if we could use the video interpreter so
+    she could speak for herself. With the nurse there, I asked what was important to her in recovering from a
+    birth. She explained that in her family you avoid anything cold for the first month, and we'd been
+    bringing her ice water and salads. She was actually very thirsty. I'd assumed she didn't understand why
+    fluids mattered. I checked with the nurse that hot water and food from home were fine, then filled a fresh
+    pitcher, and her mother came in with soup. The nurse added it to the care plan. By the time I left she was
+    drinking plenty, and I've learned to ask why before I accept that someone refused.
+  experienced: >-
+    Report said my postpartum patient, who spoke Mandarin, was refusing fluids and barely eating. Her husband
+    offered to interpret, but I called a medical interpreter so she could speak for herself. I asked what was
+    important to her in recovering from a birth. She explained that in her family you avoid anything cold for
+    the first month, and we'd been bringing her ice water and salads. She was actually very thirsty. I'd been
+    ready to teach her about hydration, which she didn't need at all. I brought hot water, confirmed that her
+    diet order allowed food from home, and her mother came in with soup. She didn't want an ice pack either,
+    so we went over her other options for pain. I had dietary change her trays and put her preferences in the
+    care plan, so she wouldn't have to explain them every shift. By evening she was drinking plenty, and I've
+    learned to ask before I write down that someone refused.
 sharper: >-
   A new mother in my practicum was charted as refusing fluids. Through a medical interpreter, I asked what
   mattered to her after a birth, and she said her family avoids anything cold. We'd only offered ice water. I
@@ -70,8 +102,10 @@ rubric:
     label: Asks the patient
     weight: 0.35
     ten:
-      - Ask the patient about their own needs, language or beliefs
-      - Say what you learned about your own assumptions or habits
+      - point: Describe one patient whose culture, language or beliefs differed from yours
+        ask: Who was the patient, and what was different?
+      - point: Learn their needs from the patient or family, through an interpreter if needed
+        ask: How did you find out what mattered to them?
     zero: Stereotypes the patient or claims to treat everyone identically
     fails:
       - Refusing care or mocking a patient over their culture or beliefs
@@ -80,30 +114,22 @@ rubric:
     label: Adapts the care
     weight: 0.35
     ten:
-      - Describe a specific change you made to respect the patient's needs
-      - Say how the change helped the patient
+      - point: Describe a specific change you made to respect the patient's needs
+        ask: What did you do differently for them?
+      - point: Say how the patient or family responded
+        ask: What difference did it make?
     zero: Expects the patient to fit the usual routine
   - id: team
-    label: Follows through at your level
+    label: Follows through
     weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Pass the patient's preferences to the nurse
-          - Check with the nurse before changing the routine
-        zero: Keeps the patient's wishes from the nurse
-      newGrad:
-        ten:
-          - Check that the change is safe with the patient's orders or care team
-          - Use resources such as an interpreter, the provider or the care plan
-        zero: Improvises alone without checking safety
-      residency:
-        ten:
-          - Use feedback to correct a blind spot
-          - Name what you want to learn about caring for different communities
-        zero: Believes there is nothing more to learn
+    ten:
+      - point: Bring in someone who could help, such as an interpreter, nurse, dietitian or chaplain
+        ask: Who else did you involve?
+      - point: Say what the experience showed you about caring for people
+        ask: What did you take from it?
+    zero: Keeps it to one moment and takes nothing from it
+    adds:
       experienced:
         ten:
-          - Work out a plan with other disciplines that honors the patient's values
-          - Guide other staff in respecting the patient's wishes
-        zero: Makes a small personal adjustment and leaves the team unchanged
+          - point: Make it part of the team's plan, such as through handoff or the provider
+            ask: How did the rest of the team come to follow it?

@@ -1,6 +1,8 @@
 prompt: Tell me about a time you cared for a difficult patient. How did you handle it?
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [challenging patient, angry patient, rude, noncompliant, refusing care, demanding, de-escalation, patience]
 model: >-
   The one I think of is a man with heart failure who'd refused his evening diuretic two days running and
   snapped at anyone who brought it up. When he told me to get out, I kept my voice low, said I could see he
@@ -9,7 +11,27 @@ model: >-
   humiliated. I checked his lungs and his weight, explained why the fluid worried me, and told him it was
   still his choice. I talked it over with my preceptor, and we asked the provider about earlier timing. She
   moved it to the afternoon, and I put a urinal within reach. He took it that day and the next, and he finally
-  slept. Two days of explaining had done less than one question.
+  slept. I learned that one question can do more than two days of explaining.
+models:
+  student: >-
+    The one I think of is a man on my rehab rotation who refused to get up for breakfast and snapped at anyone
+    who tried. When he told me to get out, I kept my voice low, said I could see he was fed up, and asked if I
+    could come back in ten minutes. Then I sat down and asked what bothered him about the dining room. It
+    turned out that earlier in the week he hadn't made it to the bathroom, in front of everyone. He was
+    humiliated. I asked if I could share that with his nurse, and she and I made a plan. I'd help him to the
+    toilet right before the meal and seat him near the door. He went that morning, and the next week he was
+    saving a place for another patient. It taught me that there's usually a reason behind a no, and that I
+    have to ask for it.
+  experienced: >-
+    The one I think of is a man with heart failure who'd refused his evening diuretic two days running and
+    snapped at anyone who brought it up. When he told me to get out, I kept my voice low, said I could see he
+    was fed up, and asked if I could come back in ten minutes. Then I sat down and asked what bothered him
+    about that pill. It turned out it kept him up all night, and once he hadn't made it to the bathroom. He
+    was humiliated. I checked his lungs and his weight, explained why the fluid worried me, and told him it
+    was still his choice. I called the provider and recommended earlier timing. She moved it to the afternoon,
+    and I put a urinal within reach and passed the plan on to nights. He took it that day and the next, and he
+    finally slept. Years at the bedside have taught me that one question usually does more than two days of
+    explaining.
 sharper: >-
   In report I was told my heart failure patient was noncompliant and rude. He'd refused his evening diuretic
   twice, and he threw me out for mentioning it. I'll admit I wanted to chart the refusal and stay away. I took
@@ -70,40 +92,38 @@ rubric:
     label: Looks for the reason
     weight: 0.35
     ten:
-      - Show how you stayed calm and respectful with the patient
-      - Say what you learned was behind the patient's behavior
+      - point: Describe what one particular patient said or did that was hard
+        ask: Who was the patient, and what made it hard?
+      - point: Say what was behind the patient's behavior
+        ask: What was really going on for them?
     zero: Labels or blames the patient and never asks why
     fails:
       - Threatening, mocking or punishing a patient for their behavior
       - Withholding needed care because a patient was rude
   - id: response
-    label: Responds at your level
+    label: Responds with respect
     weight: 0.35
-    byTrack:
+    ten:
+      - point: Take time to hear the patient, such as by asking or acknowledging their feelings
+        ask: How did you get them talking?
+      - point: Describe a specific thing you did to meet the patient's need
+        ask: What did you change for them?
+    zero: Argues with the patient or avoids them
+    adds:
       student:
         ten:
-          - Tell the nurse or instructor what the patient said or did
-          - Describe a simple thing you did to make the patient more comfortable
-        zero: Avoids the patient and tells no one
-      newGrad:
-        ten:
-          - Describe how you changed the care to meet the patient's need
-          - Check your plan with a preceptor, charge nurse or provider
-        zero: Repeats the same approach or hands the patient off
-      residency:
-        ten:
-          - Describe how coaching changed your approach to the patient
-          - Name a skill with upset patients that you want to build
-        zero: Seeks no coaching and changes nothing
+          - point: Involve the nurse or instructor
+            ask: What did you pass on to the nurse?
       experienced:
         ten:
-          - Describe the plan or limits you worked out with the patient yourself
-          - Get other staff and shifts to follow the same plan
-        zero: Only reports the behavior and leaves the plan to someone else
+          - point: Bring the team into the plan, such as the provider or the next shift
+            ask: Who else did you get on board?
   - id: outcome
-    label: One patient, one result
+    label: Gets a result
     weight: 0.3
     ten:
-      - Describe what one particular patient said or did that was hard
-      - Say how the patient's behavior or care changed afterward
+      - point: Say how the patient's behavior or care changed afterward
+        ask: How did things go after that?
+      - point: Say what the experience shows about handling hard behavior
+        ask: What did you take from it?
     zero: Talks about difficult patients in general with no result

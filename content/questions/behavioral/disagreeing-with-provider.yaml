@@ -1,5 +1,7 @@
 prompt: Tell me about a time you disagreed with a physician or other provider about a patient's care.
 tracks: [newGrad, residency, experienced]
+keywords:
+  [doctor, physician conflict, chain of command, questioning an order, SBAR, speaking up, escalation, CUS]
 model: >-
   It was over a discharge. A resident had written the orders for a woman recovering from pneumonia. Her oxygen
   level was fine in bed, but when I walked her to the bathroom it dropped to 86 percent and she had to hold
@@ -9,6 +11,17 @@ model: >-
   formal walking test before she leaves?" My preceptor and I had already agreed we'd go to the charge nurse
   and the attending if he said no. He ordered it, and she stayed another day and went home with oxygen. I
   documented the call and thanked him. He'd only ever seen her lying down, so I had information he didn't.
+models:
+  experienced: >-
+    It was over a discharge. A resident had written the orders for a woman recovering from pneumonia. Her
+    oxygen level was fine in bed, but when I walked her to the bathroom it dropped to 86 percent and she had
+    to hold the wall. She lived alone, up a flight of stairs. I got her settled, rechecked it, listened to her
+    lungs and called. In my judgment she'd be back by ambulance within two days. The resident said her morning
+    numbers looked good and he wanted to go ahead. I said, "I understand, and at rest they are. I'm concerned
+    about what happens when she moves. Could we get a formal walking test before she leaves?" I was ready to
+    go to the charge nurse and the attending if he said no. He ordered it, and she stayed another day and went
+    home with oxygen. I documented the call and thanked him. He'd only ever seen her lying down, so I had
+    information he didn't.
 sharper: >-
   A resident wanted to discharge my practicum patient after pneumonia, and I didn't think she was ready. She'd
   dropped to 86 percent walking to the bathroom, and she lived alone up a flight of stairs. I confirmed it
@@ -69,40 +82,34 @@ rubric:
     label: Makes a clear case
     weight: 0.35
     ten:
-      - Give the patient findings that made you disagree
-      - Make a specific, respectful request to the provider
+      - point: Say what order or plan you disagreed with
+        ask: What did the provider want to do?
+      - point: Give the specific patient findings that worried you
+        ask: What were you seeing in the patient?
     zero: Stays silent or argues with no facts
     fails:
       - Carrying out an order you know is dangerous
       - Giving a drug or dose of your own choosing that no provider ordered
   - id: escalation
-    label: Follows through at your level
+    label: Speaks up and follows through
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Take your concern to the assigned nurse or instructor
-          - Leave decisions about the order to licensed staff
-        zero: Keeps the concern private or challenges the order alone
-      newGrad:
-        ten:
-          - Confirm your concern with a preceptor or charge nurse
-          - Say who you would go to next if the provider said no
-        zero: Drops the concern at the first no
-      residency:
-        ten:
-          - Use a preceptor's coaching to speak up to the provider
-          - Name what you want to practice about talking with providers
-        zero: Lets others speak and shows no wish to learn how
+    ten:
+      - point: Take your concern to the provider
+        ask: How did you raise it?
+      - point: Make a specific request, such as an evaluation or a changed order
+        ask: What did you ask for?
+    zero: Drops the concern or complains only to others
+    adds:
       experienced:
         ten:
-          - Say how you went, or would have gone, up the chain of command
-          - Follow up with the provider or team after the disagreement
-        zero: Hands the concern to another nurse and steps away
+          - point: Show you would keep pressing if refused, such as by using the chain of command
+            ask: What did you do, or plan, if the answer was no?
   - id: outcome
     label: Keeps it about the patient
     weight: 0.3
     ten:
-      - Describe the provider's view without insulting them
-      - Say what happened to the patient in the end
+      - point: Say how the provider saw it or responded
+        ask: What did the provider say?
+      - point: Say what happened to the patient in the end
+        ask: How did it turn out for the patient?
     zero: Tells it as a contest and leaves out the patient

@@ -1,5 +1,14 @@
 prompt: Tell us about a time you had to give difficult feedback to another nurse.
 tracks: [experienced]
+keywords:
+  [
+    peer feedback,
+    accountability,
+    difficult conversation,
+    confronting a coworker,
+    constructive criticism,
+    crucial conversation,
+  ]
 model: >-
   I followed a nurse who'd been on the unit longer than I had, and three times in two weeks I found IV sites
   that were red or leaking at the start of my shift. I took care of the patients and reported the one that had
@@ -70,41 +79,31 @@ rubric:
     label: Says it directly
     weight: 0.35
     ten:
-      - Speak to the person privately
-      - Describe the specific behavior you saw
-      - Explain how it affected patients or the team
+      - point: Speak to the person privately
+        ask: Where and when did you raise it?
+      - point: Describe the specific behavior you saw
+        ask: What exactly had you noticed?
+      - point: Explain how it affected patients or the team
+        ask: Why did it matter?
     zero: Hints, gossips or criticizes the person's character
     fails:
       - Shaming a colleague in front of patients or staff
       - Covering up a colleague's unsafe practice
   - id: listening
     label: Makes it a conversation
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Ask for the other person's side
-      - Agree on what will be done differently
+      - point: Hear the other person's side
+        ask: What did they say was going on?
+      - point: Say what you agreed on or offered to help them change
+        ask: What did you work out together?
     zero: Lectures and leaves with nothing agreed
   - id: accountability
-    label: Follows up at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Speak up to a classmate or fellow aide
-          - Involve the instructor or nurse when safety or privacy is at stake
-        zero: Stays quiet to keep a friend happy
-      newGrad:
-        ten:
-          - Protect the patient first when you see an unsafe step
-          - Say when you would involve a preceptor or charge nurse
-        zero: Assumes being new means staying silent
-      residency:
-        ten:
-          - Say what you learned about giving honest feedback
-          - Describe how you will give and invite feedback in a cohort
-        zero: Offers peers only praise
-      experienced:
-        ten:
-          - Say when you would take the nurse's practice to the manager
-          - Check later that the nurse's practice really changed
-        zero: Backs down or leaves the whole matter to someone else
+    label: Sees it through
+    weight: 0.3
+    ten:
+      - point: Say whether the person's practice changed afterward
+        ask: What happened in the weeks after?
+      - point: Say how the person took it or how your relationship fared
+        ask: How did they take it?
+    zero: Never learns whether anything changed

@@ -1,5 +1,16 @@
 prompt: What's the hardest situation you've faced in patient care so far, and how did you deal with it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    challenging situation,
+    toughest shift,
+    stressful,
+    stress,
+    difficult case,
+    resilience,
+    under pressure,
+    coping,
+  ]
 model: >-
   It was a night in my preceptorship with a man in alcohol withdrawal. He'd been joking with me at the start
   of the shift, and by two he was drenched, shaking and sure there were people in the ceiling. What made it
@@ -9,6 +20,26 @@ model: >-
   the provider, and kept seizure precautions in place. I kept telling him where he was until he transferred to
   intensive care. He recovered. I shook for a while afterward, and my preceptor and I talked it through before
   I drove home. I know now that I can think while I'm scared, and I call at the first rise in a score.
+models:
+  student: >-
+    It was a morning in clinical with a man in alcohol withdrawal. He'd been joking with me at breakfast, and
+    by eleven he was drenched, shaking and sure there were people in the ceiling. What made it hard was that I
+    was frightened of him and frightened for him at the same time. I stayed near the door where I could see
+    him, pressed the staff assist button, and told his nurse exactly what had changed and when. While she
+    assessed and treated him, she asked me to dim the lights and keep talking. So I kept my voice slow and
+    told him over and over where he was, until he transferred to intensive care. He recovered. I shook for a
+    while afterward, and my instructor and I talked it through before I drove home. I know now that I can
+    think while I'm scared, and I report the first small change I see.
+  experienced: >-
+    It was a night on our medical floor with a man in alcohol withdrawal. He'd been joking with me at the
+    start of the shift, and by two he was drenched, shaking and sure there were people in the ceiling. What
+    made it hard was that I was frightened of him and frightened for him at the same time. I stayed near the
+    door, kept my voice slow, and had a colleague cover my other patients. His heart rate and withdrawal score
+    had both jumped despite the protocol, and I judged that he needed more than we could give. The resident
+    wanted to wait an hour, so I called a rapid response and kept seizure precautions in place. I kept telling
+    him where he was until he transferred to intensive care. He recovered. Afterward I sat down with our aide,
+    who was as shaken as I was. That night taught me to trust a trend, and I now ask about a higher level of
+    care as soon as treatment stops holding someone.
 sharper: >-
   A man I'd been joking with at seven was in severe alcohol withdrawal by two, hallucinating and trying to
   climb out of bed. The hardest part lasted about five seconds. I was in the doorway, scared, and I caught
@@ -69,39 +100,33 @@ rubric:
     label: Names what was hard
     weight: 0.3
     ten:
-      - Describe one specific, serious situation
-      - Say why it was hard for you personally
+      - point: Describe one specific, serious situation
+        ask: What happened?
+      - point: Say what made it hard for you
+        ask: Why was this one so hard?
     zero: Gives a trivial example or only dramatic details
     fails:
       - Abandoning a patient in danger without getting anyone to help
   - id: action
-    label: Acts at your level
+    label: Acts in the moment
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Go to the nurse or instructor for help
-          - Describe what you did to support the patient
-        zero: Freezes or struggles on without telling the nurse
-      newGrad:
-        ten:
-          - Describe what you did to keep the patient safe
-          - Tell a preceptor or provider what you thought the patient needed
-        zero: Only watches while others handle it
-      residency:
-        ten:
-          - Describe how you used guidance to get through it
-          - Name the residency support you would use after hard shifts
-        zero: Toughs it out and wants no support
+    ten:
+      - point: Describe what you yourself did for the patient or family
+        ask: What did you do?
+      - point: Turn to someone else for help or support, during it or afterward
+        ask: Who did you bring in or lean on?
+    zero: Only watches or never says what you did
+    adds:
       experienced:
         ten:
-          - Describe a hard judgment call you made yourself
-          - Guide or support other staff through the situation
-        zero: Passes the hard decisions to someone else
+          - point: Describe a judgment you made as the nurse, such as escalating or advocating
+            ask: What call did you make yourself?
   - id: reflection
     label: Grows from it
     weight: 0.3
     ten:
-      - Say how the situation ended
-      - Name what it taught you about yourself or your practice
+      - point: Say how the situation ended
+        ask: How did it end?
+      - point: Name what it taught you about yourself or your practice
+        ask: What has stayed with you?
     zero: Ends with no outcome or lesson

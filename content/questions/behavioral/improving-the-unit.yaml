@@ -1,5 +1,17 @@
 prompt: Tell me about something you improved on your unit. How did you know it worked?
 tracks: [experienced]
+keywords:
+  [
+    quality improvement,
+    QI,
+    evidence-based practice,
+    EBP,
+    process improvement,
+    shared governance,
+    unit council,
+    project,
+    PDSA,
+  ]
 model: >-
   Our medical unit had seven catheter-associated urinary infections in one year, the most in the hospital. I
   audited charts for a month and found that our insertion technique was fine, but catheters were staying in
@@ -68,40 +80,33 @@ rubric:
     label: Defines the problem
     weight: 0.3
     ten:
-      - Name one specific problem you set out to fix
-      - Say how you found out what was causing it
+      - point: Name one specific problem you set out to fix
+        ask: What was going wrong?
+      - point: Say what was causing the problem or how you spotted it
+        ask: What did you find when you looked into it?
     zero: Lists committees or ideas with no clear problem
   - id: change
-    label: Drives it at your level
+    label: Drives the change
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Bring a practical idea to the nurse or supervisor
-          - Help carry it out once it is approved
-        zero: Complains without suggesting anything
-      newGrad:
-        ten:
-          - Support your idea with evidence or observations
-          - Try it on a small scale with the manager's approval
-        zero: Pushes an opinion with no evidence or approval
-      residency:
-        ten:
-          - Refine your idea using feedback
-          - Say what you want to learn from a residency improvement project
-        zero: Shows no interest in learning how improvement is done
+    ten:
+      - point: Describe the specific change you put in place
+        ask: What did you change?
+      - point: Get others involved, such as coworkers, the manager or a council
+        ask: Who did you bring on board?
+    zero: Has an idea but takes no part in carrying it out
+    adds:
       experienced:
         ten:
-          - Lead the change with support from your manager or other disciplines
-          - Involve frontline staff and address their concerns
-          - Build the change into the unit's routine so it lasts
-        zero: Only suggests an idea or takes part in someone else's project
+          - point: Show that the change lasted or spread
+            ask: What has become of it since?
   - id: measure
     label: Proves it worked
     weight: 0.35
     ten:
-      - Give a measure of the problem before the change
-      - Give the result after the change
+      - point: Name what you tracked to see whether it worked
+        ask: What did you measure?
+      - point: Give a before-and-after result
+        ask: How did the numbers change?
     zero: Says it seemed better with no evidence
     fails:
       - Falsifying audit data or hiding events to improve the numbers

@@ -1,7 +1,7 @@
-prompt:
-  Our residents go through the year as a cohort. Tell us about a time you learned as part of a group. What did
-  you give, and what did you get?
+prompt: Our residents go through the year as a cohort. Tell us about a time you learned as part of a group.
+  What did you give, and what did you get?
 tracks: [residency]
+keywords: [cohort, nurse residency, study group, peer learning, group work, classmates, peer support]
 model: >-
   In my last year, five of us met every week after clinical, and each person brought one moment they hadn't
   understood, with the patient details left out. I'm good at pathophysiology, so I was usually the one at the
@@ -68,42 +68,31 @@ makeover:
 rubric:
   - id: giving
     label: Gives to the group
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Describe one specific group you learned with
-      - Say what you did to help the others learn
+      - point: Describe one specific group you learned with
+        ask: What was the group, and what was it for?
+      - point: Say what you did to help the others learn
+        ask: What did you give?
     zero: Only attends or prefers to work alone
     fails:
       - Sharing exam answers or cheating with the group
       - Posting identifiable patient details in a group chat
   - id: receiving
     label: Learns from peers
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name something a peer taught you or pointed out
-      - Say how your work improved as a result
+      - point: Name something specific you got from a peer, such as a skill or feedback
+        ask: What did someone else give you?
+      - point: Give a result of learning together, for you or the group
+        ask: What got better because of the group?
     zero: Claims to have learned nothing from the others
   - id: cohort
     label: Brings it with you
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Practice skills with classmates
-          - Check the group's open questions with an instructor
-        zero: Relies on classmates' guesses
-      newGrad:
-        ten:
-          - Apply what the group taught you to patient care
-          - Say how you will keep learning with other new nurses
-        zero: Sees group learning as only for passing tests
-      residency:
-        ten:
-          - Say specifically what you will contribute to the residency cohort
-          - Say what feedback or learning you want from fellow residents
-        zero: Treats the cohort as only social or a requirement
-      experienced:
-        ten:
-          - Organize or lead learning for other nurses
-          - Show a result for the unit's practice
-        zero: Takes part without developing anyone else
+    weight: 0.3
+    ten:
+      - point: Show how the group supported each other, such as by sharing struggles
+        ask: What made the group work?
+      - point: Say what you would bring to, or want from, a residency cohort
+        ask: How will that carry into your cohort?
+    zero: Makes no link to learning with other new nurses

@@ -1,5 +1,7 @@
 prompt: Tell us about a mistake you made at work or in clinical. What happened next?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [med error, medication error, failure, accountability, incident report, honesty, just culture, owning up]
 model: >-
   It was an IV antibiotic in my preceptorship. My preceptor checked it with me and I hung it, but I got called
   away and left without opening the clamp on the secondary line. I found the bag still full an hour later. My
@@ -9,6 +11,25 @@ model: >-
   patient what I'd done and apologized. Then I charted the actual time it ran and filled out a safety report.
   She did fine, but that was my error, and the interruption doesn't excuse it. Since then I trace the line
   from bag to patient and watch the right chamber drip before I leave the bedside.
+models:
+  student: >-
+    In my first hospital rotation, I took a patient's temperature, got 100.9, and wrote it on my paper. I
+    meant to tell the nurse, but I went to help with a bath and forgot. I found it an hour later when I sat
+    down to chart. My stomach dropped, because she was two days out from surgery. I went straight to her nurse
+    and said, "I got a fever an hour ago, and I didn't tell you." Then I told my instructor. The nurse
+    assessed her and called the provider, and I took a fresh set of vitals and gave the real times for the
+    safety report. It was a urinary infection, and she did fine on treatment. But the delay was my error, and
+    being busy doesn't excuse it. Since then I report anything abnormal before I start another task, and I
+    chart vitals before I leave the bedside.
+  experienced: >-
+    It was an IV antibiotic, about two years ago, and a task I'd done a thousand times. I hung it, got called
+    away and left without opening the clamp on the secondary line. I found the bag still full an hour later.
+    My stomach dropped, because this was a woman with a kidney infection who needed it on time. I assessed
+    her, and nothing had changed. I started the dose, told the provider and my charge nurse right away, and
+    had pharmacy retime the next one. I told the patient what I'd done and apologized. Then I charted the
+    actual time it ran and filled out a safety report. She did fine, but that was my error, and the
+    interruption doesn't excuse it. Since then I trace the line from bag to patient and watch the right
+    chamber drip before I leave the bedside.
 sharper: >-
   I made a patient's antibiotic an hour late. I hung it after my preceptor checked it, got called away, and
   never opened the secondary clamp. When I saw the full bag, I checked her vital signs and told my preceptor
@@ -69,40 +90,34 @@ rubric:
     label: Owns it
     weight: 0.35
     ten:
-      - Say plainly what you yourself did wrong
-      - Say that you told someone responsible right away
+      - point: Say plainly what you yourself did wrong
+        ask: What was your mistake?
+      - point: Say what led to the mistake, such as rushing or an assumption
+        ask: How did it come about?
     zero: Claims to make no mistakes or blames others
     fails:
       - Covering up an error and never reporting it
       - Lying or falsifying the chart to escape blame
   - id: follow-through
-    label: Puts it right at your level
+    label: Puts it right
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Give the nurse or instructor the facts of what happened
-          - Let the nurse decide what the patient needs next
-        zero: Tries to fix it alone without the nurse
-      newGrad:
-        ten:
-          - Check how the mistake affected the patient
-          - File a safety report or correct the record by policy
-        zero: Moves on without checking the patient or reporting
-      residency:
-        ten:
-          - Go over the mistake with a preceptor or instructor to find its cause
-          - Say what you want watched or coached during residency
-        zero: Avoids talking it over and asks for no coaching
+    ten:
+      - point: Tell someone responsible right away
+        ask: Who did you tell, and how soon?
+      - point: Describe what was done to correct it or keep the patient safe
+        ask: How was it put right?
+    zero: Fixes it quietly or moves on
+    adds:
       experienced:
         ten:
-          - Assess the patient and notify the provider yourself
-          - Use the mistake to teach coworkers or fix a unit process
-        zero: Leaves the follow-up to another nurse and shares no lesson
+          - point: Disclose it formally, such as in a safety report or to the patient
+            ask: How did you report or disclose it?
   - id: habit
     label: Changes a habit
     weight: 0.3
     ten:
-      - Say what led you to make the mistake
-      - Name the specific check or habit you use now
+      - point: Say how things turned out
+        ask: What came of it in the end?
+      - point: Name the specific check or habit you use now
+        ask: What do you do differently now?
     zero: Only promises to be more careful

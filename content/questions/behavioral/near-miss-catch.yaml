@@ -1,5 +1,16 @@
 prompt: Tell us about a time you caught an error before it reached the patient.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    near miss,
+    good catch,
+    med error,
+    medication safety,
+    patient safety,
+    five rights,
+    attention to detail,
+    incident report,
+  ]
 model: >-
   I was pulling morning medications with my preceptor, and the order was for hydroxyzine. I read each package
   against the record before I leave the medication room, and the one in my hand said hydralazine. It had come
@@ -9,6 +20,28 @@ model: >-
   drug, and she got it about fifteen minutes late. I filed a near-miss report even though nothing had reached
   her, because the next nurse would have opened that same drawer. The two packages looked almost identical,
   and anybody restocking could have done it. Pharmacy ended up changing how those two are stored and labeled.
+  It's why I read every label, whichever pocket it came from.
+models:
+  student: >-
+    I was passing lunch trays in clinical, and I check each ticket against the wristband and the sign over the
+    bed. One man's sign said thickened liquids, because of a stroke, but his tray had regular coffee and thin
+    soup. He could have aspirated on the first sip. I told him I wanted to double-check his lunch, carried the
+    tray back out, and went straight to his nurse. She looked up the order and found that speech therapy had
+    changed his diet that morning, after the kitchen printed its tickets. She called for the right tray, and
+    he ate about twenty minutes late. I told my instructor and gave the nurse the details for a near-miss
+    report, since the same timing could catch anyone. It showed me why we do that check on every tray, even
+    when the cart is full and the food's getting cold.
+  experienced: >-
+    I was pulling morning medications for five patients, and the order was for hydroxyzine. I read each
+    package against the record before I leave the medication room, and the one in my hand said hydralazine. It
+    had come out of the correct pocket. That patient's blood pressure already ran low, so it could have put
+    her on the floor. I stopped, set it aside and checked the order again. I warned the charge nurse so nobody
+    else would pull from that drawer, then called pharmacy, and they found several more mixed into the same
+    pocket. They cleared it and sent the right drug, and she got it about fifteen minutes late. I filed a
+    near-miss report even though nothing had reached her, because the next nurse would have opened that same
+    drawer. The two packages looked almost identical, and anybody restocking could have done it. I took it to
+    our safety huddle, and pharmacy changed how those two are stored. It's why I still read every label after
+    all these years.
 sharper: >-
   I once pulled hydroxyzine from the right pocket of the cabinet and found I was holding hydralazine. I only
   saw it because I read every label against the record. My patient's pressure was already low, so I stopped
@@ -68,40 +101,34 @@ rubric:
     label: Shows the catch
     weight: 0.35
     ten:
-      - Name the check or observation that revealed the error
-      - Say that you stopped the task before it reached the patient
+      - point: Name the specific error you caught
+        ask: What was wrong?
+      - point: Name the check or observation that revealed it
+        ask: How did you notice?
     zero: Gives no specific error or credits luck
     fails:
       - Going ahead with care you knew was wrong for the patient
       - Covering up a near miss to protect yourself or a coworker
   - id: report
-    label: Reports at your level
+    label: Stops and speaks up
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse or instructor right away
-          - Let the nurse confirm and correct the problem
-        zero: Fixes it quietly and tells no one
-      newGrad:
-        ten:
-          - Verify the problem with a preceptor, pharmacist or provider
-          - File a near-miss report even though no one was harmed
-        zero: Corrects it and makes no report
-      residency:
-        ten:
-          - Review the near miss with a preceptor or instructor
-          - Name a safety skill you want to strengthen in residency
-        zero: Treats the catch as proof there is nothing to learn
+    ten:
+      - point: Stop or hold the task before it reaches the patient
+        ask: What did you do the moment you noticed?
+      - point: Take it to the right person, such as the nurse, pharmacist or provider
+        ask: Who did you check it with?
+    zero: Works around the error and tells no one
+    adds:
       experienced:
         ten:
-          - Trace the error to its cause in the system
-          - Lead a change on the unit that prevents a repeat
-        zero: Stops at telling someone else about the single error
+          - point: Act to prevent a repeat, such as by filing a near-miss report
+            ask: What did you do to protect the next patient?
   - id: safety-minded
     label: Thinks about safety
     weight: 0.3
     ten:
-      - Say what could have happened to the patient
-      - Explain how the error arose without blaming a person
+      - point: Say how the error was corrected
+        ask: How was it put right?
+      - point: Say why the catch mattered, such as the harm avoided or the lesson
+        ask: What could have happened, or what did it teach you?
     zero: Blames a coworker and ignores the risk to the patient

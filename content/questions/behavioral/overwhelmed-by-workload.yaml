@@ -1,5 +1,17 @@
 prompt: Describe a time you had more to do than you could get done. How did you get through it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    time management,
+    prioritization,
+    busy shift,
+    stress,
+    multitasking,
+    delegation,
+    short staffed,
+    organization,
+    heavy assignment,
+  ]
 model: >-
   The first day I carried four patients in my preceptorship, everything landed at once. One was back from
   surgery, one had insulin due with his tray in front of him, one had a ride waiting for discharge, and the
@@ -9,6 +21,25 @@ model: >-
   bathroom, and I let the discharge patient know it would be about forty minutes. The post-op was stable, the
   insulin was on time, and the discharge went out a little late with all her teaching done. Since that day I
   look over my list every two hours, so I can speak up while I'm only slightly behind.
+models:
+  student: >-
+    The first day I had two patients in clinical, everything landed at once. One needed the bathroom and was a
+    fall risk, the other had to be washed before transport came, both had vitals due, and my care plan wasn't
+    started. I noticed I was walking in circles, so I stopped and asked myself who could be harmed by waiting.
+    That was the woman who'd try to get up by herself, so I went to her first. On the way I told the nurse,
+    "I'm behind, and your vitals will be ten minutes late." She took one set herself, because she needed it
+    for a medication. I asked a classmate to help with the bath, and the paperwork waited until lunch. Nobody
+    fell, and he made it to his test on time. Since that day I plan my morning by the hour, and I speak up
+    while I'm only slightly behind.
+  experienced: >-
+    One day last winter we were a nurse short, I had six patients, and everything landed at once. One was back
+    from surgery, one had insulin due with his tray in front of him, one had a ride waiting for discharge, and
+    another needed the bathroom. I sorted them by who could be harmed by waiting. That was the post-op
+    patient, because nobody had assessed her yet. I told my charge nurse, "I'm going to the post-op. Can you
+    cover the insulin?" I delegated the bathroom trip and my routine vitals to the aide, and I let the
+    discharge patient know it would be about forty minutes. The post-op was stable, the insulin was on time,
+    and the discharge went out a little late with all her teaching done. On days like that I look over my list
+    every two hours, so I can speak up while I'm only slightly behind.
 sharper: >-
   In my preceptorship I once had a fresh post-op, a mealtime insulin, a discharge and a bathroom call all in
   the same five minutes. I went to the post-op first, since she was the one who might be unstable. On the way
@@ -68,8 +99,10 @@ rubric:
     label: Sorts by risk
     weight: 0.35
     ten:
-      - Name the tasks that were competing for your time
-      - Say what you did first and why it could not wait
+      - point: Name the specific demands that were competing for your time
+        ask: What was on your plate?
+      - point: Explain how you decided what came first
+        ask: What did you do first, and why?
     zero: Just works faster with no order of priority
     fails:
       - Falsifying the chart to show care that was never given
@@ -77,31 +110,23 @@ rubric:
   - id: help
     label: Shares the load
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse or instructor that you cannot finish everything
-          - Ask which tasks should come first
-        zero: Leaves tasks undone without telling the nurse
-      newGrad:
-        ten:
-          - Tell a preceptor or charge nurse early that you need help
-          - Hand a specific task to the right person
-        zero: Struggles alone until care is late
-      residency:
-        ten:
-          - Use a preceptor's advice to reorganize your work
-          - Name a time management skill to build in residency
-        zero: Hides being behind and seeks no coaching
+    ten:
+      - point: Speak up to someone who could help
+        ask: Who did you tell that you were stretched?
+      - point: Name something specific that you handed off or put off
+        ask: What did you pass on or let wait?
+    zero: Struggles on alone and tells no one
+    adds:
       experienced:
         ten:
-          - Propose how to redistribute patients or tasks across the team
-          - Raise the staffing or workflow problem with leadership
-        zero: Waits for someone else to set the priorities
+          - point: Delegate a suitable task to a specific team member
+            ask: What did you delegate, and to whom?
   - id: afterward
     label: Comes out with a method
     weight: 0.3
     ten:
-      - Say how things turned out for the patients or the work
-      - Name a habit you now use to keep from falling behind
+      - point: Say how things turned out for the patients or the work
+        ask: How did it end?
+      - point: Name a habit or lesson you use when work piles up
+        ask: What do you do now when it gets busy?
     zero: Only says that you survived the day

@@ -1,5 +1,7 @@
 prompt: Give me an example of a time you advocated for a patient.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [advocate, advocacy, speaking up, patient rights, patient wishes, autonomy, standing up for a patient]
 model: >-
   One of my capstone patients was scheduled for a feeding tube the next morning. While I was doing her mouth
   care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the consent because
@@ -10,6 +12,27 @@ model: >-
   him the patient's exact words. He came that afternoon, and I stayed while she asked her questions. She chose
   to wait and keep working with speech therapy. I'd have been just as satisfied if she'd chosen the tube, as
   long as she was the one choosing.
+models:
+  student: >-
+    A patient I had in clinical was scheduled for a feeding tube the next morning. While I was doing her mouth
+    care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the consent
+    because her sons wanted it, and she didn't know she could say no or what the other choices were. She was
+    completely clear-minded. I told her that mattered, and asked if I could share what she'd said. I went
+    straight to her nurse and said, "She's telling me she doesn't want this. Could the doctor talk with her
+    before it goes ahead?" I was nervous, since the consent was signed and I'm a student, so I gave the
+    patient's exact words and told my instructor too. The nurse called the physician. He came that afternoon,
+    and I stayed while she asked her questions. She chose to wait and keep working with speech therapy. I'd
+    have been just as satisfied if she'd chosen the tube, as long as she was the one choosing.
+  experienced: >-
+    One of my stroke patients was scheduled for a feeding tube the next morning. While I was doing her mouth
+    care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the consent
+    because her sons wanted it, and she didn't know she could say no or what the other choices were. She was
+    completely clear-minded. I told her it was her decision and asked if I could share what she'd said. I
+    called the physician and said, "My patient says she doesn't want this, and I'm asking you to talk with her
+    before it goes ahead." He was reluctant, since the consent was signed, so I read him the patient's exact
+    words and said I couldn't send her down until that was settled. He came that afternoon, and I stayed while
+    she asked her questions. She chose to wait and keep working with speech therapy. I'd have been just as
+    satisfied if she'd chosen the tube, as long as she was the one choosing.
 sharper: >-
   A patient in my preceptorship told me she'd only agreed to a feeding tube to please her sons. She was fully
   alert and didn't know she could refuse. With her permission I told my preceptor, then asked the physician to
@@ -69,39 +92,33 @@ rubric:
     label: Starts from the patient
     weight: 0.3
     ten:
-      - Say what the patient wanted or needed and was not getting
-      - Show that you learned this by listening to or observing the patient
+      - point: Say what one particular patient wanted or needed and was not getting
+        ask: Who was the patient, and what did they need?
+      - point: Say what you heard or saw that showed you the need
+        ask: How did you find out?
     zero: Pushes a personal opinion or gives no particular patient
     fails:
       - Overriding the informed choice of a patient who can decide
   - id: speaking-up
-    label: Speaks up at your level
+    label: Speaks up
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Bring the patient's need to the nurse or instructor
-          - Check back to see that it was addressed
-        zero: Assumes a student has no right to speak up
-      newGrad:
-        ten:
-          - Take the need to the provider or team member who can act
-          - Follow through until the patient's need is addressed
-        zero: Mentions it once and lets it go
-      residency:
-        ten:
-          - Use a preceptor's coaching to make the patient's case
-          - Say how you want to grow as an advocate in residency
-        zero: Leaves the speaking to others and sets no goal
+    ten:
+      - point: Take the need to someone who could act, such as the nurse or provider
+        ask: Who did you go to?
+      - point: Say specifically what you told them or asked for
+        ask: What did you say or ask for?
+    zero: Notices the need and tells no one
+    adds:
       experienced:
         ten:
-          - Say how you used, or would use, the chain of command if refused
-          - Change a practice so later patients are protected too
-        zero: Only passes the concern to another nurse
+          - point: Back your request with your own assessment or the patient's own words
+            ask: How did you make the case?
   - id: result
     label: Gets something done
     weight: 0.3
     ten:
-      - State the specific thing you asked for
-      - Say what changed for the patient
+      - point: Say what changed for the patient
+        ask: What happened because you spoke up?
+      - point: Say why speaking up mattered or what you took from it
+        ask: Why did it matter to you?
     zero: Makes no clear request and gives no outcome

@@ -1,5 +1,7 @@
 prompt: Tell us about a time a patient you cared for died. How did you handle it, then and afterward?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [death, dying, end of life, grief, losing a patient, comfort care, coping, postmortem care, bereavement]
 model: >-
   My first was a man on comfort care during my preceptorship. I'd had him for three shifts, and on the last
   one his breathing began to pause. I got my preceptor, and we assessed him and gave the medication ordered
@@ -8,7 +10,26 @@ model: >-
   through the notifications, and we gave his wife all the time she wanted. I talked to him while we washed
   him. Then I took five minutes in the break room and cried, and I made sure my head was clear before I gave
   anyone else a medication. I was sad for several days. I talked it over with my instructor and went for some
-  long walks. I still think about him, and I'm glad I was there.
+  long walks. I learned that I can grieve and still give good care, and I'm glad I was there.
+models:
+  student: >-
+    My first was a man on comfort care during my medical rotation. I'd had him the week before, and that
+    morning his breathing began to pause. I got his nurse, who assessed him, treated his air hunger and
+    explained the changes to his wife. I moistened his lips, brought her a chair and, with the nurse's okay,
+    lowered the rail so she could hold him. She didn't want to be alone, so I stayed. After he died we gave
+    her all the time she wanted, and then I helped the nurse wash him. I talked to him while we did it. Then I
+    took five minutes in the break room and cried. I was sad for several days. I talked it over with my
+    instructor and went for some long walks. I learned that there's still a lot of care to give when nothing
+    can be cured, and I'm glad I was there.
+  experienced: >-
+    One who stays with me is a man with heart failure I'd cared for over many admissions. He'd chosen comfort
+    care, and on my third night with him I saw mottling and pauses in his breathing. I judged that he had
+    hours, so I called his wife in and got his orders adjusted before the air hunger got ahead of us. She was
+    frightened by the sound, so I explained that it was an expected change and that his face looked relaxed. I
+    lowered the rail so she could hold him. After he died, I gave her all the time she wanted and called the
+    chaplain. Then I asked a colleague to watch my patients for five minutes, and I cried. I was sad for
+    several days. I talked it over with a nurse who'd known him too, and went for some long walks. I've
+    learned that letting myself feel it is what keeps me able to do this well.
 sharper: >-
   The first patient I lost was on comfort care, and I'd had him three shifts. When his breathing changed, my
   preceptor and I treated his air hunger as ordered, and I explained to his wife what she was seeing. She was
@@ -67,40 +88,34 @@ rubric:
     label: Cares for patient and family
     weight: 0.35
     ten:
-      - Describe something you did for the patient's comfort or dignity
-      - Describe how you supported the people close to the patient
+      - point: Describe one particular patient who died or was dying
+        ask: Who was the patient, and what happened?
+      - point: Describe something you did for the patient's care, comfort or dignity
+        ask: What did you do for the patient?
     zero: Treats the death as a task and leaves out the people
     fails:
       - Ignoring a patient's documented end-of-life wishes
       - Posting about a patient's death on social media
   - id: role
-    label: Carries your part
+    label: Is there for others
     weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse about changes you notice
-          - Help with care under the nurse's direction
-        zero: Avoids the room or acts without the nurse
-      newGrad:
-        ten:
-          - Follow comfort orders or after-death steps with a preceptor's support
-          - Steady yourself before returning to your other patients
-        zero: Loses track of nursing duties and asks for no help
-      residency:
-        ten:
-          - Say what a preceptor or instructor taught you about facing death
-          - Name the end-of-life support or practice you want in residency
-        zero: Sees no need to learn more about end-of-life care
+    ten:
+      - point: Support someone else who was affected, such as the family or a coworker
+        ask: Who else needed you, and what did you do?
+      - point: Say what the experience taught you or why it mattered
+        ask: What has stayed with you?
+    zero: Withdraws and leaves everything to others
+    adds:
       experienced:
         ten:
-          - Anticipate needs and coordinate the end-of-life care yourself
-          - Support other staff after the death
-        zero: Only assists and overlooks the team
+          - point: Show your part as the nurse, such as managing symptoms or preparing the family
+            ask: What did you take charge of?
   - id: coping
     label: Copes honestly
     weight: 0.35
     ten:
-      - Say honestly how the death affected you
-      - Name a healthy way you worked through it
+      - point: Say honestly how the death affected you
+        ask: How did you feel afterward?
+      - point: Name a healthy way you worked through it
+        ask: What helped you through it?
     zero: Claims to feel nothing or has no way to cope

@@ -1,5 +1,16 @@
 prompt: Tell us about a time you precepted a nurse who was struggling. How did you help, and how did it turn out?
 tracks: [experienced]
+keywords:
+  [
+    preceptor,
+    orientee,
+    mentoring,
+    coaching,
+    orientation,
+    training new nurses,
+    struggling new grad,
+    teaching staff,
+  ]
 model: >-
   I precepted a new grad who, at week six, was still finishing morning medications near eleven. Before
   deciding what was wrong, I shadowed her for a morning without stepping in, except for safety, and then asked
@@ -69,42 +80,35 @@ rubric:
     label: Finds the real gap
     weight: 0.3
     ten:
-      - Name the specific thing the learner struggled with
-      - Find the cause by watching or asking the learner
+      - point: Name the specific thing the learner struggled with
+        ask: What were they struggling with?
+      - point: Find the cause by watching or asking the learner
+        ask: How did you find out why?
     zero: Labels the learner as slow or unsuited
     fails:
       - Humiliating a learner in front of patients or staff
   - id: coaching
-    label: Coaches at your level
+    label: Coaches with a plan
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Show a peer a basic task and let them practice
-          - Leave the sign-off to the nurse or instructor
-        zero: Does the task for them
-      newGrad:
-        ten:
-          - Give a peer specific feedback on a skill you know well
-          - Take questions beyond your knowledge to an instructor or senior nurse
-        zero: Offers only encouragement or teaches by guessing
-      residency:
-        ten:
-          - Adjust how you help a peer after getting advice
-          - Say what helping someone taught you about being precepted
-        zero: Draws no lesson about teaching or learning
+    ten:
+      - point: Talk openly with the learner about how it is going
+        ask: How did you talk with them about it?
+      - point: Describe a specific method you used to help them improve
+        ask: What did you try?
+    zero: Takes over the work or just tells them to improve
+    adds:
       experienced:
         ten:
-          - Tell the orientee honestly where they stand
-          - Set specific goals with a timeline
-          - Track progress with the educator or manager
-        zero: Takes over the work or lets orientation drift with no plan
+          - point: Follow their progress over time, such as with goals, debriefs or the educator
+            ask: How did you keep track of their progress?
   - id: safety
-    label: Keeps patients safe
+    label: Builds safe independence
     weight: 0.3
     ten:
-      - Say how patients were protected while the learner improved
-      - Say how the learner was doing in the end
+      - point: Match your support to their readiness, such as a lighter load or stepping back gradually
+        ask: How did you keep it safe while they learned?
+      - point: Say how the learner was doing in the end
+        ask: How did it turn out?
     zero: Leaves the learner unsupervised and gives no outcome
     fails:
       - Signing off a learner you know is unsafe

@@ -1,5 +1,15 @@
 prompt: Tell us about a time a preceptor's or instructor's teaching style didn't work for you. What did you do?
 tracks: [residency]
+keywords:
+  [
+    preceptor conflict,
+    instructor,
+    teaching style,
+    learning style,
+    personality clash,
+    orientation,
+    nurse residency,
+  ]
 model: >-
   My capstone preceptor was an excellent nurse who taught by quizzing me at the bedside. With a patient
   watching, I'd go blank on things I knew, and she was starting to think I came unprepared. After our third
@@ -19,9 +29,8 @@ sharper: >-
   bedside. In my last week a patient's son demanded to know why we'd held a medication, and I explained it
   calmly while she stood there grinning. With a residency preceptor, I'd start by asking what's behind their
   method, and I'd bring in the coordinator if the two of us stayed stuck.
-sharperMove:
-  It asks what the preceptor's method is for before requesting a change, which turns a clash into a shared
-  goal.
+sharperMove: It asks what the preceptor's method is for before requesting a change, which turns a clash into a
+  shared goal.
 avoid:
   - trap: Describing the preceptor as mean, burned out or a bad teacher
     panelHears: Our preceptors will be your next story.
@@ -71,8 +80,10 @@ rubric:
     label: Raises it respectfully
     weight: 0.35
     ten:
-      - Describe the mismatch without attacking the preceptor
-      - Talk with the preceptor directly about what would help you learn
+      - point: Describe what about the teaching style did not work for you
+        ask: How did they teach, and why was it hard?
+      - point: Talk with the preceptor or instructor directly
+        ask: How did you raise it with them?
     zero: Complains about the preceptor or silently waits it out
     fails:
       - Doing unfamiliar procedures alone to avoid the preceptor
@@ -81,30 +92,17 @@ rubric:
     label: Adapts too
     weight: 0.3
     ten:
-      - Say what you changed in your own approach
-      - Say how your learning improved afterward
+      - point: Do your own part, such as preparing differently or seeing the value in their way
+        ask: What did you adjust on your side?
+      - point: Say how things went afterward
+        ask: How did your learning or the relationship change?
     zero: Expects only the preceptor to change
   - id: ownership
     label: Owns your learning
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Ask your clinical instructor for advice
-          - Keep reporting patient findings to the nurse despite the awkwardness
-        zero: Withdraws and stops asking questions
-      newGrad:
-        ten:
-          - Ask for the supervision you need to practice safely
-          - Name who you would go to if nothing changed
-        zero: Accepts too little supervision to keep the peace
-      residency:
-        ten:
-          - Say how you will set expectations early with a residency preceptor
-          - Involve the educator or coordinator if talking directly does not work
-        zero: Would demand a new preceptor first or never tell the program
-      experienced:
-        ten:
-          - Propose an orientation plan based on your own strengths and gaps
-          - Use the experience to improve how others are precepted
-        zero: Resists being taught or leaves the plan entirely to others
+    ten:
+      - point: Ask for a specific change that would help you learn
+        ask: What did you ask for?
+      - point: Say what you took from it for working with future teachers
+        ask: What would you do with your next preceptor?
+    zero: Leaves it to others to notice and fix

@@ -1,5 +1,15 @@
 prompt: Describe a time you had to make a decision quickly, without all the information you wanted.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    critical thinking,
+    clinical judgment,
+    decision making,
+    under pressure,
+    think on your feet,
+    split second,
+    uncertainty,
+  ]
 model: >-
   My preceptor and I had started a new IV antibiotic, and I stayed to watch the first dose. About five minutes
   in, the patient said her lips felt funny and began scratching her neck. She had no listed allergies, and my
@@ -10,6 +20,27 @@ model: >-
   faint wheeze, and we called rapid response. My preceptor gave epinephrine under the protocol without waiting
   for them, and the patient recovered under close monitoring. We added the allergy to her record. Even if it
   had turned out to be nothing, I'd be comfortable with that decision.
+models:
+  student: >-
+    I was helping a patient with lunch in clinical when she started coughing, and her voice turned wet. She
+    had a regular diet ordered, nothing in report mentioned swallowing, and her nurse was down the hall. I
+    didn't know whether one sip had gone down wrong or something had changed. She wanted to keep eating. What
+    I did know was that a late lunch costs very little, and food in her lungs could cost a lot. So I moved the
+    tray away, sat her fully upright, stayed with her and pressed the call button. I told the nurse exactly
+    what I'd seen and heard. She assessed her and called the provider, and speech therapy found that afternoon
+    that thin liquids weren't safe for her. Even if it had turned out to be nothing, I'd be comfortable with
+    that decision. When I'm unsure, I take the safest step and get the nurse.
+  experienced: >-
+    I'd started a new IV antibiotic one night and stayed to watch the first dose. About five minutes in, the
+    patient said her lips felt funny and began scratching her neck. She had no listed allergies, no rash yet,
+    and the provider was in another emergency. I didn't know whether it was a reaction or nerves. What I did
+    know was that pausing an antibiotic for a few minutes costs very little, and letting it run during
+    anaphylaxis could cost her airway. So I stopped the infusion, stayed with her and hit the staff assist
+    button. I checked her breathing and got a set of vitals. I was thinking ahead to epinephrine, so I sent
+    the first nurse who came for the emergency kit and had the aide call rapid response. By then there were
+    hives on her chest and a faint wheeze. I gave it under our protocol, and the patient recovered under close
+    monitoring. We added the allergy to her record. Even if it had turned out to be nothing, I'd be
+    comfortable with that decision.
 sharper: >-
   Five minutes into a new antibiotic, my practicum patient said her lips felt funny. She had no known
   allergies, no rash yet, and my preceptor wasn't in the room. I stopped the infusion, called for help and
@@ -69,40 +100,34 @@ rubric:
     label: Explains the thinking
     weight: 0.35
     ten:
-      - Say what you noticed that called for a fast decision
-      - Explain why your choice was safer than waiting
+      - point: Describe one specific moment that called for a fast decision
+        ask: What was happening?
+      - point: Say what you did not know at the time
+        ask: What information were you missing?
     zero: Credits instinct and gives no reasons
     fails:
       - Giving a medication you know no order or protocol allows
       - Ignoring signs of an emergency to avoid looking foolish
   - id: action
-    label: Acts at your level
+    label: Acts safely
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Take a simple safety step that a student or aide may take
-          - Call for the nurse at once
-        zero: Freezes or tries to treat the patient alone
-      newGrad:
-        ten:
-          - Take the first safe nursing action and assess the patient
-          - Call a preceptor or emergency team without delay
-        zero: Waits for certainty before acting or calling
-      residency:
-        ten:
-          - Review your decision afterward with a preceptor or instructor
-          - Say how you want to sharpen your judgment in residency
-        zero: Never looks back at the decision
+    ten:
+      - point: State the action that you yourself decided to take
+        ask: What did you decide to do?
+      - point: Bring in the right help, such as the nurse, provider or emergency team
+        ask: Who did you call?
+    zero: Freezes or waits to be certain
+    adds:
       experienced:
         ten:
-          - Name the serious complication you suspected from your own assessment
-          - Direct other staff and request the next steps in treatment
-        zero: Only calls for help and waits to be told what to do
+          - point: Name the serious problem you suspected from your own assessment
+            ask: What were you worried it could be?
   - id: result
     label: Owns the call
     weight: 0.3
     ten:
-      - State the decision that you yourself made
-      - Say what happened as a result
+      - point: Give the reason for your choice, such as the risk of waiting
+        ask: Why was that the safest choice?
+      - point: Say what happened as a result
+        ask: How did it turn out?
     zero: Describes someone else's decision or gives no outcome

@@ -1,15 +1,27 @@
 prompt: Tell me about a time you showed leadership, whether or not you had the title.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [leader, leadership style, initiative, stepping up, informal leader, role model, influence, taking charge]
 model: >-
-  In my last semester, our clinical group kept getting the same comment, that our handoffs were disorganized.
-  One classmate had left out an allergy. Everybody was discouraged and nobody was doing anything, so I asked
-  if people would try practicing together. Two said they had no time, which was true, since they had kids and
-  jobs. I asked what would work, and we settled on ten minutes in the lobby before each clinical. I checked
-  the idea with our instructor and got a copy of the report sheet the unit's nurses used. Each morning one
-  person gave a practice report and the rest said what they'd still need to know. I went first, and got picked
-  apart, which made it easier for the others. All eight of us passed the handoff evaluation on the first try,
-  and the charge nurse told our instructor that her staff could finally rely on student reports. I found that
-  people will join in if you make it easy and take the first risk.
+  In my second med-surg rotation, our clinical group kept getting the same comment, that our handoffs were
+  disorganized. One classmate had left out an allergy. Everybody was discouraged and nobody was doing
+  anything, so I asked if people would try practicing together. Two said they had no time, which was true,
+  since they had kids and jobs. I asked what would work, and we settled on ten minutes in the lobby before
+  each clinical. I checked the idea with our instructor and got a copy of the report sheet the unit's nurses
+  used. Each morning one person gave a practice report and the rest said what they'd still need to know. I
+  went first, and got picked apart, which made it easier for the others. All eight of us passed the handoff
+  evaluation on the first try, and the charge nurse told our instructor that her staff could finally rely on
+  student reports. I found that people will join in if you make it easy and take the first risk.
+models:
+  experienced: >-
+    Last year our unit's handoffs had gotten ragged. We had a lot of travelers and new hires, everyone gave
+    report differently, and one night an allergy got left out. I had no title, but I'd been there the longest,
+    so I asked people on both shifts what they kept missing. Two senior nurses said they had no time for
+    another form, which was fair. I asked them to help me cut it to half a page, and our manager agreed to a
+    month's trial. I used it first and invited the newest nurse to tell me what I'd left out, which made it
+    easier for the others. Then I checked in at shift change and fixed what people didn't like. Within two
+    months, calls home to the off-going nurse had nearly stopped, and report was ten minutes shorter. I found
+    that people will join in if you make it easy and take the first risk.
 sharper: >-
   Our clinical group's handoffs were bad enough that an allergy got left out, and nobody was tackling it. I
   asked the others what they could manage, cleared it with our instructor, and started a ten-minute practice
@@ -69,40 +81,34 @@ rubric:
     label: Steps forward
     weight: 0.3
     ten:
-      - Name a problem you chose to take on
-      - Say what improved because you stepped up
+      - point: Describe one specific situation that needed someone to lead
+        ask: What was the problem?
+      - point: Describe the step you took on your own initiative
+        ask: What did you do to get things moving?
     zero: Lists titles or traits with no example
   - id: people
     label: Brings people along
     weight: 0.35
     ten:
-      - Ask others for their ideas or concerns
-      - Describe how you got others to take part
+      - point: Describe how you got others to take part, such as by dividing up the work
+        ask: How did you get people working together?
+      - point: Support the others, such as by listening, checking in or setting an example
+        ask: How did you help them along?
     zero: Gives orders or does everything alone
     fails:
       - Bullying or humiliating people to get results
       - Directing someone to do care they are not allowed to do
   - id: reach
-    label: Leads at your level
+    label: Makes a difference
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Help classmates or coworkers through your own example or effort
-          - Get an instructor's or supervisor's approval for your idea
-        zero: Claims authority a student or aide does not have
-      newGrad:
-        ten:
-          - Connect what you led to safer or better care
-          - Work with the instructor or nurse in charge
-        zero: Goes around the person in charge or shows no link to care
-      residency:
-        ten:
-          - Describe how feedback changed the way you lead
-          - Say how you would contribute to a residency cohort or unit
-        zero: Shows no growth as a leader
+    ten:
+      - point: Say what improved because you stepped up
+        ask: How did it turn out?
+      - point: Say what the experience shows about how you lead
+        ask: What does leading mean to you now?
+    zero: Gives no result
+    adds:
       experienced:
         ten:
-          - Lead other nurses to a measurable result for patients or the unit
-          - Say how you helped another nurse grow
-        zero: Offers a small personal effort with no effect on nursing practice
+          - point: Use an example of leading coworkers in your own nursing practice
+            ask: When have other staff followed your lead?

@@ -1,5 +1,7 @@
 prompt: Tell me about a skill or a rotation you struggled with in clinical. What did you do to get better?
 tracks: [student]
+keywords:
+  [clinical rotation, skills checkoff, skills lab, weakness, failure, setback, nursing school, improvement]
 model: >-
   Manual blood pressures, which was embarrassing, because everyone else seemed to get them in a day. In my
   first rotation I often couldn't hear where the sounds began. One morning I got a number I didn't trust, and
@@ -67,40 +69,29 @@ rubric:
     label: Names the struggle
     weight: 0.3
     ten:
-      - Name one specific skill or rotation that was hard for you
-      - Say what you were getting wrong, without blaming others
+      - point: Name one specific skill or rotation that was hard for you
+        ask: What did you struggle with?
+      - point: Say what was going wrong or why it was hard
+        ask: What exactly was tripping you up?
     zero: Denies any struggle or blames the instructor
     fails:
       - Charting a made-up reading and never telling anyone
       - Performing a skill unsupervised after being told not to
   - id: support
-    label: Gets the right help
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or nurse that you are struggling
-          - Have them watch or check your work
-        zero: Hides the problem from the instructor
-      newGrad:
-        ten:
-          - Protect patients while you are still learning the skill
-          - Say what you will keep working on in orientation
-        zero: Practices on patients with no safeguards
-      residency:
-        ten:
-          - Use regular feedback to guide your improvement
-          - Connect how you learn to what a residency offers
-        zero: Expects the program to fix the problem for you
-      experienced:
-        ten:
-          - Direct your own learning until you can practice independently
-          - Use your struggle to teach other nurses
-        zero: Depends on an instructor to plan and check everything
-  - id: progress
-    label: Practices and improves
+    label: Works at it
     weight: 0.35
     ten:
-      - Describe the specific practice you did to get better
-      - Give evidence that you can do it now
+      - point: Ask someone for help, such as an instructor, nurse or classmate
+        ask: Who did you go to?
+      - point: Describe the specific practice you did to get better
+        ask: How did you practice?
+    zero: Hides the struggle or waits for it to pass
+  - id: progress
+    label: Shows progress
+    weight: 0.35
+    ten:
+      - point: Give evidence that you can do it now
+        ask: How do you know you improved?
+      - point: Say what the struggle taught you about how you learn
+        ask: What will you do next time something is hard?
     zero: Says it just got easier with time

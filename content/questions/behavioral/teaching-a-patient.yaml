@@ -1,5 +1,15 @@
 prompt: Tell me about a time you taught a patient or family member something they were struggling to understand.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    patient education,
+    teach-back,
+    discharge teaching,
+    health literacy,
+    family teaching,
+    discharge instructions,
+    learning barriers,
+  ]
 model: >-
   My hardest student was a truck driver going home on insulin for the first time. He'd been given the booklet
   twice and kept saying he had it, but when I handed him a practice pen, he didn't know which end to open. I
@@ -8,7 +18,26 @@ model: >-
   him about the rules for drivers. He told me he learns with his hands, so I put the booklet away. We did
   three short sessions, one each on the meter, the pen and treating a low. With my preceptor watching, he gave
   his own injection at dinner. Then I asked what he'd do if he got shaky and sweaty, and he told me every
-  step. I charted what he'd mastered and what still needed review.
+  step. He went home the next day managing it himself.
+models:
+  student: >-
+    In clinical I had a man with heart failure who couldn't see why he had to weigh himself every day. His
+    nurse had taught it and he'd been given the booklet, but he told me he wasn't trying to diet. That's when
+    I realized he thought the scale was about fat. I asked the nurse if I could go over it again, and my
+    instructor listened in. He'd spent his life on fishing boats, so I put the booklet away and said his heart
+    was like a tired bilge pump, and the scale shows when he's taking on water. He got it right away. We
+    copied the nurse's numbers for when to call onto a big calendar. Then I asked him to explain it to me, and
+    he told me when he'd weigh, what gain to watch for and who he'd phone. I let the nurse know, and she
+    confirmed it before he went home.
+  experienced: >-
+    I think of a truck driver going home on insulin for the first time. He'd been given the booklet twice and
+    kept saying he had it, but when I handed him a practice pen, he didn't know which end to open. I asked
+    what he'd taken from the teaching so far. He said he'd stopped listening at the word insulin, because he
+    thought it meant losing his job. So we started there, and I asked the diabetes educator to come talk with
+    him about the rules for drivers. He told me he learns with his hands, so I put the booklet away. We did
+    three short sessions, one each on the meter, the pen and treating a low. He gave his own injection at
+    dinner while I watched. Then I asked what he'd do if he got shaky and sweaty, and he told me every step. I
+    set up an outpatient class and a follow-up call, and he went home managing it himself.
 sharper: >-
   A truck driver in my preceptorship had been taught about his new insulin twice, and none of it had stuck.
   When I asked why, he said he was too worried about his job to listen, so I brought in the diabetes educator
@@ -64,43 +93,41 @@ makeover:
     He picked the rescue inhaler, used it correctly and told me when he'd call 911.
 rubric:
   - id: barrier
-    label: Fits the learner
+    label: Finds the barrier
     weight: 0.35
     ten:
-      - Find out what was keeping the person from understanding
-      - Describe how you changed your teaching to suit them
+      - point: Say what one particular person was struggling to understand
+        ask: Who were you teaching, and about what?
+      - point: Say what was getting in the way of their understanding
+        ask: Why wasn't it making sense to them?
+    zero: Never finds out why the person is struggling
+  - id: role
+    label: Fits the teaching to the person
+    weight: 0.3
+    ten:
+      - point: Describe how you changed the explanation to suit them
+        ask: What did you do differently?
+      - point: Use a teaching aid, such as a comparison, picture, written guide or hands-on practice
+        ask: What did you show them or have them try?
     zero: Repeats the same explanation or just gives a handout
+    adds:
+      student:
+        ten:
+          - point: Involve the nurse or instructor in the teaching
+            ask: How did you work with the nurse on it?
+      experienced:
+        ten:
+          - point: Set up support for home, such as family, follow-up or a take-home tool
+            ask: How did you make it last after discharge?
   - id: confirm
     label: Checks understanding
     weight: 0.35
     ten:
-      - Have the person show you or explain it in their own words
-      - Say what they could do correctly by the end
+      - point: Have the person show you or explain it in their own words
+        ask: How did you check that they understood?
+      - point: Say how the person was managing in the end
+        ask: How did it turn out?
     zero: Accepts a nod as proof of understanding
     fails:
       - Charting that a patient understood when you knew they did not
       - Making up medical information when you do not know the answer
-  - id: role
-    label: Teaches at your level
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Reinforce teaching with the nurse's or instructor's approval
-          - Tell the nurse how the patient did
-        zero: Gives new medical advice without the nurse knowing
-      newGrad:
-        ten:
-          - Cover what the patient must do to stay safe at home
-          - Bring in a preceptor, educator or other team member for support
-        zero: Leaves out safety points and uses no resources
-      residency:
-        ten:
-          - Use feedback to improve the way you teach
-          - Name a teaching skill you want to develop in residency
-        zero: Sees nothing to improve in your own teaching
-      experienced:
-        ten:
-          - Build a plan with family or other disciplines that lasts past discharge
-          - Give a longer-term result such as fewer readmissions or complications
-        zero: Only repeats teaching that another nurse planned

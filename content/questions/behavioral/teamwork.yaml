@@ -1,5 +1,15 @@
 prompt: Tell me about a time you worked as part of a team to get a good result. What was your part?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    team player,
+    collaboration,
+    interdisciplinary,
+    interprofessional,
+    working together,
+    helping coworkers,
+    multidisciplinary,
+  ]
 model: >-
   A man recovering from a stroke needed to get out of bed, and for three days it hadn't happened. Therapy
   would arrive when he was hurting or off at a test. I was the one with him all day, so I asked my preceptor
@@ -8,7 +18,26 @@ model: >-
   afternoon. My part was to assess him, give his ordered pain medicine ahead of time with my preceptor, and
   watch his blood pressure as he stood. I kept everyone posted when his scan time changed. He stood that
   morning and ate lunch in the chair, and two days later he was accepted to rehab. The aide's tip made the
-  biggest difference, and I said so in rounds.
+  biggest difference, and I said so in rounds. It worked because we finally compared notes.
+models:
+  student: >-
+    On my rehab rotation, a man recovering from a stroke needed to get out of bed, and for three days it
+    hadn't happened. Therapy would arrive when he was hurting or off at a test. I was with him all morning, so
+    I asked his nurse how I could help. I asked the aide what she'd noticed, and she told me he was much
+    stronger before his bath. I passed that to the nurse, who timed his pain medicine and got the physical
+    therapist for ten o'clock. My part was to move the bath to the afternoon, have the chair ready, and take
+    his blood pressure before and after he stood. I read each number out to the nurse and therapist. He stood
+    that morning and ate lunch in the chair, and by the next week he was taking steps. The aide's tip made the
+    biggest difference, and it taught me that everyone on a team knows something the others don't.
+  experienced: >-
+    A man recovering from a stroke needed to get out of bed, and for three days it hadn't happened. Therapy
+    would arrive when he was hurting or off at a test. I was the one with him all day, so I took on lining
+    everybody up. I called the physical therapist and agreed on ten o'clock. I asked the aide what she'd
+    noticed, and she told me he was much stronger before his bath, so she moved it to the afternoon. My part
+    was to assess him, give his ordered pain medicine ahead of time, and watch his blood pressure as he stood.
+    I kept everyone posted when his scan time changed. He stood that morning and ate lunch in the chair, and
+    two days later he was accepted to rehab. The aide's tip made the biggest difference, and I said so in
+    rounds. It worked because we finally compared notes.
 sharper: >-
   Three of us each knew one thing about a stroke patient who couldn't get out of bed. The aide knew his bath
   wore him out. The physical therapist knew he had the strength if he wasn't guarding his shoulder. I knew
@@ -66,42 +95,35 @@ makeover:
 rubric:
   - id: team
     label: Credits the team
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say what a specific teammate contributed
-      - Describe how you shared information with the others
+      - point: Say what someone else on the team contributed
+        ask: Who else was involved, and what did they do?
+      - point: Describe how the team communicated or divided the work
+        ask: How did you keep each other informed?
     zero: Takes all the credit or runs teammates down
     fails:
       - Refusing to help a teammate while a patient is in danger
   - id: own-part
     label: Your own part
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Name the tasks you took on as a student or aide
-          - Keep the nurse or instructor informed as you work
-        zero: Only watches or never says what you did
-      newGrad:
-        ten:
-          - Name the nursing work you were responsible for
-          - Offer help or ideas without waiting to be asked
-        zero: Says only what the group did
-      residency:
-        ten:
-          - Name your own role on the team
-          - Say how feedback made you a better teammate
-          - Say what team skill you will keep building in residency
-        zero: Shows no personal role or growth
+    weight: 0.35
+    ten:
+      - point: Describe one specific situation the team faced
+        ask: What was the team up against?
+      - point: Name what you yourself did
+        ask: What was your part?
+    zero: Says only what the group did
+    adds:
       experienced:
         ten:
-          - Organize the work of several people or disciplines
-          - Adjust the team's plan when a barrier comes up
-        zero: Only carries out tasks that others assigned
+          - point: Show that you coordinated others, such as by calling them in or assigning tasks
+            ask: How did you pull people together?
   - id: result
     label: A shared result
     weight: 0.3
     ten:
-      - Describe one specific problem the team faced
-      - Say what the team achieved in the end
+      - point: Say what the team achieved in the end
+        ask: What was the result?
+      - point: Say what made the teamwork succeed or what it taught you
+        ask: Why did it work?
     zero: Praises teamwork in general with no event or result

@@ -1,5 +1,16 @@
 prompt: Tell us about a time a family member was angry about a patient's care. What did you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    angry family,
+    complaint,
+    service recovery,
+    difficult family,
+    de-escalation,
+    customer service,
+    relatives,
+    patient satisfaction,
+  ]
 model: >-
   Late one afternoon, my patient's daughter came to the desk shouting that her mother had been starved all
   day. Her mother had been fasting for a procedure that kept getting pushed back. I asked if we could talk by
@@ -10,6 +21,26 @@ model: >-
   been moved to the next day. We got a diet order from the provider, and I was back in ten minutes with the
   news and a tray on its way. The daughter apologized for yelling. She'd mostly been scared that her mother
   had been forgotten.
+models:
+  student: >-
+    One afternoon in clinical, my patient's daughter stopped me in the hall, shouting that her mother had been
+    starved all day. Her mother had been fasting for a procedure that kept getting pushed back. I asked if we
+    could talk by the room, and I let her finish without defending us. I said, "She's been hungry since last
+    night and nobody's told you why. I'm sorry. I'd be upset too." I said I was a student and didn't know the
+    new time, but I'd get the nurse and be back in ten minutes either way. I told the nurse exactly what she'd
+    said. The nurse called and learned that the case had been moved to the next day, got a diet order and came
+    in to explain. I fetched the tray, helped her mother sit up to eat, and checked on them both before I
+    left. The daughter apologized for yelling. She'd mostly been scared that her mother had been forgotten.
+  experienced: >-
+    Late one afternoon, my patient's daughter came to the desk shouting that her mother had been starved all
+    day. Her mother had been fasting for a procedure that kept getting pushed back. I asked if we could talk
+    by the room, and I let her finish without defending us. I said, "She's been hungry since last night and
+    nobody's told you why. I'm sorry. I'd be upset too." I checked on her mother, who was stable but miserable
+    and glad to have her daughter involved. I said I didn't know the new time, and that I'd be back in fifteen
+    minutes either way. I called the procedure area myself, and it turned out the case had been moved to the
+    next day. I got a diet order from the provider and asked for the first slot in the morning, and I was back
+    in ten minutes with the news and a tray on its way. The daughter apologized for yelling. She'd mostly been
+    scared that her mother had been forgotten.
 sharper: >-
   A daughter once shouted at me that we'd starved her mother all day for a procedure that never came. I took
   her somewhere quieter and listened to all of it. Then I told her, "You're right. We should have checked on
@@ -69,40 +100,36 @@ rubric:
     label: Listens first
     weight: 0.35
     ten:
-      - Let the family member explain without arguing or making excuses
-      - Acknowledge their feelings or apologize for what went wrong
+      - point: Say what one particular family member was angry about
+        ask: Who was upset, and why?
+      - point: Hear the family member out
+        ask: How did you let them have their say?
+      - point: Acknowledge their feelings or apologize for what went wrong
+        ask: What did you say to them?
     zero: Gets defensive or blames other staff
     fails:
       - Insulting or threatening a family member
       - Lying to the family about what happened
   - id: action
-    label: Addresses it at your level
+    label: Addresses the problem
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Bring the nurse in to answer the family's concerns
-          - Help with the basic care or comfort that you can
-        zero: Tries to answer medical complaints alone or walks away
-      newGrad:
-        ten:
-          - Check on the patient and fix the problem behind the complaint
-          - Keep your preceptor or charge nurse informed
-        zero: Soothes the family and leaves the problem unfixed
-      residency:
-        ten:
-          - Apply coaching on how to talk with an angry relative
-          - Name what you want to practice with families in residency
-        zero: Lets the preceptor take over and learns nothing
+    ten:
+      - point: Describe a specific step you took to address the complaint
+        ask: What did you do about it?
+      - point: Bring in the right person, such as the nurse, charge nurse or provider
+        ask: Who else did you involve?
+    zero: Listens but does nothing about the complaint
+    adds:
       experienced:
         ten:
-          - Resolve the complaint yourself with the providers or departments involved
-          - Set up a plan that keeps the problem from returning
-        zero: Passes the complaint to someone else
+          - point: Act to keep it from recurring, such as with a plan or regular updates
+            ask: How did you keep it from happening again?
   - id: trust
     label: Rebuilds trust
     weight: 0.3
     ten:
-      - Go back to the family to follow up
-      - Say how the family member responded in the end
+      - point: Make sure the family gets an explanation or update
+        ask: How did they find out what was happening?
+      - point: Say how the family member responded in the end
+        ask: How were they by the end?
     zero: Avoids the family afterward or gives no outcome
