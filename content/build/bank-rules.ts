@@ -12,7 +12,7 @@ function reusedSentences(questions: Question[]): string[] {
     Object.entries({
       model: question.model,
       ...Object.fromEntries(
-        Object.entries(question.trackModels).map(([track, text]) => [`models.${track}`, text]),
+        Object.entries(question.trackModels ?? {}).map(([track, text]) => [`models.${track}`, text]),
       ),
       sharper: question.sharper,
       'makeover.weak': question.makeover.weak,
