@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { color, radius, space } from '@/constants/theme';
-import { useToast } from '@/queries/toast';
+import { dismissToast, useToast } from '@/queries/toast';
+import { TextButton } from './Button';
 import { Icon } from './Icon';
 import { Line } from './Stack';
 import { Text } from './Text';
@@ -17,18 +18,29 @@ const LOOKS = {
 export function Toast({ clearance }: { clearance: number }): ReactElement | null {
   const toast = useToast();
   if (!useIsFocused() || !toast) return null;
+  const { action } = toast;
   const { icon, tone } = LOOKS[toast.tone];
   return (
     <Line role="status" style={[styles.toast, { marginBottom: clearance, borderColor: color[tone] }]}>
       <Icon name={icon} tone={tone} />
-      <Text face="small" tone="ink">
+      <Text face="small" tone="ink" style={styles.message}>
         {toast.message}
       </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        />
+      )}
     </Line>
   );
 }
 
 const styles = StyleSheet.create({
+  message: { flex: 1 },
   toast: {
     marginTop: space.sm,
     marginHorizontal: space.gutter,

@@ -4,11 +4,11 @@ import { isSent, isUnfinished, newAttempt, newestFirst, withText } from '@nursin
 import type { Attempt, ById } from '@nursing/shared/records';
 import type { CriterionScore } from '@nursing/shared/rubric';
 import { cleanText } from '@nursing/shared/text';
-import { attemptStore } from '@/storage/stores';
+import { KINDS } from '@/storage/kinds';
 import { creditDaily, sourceFor } from './daily';
-import { createTable } from './table';
+import { recordQueries } from './records';
 
-export const attempts = createTable(attemptStore);
+export const attempts = recordQueries(KINDS.attempt);
 
 const sorted = new WeakMap<ById<Attempt>, Attempt[]>();
 

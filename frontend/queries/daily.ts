@@ -1,15 +1,16 @@
+import { unlockedBy } from '@nursing/shared/access';
 import type { QuestionSummary } from '@nursing/shared/bank';
 import { completeDay, currentStreak, dayAnsweredBy, pickDailyQuestion } from '@nursing/shared/daily';
 import type { Attempt, DailyState } from '@nursing/shared/records';
 import { timeZone, today } from '@/device/clock';
-import { dayStore } from '@/storage/stores';
+import { KINDS } from '@/storage/kinds';
 import { catalog, findSummary } from './bank';
 import { useIsPro } from './entitlement';
 import { storedProfile } from './profile';
-import { createTable } from './table';
+import { recordQueries } from './records';
 import { useToday } from './today';
 
-export const days = createTable(dayStore);
+export const days = recordQueries(KINDS.day);
 
 /** Fixes the day's question, so that a later change of track or specialty does not unlock another. */
 export function openDay(date: string): void {
@@ -42,13 +43,14 @@ export async function creditDaily(attempt: Attempt, moment: Date): Promise<void>
 }
 
 /** Whether a question's premium tabs are open. */
-export function useIsUnlocked({ id, isSample }: QuestionSummary): boolean {
+export function useIsUnlocked(question: QuestionSummary): boolean {
   const isPro = useIsPro();
-  return useDaily()?.questionId === id || isPro || isSample;
+  const isDaily = useDaily()?.questionId === question.id;
+  return unlockedBy(question, { isPro, isDaily }) !== null;
 }
 
 export function useCanSelfRate(attempt: Attempt): boolean {
   const isPro = useIsPro();
   const isDaily = dayAnsweredBy(attempt, days.useAll(), new Date(), timeZone()) !== undefined;
-  return isPro || isDaily || findSummary(attempt.questionId)?.isSample === true;
+  return unlockedBy(findSummary(attempt.questionId), { isPro, isDaily }) !== null;
 }

@@ -1,21 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { monthOf } from '@nursing/shared/calendar';
-import {
-  type Entitlement,
-  FREE_REVIEWS,
-  newEntitlement,
-  PRO_REVIEWS_PER_MONTH,
-  reviewsLeft,
-} from '@nursing/shared/quota';
+import { FREE_REVIEWS, newEntitlement, PRO_REVIEWS_PER_MONTH, reviewsLeft } from '@nursing/shared/quota';
+import type { Entitlement } from '@nursing/shared/records';
 import { today } from '@/device/clock';
-import { ONLY } from '@/storage/store';
-import { entitlementStore, installIdStore, receiptStore } from '@/storage/stores';
-import { createTable } from './table';
+import { ONLY } from '@/storage/collection';
+import { KINDS } from '@/storage/kinds';
+import { recordQueries } from './records';
 import { useToday } from './today';
 
-export const entitlements = createTable(entitlementStore);
-export const receipts = createTable(receiptStore);
-export const installIds = createTable(installIdStore);
+export const entitlements = recordQueries(KINDS.entitlement);
+export const receipts = recordQueries(KINDS.receipt);
+export const installIds = recordQueries(KINDS.installId);
 
 export const currentEntitlement = (): Entitlement =>
   entitlements.all()[ONLY] ?? newEntitlement(monthOf(today()));

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { drawMockQuestions, isLeftTooLong } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
-import { mockStore } from '@/storage/stores';
+import { KINDS } from '@/storage/kinds';
 import { catalog } from './bank';
-import { createTable } from './table';
+import { recordQueries } from './records';
 
-export const mocks = createTable(mockStore);
+export const mocks = recordQueries(KINDS.mock);
 
 type Plan = Parameters<typeof drawMockQuestions>[1] & Pick<MockSession, 'title' | 'timed'>;
 
@@ -21,6 +21,7 @@ export async function startMock({ title, timed, ...draw }: Plan): Promise<string
     timed,
     questionIds,
     attemptIds,
+    secondsSpent: questionIds.map(() => 0),
     position: 0,
     startedAt: now,
     lastActiveAt: now,

@@ -1,11 +1,11 @@
 import { createContext, use } from 'react';
 import type { Profile } from '@nursing/shared/records';
 import { askForRating } from '@/device/rating';
-import { ONLY } from '@/storage/store';
-import { profileStore } from '@/storage/stores';
-import { createTable } from './table';
+import { ONLY } from '@/storage/collection';
+import { KINDS } from '@/storage/kinds';
+import { recordQueries } from './records';
 
-export const profiles = createTable(profileStore);
+export const profiles = recordQueries(KINDS.profile);
 
 /** Provided around every screen that comes after onboarding. */
 export const ProfileContext = createContext<Profile | null>(null);

@@ -16,9 +16,14 @@ export type Hold = AnswerFault | 'quota' | 'receipt' | 'offline' | 'blanks' | 'd
 export type Outcome = 'graded' | 'failed' | 'quota';
 export type Submission = { hold: Hold } | { outcome: Promise<Outcome> };
 
+/** The first rule that a text breaks. */
+export function answerFault(text: string): AnswerFault | undefined {
+  return checkAnswer(text)?.code;
+}
+
 function holdFor(attempt: Attempt): Hold | null {
-  const fault = checkAnswer(attempt.text);
-  if (fault) return fault.code;
+  const fault = answerFault(attempt.text);
+  if (fault) return fault;
   const entitlement = currentEntitlement();
   // A failed attempt may have been counted with its reply lost, so only the server can refuse its retry.
   if (attempt.status !== 'failed' && reviewsLeft(entitlement, monthOf(today())) <= 0) return 'quota';

@@ -1,7 +1,7 @@
-import { savedStore } from '@/storage/stores';
-import { createTable } from './table';
+import { KINDS } from '@/storage/kinds';
+import { recordQueries } from './records';
 
-export const savedQuestions = createTable(savedStore);
+export const savedQuestions = recordQueries(KINDS.saved);
 
 export function setSaved(questionId: string, saved: boolean): Promise<boolean> {
   return savedQuestions.save(questionId, saved ? { questionId, savedAt: new Date().toISOString() } : null);

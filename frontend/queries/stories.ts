@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { newestFirst } from '@nursing/shared/attempts';
 import type { StarStory } from '@nursing/shared/records';
 import { cleanStory, type StoryFields } from '@nursing/shared/story';
-import { storyDraftStore, storyStore } from '@/storage/stores';
-import { createTable } from './table';
+import { KINDS } from '@/storage/kinds';
+import { recordQueries } from './records';
 
-export const stories = createTable(storyStore);
-export const storyDrafts = createTable(storyDraftStore);
+export const stories = recordQueries(KINDS.story);
+export const storyDrafts = recordQueries(KINDS.storyDraft);
 
 /** The id of the story that is being written for the first time. */
 export const NEW_STORY = 'new';

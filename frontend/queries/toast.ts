@@ -1,24 +1,41 @@
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useCached } from './cached';
-import { queryClient } from './client';
 
 const SHOWN_MS = { success: 2500, info: 5000, error: 8000 };
+const WITH_ACTION_MS = 8000;
 
 export interface Toast {
   message: string;
   tone: keyof typeof SHOWN_MS;
+  /** Such as Undo. */
+  action?: { label: string; onPress: () => void };
 }
 
-const KEY = ['toast'];
+const listeners = new Set<() => void>();
+let shown: Toast | null = null;
 let dismissal: ReturnType<typeof setTimeout> | undefined;
 
-export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
-  queryClient.setQueryData<Toast | null>(KEY, { message, tone });
-  AccessibilityInfo.announceForAccessibility(message);
+function setToast(toast: Toast | null): void {
   clearTimeout(dismissal);
-  dismissal = setTimeout(() => queryClient.setQueryData<Toast | null>(KEY, null), SHOWN_MS[tone]);
+  shown = toast;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function dismissToast(): void {
+  setToast(null);
+}
+
+export function showToast(message: string, tone: Toast['tone'] = 'success', action?: Toast['action']): void {
+  setToast({ message, tone, action });
+  AccessibilityInfo.announceForAccessibility(message);
+  dismissal = setTimeout(dismissToast, action ? WITH_ACTION_MS : SHOWN_MS[tone]);
 }
 
 export function useToast(): Toast | null {
-  return useCached(() => queryClient.getQueryData<Toast | null>(KEY) ?? null);
+  return useSyncExternalStore(subscribe, () => shown);
 }

@@ -1,16 +1,16 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { today } from '@/device/clock';
-import { useCached } from './cached';
 import { queryClient } from './client';
 
-const KEY = ['today'];
+const todayQuery = queryOptions({ queryKey: ['today'], queryFn: today, initialData: today });
 
 /** The device's calendar day. It changes at midnight and with the time zone. */
 export function useToday(): string {
-  return useCached(() => queryClient.getQueryData<string>(KEY) ?? today());
+  return useQuery(todayQuery).data;
 }
 
 export function refreshToday(): string {
   const day = today();
-  if (queryClient.getQueryData(KEY) !== day) queryClient.setQueryData(KEY, day);
+  queryClient.setQueryData(todayQuery.queryKey, day);
   return day;
 }

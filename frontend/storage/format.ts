@@ -1,9 +1,18 @@
-export const FORMAT_VERSION = 1;
+import type { Guard } from '@nursing/shared/shape';
+
+const FORMAT_VERSION = 2;
 
 export type Migration = (kind: string, data: unknown) => unknown;
 
+const ADDED_IN_FORMAT_2: Record<string, object> = {
+  attempt: { dailyDate: null },
+  mock: { secondsSpent: [] },
+};
+
 /** `MIGRATIONS[n]` turns a record of format n into one of format n + 1. */
-const MIGRATIONS: Record<number, Migration> = {};
+const MIGRATIONS: Record<number, Migration> = {
+  1: (kind, data) => (ADDED_IN_FORMAT_2[kind] ? { ...ADDED_IN_FORMAT_2[kind], ...(data as object) } : data),
+};
 
 export function encodeRecord(data: unknown): string {
   return JSON.stringify({ format: FORMAT_VERSION, data });
@@ -13,7 +22,7 @@ export function encodeRecord(data: unknown): string {
 export function decodeRecord<Value>(
   kind: string,
   stored: string,
-  isValid: (value: unknown) => value is Value,
+  isValid: Guard<Value>,
   { version, migrations } = { version: FORMAT_VERSION, migrations: MIGRATIONS },
 ): Value | null {
   try {

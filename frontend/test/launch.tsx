@@ -8,6 +8,7 @@ import { AppState } from 'react-native';
 import { client } from '@/api/client';
 import bank from '@/assets/question-bank.json';
 import { queryClient } from '@/queries/client';
+import { dismissToast } from '@/queries/toast';
 
 export const ANSWER = 'I stayed with the patient, took a set of vital signs and called the charge nurse.';
 export const post = jest.spyOn(client(), 'post');
@@ -52,6 +53,7 @@ export async function press(name, role = 'button') {
 /** Starts the whole app on what the fakes hold, with nothing left in memory. */
 export async function launch(initialUrl = '/') {
   queryClient.clear();
+  dismissToast();
   // Jest cannot run the bundler's `import()`.
   queryClient.setQueryData(['bank'], bank);
   const now = Date.now();

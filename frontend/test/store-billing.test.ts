@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import { openStoreBilling } from '@/device/billing/store';
+import { openStoreBilling } from '@/device/billing/storefront';
 import type { BuyResult, StoreTransaction } from '@/modules/store-billing';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));

@@ -24,6 +24,7 @@ export function newAttempt(
     selfRating: null,
     flagged: false,
     source,
+    dailyDate: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };

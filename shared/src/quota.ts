@@ -1,14 +1,7 @@
+import type { Entitlement } from './records';
+
 export const FREE_REVIEWS = 3;
 export const PRO_REVIEWS_PER_MONTH = 50;
-
-export interface Entitlement {
-  isPro: boolean;
-  purchasedAt: string | null;
-  introReviewsUsed: number;
-  /** "YYYY-MM" in the device's time. */
-  monthKey: string;
-  monthlyReviewsUsed: number;
-}
 
 export function newEntitlement(month: string): Entitlement {
   return { isPro: false, purchasedAt: null, introReviewsUsed: 0, monthKey: month, monthlyReviewsUsed: 0 };

@@ -1,22 +1,25 @@
-import type { Criterion, Track } from './bank';
-import type { GradedCriterion } from './review';
-import type { CriterionScore } from './rubric';
+import { TRACKS } from './bank';
+import { VERDICTS } from './rubric';
+import { flag, type Infer, listOf, number, oneOf, optional, orNull, shape, text, time } from './shape';
 
 /** What the device stores. Times are ISO 8601 in UTC, so they sort as text. */
 
-export interface Profile {
-  track: Track;
-  specialty: string | null;
-  disclaimerAcceptedAt: string;
+const texts = listOf(text);
+
+export const isProfile = shape({
+  track: oneOf(TRACKS),
+  specialty: orNull(text),
+  disclaimerAcceptedAt: time,
   /** "HH:mm". */
-  reminderTime: string | null;
-  ratingAsked: boolean;
-}
+  reminderTime: orNull(text),
+  ratingAsked: flag,
+});
+export type Profile = Infer<typeof isProfile>;
 
 /** What decides which questions suit a user. */
 export type Audience = Pick<Profile, 'track' | 'specialty'>;
 
-export const FAILURES = [
+const isFailure = oneOf([
   'timeout',
   'unreachable',
   'server',
@@ -25,68 +28,106 @@ export const FAILURES = [
   'unavailable',
   'receipt',
   'interrupted',
-] as const;
-export type Failure = (typeof FAILURES)[number];
+]);
+export type Failure = Infer<typeof isFailure>;
 
-export interface Attempt {
-  id: string;
-  questionId: string;
+const scored = { criterionId: text, score: number };
+const point = { text, verdict: oneOf(VERDICTS) };
+const quoted = { evidence: orNull(text) };
+
+/** `points` holds her ticks. A rating of format 1 has only the score. */
+const isSelfRated = shape({ ...scored, points: optional(listOf(shape(point))) });
+export type SelfRated = Infer<typeof isSelfRated>;
+
+export const isAttempt = shape({
+  id: text,
+  questionId: text,
   /** The prompt and rubric are kept as they were graded, whatever later happens to the track or the bank. */
-  prompt: string;
-  rubric: Criterion[];
-  text: string;
-  status: 'draft' | 'submitted' | 'graded' | 'failed';
-  failure: Failure | null;
-  score: number | null;
-  criterionScores: GradedCriterion[];
-  worked: string[];
-  improve: string[];
-  rewrite: string | null;
-  safetyConcern: string | null;
-  selfRating: CriterionScore[] | null;
-  flagged: boolean;
-  source: 'practice' | 'daily' | 'mock';
-  createdAt: string;
+  prompt: text,
+  rubric: listOf(shape({ id: text, label: text, description: text, weight: number })),
+  text,
+  status: oneOf(['draft', 'submitted', 'graded', 'failed']),
+  failure: orNull(isFailure),
+  score: orNull(number),
+  criterionScores: listOf(
+    shape({ ...scored, ...quoted, points: optional(listOf(shape({ ...point, ...quoted }))) }),
+  ),
+  worked: texts,
+  improve: texts,
+  rewrite: orNull(text),
+  safetyConcern: orNull(text),
+  selfRating: orNull(listOf(isSelfRated)),
+  flagged: flag,
+  source: oneOf(['practice', 'daily', 'mock']),
+  /** The day whose question it was first sent for. */
+  dailyDate: orNull(text),
+  createdAt: time,
   /** When it was last edited, sent or rated. */
-  updatedAt: string;
-}
+  updatedAt: time,
+});
+export type Attempt = Infer<typeof isAttempt>;
 
-export interface StarStory {
-  id: string;
-  title: string;
-  situation: string;
-  task: string;
-  action: string;
-  result: string;
-  tags: string[];
-  updatedAt: string;
-}
+/** Her own best answer to a question: a copy, which no draft can change. */
+export const isKeptAnswer = shape({
+  questionId: text,
+  prompt: text,
+  text,
+  /** Null until she edits the cues that come from her sentences. */
+  cues: orNull(texts),
+  keptAt: time,
+  rehearsedAt: orNull(time),
+});
+export type KeptAnswer = Infer<typeof isKeptAnswer>;
 
-export interface SavedQuestion {
-  questionId: string;
-  savedAt: string;
-}
+export const isStarStory = shape({
+  id: text,
+  title: text,
+  situation: text,
+  task: text,
+  action: text,
+  result: text,
+  tags: texts,
+  updatedAt: time,
+});
+export type StarStory = Infer<typeof isStarStory>;
 
-export interface MockSession {
-  id: string;
-  title: string;
-  questionIds: string[];
+export const isSavedQuestion = shape({ questionId: text, savedAt: time });
+export type SavedQuestion = Infer<typeof isSavedQuestion>;
+
+export const isMockSession = shape({
+  id: text,
+  title: text,
+  questionIds: texts,
   /** One for each question. A skipped question's id has no attempt. */
-  attemptIds: string[];
-  position: number;
-  timed: boolean;
-  startedAt: string;
-  lastActiveAt: string;
-  endedAt: string | null;
-  status: 'active' | 'finished' | 'abandoned';
-}
+  attemptIds: texts,
+  /** By position. A question without an entry has had no time yet. */
+  secondsSpent: listOf(number),
+  position: number,
+  timed: flag,
+  startedAt: time,
+  lastActiveAt: time,
+  endedAt: orNull(time),
+  status: oneOf(['active', 'finished', 'abandoned']),
+});
+export type MockSession = Infer<typeof isMockSession>;
 
-export interface DailyState {
+export const isDailyState = shape({
   /** "YYYY-MM-DD" on the device's calendar. */
-  date: string;
-  questionId: string;
-  completed: boolean;
-  streak: number;
-}
+  date: time,
+  questionId: text,
+  completed: flag,
+  streak: number,
+});
+export type DailyState = Infer<typeof isDailyState>;
+
+export const isEntitlement = shape({
+  isPro: flag,
+  purchasedAt: orNull(time),
+  introReviewsUsed: number,
+  /** "YYYY-MM" in the device's time. */
+  monthKey: text,
+  monthlyReviewsUsed: number,
+});
+export type Entitlement = Infer<typeof isEntitlement>;
 
 export type ById<Value> = Readonly<Record<string, Value>>;

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { setIn } from 'formik';
 import { useEffect } from 'react';
-import { checkAnswer } from '@nursing/shared/review';
 import { runWhenIdle } from '@/device/idle';
+import { answerFault } from '@/queries/reviews';
 
 /** Gets the next screens ready while the first one is being read. */
 export function useWarmUp(tabs: BottomTabBarProps['navigation']): void {
@@ -13,7 +13,7 @@ export function useWarmUp(tabs: BottomTabBarProps['navigation']): void {
         () => tabs.preload('stories'),
         // A module runs when it is first used, and these two run those of the editor's form and its checks.
         () => setIn({}, 'text', ''),
-        () => checkAnswer(''),
+        () => answerFault(''),
       ]),
     [tabs],
   );

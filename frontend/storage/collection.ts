@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ById } from '@nursing/shared/records';
+import type { Guard } from '@nursing/shared/shape';
 import { readSecret, writeSecret } from '@/device/secrets';
 import { decodeRecord, encodeRecord } from './format';
 
-/** All the records of one kind. */
-export interface Store<Value> {
-  kind: string;
+export interface Contents<Value> {
+  records: ById<Value>;
   /** An unreadable record is counted and left where it is; the others load. */
-  readAll(): Promise<{ records: Record<string, Value>; unreadable: number }>;
+  unreadable: number;
+}
+
+/** All the records of one kind. */
+export interface Collection<Value> {
+  kind: string;
+  readAll(): Promise<Contents<Value>>;
   /** Null removes the record. */
   write(id: string, value: Value | null): Promise<void>;
 }
@@ -14,13 +21,11 @@ export interface Store<Value> {
 /** The id of a kind that has a single record. */
 export const ONLY = 'current';
 
-type Guard<Value> = (value: unknown) => value is Value;
-
 function decodeAll<Value>(
   kind: string,
   entries: readonly (readonly [string, string | null])[],
   isValid: Guard<Value>,
-): Awaited<ReturnType<Store<Value>['readAll']>> {
+): Contents<Value> {
   // No prototype, so that an id from a link, such as "constructor", finds nothing.
   const records = Object.create(null) as Record<string, Value>;
   let unreadable = 0;
@@ -44,7 +49,7 @@ function listKeys(): Promise<readonly string[]> {
 }
 
 /** One AsyncStorage key a record: `<kind>/<id>`. */
-export function deviceStore<Value>(kind: string, isValid: Guard<Value>): Store<Value> {
+export function deviceCollection<Value>(kind: string, isValid: Guard<Value>): Collection<Value> {
   const prefix = `${kind}/`;
   return {
     kind,
@@ -65,7 +70,7 @@ export function deviceStore<Value>(kind: string, isValid: Guard<Value>): Store<V
 }
 
 /** A single small record in the secure store. */
-export function secureStore<Value>(kind: string, isValid: Guard<Value>): Store<Value> {
+export function secureCollection<Value>(kind: string, isValid: Guard<Value>): Collection<Value> {
   return {
     kind,
     readAll: async () => decodeAll(kind, [[ONLY, await readSecret(kind)]], isValid),
