@@ -1,0 +1,53 @@
+import { capitalized } from './compose';
+import { splitSentences } from './sentences';
+import { countWords } from './text';
+
+export const CUES = { least: 3, most: 5 } as const;
+
+const CUE_WORDS = { least: 3, most: 8 };
+const FILLER = /^(?:(?:[-*•–]|\d{1,2}[.)]|(?:so|and|but|then|well|um|uh|okay|honestly|basically),?)\s+)+/i;
+/** A cue does not stop on one of these. */
+const DANGLING =
+  /^(?:the|an?|and|but|or|so|to|of|in|on|at|by|as|for|with|from|about|that|who|what|when|which|because|if|after|before|my|his|her|their|our|i|he|she|we|they|it|is|was|were|had|have|would|could)$/i;
+
+const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
+
+/** A sentence's first few words, up to a pause where there is one. */
+function cueFor(sentence: string): string {
+  const words = wordsOf(sentence.replace(FILLER, ''));
+  const kept = words.slice(0, CUE_WORDS.most);
+  if (words.length > kept.length) {
+    const pause = kept.findLastIndex((word) => /[,;:]$/.test(word));
+    if (pause > CUE_WORDS.least) kept.length = pause + 1;
+    while (kept.length > CUE_WORDS.least && DANGLING.test(kept.at(-1) ?? '')) kept.pop();
+  }
+  return capitalized(kept.join(' ').replace(/(?<=.)[.,;:]$/, '')) + (kept.length < words.length ? '…' : '');
+}
+
+function inEqualParts(text: string, count: number): string[] {
+  const words = wordsOf(text);
+  const cut = (part: number): number => Math.round((part * words.length) / count);
+  return Array.from({ length: count }, (_, part) => words.slice(cut(part), cut(part + 1)).join(' '));
+}
+
+/** Three to five reminders in her own words, spread from the answer's first sentence to its last. */
+export function cuesFrom(text: string): string[] {
+  const sentences = splitSentences(text).filter((sentence) => countWords(sentence) >= CUE_WORDS.least);
+  const pieces = sentences.length >= CUES.least ? sentences : inEqualParts(text, CUES.least);
+  const count = Math.min(CUES.most, pieces.length);
+  const picked = Array.from({ length: count }, (_, cue) =>
+    Math.round((cue * (pieces.length - 1)) / (count - 1)),
+  );
+  return pieces.filter((piece, index) => piece !== '' && picked.includes(index)).map(cueFor);
+}
+
+/** Cues that she wrote herself outlast a change that leaves most of the answer's sentences as they were. */
+export function cuesAfterChange(
+  earlier: { text: string; cues: string[] } | undefined,
+  text: string,
+): string[] {
+  if (!earlier || earlier.cues.join('\n') === cuesFrom(earlier.text).join('\n')) return cuesFrom(text);
+  const sentences = splitSentences(earlier.text);
+  const unchanged = sentences.filter((sentence) => text.includes(sentence));
+  return unchanged.length * 2 >= sentences.length ? earlier.cues : cuesFrom(text);
+}
