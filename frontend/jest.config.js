@@ -1,4 +1,11 @@
-const TRANSFORMED = ['@?react-native', '@?expo', '@gluestack', '@legendapp', 'standard-navigation'];
+const TRANSFORMED = [
+  '@?react-native',
+  '@?expo',
+  '@gluestack',
+  '@legendapp',
+  'standard-navigation',
+  'stemmer',
+];
 
 module.exports = {
   testTimeout: 120_000,
