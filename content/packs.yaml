@@ -1,8 +1,8 @@
-- { id: med-surg, title: Med-surg and telemetry }
-- { id: icu, title: ICU }
-- { id: emergency, title: Emergency }
-- { id: labor-delivery, title: Labor and delivery }
-- { id: pediatrics, title: Pediatrics and NICU }
-- { id: perioperative, title: Perioperative }
-- { id: mental-health, title: Mental health }
-- { id: oncology, title: Oncology and hospice }
+- { id: med-surg, title: Med-surg and telemetry, why: med-surg-why }
+- { id: icu, title: ICU, why: icu-why }
+- { id: emergency, title: Emergency, why: emergency-why }
+- { id: labor-delivery, title: Labor and delivery, why: labor-why }
+- { id: pediatrics, title: Pediatrics and NICU, why: pediatrics-why }
+- { id: perioperative, title: Perioperative, why: periop-why }
+- { id: mental-health, title: Mental health, why: mental-health-why }
+- { id: oncology, title: Oncology and hospice, why: oncology-why }

@@ -3,76 +3,86 @@ student:
   - tell-me-about-yourself
   - why-nursing
   - why-an-externship
-  - extern-scope
+  - why-this-unit
+  - greatest-strength
+  - greatest-weakness
   - difficult-patient
-  - abnormal-vitals-as-extern
-  - favorite-rotation
   - teamwork
-  - asked-to-exceed-scope
-  - balancing-school-and-work
+  - abnormal-vitals-as-extern
   - mistake-you-made
+  - why-hire-you
+  - coworker-conflict
+  - patient-advocacy
+  - extern-scope
+  - balancing-school-and-work
   - patient-fall
   - critical-feedback
+  - favorite-rotation
   - confidentiality
-  - greatest-strength
   - asking-for-help
+  - asked-to-exceed-scope
   - unfamiliar-task
   - struggled-in-clinical
   - friends-chart
-  - why-this-unit
-  - coworker-conflict
   - everyday-safety
   - social-media
-  - greatest-weakness
   - nights-and-weekends
   - questions-for-the-panel
 newGrad:
   - tell-me-about-yourself
   - why-nursing
-  - who-first
-  - difficult-patient
-  - nclex-and-license
-  - sudden-deterioration
-  - mistake-you-made
   - why-this-unit
+  - difficult-patient
+  - who-first
+  - greatest-strength
+  - greatest-weakness
+  - mistake-you-made
+  - coworker-conflict
+  - why-hire-you
+  - sudden-deterioration
+  - teamwork
+  - patient-advocacy
+  - nclex-and-license
   - treatment-refusal
   - orientation-support
-  - coworker-conflict
   - unfamiliar-task
   - student-to-nurse
   - medication-error-now
   - capstone-lesson
   - calling-provider-at-night
-  - greatest-weakness
   - first-solo-assignment
   - critical-feedback
   - unsafe-order
   - first-year-worry
   - what-to-delegate
-  - patient-advocacy
   - friends-chart
   - stress-and-burnout
-  - why-hire-you
   - questions-for-the-panel
 residency:
   - tell-me-about-yourself
   - why-this-residency
-  - critical-feedback
-  - who-first
-  - first-year-learning-goals
-  - difficult-patient
-  - mission-and-values
-  - sudden-deterioration
-  - mistake-you-made
-  - learning-with-a-cohort
-  - treatment-refusal
   - why-this-unit
+  - why-nursing
+  - difficult-patient
+  - who-first
+  - greatest-strength
+  - greatest-weakness
+  - mistake-you-made
+  - coworker-conflict
+  - why-hire-you
+  - teamwork
+  - patient-advocacy
+  - critical-feedback
+  - sudden-deterioration
+  - first-year-learning-goals
+  - treatment-refusal
+  - mission-and-values
+  - learning-with-a-cohort
   - asking-for-help
   - residency-project
   - unfamiliar-task
   - preceptor-mismatch
   - medication-error-now
-  - teamwork
   - residency-commitment
   - new-chest-pain
   - cultural-difference
@@ -84,14 +94,22 @@ residency:
 experienced:
   - tell-me-about-yourself
   - why-leaving
-  - disagreeing-with-provider
+  - why-this-unit
+  - greatest-strength
+  - greatest-weakness
+  - difficult-patient
+  - coworker-conflict
+  - mistake-you-made
+  - why-hire-you
   - sudden-deterioration
+  - patient-advocacy
+  - teamwork
+  - why-nursing
+  - disagreeing-with-provider
+  - who-first
   - precepting
   - chain-of-command
-  - why-this-unit
   - charge-nurse-shift
-  - who-first
-  - mistake-you-made
   - unsafe-assignment
   - improving-the-unit
   - delegated-task-not-done
@@ -100,12 +118,10 @@ experienced:
   - giving-peer-feedback
   - staying-current
   - suspected-sepsis
-  - coworker-conflict
   - ethical-dilemma
   - changing-specialty
   - floating
   - adapting-to-change
   - stress-and-burnout
   - pay-expectations
-  - why-hire-you
   - questions-for-the-panel

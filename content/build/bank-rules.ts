@@ -1,7 +1,16 @@
-import { type Bank, type Question, roleVersion, TRACKS } from '@nursing/shared/bank';
+import {
+  type Bank,
+  CLOSING_ID,
+  OPENING_ID,
+  type Question,
+  roleVersion,
+  TRACKS,
+  WHY_SPECIALTY_ID,
+} from '@nursing/shared/bank';
 import { countWords, foldForSearch } from '@nursing/shared/text';
 
 const SHORTEST_OWN_SENTENCE = 6;
+const WHY_SPECIALTY_BY_STEP = 5;
 
 const groupOf = ({ packId, category }: Question): string => packId ?? category;
 const fileOf = (question: Question): string => `questions/${groupOf(question)}/${question.id}.yaml`;
@@ -53,8 +62,8 @@ function groupMistakes({ questions, packs }: Bank): string[] {
       .filter(({ packId }) => packId !== null && !packs.some(({ id }) => id === packId))
       .map((question) => `${fileOf(question)}: folder: is neither a category nor a pack in packs.yaml`),
     ...packs
-      .filter(({ questionIds }) => questionIds.length === 0)
-      .map(({ id }) => `packs.yaml: ${id}: has no questions`),
+      .filter(({ questionIds, whyId }) => !questionIds.includes(whyId))
+      .map(({ id, whyId }) => `packs.yaml: ${id}: why: ${whyId} is not a question of this pack`),
     ...[...new Set(questions.map(groupOf))]
       .filter(
         (group) =>
@@ -65,13 +74,19 @@ function groupMistakes({ questions, packs }: Bank): string[] {
 }
 
 function pathMistakes({ questions, paths }: Bank): string[] {
-  return TRACKS.flatMap((track) =>
-    paths[track].flatMap((id, index) => {
-      if (paths[track].indexOf(id) < index) return [`paths.yaml: ${track}: ${id} is listed twice`];
+  return TRACKS.flatMap((track) => {
+    const path = paths[track];
+    const mistakes = path.flatMap((id, index) => {
+      if (path.indexOf(id) < index) return [`${id} is listed twice`];
       const asked = questions.some((question) => question.id === id && question.tracks.includes(track));
-      return asked ? [] : [`paths.yaml: ${track}: ${id} is not a question of this track`];
-    }),
-  );
+      return asked ? [] : [`${id} is not a question of this track`];
+    });
+    if (path[0] !== OPENING_ID || path.at(-1) !== CLOSING_ID)
+      mistakes.push(`must run from ${OPENING_ID} to ${CLOSING_ID}`);
+    if (!path.slice(0, WHY_SPECIALTY_BY_STEP).includes(WHY_SPECIALTY_ID))
+      mistakes.push(`needs ${WHY_SPECIALTY_ID} among its first ${WHY_SPECIALTY_BY_STEP}`);
+    return mistakes.map((mistake) => `paths.yaml: ${track}: ${mistake}`);
+  });
 }
 
 /** The rules that span files, as "file: field: mistake". */

@@ -55,9 +55,10 @@ export function compileBank(root: string): { bank: Bank; mistakes: string[] } {
 
   const content = {
     questions,
-    packs: packs.map(({ id, title }) => ({
+    packs: packs.map(({ id, title, why }) => ({
       id,
       title,
+      whyId: why,
       specialty: id,
       isPremium: true,
       questionIds: questions.filter(({ packId }) => packId === id).map((question) => question.id),

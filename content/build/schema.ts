@@ -89,7 +89,11 @@ export const questionSchema = object({
 export type QuestionSource = InferType<typeof questionSchema>;
 
 export const packsSchema = array(
-  object({ id: string().required().matches(ID), title: string().required() }).required(),
+  object({
+    id: string().required().matches(ID),
+    title: string().required(),
+    why: string().required(),
+  }).required(),
 ).required();
 
 export const pathsSchema = object(perTrack(array(string().required()).required().min(25))).required();

@@ -48,6 +48,11 @@ export interface Question {
 
 export const PANEL_HEARS = ' The panel hears: ';
 
+/** The questions that have a set place in an interview. */
+export const OPENING_ID = 'tell-me-about-yourself';
+export const WHY_SPECIALTY_ID = 'why-this-unit';
+export const CLOSING_ID = 'questions-for-the-panel';
+
 export interface Pack {
   id: string;
   title: string;
@@ -55,6 +60,8 @@ export interface Pack {
   specialty: string;
   isPremium: boolean;
   questionIds: string[];
+  /** Its own form of `WHY_SPECIALTY_ID`. */
+  whyId: string;
 }
 
 export interface ResumeSection {

@@ -1,3 +1,4 @@
+import { isAskedOf } from './audience';
 import type { QuestionSummary } from './bank';
 import { addDays, dayAt } from './calendar';
 import type { Attempt, Audience, ById, DailyState } from './records';
@@ -5,13 +6,11 @@ import type { Attempt, Audience, ById, DailyState } from './records';
 const SPECIALTY_WEIGHT = 3;
 const MIDNIGHT_GRACE_MS = 60 * 60_000;
 
-/** The ids of the questions asked of the track, with those of the specialty counted three times. */
-export function dailyPool(questions: readonly QuestionSummary[], { track, specialty }: Audience): string[] {
+/** The ids of the questions that she is asked, with those of her specialty counted three times. */
+export function dailyPool(questions: readonly QuestionSummary[], audience: Audience): string[] {
   return questions
-    .filter(({ tracks }) => tracks.includes(track))
-    .flatMap(({ id, packId }) =>
-      Array<string>(packId !== null && packId === specialty ? SPECIALTY_WEIGHT : 1).fill(id),
-    );
+    .filter((question) => isAskedOf(question, audience))
+    .flatMap(({ id, packId }) => Array<string>(packId === null ? 1 : SPECIALTY_WEIGHT).fill(id));
 }
 
 /** FNV-1a, with its high bits folded in so that neighbouring dates land far apart. */

@@ -1,32 +1,39 @@
 import { bestScores } from './attempts';
-import type { Catalog, Category, QuestionSummary } from './bank';
+import { categoryFor, isAskedOf } from './audience';
+import { type Catalog, type Category, CLOSING_ID, type QuestionSummary, WHY_SPECIALTY_ID } from './bank';
 import type { Attempt, Audience } from './records';
 import { countWords } from './text';
 
-const STEPS_BETWEEN_SPECIALTY = 3;
+const STEPS_BEFORE_SPECIALTY = 8;
+const STEPS_BETWEEN_SPECIALTY = 4;
 /** A draft this long counts as practice, so that the path goes on when no reviews are left. */
 const WRITTEN_ANSWER_WORDS = 50;
 
-/** The track's ordered questions, with one from the specialty after every third. */
-export function pathFor({ questions, paths }: Catalog, { track, specialty }: Audience): string[] {
-  const base = paths[track];
+/** The track's ordered questions. Her pack's own "why" takes the general one's place, and the rest are woven in. */
+export function pathFor({ questions, packs, paths }: Catalog, audience: Audience): string[] {
+  const base = paths[audience.track];
   const extras = questions
     .filter(
-      ({ id, packId, tracks }) =>
-        packId !== null && packId === specialty && tracks.includes(track) && !base.includes(id),
+      (question) => question.packId !== null && isAskedOf(question, audience) && !base.includes(question.id),
     )
     .map(({ id }) => id);
-  const woven = base.flatMap((id, index) =>
-    (index + 1) % STEPS_BETWEEN_SPECIALTY === 0 ? [id, ...extras.splice(0, 1)] : [id],
-  );
-  return [...woven, ...extras];
+  const whyId = packs.find((pack) => extras.includes(pack.whyId))?.whyId ?? WHY_SPECIALTY_ID;
+  const waiting = [...extras, WHY_SPECIALTY_ID].filter((id) => id !== whyId);
+  return base.flatMap((id, step) => {
+    if (id === WHY_SPECIALTY_ID) return [whyId];
+    if (id === CLOSING_ID) return [...waiting.splice(0), id];
+    const isDue = step >= STEPS_BEFORE_SPECIALTY && step % STEPS_BETWEEN_SPECIALTY === 0;
+    return isDue ? [...waiting.splice(0, 1), id] : [id];
+  });
 }
 
-/** Every question in the order that suits this user: their path, then their track's, then the rest. */
+/** Every question in the order that suits her: her path, then the others that she is asked, then the rest. */
 export function inOrderFor(catalog: Catalog, profile: Audience): QuestionSummary[] {
   const path = pathFor(catalog, profile);
-  const rank = ({ id, tracks }: QuestionSummary): number =>
-    path.includes(id) ? path.indexOf(id) : path.length + (tracks.includes(profile.track) ? 0 : 1);
+  const steps = new Map(path.map((id, step) => [id, step]));
+  const rank = (question: QuestionSummary): number =>
+    steps.get(question.id) ??
+    path.length + (isAskedOf(question, profile) ? 0 : question.tracks.includes(profile.track) ? 1 : 2);
   return [...catalog.questions].sort((a, b) => rank(a) - rank(b));
 }
 
@@ -63,9 +70,7 @@ export function nextInCategory(
   attempts: readonly Attempt[],
   category: Category,
 ): string {
-  const asked = inOrderFor(catalog, profile).filter(
-    (question) => question.category === category && question.tracks.includes(profile.track),
-  );
+  const asked = categoryFor(inOrderFor(catalog, profile), profile, category);
   return pathProgress(
     asked.map(({ id }) => id),
     attempts,
