@@ -2,6 +2,7 @@ prompt: >-
   You're taking routine vital signs as an extern and get a blood pressure of 84 over 50. The patient's nurse
   is busy in another room. What do you do?
 tracks: [student]
+keywords: [hypotension, low BP, abnormal vitals, externship, nurse tech, CNA, escalation, scope of practice]
 model: >-
   I'd look at the patient before I looked at the machine again. Are they awake and making sense, are they pale
   or sweaty, do they feel dizzy? I'd have them stay lying down, and I'd call the nurse from the room right
@@ -69,45 +70,33 @@ rubric:
     label: Checks the patient and the reading
     weight: 0.35
     ten:
-      - Check how the patient looks or feels
-      - Repeat the blood pressure to confirm it
-      - Keep the patient safely in bed
+      - point: Check how the patient looks or feels
+        ask: What do you look for, or ask the patient?
+      - point: Repeat the blood pressure to confirm it
+        ask: How do you make sure the reading is real?
     zero: Records the number without looking at the patient
     fails:
       - Recording a made-up normal reading
       - Moving on to other patients without reporting the low pressure
   - id: report
-    label: Reports it clearly
-    weight: 0.25
+    label: Reports it right away
+    weight: 0.4
     ten:
-      - Give the exact reading when you report it
-      - Say how the pressure compares with earlier readings
+      - point: Tell the nurse right away, even though she is busy
+        ask: When does the nurse hear about it?
+      - point: Give specifics in your report, such as the reading or symptoms
+        ask: What exactly do you say to her?
     zero: Only says they would let someone know
   - id: scope
-    label: Escalates within your role
-    weight: 0.4
-    byTrack:
+    label: Keeps the patient safe until help comes
+    weight: 0.25
+    ten:
+      - point: Keep the patient safe meanwhile, such as by staying or keeping them in bed
+        ask: What do you do for the patient while you wait?
+      - point: Get other help, such as the charge nurse, if the nurse cannot come
+        ask: Who do you turn to if she can't come?
+    zero: Leaves the patient and waits for the nurse to be free
+    adds:
       student:
-        ten:
-          - Tell the nurse right away even though she is busy
-          - Get the charge nurse or another nurse if she cannot come
-          - Leave treatment decisions to the nurse
-        zero: Waits until the nurse is free
         fails:
           - Changing IV fluids or giving medication on your own as an extern
-      newGrad:
-        ten:
-          - Look for a cause, such as bleeding or a recent medication
-          - Call the provider, or rapid response if the patient is unstable
-        zero: Confirms the number and does nothing more
-      residency:
-        ten:
-          - Bring your preceptor your findings and what you think they mean
-          - Notify the provider promptly
-        zero: Passes on the number and steps back
-      experienced:
-        ten:
-          - Assess for the cause yourself
-          - Ask the provider for specific tests or treatment
-          - Teach externs or aides when to interrupt you
-        zero: Only hands the reading to another nurse

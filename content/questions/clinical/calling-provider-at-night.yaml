@@ -2,6 +2,18 @@ prompt: >-
   It's three in the morning and your patient's condition has changed. The on-call provider is asleep and
   doesn't know the patient. How do you prepare for that call, and what do you say?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    SBAR,
+    calling the doctor,
+    physician,
+    paging,
+    night shift,
+    change in condition,
+    read back,
+    escalation,
+    communication,
+  ]
 model: >-
   I'd assess the patient first and get fresh vitals. If they're crashing, I'd call a rapid response and skip
   the page. Otherwise I'd take two minutes to open the chart to the labs, meds and allergies, decide what I'm
@@ -69,10 +81,12 @@ makeover:
 rubric:
   - id: preparation
     label: Prepares before dialing
-    weight: 0.25
+    weight: 0.3
     ten:
-      - Assess the patient and get fresh vital signs before calling
-      - Have chart details ready, such as labs or medications
+      - point: Assess the patient before calling, such as with fresh vital signs
+        ask: What do you check at the bedside before you dial?
+      - point: Have chart details ready, such as labs or medications
+        ask: What do you have open in front of you?
     zero: Calls without having looked at the patient or chart
     fails:
       - Waiting until morning to report a serious change to avoid waking the provider
@@ -81,32 +95,22 @@ rubric:
     label: Makes a clear call
     weight: 0.4
     ten:
-      - State the problem early, with specific findings
-      - Give brief background on why the patient is here
-      - Make a specific request, such as coming to see the patient
+      - point: Tell the provider what has changed, with your findings
+        ask: How do you describe what is happening right now?
+      - point: Give brief background, such as why the patient is here
+        ask: What does a provider who has never met this patient need to know?
     zero: Names a framework or says they would give an update, with no content
-  - id: follow-through
-    label: Closes the loop for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Take the change to the nurse right away
-          - Leave the provider call and phone orders to the nurse
-        zero: Takes orders from the provider as a student
-      newGrad:
-        ten:
-          - Read back any orders you are given
-          - Go to the charge nurse or next provider if you get no answer
-        zero: Pages once and waits
-      residency:
-        ten:
-          - Read back any orders you are given
-          - Have your preceptor rehearse or give feedback on your calls
-        zero: Plans to let the preceptor make the calls
+    adds:
       experienced:
         ten:
-          - Tell the provider what you think is causing the change
-          - Challenge an inadequate plan and go higher if needed
-          - Help newer nurses make these calls
-        zero: Accepts any answer despite still being worried
+          - point: Give your own read of the problem, such as what you are worried about
+            ask: What do you tell them you think is going on?
+  - id: follow-through
+    label: Closes the loop
+    weight: 0.3
+    ten:
+      - point: Make a request or recommendation, such as coming to see the patient
+        ask: What do you ask the provider for?
+      - point: Close the loop, such as by reading back orders or escalating if still worried
+        ask: How do you make sure the call ends in a safe plan?
+    zero: Asks for nothing and ends the call without a plan

@@ -2,16 +2,39 @@ prompt: >-
   You find a patient unresponsive and not breathing normally. What do you do, and what's your role once the
   code team arrives?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    code blue,
+    CPR,
+    BLS,
+    ACLS,
+    cardiac arrest,
+    respiratory arrest,
+    rescue breaths,
+    AED,
+    crash cart,
+    resuscitation,
+  ]
 model: >-
-  I'd shake and shout, and feel for a carotid pulse for no more than ten seconds. Gasping doesn't count as
-  breathing. I know code status from report, so if they're a full code and I don't feel a definite pulse, I'd
-  hit the code button, yell for the cart, flatten the bed and start compressions. That's hard and fast, a
-  hundred to a hundred and twenty a minute. As people come in, we'd get the backboard under, start bagging and
-  put the defibrillator pads on, so we can shock as soon as it's advised. When the team takes over, I'd stay,
-  because I'm the one who knows the patient. I'd tell the leader why they were admitted, when I last saw them
-  well, and their recent labs and medications. Then I'd take whatever job I'm given and repeat instructions
-  back. I haven't been in many codes, so if I'm handed something I'm not trained for, I'd say that immediately
-  and swap.
+  I'd shake and shout, hit the code button, and feel for a carotid pulse for no more than ten seconds. Gasping
+  doesn't count as breathing. I know code status from report, so if they're a full code with no definite
+  pulse, I'd flatten the bed and start compressions, hard and fast, thirty to every two breaths with the bag
+  and mask. If there is a pulse, I'd open the airway, give a rescue breath every six seconds and recheck the
+  pulse every two minutes. As people come in, I'd send one for the cart and put another on the bag, and we'd
+  get the defibrillator pads on so we can shock as soon as it's advised. When the team takes over, I'd stay,
+  because I'm the one who knows the patient. I'd tell the leader how I found them, why they were admitted, and
+  their recent labs and medications. Then I'd take whichever job is open, like recording or rotating on
+  compressions, and repeat each instruction back.
+models:
+  student: >-
+    I'd tap the patient and shout, press the code button and yell for the nurse without leaving the room. Then
+    I'd feel for a carotid pulse for ten seconds at most. Gasping doesn't count as breathing. If they're a
+    full code and I can't feel a definite pulse, I'd flatten the bed and start compressions, hard and fast,
+    thirty to every two breaths with a mask. If there is a pulse, I'd tilt the head back and give one rescue
+    breath every six seconds. That's all basic life support, which I'm certified in. I'd send the first person
+    who comes for the defibrillator, so the pads go on early. When the team arrives, I'd tell them what time I
+    found the patient and when I started. After that I'd take a job that fits a student, like trading off on
+    compressions or running for supplies, and leave the medications to the nurses.
 sharper: >-
   I'd check for a pulse for ten seconds at most, and if there's none and they're a full code, I'd call it and
   start compressions. The next person brings the cart, and the pads go on right away. I've thought about the
@@ -75,41 +98,36 @@ rubric:
     label: Recognizes the arrest
     weight: 0.25
     ten:
-      - Check quickly for a pulse
-      - Call a code without leaving the patient
+      - point: Check quickly for a pulse
+        ask: What do you check in the first ten seconds?
+      - point: Call a code or shout for help right away
+        ask: How do you get help coming?
     zero: Does not check the patient or call a code
   - id: cpr
     label: Starts resuscitation
-    weight: 0.4
+    weight: 0.45
     ten:
-      - Start chest compressions right away if there is no pulse
-      - Get the defibrillator to the patient early
+      - point: Start CPR right away if there is no pulse
+        ask: What do you do if there's no pulse?
+      - point: Support breathing, such as with rescue breaths or a bag and mask
+        ask: How does the patient get breaths, with or without a pulse?
+      - point: Get the defibrillator or crash cart to the patient early
+        ask: What equipment do you need in the room?
     zero: Never mentions starting CPR
     fails:
       - Waiting for the team before starting CPR on a pulseless full-code patient
       - Resuscitating a patient despite a known, valid do-not-resuscitate order
   - id: role
     label: Knows your place in the code
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the team when or how you found the patient
-          - Take a job within a student's role, such as compressions or fetching supplies
-        zero: Disappears or takes on a licensed nurse's job
-      newGrad:
-        ten:
-          - Stay and give the code team the patient's history
-          - Take an assigned job that you are trained to do
-        zero: Steps away once the team arrives
-      residency:
-        ten:
-          - Give the code team the patient's history
-          - Say how you would build code skills, such as mock codes or debriefs
-        zero: Only watches and has no plan to gain the skills
+    weight: 0.3
+    ten:
+      - point: Tell the code team what you know, such as what happened or the history
+        ask: What does the team need to hear from you?
+      - point: Take a job in the code, such as compressions, recording or fetching supplies
+        ask: What job do you take once the team is there?
+    zero: Steps away once the team arrives
+    adds:
       experienced:
         ten:
-          - Assign code roles to staff until the leader arrives
-          - Offer the leader a likely cause from the patient's history
-          - Look after the family or debrief the staff afterward
-        zero: Waits for others to organize the response
+          - point: Direct other staff, such as by assigning roles or sending someone for the cart
+            ask: How do you organize the first people who come in?

@@ -2,6 +2,7 @@ prompt: >-
   You asked a nursing assistant to get vital signs on a post-op patient. An hour later you find they were
   never done. How do you handle it?
 tracks: [newGrad, residency, experienced]
+keywords: [delegation, CNA, aide, tech, UAP, accountability, missed vitals, supervision, feedback]
 model: >-
   I'd go get the vitals myself, right then, and look the patient over, because a fresh post-op has gone an
   hour without anyone checking. If anything's abnormal, that goes to the provider first. I'd chart them at the
@@ -10,7 +11,8 @@ model: >-
   isolation room, or had three nurses ask for things at once. I'd explain that those checks are how we catch
   bleeding, and ask them to tell me next time if they can't get to it. I'm still accountable for what I
   delegate, so I'd also look at my part. An hour was too long for me to go without following up. Next time I'd
-  give a specific time and check back. If it kept happening, I'd ask my charge nurse for help.
+  give a specific time and check back. If the trouble was their workload, I'd help reorder their list or take
+  something off it, and if it kept happening, I'd bring in the charge nurse.
 sharper: >-
   The patient comes first, so I'd take the vitals and assess them myself, and chart the true time. Then I'd
   ask the assistant privately what got in the way. Before that conversation, though, I'd replay what I
@@ -68,10 +70,12 @@ makeover:
 rubric:
   - id: patient-first
     label: Closes the gap in care
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Get the missed vital signs before dealing with the assistant
-      - Accept that you remain responsible for a task you delegate
+      - point: Check the patient or get the missed vital signs first
+        ask: What do you do first, before any conversation?
+      - point: Own your part, such as staying accountable for a task you delegate
+        ask: Which part of this is your responsibility?
     zero: Blames the assistant and never checks the patient
     fails:
       - Making up or backdating the missed vital signs
@@ -79,31 +83,22 @@ rubric:
     label: Talks to the assistant directly
     weight: 0.35
     ten:
-      - Speak with the assistant in private
-      - Ask what got in the way before judging
+      - point: Speak with the assistant yourself, one to one
+        ask: Where and when do you bring it up?
+      - point: Ask what got in the way
+        ask: How do you find out why it was missed?
     zero: Avoids the conversation or scolds the assistant in front of others
-  - id: prevention
-    label: Keeps it from recurring
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the assigned nurse that the vital signs were missed
-          - Leave any correction of staff to the nurse
-        zero: Tells nobody about the missed vital signs
-      newGrad:
-        ten:
-          - Give a clear deadline the next time you delegate
-          - Go to the charge nurse if it keeps happening
-        zero: Changes nothing or stops delegating
-      residency:
-        ten:
-          - Give a clear deadline the next time you delegate
-          - Ask a preceptor for feedback on how you delegate
-        zero: Sees nothing to learn about delegating
+    adds:
       experienced:
         ten:
-          - Agree with the assistant on how to flag a task they cannot finish
-          - Look for a workload or process cause behind the miss
-          - Take a repeated pattern to the manager
-        zero: Works around the problem and leaves it for the next nurse
+          - point: Coach or support the assistant, such as explaining why it matters or helping reprioritize
+            ask: How do you help the assistant get it right next time?
+  - id: prevention
+    label: Keeps it from recurring
+    weight: 0.3
+    ten:
+      - point: Set a clear expectation for next time, such as a deadline or checking back
+        ask: What will you agree on for next time?
+      - point: Take it further when needed, such as to the charge nurse if it repeats
+        ask: When would you involve someone else?
+    zero: Changes nothing or stops delegating

@@ -1,16 +1,37 @@
 prompt: >-
   What do you do on an ordinary shift, when nothing is going wrong, to keep your patients safe?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    patient safety,
+    hand hygiene,
+    two identifiers,
+    fall prevention,
+    infection control,
+    medication safety,
+    five rights,
+    hourly rounding,
+  ]
 model: >-
   Mostly it's small things that I do the same way every time. I clean my hands going in and coming out. I
   check two identifiers against the band before any medication or specimen, even on my third day with that
   patient. At the start of the shift I trace each line from the bag to the skin and compare the pump with the
   order. For meds, I check allergies, scan at the bedside and tell the patient what each one is for. Before I
   leave a room, I turn around and look for the bed low, the call light in reach and a clear path to the
-  bathroom. During my practicum, that line check turned up a bag of plain saline hanging when the order had
-  been changed overnight, so we hung the right one, told the provider and reported it. When I'm behind, I ask
-  for help so I'm not tempted to skip steps. And if something doesn't match, I stop and ask my charge nurse or
-  pharmacy.
+  bathroom. One morning that line check turned up a bag of plain saline hanging when the order had been
+  changed overnight, so we hung the right one, told the provider and reported it. I round every hour and
+  compare vitals with the trend, so I catch a change while it's small, and I ask each day whether a catheter
+  or line can come out. If something doesn't match, I stop and call pharmacy or the provider.
+models:
+  student: >-
+    It comes down to a few habits that I never skip. I clean my hands on the way into a room and on the way
+    out. I check two identifiers against the band before vitals or a fingerstick, even if I was just there.
+    Before I leave, I look back for a low bed, the call light in reach and nothing to trip on. I look in on my
+    patients every hour and offer the bathroom, and I pay attention to whether they seem different from last
+    time. During one clinical day I was helping a woman turn and saw a red spot on her heel that hadn't been
+    mentioned in report. I told her nurse right then, she assessed it, and we floated both heels on a pillow.
+    If anything looks off, or I'm not sure how someone's supposed to get up, I ask the nurse before I go
+    ahead.
 sharper: >-
   I have a set routine of clean hands, two identifiers, scanning at the bedside, and bed low with the call
   light in reach. But I know when I'm likeliest to drop it, which is right after an interruption. In my
@@ -70,40 +91,38 @@ rubric:
     label: Names real safety habits
     weight: 0.4
     ten:
-      - Confirm the patient's identity before care or medication
-      - Name an infection prevention habit, such as hand hygiene
-      - Name a fall prevention habit, such as a low bed or call light in reach
+      - point: Confirm the patient's identity before care or medication
+        ask: How do you know you have the right patient?
+      - point: Show that your checks are routine, such as doing them every time or every shift
+        ask: How do you keep from skipping steps on an easy day?
     zero: Says safety matters but names no habit
     fails:
       - Skipping patient identification or medication checks on purpose to save time
-  - id: evidence
-    label: Shows the habits at work
-    weight: 0.25
+    adds:
+      licensed:
+        ten:
+          - point: Name a medication check, such as scanning, allergies or pump settings
+            ask: What do you check when you give medications?
+  - id: surroundings
+    label: Prevents common harms
+    weight: 0.3
     ten:
-      - Give an example of a problem that a routine check caught
-      - Show that you do the checks every time, even when busy
-    zero: Offers only general claims about being careful
+      - point: Name a fall prevention habit, such as a low bed or a clear floor
+        ask: What do you do to prevent falls?
+      - point: Name an infection prevention habit, such as hand hygiene
+        ask: What do you do to prevent infection?
+    zero: Says nothing about preventing falls or infection
   - id: ownership
-    label: Owns safety at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Report hazards or mix-ups to the nurse right away
-          - Ask the nurse before doing something you are unsure is safe
-        zero: Sees safety as only the nurse's job
-      newGrad:
-        ten:
-          - Describe a check you make when giving medications
-          - Stop and ask when something does not match
-        zero: Carries on despite doubts
-      residency:
-        ten:
-          - Describe a safety habit you changed after feedback
-          - Invite your preceptor to check your routine
-        zero: Assumes their habits need no checking
+    label: Stays ahead of trouble
+    weight: 0.3
+    ten:
+      - point: Watch for early changes, such as by rounding, reassessing or following vital signs
+        ask: How do you notice a problem while it's still small?
+      - point: Share safety concerns with the team, such as speaking up when something seems off
+        ask: What do you do when something doesn't look right?
+    zero: Waits for something to go wrong before paying attention
+    adds:
       experienced:
         ten:
-          - Describe a safety practice you improved across your unit
-          - Coach coworkers when you see an unsafe shortcut
-        zero: Speaks only of their own basic tasks
+          - point: Head off a risk early, such as removing unneeded lines or raising a concern
+            ask: Which risks do you deal with before they cause harm?

@@ -2,6 +2,17 @@ prompt: >-
   It's your first shift off orientation. You have five patients, your preceptor isn't working, and by
   midmorning you're behind and one patient just doesn't look right to you. What do you do?
 tracks: [newGrad]
+keywords:
+  [
+    new grad,
+    prioritization,
+    time management,
+    asking for help,
+    gut feeling,
+    falling behind,
+    overwhelmed,
+    on your own,
+  ]
 model: >-
   The patient who doesn't look right comes before my schedule. I'd go in, get a full set of vitals and do a
   focused assessment, and compare it with report and the overnight trend. Then I'd ask my charge nurse to come
@@ -67,10 +78,12 @@ makeover:
 rubric:
   - id: worrying-patient
     label: Puts the worrying patient first
-    weight: 0.35
+    weight: 0.4
     ten:
-      - See the patient who looks wrong before catching up on tasks
-      - Check that patient's vital signs
+      - point: See the patient who looks wrong before catching up on tasks
+        ask: What comes first, and why?
+      - point: Assess that patient, such as with a set of vital signs
+        ask: What do you check when you go in?
     zero: Keeps working the task list and only plans to keep an eye out
     fails:
       - Hiding a concern about a patient in order to look capable
@@ -79,31 +92,17 @@ rubric:
     label: Recovers the shift
     weight: 0.25
     ten:
-      - Tell someone that you are behind
-      - Separate tasks that cannot be late from those that can wait
+      - point: Ask for help with your other patients or tasks
+        ask: Who can take something off your list?
+      - point: Reprioritize the rest of your work, such as time-critical medications first
+        ask: What can't be late, and what can wait?
     zero: Plans only to hurry or stay late
   - id: support
-    label: Uses support for your role
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Get the nurse even if you cannot say what is wrong
-          - Describe what seems different about the patient
-        zero: Keeps the worry to themselves
-      newGrad:
-        ten:
-          - Ask the charge nurse or an experienced nurse to see the patient with you
-          - Call the provider or rapid response if you find a change
-          - Ask for specific help with your other patients or tasks
-        zero: Tries to prove they can manage alone
-      residency:
-        ten:
-          - Bring the charge nurse or a resource nurse to the bedside
-          - Review the shift afterward with a mentor or your cohort
-        zero: Acts as though support ends with orientation
-      experienced:
-        ten:
-          - Call the provider with your own read of the problem
-          - Describe how you support nurses who are newly on their own
-        zero: Relies on another nurse to judge the patient
+    label: Brings in support
+    weight: 0.35
+    ten:
+      - point: Take your concern to the charge nurse or an experienced nurse
+        ask: Who on the unit do you tell about this patient?
+      - point: Call the provider or rapid response if you find a change
+        ask: Who do you call if something has changed?
+    zero: Tries to prove they can manage alone

@@ -1,15 +1,27 @@
 prompt: >-
   You come in for your shift and learn you're floating to a unit you've never worked on. How do you handle it?
 tracks: [newGrad, experienced]
+keywords:
+  [
+    float pool,
+    pulled to another unit,
+    unfamiliar unit,
+    flexibility,
+    adaptability,
+    competency,
+    short staffed,
+    reassigned,
+  ]
 model: >-
   I'd go, and I'd show up in a good mood, because they're short and those patients need a nurse. The first
-  thing I'd do is find the charge nurse and be specific about my skills. I'd say, "I'm in my first year on a
-  medical floor. I'm solid with antibiotics, wounds and diabetes care, but I haven't been trained on titrated
-  drips or chest tubes." I'd ask for patients who fit that, and for one nurse I can take questions to. Before
-  report I'd get a five-minute tour, so I know where the crash cart is, how to call for help and whether my
-  badge opens the med room. If the assignment included something I'm not competent in, I'd say so before
-  accepting it and suggest a swap. If we couldn't work it out, I'd call the house supervisor. During the shift
-  I'd look up anything unfamiliar, and check it with my resource nurse before it reached the patient.
+  thing I'd do is find the charge nurse and be specific about my skills. I'd say, "I come from a medical
+  floor. I'm solid with antibiotics, wounds and diabetes care, but I haven't been trained on titrated drips or
+  chest tubes." I'd ask for patients who fit that, and for one nurse I can take questions to. Before report
+  I'd get a five-minute tour, so I know where the crash cart is, how to call for help and whether my badge
+  opens the med room. If the assignment included something I'm not competent in, I'd say so before accepting
+  it and offer a swap, like taking an extra medical patient so one of their nurses can take the drip. If we
+  couldn't work it out, I'd call the house supervisor. During the shift I'd look up anything unfamiliar, and
+  check it with my resource nurse before it reached the patient.
 sharper: >-
   I'd go willingly and tell the charge nurse exactly what I'm trained in and what I'm not. I'd ask for a
   resource nurse and a quick tour, starting with the crash cart. If a patient needed a skill I don't have, I'd
@@ -68,8 +80,10 @@ rubric:
     label: Goes willingly and states limits
     weight: 0.35
     ten:
-      - Show that you are willing to help the other unit
-      - Tell the charge nurse what you are and are not trained to do
+      - point: Show that you are willing to help the other unit
+        ask: How do you take the news that you're floating?
+      - point: Tell the charge nurse about your skills or limits
+        ask: What does their charge nurse need to know about you?
     zero: Complains about floating or says nothing about their skills
     fails:
       - Giving specialized care you are not trained for without telling anyone
@@ -78,30 +92,22 @@ rubric:
     label: Gets oriented
     weight: 0.3
     ten:
-      - Ask for a quick tour or find the emergency equipment
-      - Identify a nurse you can bring questions to
+      - point: Get oriented to the unit, such as a tour or finding the emergency equipment
+        ask: What do you need to find before you start?
+      - point: Use the unit's staff for questions, such as a resource nurse
+        ask: Who do you go to with questions?
     zero: Plans to figure out the unit alone
   - id: assignment
     label: Makes the assignment safe
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Explain the limits of your role to the new unit
-          - Take anything unfamiliar to the supervising nurse
-        zero: Does whatever the new unit asks
-      newGrad:
-        ten:
-          - Ask for patients who match your current skills
-          - Go to the supervisor if an unsafe assignment is not changed
-        zero: Accepts any assignment without question
-      residency:
-        ten:
-          - Ask how floating fits with your stage in the program
-          - Review what you learned with your preceptor afterward
-        zero: Treats floating as unrelated to their training
+    ten:
+      - point: Seek an assignment that matches your skills
+        ask: What kind of patients do you ask for?
+      - point: Speak up or get help when something is beyond your training
+        ask: What if you're given something you aren't trained for?
+    zero: Accepts any assignment without question
+    adds:
       experienced:
         ten:
-          - Propose a specific trade when a patient is outside your competence
-          - Describe how you make floating safer for other nurses
-        zero: Objects to the assignment without offering a solution
+          - point: Offer what you can do, such as taking patients you know well or swapping tasks
+            ask: What can you offer them from your own experience?

@@ -2,6 +2,9 @@ prompt: >-
   In home health you're alone in the house, with no monitor and no team down the hall. How would you adjust
   your practice, and what would you do if a patient looked worse than expected?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [home care, visiting nurse, community nursing, autonomy, working alone, independence, '911', field nurse]
+setting: home health
 model: >-
   The biggest change is that nobody checks the patient four hours after me, so what I leave them knowing
   matters as much as what I do. I'd read the discharge summary before I drive over, and in the house I'd
@@ -9,9 +12,21 @@ model: >-
   I'd teach the patient and caregiver which signs mean call us, and have them say it back. If someone looked
   worse, I'd do a full assessment with vitals and compare it with the last visit. Chest pain, stroke signs or
   real trouble breathing means I call 911 and stay until they come. For something like a few pounds of fluid
-  and new ankle swelling, I'd call the provider from the house and get a plan before I left. As a new nurse,
-  I'd want joint visits until I'm signed off, and I'd phone my clinical supervisor from the home whenever I'm
-  unsure.
+  and new ankle swelling, I'd call the provider from the house and get a plan before I left. Working alone
+  doesn't mean deciding alone, so I'd keep my clinical supervisor's number handy and phone from the kitchen
+  table whenever I want a second opinion.
+models:
+  experienced: >-
+    I've worked nights in a rural hospital with no physician in the building, so I'm used to assessing alone
+    and making my case by phone. The biggest change is that nobody checks the patient four hours after me, so
+    what I leave them knowing matters as much as what I do. I'd read the discharge summary before I drive
+    over, and in the house I'd compare every pill bottle with the list and see whether there's food, a safe
+    bathroom and someone to help. I'd teach the patient and caregiver which signs mean call us, and have them
+    say it back. If someone looked worse, I'd do a full assessment with vitals and compare it with the last
+    visit. Chest pain, stroke signs or real trouble breathing means I call 911 and stay until they come. For
+    something like a few pounds of fluid and new ankle swelling, I'd call the provider from the house and get
+    a plan before I left. Working alone doesn't mean deciding alone, so I'd keep my clinical supervisor's
+    number handy and phone from the kitchen table whenever I want a second opinion.
 sharper: >-
   I'd rely on my own assessment, go through the actual pill bottles, and teach whoever lives there, since
   they're the staff once I leave. If the patient looked worse, I'd get vitals and compare with the last visit.
@@ -71,42 +86,34 @@ rubric:
     label: Understands care in the home
     weight: 0.3
     ten:
-      - Check things in the home that affect care, such as pill bottles or hazards
-      - Teach the patient or caregiver to manage between visits
+      - point: Say how you would adapt, such as preparing ahead or relying on your own assessment
+        ask: What would you do differently from the hospital?
+      - point: Work with the home situation, such as teaching the caregiver or checking pill bottles
+        ask: How do you help the patient stay safe between visits?
     zero: Describes hospital care in a different building, or only the lifestyle
+    adds:
+      experienced:
+        ten:
+          - point: Draw on your own nursing experience, such as assessment skills you have built
+            ask: What from your practice so far carries over?
   - id: worsening
     label: Acts when the patient is worse
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Assess the patient, including vital signs
-      - Call 911 for a life-threatening change
-      - Call the provider during the visit for a less urgent change
+      - point: Assess the patient who looks worse, such as vital signs against their baseline
+        ask: What do you check when they look worse?
+      - point: Call 911 for a life-threatening change
+        ask: What do you do if it's an emergency?
     zero: Has no clear plan for a patient who is worse
     fails:
       - Leaving a seriously ill patient at home without notifying anyone
       - Changing a patient's medication on your own authority instead of calling the provider
   - id: independence
-    label: Works alone safely for your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Make home visits only with a supervising nurse
-          - Tell the nurse what you notice about the patient or home
-        zero: Plans to make care decisions alone in a home
-      newGrad:
-        ten:
-          - Ask for joint visits before working alone
-          - Phone your supervisor from the home when unsure
-        zero: Claims to need no support
-      residency:
-        ten:
-          - Describe building up from shadowing to solo visits
-          - Review your decisions regularly with a preceptor
-        zero: Gives no plan for learning to work alone
-      experienced:
-        ten:
-          - Show how your past nursing experience carries into the home
-          - Coordinate other services, such as therapy or social work
-          - Follow up to confirm that your plan worked
-        zero: Treats each visit as a task and leaves the plan to others
+    label: Uses the team from a distance
+    weight: 0.3
+    ten:
+      - point: Call the provider about a less urgent change
+        ask: Who do you call when it's worrying but not an emergency?
+      - point: Use the agency's backup, such as a supervisor or a follow-up visit
+        ask: What support do you have when you're alone in a home?
+    zero: Claims to need no support

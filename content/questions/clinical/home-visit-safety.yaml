@@ -2,16 +2,29 @@ prompt: >-
   You arrive for a wound care visit. A relative of the patient is drunk and shouting, and there's a handgun on
   the coffee table. What do you do?
 tracks: [newGrad, experienced]
+keywords:
+  [
+    home health,
+    home care,
+    personal safety,
+    workplace violence,
+    gun,
+    weapon,
+    firearm,
+    intoxicated,
+    unsafe home,
+  ]
+setting: home health
 model: >-
   I'd leave. With alcohol, anger and a gun in one room, I'm not going to try to talk anyone down, and I
   wouldn't touch the gun or mention it. I'd stay near the door, keep my voice even, and say something like,
   "This doesn't look like a good time, so I'll call you to reschedule." Then I'd drive somewhere safe before
   picking up the phone. If there'd been a threat, or I thought the patient was in danger, 911 is the first
-  call. Next is my supervisor, and I'd tell her exactly what I saw and file the incident report. If I
-  suspected abuse or neglect, I'd report that to adult protective services. The patient still has a wound, and
-  they live there. So I'd phone when they can talk privately, ask if they feel safe, and let the provider know
-  the dressing wasn't changed. I wouldn't go back until the agency had a safety plan, which might mean two
-  staff or a clinic visit.
+  call. Next is my supervisor, and I'd tell her exactly what I saw and file the incident report, with an alert
+  on the chart so nobody else walks into it. If I suspected abuse or neglect, I'd report that to adult
+  protective services. The patient still has a wound, and they live there. So I'd phone when they can talk
+  privately, ask if they feel safe, and let the provider know the dressing wasn't changed. I wouldn't go back
+  until the agency had a safety plan, which might mean two staff or a clinic visit.
 sharper: >-
   I'd get out calmly without touching the gun or arguing, drive away, and call 911 if anyone's in danger, then
   my supervisor. I wouldn't return without an agency safety plan. Then I'd think hard about how I contact the
@@ -71,8 +84,10 @@ rubric:
     label: Gets out safely
     weight: 0.4
     ten:
-      - Leave the home calmly without confronting the relative
-      - Call 911 from a safe place if anyone is in danger
+      - point: Leave the home promptly
+        ask: Do you stay or go, and how?
+      - point: Call 911 or the police if anyone is in danger
+        ask: When would you call for emergency help?
     zero: Stays in the home to finish the visit
     fails:
       - Handling the gun or trying to take it away
@@ -81,31 +96,22 @@ rubric:
     label: Remembers the patient
     weight: 0.25
     ten:
-      - Follow up on whether the patient is safe
-      - Arrange another way for the wound to get care
+      - point: Follow up on the patient's safety, such as by phoning or involving protective services
+        ask: How do you find out whether the patient is safe?
+      - point: Arrange for the wound care, such as rescheduling or telling the provider
+        ask: What happens about the wound?
     zero: Leaves with no further thought for the patient
   - id: reporting
-    label: Follows up for your role
+    label: Reports it and plans ahead
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Alert the nurse you are with and leave together
-          - Tell your instructor what you saw
-        zero: Says nothing about the danger
-      newGrad:
-        ten:
-          - Report what you saw to your supervisor right away
-          - Wait for an agency safety plan before going back
-        zero: Simply reschedules without telling the agency
-      residency:
-        ten:
-          - Report it to your preceptor or supervisor right away
-          - Ask for a debrief or field safety training
-        zero: Keeps it to themselves and learns nothing
+    ten:
+      - point: Report what you saw to your supervisor or agency
+        ask: Who at work hears about it, and when?
+      - point: Seek a safety plan for future visits, such as two staff or a secured gun
+        ask: What has to change before anyone goes back?
+    zero: Simply reschedules without telling the agency
+    adds:
       experienced:
         ten:
-          - Warn other staff who visit that home
-          - Set up specific safety conditions for future visits
-          - Consider whether protective services need a report
-        zero: Passes it to a manager and takes no further part
+          - point: Put the hazard on record for other staff, such as an incident report or alert
+            ask: How do you protect the next person who visits?

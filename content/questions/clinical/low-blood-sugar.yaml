@@ -1,15 +1,27 @@
 prompt: >-
   Your patient with diabetes is sweaty, shaky and a little confused. The fingerstick reads 48. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [hypoglycemia, low blood sugar, glucose, diabetic, insulin, dextrose, D50, glucagon, rule of 15, NPO]
 model: >-
   That's a dangerous low, so I'd stay and treat it right away under the hypoglycemia protocol. The first thing
   I need to know is whether they're awake enough to swallow safely and allowed to eat. If so, they get
-  fast-acting sugar, like juice or glucose gel. If they're too drowsy or they're fasting for a procedure,
-  nothing goes in the mouth, and I'd give IV dextrose or glucagon as the protocol directs and call for help.
-  I'd recheck in fifteen minutes and treat again if it's still under seventy. If they weren't coming around,
-  I'd call a rapid response. Once it's up, I'd get them a meal or a snack so it holds. Then I'd look for why
-  it happened, like insulin given for a tray they never ate. I'd notify the provider and my charge nurse, and
-  ask about the insulin orders before the next dose is due.
+  fast-acting sugar, like juice or glucose gel. If they can't swallow, are too drowsy or are fasting for a
+  procedure, nothing goes in the mouth, and I'd give IV dextrose or glucagon as the protocol directs and call
+  for help. I'd recheck in fifteen minutes and treat again if it's still under seventy. If they weren't coming
+  around, I'd call a rapid response. Once it's up, I'd get them a meal or a snack so it holds. Then I'd look
+  for why it happened, like insulin given for a tray they never ate. I'd notify the provider and my charge
+  nurse, and ask about the insulin orders before the next dose is due.
+models:
+  student: >-
+    That's a dangerous low, so I'd stay with the patient and call the nurse to the room right now. I'd tell
+    her, "The sugar's 48, and he's sweaty, shaky and confused." He needs fast-acting sugar under the protocol,
+    but because he's confused, she has to check that he can swallow safely first. If he can, I'd bring the
+    juice and help him drink it sitting up. If he can't swallow or he's getting drowsy, nothing goes in his
+    mouth. I'd turn him on his side, and she'd give IV dextrose or glucagon. I'd watch the clock so we recheck
+    the sugar in fifteen minutes, and I'd expect it to be treated again if it's still under seventy. Once it's
+    up, I'd ask about getting him a snack so it holds, and I'd tell her how much of his last meal he really
+    ate.
 sharper: >-
   I'd check that they can swallow and treat immediately by protocol, with juice if they can and IV dextrose or
   glucagon if they can't. I'd stay, recheck in fifteen minutes and repeat until it's above seventy, then
@@ -69,43 +81,47 @@ makeover:
 rubric:
   - id: treatment
     label: Gets it treated safely
-    weight: 0.4
+    weight: 0.45
     ten:
-      - Get fast-acting sugar to the patient right away under the protocol
-      - Make sure the patient can swallow before anything is given by mouth
+      - point: Make sure the patient gets fast-acting sugar right away
+        ask: What does the patient need right now?
+      - point: Make sure the patient can swallow before anything is given by mouth
+        ask: What must be true before they get anything by mouth?
     zero: Names no treatment or puts other tasks first
     fails:
       - Treating the reading of 48 by giving insulin
       - Putting food or drink in the mouth of a patient who cannot swallow
+    adds:
+      licensed:
+        ten:
+          - point: Use IV dextrose or glucagon per protocol if the patient cannot swallow
+            ask: What do you do if they can't swallow safely?
   - id: recheck
     label: Follows it through
     weight: 0.3
     ten:
-      - Recheck the blood sugar in about fifteen minutes
-      - Look for the cause, such as a missed meal after insulin
+      - point: Recheck the blood sugar in about fifteen minutes
+        ask: How do you know the treatment worked?
+      - point: Follow through after the recheck, such as repeat treatment or a snack
+        ask: What happens after the second reading?
     zero: Treats once and moves on
   - id: role
-    label: Escalates for your role
-    weight: 0.3
-    byTrack:
+    label: Tells the right people
+    weight: 0.25
+    ten:
+      - point: Report the low blood sugar, such as to the nurse or provider
+        ask: Who needs to know about this low?
+    zero: Tells nobody once the number comes up
+    adds:
       student:
         ten:
-          - Report the reading to the nurse immediately
-          - Stay with the patient and help as the nurse directs
-        zero: Handles the low without telling the nurse
-      newGrad:
+          - point: Stay with the patient while the nurse comes
+            ask: Where are you while help is coming?
+      licensed:
         ten:
-          - Notify the provider about the low
-          - Call for more help if the patient does not improve
-        zero: Tells nobody once the number comes up
-      residency:
-        ten:
-          - Call your preceptor to help
-          - Notify the provider about the low
-          - Name something about insulin safety that you want to master
-        zero: Involves nobody and takes no lesson from it
+          - point: Look for the cause, such as a missed meal after insulin
+            ask: Why might this have happened?
       experienced:
         ten:
-          - Recommend that the provider revise the diabetes orders
-          - Describe a step that prevents lows for other patients on the unit
-        zero: Fixes the number and leaves the same orders in place
+          - point: Act to prevent another low, such as asking for the insulin orders to be reviewed
+            ask: How do you keep it from happening again?

@@ -2,6 +2,7 @@ prompt: >-
   You answer a call light and the patient says, "It's probably just heartburn, but my chest feels tight." What
   do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords: [chest pain, heart attack, MI, ACS, STEMI, EKG, ECG, cardiac, angina, troponin]
 model: >-
   I'd treat it as cardiac until somebody proves it isn't. I'd have the patient stop what they're doing and
   rest with the head of the bed up, and I'd stay there and call my charge nurse. While the cuff's running, I'd
@@ -9,9 +10,19 @@ model: >-
   short of breath or nauseated. I'd get full vitals with a saturation and have someone bring the machine for a
   twelve-lead ECG under our chest pain protocol, because that should be done and read within about ten
   minutes. I'd call the provider right away with what I've found, or rapid response if the patient's sweaty,
-  hypotensive or getting worse. Then I'd check the IV and allergies, give what's ordered, and recheck the pain
-  and pressure after each step. To the patient I'd say, "It may be heartburn, but I'm glad you told me. We're
-  going to check your heart first."
+  hypotensive or getting worse. I'd expect orders for a troponin, aspirin and nitroglycerin, so I'd check the
+  IV and allergies, give what's ordered, and recheck the pain and pressure after each step. To the patient I'd
+  say, "It may be heartburn, but I'm glad you told me. We're going to check your heart first."
+models:
+  student: >-
+    A tight chest could be the heart, whatever the patient thinks it is, so I'd treat it as urgent. I'd stay
+    in the room and call the nurse right away, and if she didn't pick up, I'd get the charge nurse or press
+    the emergency button. I'd have the patient rest with the head of the bed raised, and I'd say, "I'm glad
+    you told me. Let's have your nurse check before we call it heartburn." While she's on her way, I'd take a
+    full set of vitals with a saturation, and ask when it began, whether it spreads anywhere and whether they
+    feel short of breath. When she walks in, I'd give her the patient's own words, the time it started and the
+    numbers. She'll probably want an ECG within minutes, so I'd offer to bring the machine. Any medication,
+    even an antacid, is her decision.
 sharper: >-
   I'd assume it's the heart. I'd keep the patient resting, stay with them, get vitals, and ask when it began
   and whether it travels. My charge nurse and the provider hear immediately, and I'd get a twelve-lead ECG
@@ -70,8 +81,10 @@ rubric:
     label: Assumes it could be the heart
     weight: 0.3
     ten:
-      - Say that the tightness could be a heart problem
-      - Keep the patient at rest
+      - point: Treat the tightness as a possible heart problem
+        ask: What could this be, besides heartburn?
+      - point: Keep the patient safe meanwhile, such as by staying or having them rest
+        ask: What do you do for the patient in the first moments?
     zero: Accepts that it is heartburn
     fails:
       - Treating it as heartburn without assessing the patient or telling anyone
@@ -80,33 +93,28 @@ rubric:
     label: Makes a quick, focused check
     weight: 0.3
     ten:
-      - Take vital signs
-      - Ask about the pain, such as when it started or where it spreads
+      - point: Take vital signs
+        ask: What do you measure?
+      - point: Ask about the symptoms, such as when they started or where they spread
+        ask: What do you ask the patient?
     zero: Gathers no vital signs and no history of the pain
   - id: escalation
-    label: Moves fast for your role
+    label: Moves fast
     weight: 0.4
-    byTrack:
+    ten:
+      - point: Get help right away, such as the nurse, provider or rapid response
+        ask: Who do you call, and how soon?
+    zero: Makes no urgent call for help
+    adds:
       student:
         ten:
-          - Call the nurse to the room at once
-          - Leave medication and treatment decisions to the nurse
-        zero: Finishes other tasks before telling the nurse
-      newGrad:
+          - point: Tell the nurse what you found, such as the symptoms or vital signs
+            ask: What do you tell the nurse?
+      licensed:
         ten:
-          - Get an ECG quickly under the protocol or an order
-          - Call the provider or rapid response right away
-          - Recheck the pain or blood pressure after treatment
-        zero: Mentions neither an ECG nor an urgent call
-      residency:
-        ten:
-          - Get an ECG quickly with your preceptor's help
-          - Notify the provider right away
-          - Name a chest pain skill you want to practice in residency
-        zero: Mentions neither an ECG nor getting help
+          - point: Get an ECG quickly
+            ask: Which test can't wait?
       experienced:
         ten:
-          - Start the chest pain protocol or ECG without waiting to be told
-          - Give coworkers specific jobs to speed up the workup
-          - Tell the provider what you suspect and what you need
-        zero: Passes the problem to someone else without starting the workup
+          - point: Anticipate the next orders, such as troponin, aspirin or nitroglycerin
+            ask: What orders do you get ready for?

@@ -1,15 +1,38 @@
 prompt: >-
   How do you organize your shift, and what do you do when the plan falls apart?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    time management,
+    prioritization,
+    organization,
+    organized,
+    brain sheet,
+    multitasking,
+    workload,
+    clustering care,
+    busy shift,
+  ]
 model: >-
   I use one sheet with a column for each patient and a row for each hour. After report I check orders and
   labs, and circle what can't be late, like insulin, antibiotics and anyone going to a procedure. Then I lay
   eyes on everybody, sickest first, and talk through the day with the nursing assistant. I group tasks so I'm
   making one trip to a room, and I chart assessments as I go. When it falls apart, I stop for a minute and
-  sort things into what's unsafe to delay and what's only annoying to delay. One morning in my practicum, an
-  admission arrived just as another patient started having trouble breathing. The breathing came first. I told
-  the charge nurse right then that I had an antibiotic due and couldn't get to it, so she hung it and greeted
-  the admission. A routine dressing moved to the afternoon, and I told that patient when I'd be back.
+  sort things into what's unsafe to delay and what's only annoying to delay. One morning, an admission arrived
+  just as another patient started having trouble breathing. The breathing came first. I told the charge nurse
+  right then that I had an antibiotic due and couldn't get to it, so she hung it, and I asked the assistant to
+  settle the admission and get vitals. A routine dressing moved to the afternoon, and I told that patient when
+  I'd be back.
+models:
+  student: >-
+    I start by listening to report and asking the nurse which of my patients she's most concerned about and
+    what she needs from me. Then I write a grid with a row for each hour, and I circle the things tied to a
+    time, like vitals and blood sugars before trays. I see the sickest person first, and I bring everything I
+    need so each visit is one trip. When the plan falls apart, I stop and ask myself what affects someone's
+    safety right now and what can wait. One clinical morning, a patient got dizzy on the way to the bathroom
+    just when my other patient's vitals and bath were due. I sat her down, stayed and called the nurse. Then I
+    told the nurse the other vitals would be late, and she had the tech get them. The bath moved to after
+    lunch, and I rewrote my grid.
 sharper: >-
   I keep an hourly grid, circle the time-critical meds, see my sickest patient first and chart as I go. The
   trouble is that when I'm falling behind, I don't feel it until it's bad. So I set checkpoints. By ten,
@@ -67,43 +90,44 @@ makeover:
 rubric:
   - id: system
     label: Has a working system
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Describe how you keep track of tasks, such as an hourly sheet
-      - Put the sickest patient or time-critical tasks first
+      - point: Start by gathering information, such as from report or the chart
+        ask: How does your shift begin?
+      - point: Describe how you keep track of tasks, such as an hourly sheet
+        ask: How do you keep track of what's due?
+      - point: Put the sickest patient or time-critical tasks first
+        ask: How do you decide what comes first?
     zero: Claims to be organized but describes no method
     fails:
       - Charting care that you have not given
       - Skipping medication safety checks to catch up
   - id: replanning
     label: Replans under pressure
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Give an example of something that disrupts your plan
-      - Say what you would do first and what can wait
+      - point: Name something that disrupts a plan, such as an admission or a patient worsening
+        ask: What has thrown off your plan, or could?
+      - point: Reprioritize by what is urgent and what can wait
+        ask: How do you decide what moves and what doesn't?
     zero: Only plans to work faster or stay late
   - id: team
-    label: Works with the team for your role
-    weight: 0.35
-    byTrack:
+    label: Works with the team
+    weight: 0.25
+    ten:
+      - point: Tell someone or ask for help when you fall behind
+        ask: Who do you tell when you're behind?
+    zero: Struggles alone until the end of the shift
+    adds:
       student:
         ten:
-          - Agree on your tasks with the nurse at the start
-          - Tell the nurse as soon as something will be late
-        zero: Lets tasks slip without telling the nurse
-      newGrad:
+          - point: Check your plan or priorities with the nurse
+            ask: How do you agree on priorities with the nurse?
+      licensed:
         ten:
-          - Tell the charge nurse or preceptor early when you are behind
-          - Ask for help with a specific task
-        zero: Struggles alone until the end of the shift
-      residency:
-        ten:
-          - Describe feedback that improved your time management
-          - Say how you will build up to a full patient load
-        zero: Expects to manage a full load with no guidance
+          - point: Share out the work, such as by delegating to the nursing assistant
+            ask: What do you hand off, and to whom?
       experienced:
         ten:
-          - Plan ahead for predictable disruptions such as admissions
-          - Redistribute specific tasks to the right team members
-          - Help coworkers who are falling behind
-        zero: Manages only their own list and waits for direction
+          - point: Work ahead of trouble, such as by clustering care or charting as you go
+            ask: How do you leave room for the unexpected?

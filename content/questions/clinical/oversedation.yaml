@@ -2,6 +2,19 @@ prompt: >-
   Thirty minutes after you gave an IV opioid, your post-op patient is snoring, hard to wake and breathing
   seven times a minute. What do you do?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    Narcan,
+    naloxone,
+    respiratory depression,
+    opioid overdose,
+    narcotic,
+    morphine,
+    Dilaudid,
+    PCA,
+    rapid response,
+    sedation,
+  ]
 model: >-
   I'd treat that as opioid respiratory depression. I'd call their name loudly and squeeze the shoulder, tell
   them to take deep breaths, and open the airway, since that snore means it's partly blocked. I'd call a rapid
@@ -10,8 +23,8 @@ model: >-
   stop it, and no more sedating medication gets given. I'd give the naloxone per protocol or order. It can
   wear off before the opioid does, so even when they wake up, they need continuous monitoring and frequent
   sedation checks. I'd tell the provider exactly what I gave and when, and ask for a new pain plan, because
-  they've still had surgery and they're going to hurt. Afterward I'd file a safety report and go over it with
-  my charge nurse.
+  they've still had surgery and they're going to hurt. Afterward I'd file a safety report and check what other
+  sedatives they've had.
 sharper: >-
   I'd try to rouse them, open the airway and call a rapid response from the bedside. Any opioid infusion
   stops, I support their breathing with oxygen or a bag and mask, and I give naloxone per protocol. They'd
@@ -71,10 +84,12 @@ makeover:
 rubric:
   - id: breathing
     label: Supports breathing first
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Try to wake the patient
-      - Open the airway or support breathing with oxygen or a bag and mask
+      - point: Try to wake the patient
+        ask: What do you do the moment you find them?
+      - point: Support breathing, such as by opening the airway, giving oxygen or bagging
+        ask: How do you help them breathe?
     zero: Does nothing about the airway or breathing
     fails:
       - Leaving the patient to sleep it off
@@ -83,33 +98,22 @@ rubric:
     label: Reverses it and keeps watching
     weight: 0.3
     ten:
-      - Get naloxone given under the protocol or an order
-      - Keep monitoring because the sedation can come back
+      - point: Get naloxone given under the protocol or an order
+        ask: What reverses the opioid?
+      - point: Keep monitoring closely afterward, since the sedation can come back
+        ask: What do you watch for once they wake up?
     zero: Mentions neither reversal nor further monitoring
   - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Call for the nurse or emergency help without leaving
-          - Report the breathing rate and how hard the patient is to wake
-        zero: Records the rate and tells nobody
-      newGrad:
-        ten:
-          - Call rapid response from the bedside
-          - Tell the provider what you gave and when
-          - Ask for a revised pain plan
-        zero: Handles it quietly without calling anyone
-      residency:
-        ten:
-          - Call rapid response at once
-          - Get your preceptor to the bedside
-          - Say how you will get better at spotting sedation early
-        zero: Delays calling and takes no lesson from it
+    label: Escalates
+    weight: 0.3
+    ten:
+      - point: Call for help right away, such as rapid response
+        ask: Who do you call from the bedside?
+      - point: Notify the provider
+        ask: Who needs to hear about the dose and the response?
+    zero: Handles it quietly without calling anyone
+    adds:
       experienced:
         ten:
-          - Direct coworkers while you manage the airway
-          - Look for added risks, such as sleep apnea or other sedatives
-          - Recommend a safer pain plan to the provider
-        zero: Reverses the drug without asking why it happened
+          - point: Work to prevent a repeat, such as reviewing sedatives or revising the pain plan
+            ask: How do you keep this from happening with the next dose?

@@ -2,6 +2,18 @@ prompt: >-
   You hear a thud and find your patient on the bathroom floor. She says she's fine and just wants help back to
   bed. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    falls,
+    fell,
+    post-fall,
+    unwitnessed fall,
+    neuro checks,
+    incident report,
+    fall prevention,
+    head injury,
+    patient safety,
+  ]
 model: >-
   I'd get down next to her, call for help and ask her to stay still while I check her over. People often say
   they're fine because they're embarrassed. I'd ask whether she hit her head and what she felt just before,
@@ -11,6 +23,16 @@ model: >-
   charge nurse and the provider, mention any blood thinner, and repeat neuro checks per policy. With her
   permission, I'd call her family. Then I'd chart what I found, file a safety report, and huddle on why it
   happened, so we can change her plan with something like scheduled bathroom trips.
+models:
+  student: >-
+    I'd pull the emergency cord to get the nurse, and I'd stay right there on the floor with her. People often
+    say they're fine because they're embarrassed, so I'd tell her, "I know you want to get up, but let's keep
+    you still until your nurse has checked you." I wouldn't lift her, because she could have hurt her hip or
+    neck without feeling it yet. I'd ask whether she hit her head, where it hurts and whether she felt dizzy
+    first, and I'd look for bleeding. When the nurse came, I'd tell her when I heard the thud, how the patient
+    was lying and what she said. Then I'd take vitals while the nurse assesses her, and help with the lift
+    once she's cleared to move. Afterward I'd give my account for the safety report, and help with whatever
+    prevents another fall, like a bed alarm and regular trips to the bathroom.
 sharper: >-
   I'd keep her where she is, call for help, and check her head, neck, hips, vitals and neuro status before we
   use the lift. The provider and charge nurse would hear right away, including whether she's anticoagulated,
@@ -71,44 +93,42 @@ rubric:
     label: Checks her before moving her
     weight: 0.4
     ten:
-      - Keep her still until she has been checked for injury
-      - Find out whether she hit her head
-      - Take her vital signs
+      - point: Have her checked for injury before she is moved
+        ask: What has to happen before she gets up?
+      - point: Find out whether she hit her head
+        ask: Which injury do you ask about first?
+      - point: Get her vital signs taken
+        ask: What gets measured?
     zero: Takes her word that she is fine
     fails:
       - Lifting her off the floor before anyone checks for injury
       - Choosing to keep the fall secret because she seems fine
   - id: escalation
-    label: Follows through for your role
+    label: Follows through
     weight: 0.35
-    byTrack:
+    ten:
+      - point: Report the fall right away, such as to the nurse or provider
+        ask: Who do you tell, and when?
+    zero: Deals with the fall alone and tells no one
+    adds:
       student:
         ten:
-          - Call for the nurse while you stay with her
-          - Tell the nurse exactly how you found her
-        zero: Deals with the fall without a nurse
-      newGrad:
+          - point: Stay with her until the nurse comes
+            ask: Where are you while help is coming?
+      licensed:
         ten:
-          - Notify the provider about the fall
-          - Check whether she takes a blood thinner
-          - Repeat neuro checks as policy directs
-        zero: Does not notify the provider or recheck her
-      residency:
-        ten:
-          - Notify the provider about the fall
-          - Work through the post-fall steps with your preceptor
-          - Say how you would learn from the fall, such as asking for feedback
-        zero: Seeks no guidance and draws no lesson
+          - point: Do neuro checks after the fall
+            ask: What do you check in case she struck her head?
       experienced:
         ten:
-          - Ask the provider for imaging if she is at risk of bleeding
-          - Lead the team's review of the fall
-          - Use what you learn to reduce falls across the unit
-        zero: Only reports the fall and leaves the rest to others
+          - point: Think ahead to hidden injury, such as a bleed on blood thinners or a fracture
+            ask: What hidden injury are you thinking ahead to?
   - id: prevention
     label: Prevents the next fall
     weight: 0.25
     ten:
-      - Record the fall in a safety report or team huddle
-      - Name a change to her care that would prevent another fall
+      - point: Help get the fall on record, such as in the chart or a safety report
+        ask: How does the fall get recorded?
+      - point: Work to prevent another fall, such as finding the cause or adding a bed alarm
+        ask: What would keep her from falling again?
     zero: Blames her or changes nothing

@@ -2,6 +2,18 @@ prompt: >-
   Your patient is having abdominal surgery tomorrow. What do you teach before and after the operation, and how
   do you know it sank in?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    patient education,
+    teach-back,
+    pre-op,
+    post-op,
+    preoperative,
+    postoperative,
+    incentive spirometer,
+    discharge teaching,
+    health literacy,
+  ]
 model: >-
   I'd start by asking what they've been told and what worries them most, and I'd bring in whoever's helping at
   home, plus an interpreter if they need one. Before surgery, I'd cover when to stop eating and drinking, what
@@ -12,6 +24,16 @@ model: >-
   when they're comfortable, on incision care, lifting limits, and calling for fever, spreading redness or
   vomiting. To check, I'd have them show me the spirometer and tell me the warning signs in their own words.
   If they seemed unsure about the operation itself, I'd get the surgeon back to talk with them.
+models:
+  student: >-
+    As a student I'd be reinforcing what the nurse has already taught, so I'd check with her first on what to
+    go over. I'd ask the patient what they remember and what's worrying them, and start there, in plain words.
+    Before surgery, we'd review when to stop eating and drinking and what they might wake up with, like an IV
+    or a drain. We'd practice the incentive spirometer and hugging a pillow to cough. Afterward I'd remind
+    them that walking early prevents clots and pneumonia, and that they should speak up about pain before it
+    gets bad. I'd also go over what to report, like a fever or redness around the incision. To see if it sank
+    in, I'd have them show me the spirometer and say those signs back to me. I'd tell the nurse what they
+    still had trouble with, and bring her any questions about medications or the operation.
 sharper: >-
   I'd ask what they want to get back to, and hang the teaching on that. A woman I cared for before a colon
   resection only wanted to be home for her granddaughter's recital. So after we'd covered fasting and what
@@ -20,7 +42,8 @@ sharper: >-
   walk. After surgery, she was the one asking to get up. For home, we went over the incision and lifting, and
   I asked, "Say it's the morning of the recital and the incision's red and warm. What do you do?" She said, "I
   call, even though I won't want to." Her one question about the operation itself, I took to her surgeon.
-sharperMove: Ties every instruction to the patient's own goal, then tests it with a situation the patient will really face.
+sharperMove: Ties every instruction to the patient's own goal, then tests it with a situation the patient will
+  really face.
 avoid:
   - trap: Ending with "Any questions?" and taking a nod as understanding
     panelHears: You won't find out what they missed until they're readmitted.
@@ -69,45 +92,42 @@ makeover:
     we went over it again. His question about what they'd found went to the surgeon.
 rubric:
   - id: content
-    label: Teaches the right things
+    label: Prepares the patient for surgery
     weight: 0.35
     ten:
-      - Cover preparation before surgery, such as when to stop eating
-      - Teach ways to prevent complications, such as deep breathing or early walking
-      - Teach warning signs to report after surgery
+      - point: Cover preparation for surgery, such as fasting or what to expect
+        ask: What do they need to know the day before?
+      - point: Cover ways to prevent complications, such as deep breathing or early walking
+        ask: What can they do to avoid complications?
     zero: Names nothing specific that the patient needs to learn
     fails:
       - Changing the surgeon's medication instructions on your own authority
       - Pressuring a patient to sign a consent they do not understand
-  - id: understanding
-    label: Checks understanding
-    weight: 0.3
-    ten:
-      - Ask what the patient already knows or worries about
-      - Have the patient explain or demonstrate it back to you
-    zero: Relies on a handout or a nod
-  - id: role
-    label: Teaches at your level
-    weight: 0.35
-    byTrack:
+    adds:
       student:
         ten:
-          - Reinforce the teaching under the nurse's guidance
-          - Pass questions beyond your role to the nurse
-        zero: Answers medical questions alone
-      newGrad:
-        ten:
-          - Teach in short sessions when the patient can take it in
-          - Refer questions about the operation itself to the surgeon
-        zero: Delivers everything at once and involves nobody else
-      residency:
-        ten:
-          - Name something you are improving in how you teach
-          - Ask a preceptor to observe your teaching or give feedback
-        zero: Shows no interest in becoming a better teacher
+          - point: Work with the nurse, such as reinforcing her teaching or passing on questions
+            ask: How does your part fit with the nurse's teaching?
+  - id: recovery
+    label: Covers the recovery
+    weight: 0.3
+    ten:
+      - point: Cover pain control, such as reporting pain early or splinting the incision
+        ask: What do you tell them about pain?
+      - point: Cover care after surgery, such as incision care or warning signs to report
+        ask: What should they do, or watch for, as they heal?
+    zero: Says nothing about the time after the operation
+    adds:
       experienced:
         ten:
-          - Adapt the plan to a barrier such as reading, language or home support
-          - Arrange other services the patient will need
-          - Give a result that your teaching achieved
-        zero: Gives every patient the same standard talk
+          - point: Plan ahead for recovery, such as practicing skills beforehand or involving the home caregiver
+            ask: What do you set up early so that recovery goes well?
+  - id: understanding
+    label: Checks understanding
+    weight: 0.35
+    ten:
+      - point: Have the patient explain or demonstrate it back to you
+        ask: How do you know it sank in?
+      - point: Fit the teaching to the patient, such as their worries, plain words or including family
+        ask: How do you suit it to this particular person?
+    zero: Relies on a handout or a nod

@@ -1,6 +1,18 @@
 prompt: >-
   What does a good end-of-shift handoff look like to you? Tell us how you give report.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    SBAR,
+    bedside report,
+    shift report,
+    handover,
+    hand-off,
+    change of shift,
+    I-PASS,
+    communication,
+    continuity of care,
+  ]
 model: >-
   I want the next nurse to know what to worry about before I leave. I go in the same order each time, starting
   with why the patient's here, code status and allergies, then what changed today, my current assessment, and
@@ -10,6 +22,16 @@ model: >-
   cover privately first. Together we check the armband, trace the lines, compare the pumps with the orders and
   look at the dressing. If there's something I didn't get to, I say that plainly. Then I ask what questions
   they have, and I stay until they're answered.
+models:
+  student: >-
+    A good handoff means the nurse doesn't have to guess at anything after I've gone. I report off in person,
+    and I use SBAR so I go in the same order every time. I say who the patient is and why they're here, what I
+    saw during my hours, and what's still due. For example, "He's here with pneumonia. His noon temperature
+    was 100.8, which I told you about, and he's coughing more than this morning, so that's the thing I'd
+    watch. He's had his bath and sat up for lunch. His afternoon walk isn't done yet." Anything urgent I've
+    already told the nurse when it happened, because it shouldn't wait for report. When we can, we do it at
+    the bedside, so the patient can add something or correct me. Then I ask the nurse what questions she has
+    before I leave.
 sharper: >-
   I give report at the bedside with the patient joining in, and I keep one order, which is diagnosis and code
   status, what changed, where they are now and what's pending. We check lines and pumps together, and I own up
@@ -68,42 +90,40 @@ rubric:
     label: Passes on what matters
     weight: 0.4
     ten:
-      - Cover the essentials, such as the diagnosis or what changed on your shift
-      - Pass on what is pending or due next
-      - Flag the main thing to watch for
+      - point: Follow a consistent structure, such as SBAR
+        ask: What order do you give report in?
+      - point: Cover the essentials, such as the diagnosis or what changed on your shift
+        ask: What do you always include about the patient?
     zero: Says report should be thorough without saying what goes in it
     fails:
       - Reporting care as done when it was not
       - Leaving the unit without handing over your patients
   - id: two-way
     label: Makes it a conversation
-    weight: 0.25
+    weight: 0.3
     ten:
-      - Include the patient in the handoff
-      - Invite questions from the nurse taking over
+      - point: Include the patient, such as by giving report at the bedside
+        ask: Where do you give report, and who takes part?
+      - point: Check that the nurse taking over understood, such as by inviting questions
+        ask: How do you know the next nurse has what she needs?
     zero: Describes a one-way recital
   - id: ownership
-    label: Hands over safely for your role
-    weight: 0.35
-    byTrack:
+    label: Hands over safely
+    weight: 0.3
+    ten:
+      - point: Pass on what is pending, unfinished or due next
+        ask: What do you say about things still to be done?
+    zero: Verifies nothing and glosses over unfinished work
+    adds:
       student:
         ten:
-          - Report off to the assigned nurse before you leave
-          - Say which tasks you did and did not finish
-        zero: Assumes the nurse knows what was done
-      newGrad:
+          - point: Report your own observations or care to the patient's nurse
+            ask: What do you tell the nurse before you leave?
+      licensed:
         ten:
-          - Check lines, pumps or dressings together with the next nurse
-          - Be open about anything you did not finish
-        zero: Verifies nothing and glosses over unfinished work
-      residency:
-        ten:
-          - Describe how feedback has changed your report
-          - Say how you will keep improving your report during residency
-        zero: Sees no need to improve their report
+          - point: Cover safety details, such as lines, drips, allergies or code status
+            ask: Which safety details do you pass on or check together?
       experienced:
         ten:
-          - Tell the next nurse what to do if the patient worsens
-          - Verify high-risk infusions together at the bedside
-          - Describe how you improved handoff for others on your unit
-        zero: Lists completed tasks with no judgment about what comes next
+          - point: Flag what to watch for or what worries you most
+            ask: What do you warn the next nurse about?

@@ -2,6 +2,8 @@ prompt: >-
   While you're helping a patient with lunch, you notice that one side of his face is drooping and his words
   are slurred. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [stroke, CVA, TIA, BE FAST, code stroke, facial droop, last known well, neuro, NIHSS, rapid response]
 model: >-
   I'd treat it as a stroke. I'd move the tray away, make sure there's no food left in his mouth, and keep him
   upright with nothing more to eat or drink. I'd ask him to smile, hold up both arms and repeat a sentence,
@@ -11,6 +13,16 @@ model: >-
   vitals. I'd make sure his IV works and get him ready to go straight to CT. The team will want to know about
   blood thinners and any recent surgery, so I'd have that pulled up. He may understand everything and be
   unable to answer, so I'd keep explaining what we're doing.
+models:
+  student: >-
+    I'd think stroke, and I'd press the emergency button to get the nurse right away, because every minute
+    counts. I'd stay with him, move the tray out of reach and keep him sitting upright. He gets nothing more
+    to eat or drink, since he may not be able to swallow. I'd look at the clock and note when I last saw him
+    talking normally, because his treatment depends on that time. While help is coming, I'd ask him to smile
+    and hold up both arms. Then I'd tell the nurse exactly what I saw, like, "He was fine at five past twelve.
+    Now the right side of his face is drooping, his speech is slurred and that arm drifts." She'll assess him
+    and call the stroke alert. I'd get vitals and bring the glucometer, since a low sugar can look the same,
+    and I'd keep telling him what's happening.
 sharper: >-
   I'd stop the meal, clear his mouth, check his face, arms and speech, and call a stroke alert. Then blood
   sugar, vitals and getting him ready for CT, with nothing by mouth. The piece I can give the team that no
@@ -69,44 +81,53 @@ rubric:
     label: Treats it as a stroke
     weight: 0.35
     ten:
-      - Say that this could be a stroke
-      - Establish the time he was last seen normal
+      - point: Treat this as a possible stroke
+        ask: What do you think is happening?
+      - point: Note the time it began or when he was last seen normal
+        ask: Which piece of timing will the team need?
     zero: Misses the stroke and ignores the timing
     fails:
       - Waiting to see whether the symptoms pass before telling anyone
+    adds:
+      licensed:
+        ten:
+          - point: Do a quick stroke check, such as arm drift or BE FAST
+            ask: How do you quickly check for other signs?
   - id: bedside
     label: Keeps him safe at the bedside
     weight: 0.3
     ten:
-      - Stop all food and drink
-      - Get his blood sugar checked
+      - point: Protect him from choking, such as by stopping all food and drink
+        ask: What do you do about his lunch?
     zero: Takes no bedside action
     fails:
       - Giving him more food, a drink or pills after noticing these signs
-  - id: activation
-    label: Starts the response for your role
-    weight: 0.35
-    byTrack:
+    adds:
       student:
         ten:
-          - Get the nurse to the room immediately
-          - Stay with him until help arrives
-          - Tell the nurse what you saw
-        zero: Finishes the meal or other tasks before reporting
-      newGrad:
+          - point: Stay with him while help comes
+            ask: Where are you while help is coming?
+      licensed:
         ten:
-          - Call a stroke alert or rapid response right away
-          - Get him ready for an urgent CT scan
-        zero: Leaves a routine message for the provider
-      residency:
+          - point: Get his blood sugar checked
+            ask: What else can look like a stroke, and how do you rule it out?
+  - id: activation
+    label: Starts the response
+    weight: 0.35
+    ten:
+      - point: Get emergency help right away, such as the nurse or a stroke alert
+        ask: Who do you call, and how fast?
+    zero: Passes it on as a routine message
+    adds:
+      student:
         ten:
-          - Call a stroke alert or rapid response right away
-          - Get your preceptor to the bedside
-          - Name a stroke care skill you want to build in residency
-        zero: Holds off on the alert for fear of being wrong
+          - point: Tell the nurse what you saw
+            ask: What do you tell the nurse?
+      licensed:
+        ten:
+          - point: Prepare for the stroke team, such as with vital signs or readying him for CT
+            ask: What do you get done while the team is coming?
       experienced:
         ten:
-          - Activate the stroke alert yourself
-          - Divide the urgent tasks among coworkers
-          - Tell the team what affects treatment, such as blood thinners or recent surgery
-        zero: Hands the problem to another nurse
+          - point: Anticipate the treatment decision, such as checking blood thinners or the clot-buster window
+            ask: What will decide which treatment he can have?

@@ -2,15 +2,39 @@ prompt: >-
   A patient who was fine an hour ago is now pale, breathing fast and hard to keep awake. Walk us through your
   next five minutes.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    rapid response,
+    RRT,
+    deteriorating patient,
+    decompensating,
+    crashing,
+    unstable,
+    ABCs,
+    change in condition,
+    emergency,
+    SBAR,
+  ]
 model: >-
   I'd stay in the room and call a rapid response, because fast breathing with a drop in alertness is enough
   for me even before I have numbers. I'd also get my charge nurse in there and have someone bring the crash
   cart. Then I'd make sure the airway's open, watch the chest rise and feel for a pulse. If there isn't one,
   it's a code and I start compressions. If there is, I'd get a full set of vitals, put oxygen on per protocol,
-  check a blood sugar and confirm the IV works. I'd take a quick look under the covers for bleeding, too. When
-  the team arrives, I'd tell them why the patient's here, how they looked an hour ago, what's different now
-  and which medications they've had recently. I'd keep repeating vitals every few minutes, and make sure the
-  provider's been notified and somebody is watching my other patients.
+  check a blood sugar, and have suction and a working IV ready. I'm thinking about bleeding, sepsis, a clot or
+  a sedative, so I'd take a quick look under the covers, too. When the team arrives, I'd tell them why the
+  patient's here, how they looked an hour ago, what's different now and which medications they've had
+  recently. I'd keep repeating vitals every few minutes, and make sure the provider's been notified and
+  somebody is watching my other patients.
+models:
+  student: >-
+    That's an emergency, so I'd press the emergency button and call out for the nurse, and I'd stay with the
+    patient. If nobody came right away, I'd call the rapid response myself. I'd say their name loudly, make
+    sure the airway's open, watch the chest rise and feel for a pulse. If there weren't one, I'd start CPR. If
+    there is, I'd get a full set of vitals with a saturation, so the numbers are ready when the nurse walks
+    in. I'd tell her what's changed, like, "An hour ago she was sitting up and chatting. Now she's pale, she's
+    breathing thirty times a minute and I can barely keep her awake." The assessment and treatment are the
+    nurse's, so from there I'd do what she needs, whether that's bringing the crash cart and glucometer or
+    writing down times for the team.
 sharper: >-
   I'd call a rapid response from the bedside and have my charge nurse bring the cart. While they're coming,
   I'd check airway, breathing and pulse, start oxygen per protocol, and get vitals, a blood sugar and a
@@ -72,42 +96,44 @@ rubric:
     label: Assesses at the bedside
     weight: 0.35
     ten:
-      - Stay with the patient
-      - Check airway, breathing and pulse
-      - Get a set of vital signs
+      - point: Check the basics first, such as airway, breathing or responsiveness
+        ask: What do you check first?
+      - point: Get a set of vital signs
+        ask: Which numbers do you need?
     zero: Never says what they would check on the patient
     fails:
       - Leaving the patient to rest and rechecking later without calling anyone
+    adds:
+      licensed:
+        ten:
+          - point: Look for a cause, such as low blood sugar, bleeding or a recent medication
+            ask: What might be behind it, and how do you check?
   - id: help
-    label: Gets help and acts for your role
+    label: Gets help and acts
     weight: 0.4
-    byTrack:
+    ten:
+      - point: Call for emergency help right away, such as the nurse or rapid response
+        ask: Who do you call, and when?
+    zero: Waits for a call back or manages it alone
+    adds:
       student:
         ten:
-          - Call for the nurse or press the emergency button at once
-          - Take on simple tasks that the nurse or team directs
-        zero: Tries to work out the problem before getting a nurse
-      newGrad:
+          - point: Stay with the patient
+            ask: Where are you while help is coming?
+      licensed:
         ten:
-          - Call rapid response right away
-          - Apply oxygen per protocol while help is coming
-        zero: Waits for a call back or manages it alone
-      residency:
-        ten:
-          - Call rapid response right away
-          - Get your preceptor to the bedside
-          - Say how you would learn from the event, such as in a debrief
-        zero: Delays the call to prove they can cope
+          - point: Apply oxygen while help is coming
+            ask: What do you start for their breathing?
       experienced:
         ten:
-          - Activate rapid response on your own judgment
-          - Give specific jobs to coworkers
-          - Name likely causes you would look for, such as bleeding or sepsis
-        zero: Fetches another nurse and waits to be told what to do
+          - point: Direct other staff, such as sending someone for the crash cart
+            ask: What jobs do you hand to the people who come?
   - id: report
-    label: Tells responders what changed
+    label: Works with the responders
     weight: 0.25
     ten:
-      - Tell the responders what you found
-      - Tell the responders how the patient was before the change
+      - point: Tell the responders what you found or what changed
+        ask: What do you tell them when they arrive?
+      - point: Help get ready for treatment, such as having the crash cart or IV supplies ready
+        ask: What do you have ready for the team?
     zero: Gives the responders no information

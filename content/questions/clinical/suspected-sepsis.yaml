@@ -3,6 +3,19 @@ prompt: >-
   breathing 24 times a minute, her blood pressure is drifting down and her daughter says she isn't herself.
   What are you thinking, and what do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    sepsis,
+    septic shock,
+    urosepsis,
+    UTI,
+    SIRS,
+    lactate,
+    blood cultures,
+    sepsis bundle,
+    rapid response,
+    deteriorating patient,
+  ]
 model: >-
   I'm thinking sepsis. She has a known infection, a fast pulse and breathing, a falling pressure and a change
   in her thinking, and I'd believe the daughter on that last one. I'd go in and get a full set of vitals with
@@ -13,6 +26,17 @@ model: >-
   antibiotics and fluids, all to start within the hour, so I'd make sure she has a good IV. Cultures go first
   as long as they don't hold up the antibiotic. Then I'd recheck her pressure, lungs and alertness every few
   minutes while the fluid runs, and keep her daughter informed.
+models:
+  student: >-
+    I'm worried about sepsis. She already has an infection, and now her pulse and breathing are fast, her
+    pressure's falling and she isn't acting like herself. Her daughter knows her best, so I'd take that
+    seriously. I'd call her nurse from the room right away, and if she couldn't come, I'd get the charge
+    nurse. I'd say, "Her heart rate's 118, she's breathing 24, her pressure's lower than this morning, and her
+    daughter says she's different. Could this be sepsis?" While I waited, I'd stay with her and repeat the
+    vitals with a temperature and a saturation. I'd expect the nurse to call the provider or a rapid response,
+    and that they'd want a lactate and blood cultures, with antibiotics and fluids started within the hour.
+    Those are the nurse's jobs. Mine would be fetching supplies, keeping the vitals going and speaking up if
+    she gets any sleepier.
 sharper: >-
   I'd suspect sepsis, and I'd say so to the provider as soon as I'd rechecked her vitals, mental status and
   urine output. My charge nurse would know too, and I'd call rapid response if I couldn't get someone to the
@@ -73,9 +97,10 @@ rubric:
     label: Recognizes sepsis
     weight: 0.35
     ten:
-      - Say that you suspect sepsis
-      - Point to the signs that worry you, such as confusion or falling pressure
-      - Recheck the patient's vital signs or mental status
+      - point: Say that you suspect sepsis
+        ask: What do you think is going on?
+      - point: Point to a sign that worries you, such as confusion or falling pressure
+        ask: Which findings make you think so?
     zero: Does not see that she is becoming seriously ill
     fails:
       - Waiting until the next routine check to tell anyone about these changes
@@ -83,34 +108,30 @@ rubric:
     label: Knows what comes next
     weight: 0.3
     ten:
-      - Expect tests such as blood cultures or a lactate
-      - Say that treatment, such as antibiotics or fluids, must start quickly
+      - point: Expect prompt treatment, such as antibiotics or fluids
+        ask: What treatment will she need, and how soon?
     zero: Shows no idea of what treatment is needed or how soon
     fails:
       - Starting antibiotics or fluids while knowing that no order or protocol covers them
-  - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
+    adds:
       student:
         ten:
-          - Tell her nurse about the changes immediately
-          - Pass on what the daughter noticed
-        zero: Records the numbers and tells nobody
-      newGrad:
+          - point: Help within your role, such as staying with her or fetching supplies
+            ask: How can you help while the nurse takes over?
+      licensed:
         ten:
-          - Ask the provider to see her now
-          - Call rapid response if she worsens or nobody answers
-        zero: Leaves a routine message and waits
-      residency:
-        ten:
-          - Notify the provider right away
-          - Bring in your preceptor
-          - Say how you would get faster at sepsis care during residency
-        zero: Waits to be certain before telling anyone
+          - point: Expect tests such as blood cultures or a lactate
+            ask: Which tests do you expect?
       experienced:
         ten:
-          - Start the sepsis alert or protocol yourself
-          - Ask the provider for the specific treatment she needs
-          - Push for a higher level of care if she does not respond
-        zero: Reports the numbers and leaves every decision to others
+          - point: Think ahead to shock, such as tracking her response to fluids or considering ICU
+            ask: What are you watching for once treatment starts?
+  - id: escalation
+    label: Checks her and escalates
+    weight: 0.35
+    ten:
+      - point: Recheck her, such as with full vital signs or mental status
+        ask: What do you check at the bedside?
+      - point: Escalate right away, such as to the nurse, provider or rapid response
+        ask: Who do you call, and how soon?
+    zero: Leaves a routine message and waits

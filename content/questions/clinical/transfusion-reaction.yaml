@@ -1,6 +1,16 @@
 prompt: >-
   Ten minutes into a blood transfusion, your patient has chills and says his lower back hurts. What do you do?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    blood products,
+    blood administration,
+    hemolytic reaction,
+    transfusion reaction,
+    PRBC,
+    blood bank,
+    adverse reaction,
+  ]
 model: >-
   I'd stop the transfusion immediately. Chills and back pain that early could be a hemolytic reaction, and the
   more blood he gets, the worse it is. I'd disconnect the blood tubing at the hub and keep the IV open with
@@ -9,7 +19,8 @@ model: >-
   If his pressure's dropping or he's short of breath, that's a rapid response. Either way, I'd notify the
   provider and the blood bank right away. We'd recheck his armband against the unit's label, and the bag and
   tubing would go back to the blood bank with the blood and urine samples they ask for. I'd keep repeating
-  vitals, watch his urine for amount and color, and chart the times and how much went in.
+  vitals, watch his urine for amount and color because his kidneys are at risk, and chart the times and how
+  much went in.
 sharper: >-
   I'd stop the blood, disconnect it at the hub and hang saline on fresh tubing, because this could be
   hemolytic. I'd stay with him, get vitals and have my charge nurse and the provider coming, with rapid
@@ -73,9 +84,10 @@ rubric:
     label: Stops the blood
     weight: 0.4
     ten:
-      - Stop the transfusion before doing anything else
-      - Keep the IV open with saline on new tubing
-      - Take the patient's vital signs
+      - point: Stop the transfusion right away
+        ask: What is the very first thing you do?
+      - point: Keep the IV open with saline on new tubing
+        ask: What do you do with the IV line?
     zero: Does not stop the transfusion first
     fails:
       - Continuing or only slowing the transfusion despite these symptoms
@@ -84,33 +96,22 @@ rubric:
     label: Helps find the cause
     weight: 0.25
     ten:
-      - Recheck the patient's identity against the blood label
-      - Send the bag and tubing back to the blood bank
+      - point: Recheck the patient's identity against the blood label
+        ask: How do you check that it was the right blood?
+      - point: Involve the blood bank, such as by calling or returning the bag and tubing
+        ask: What happens to the bag and tubing?
     zero: Never mentions the label check or the blood bank
   - id: escalation
-    label: Escalates for your role
+    label: Assesses and escalates
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Get the nurse at once so the blood is stopped
-          - Stay with the patient
-          - Tell the nurse what symptoms he has
-        zero: Waits to mention the symptoms
-      newGrad:
-        ten:
-          - Notify the provider right away
-          - Bring in the charge nurse, or rapid response if he is unstable
-        zero: Manages the reaction without calling anyone
-      residency:
-        ten:
-          - Notify the provider right away
-          - Call your preceptor to the bedside
-          - Say how you will become competent at giving blood
-        zero: Calls nobody and overlooks their own inexperience
+    ten:
+      - point: Take the patient's vital signs
+        ask: What do you check on the patient?
+      - point: Notify the provider or rapid response right away
+        ask: Who do you call about him?
+    zero: Neither checks the patient nor calls anyone
+    adds:
       experienced:
         ten:
-          - Tell the provider you suspect a hemolytic reaction
-          - Direct coworkers so you can stay at the bedside
-          - Anticipate complications such as kidney injury or shock
-        zero: Reports symptoms with no interpretation or plan
+          - point: Anticipate a hemolytic reaction's harm, such as watching his urine or for shock
+            ask: What complications are you watching for?

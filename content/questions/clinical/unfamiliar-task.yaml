@@ -1,15 +1,37 @@
 prompt: >-
   You're asked to do a procedure you've never done before, and the unit is busy. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    new skill,
+    never done before,
+    competency,
+    asking for help,
+    knowing your limits,
+    don't know,
+    policy,
+    supervision,
+  ]
 model: >-
   I'd say right away that I haven't done it, and that I'd like to learn. Then I'd find out how soon the
   patient needs it. If it's urgent, someone who's competent should do it now, and I'll watch or cover their
   call lights. If there's time, I'd check the order, read the hospital's procedure and gather the supplies,
-  and then ask my charge nurse or preceptor to be at the bedside while I do it. That happened in my practicum
-  with a nasogastric tube. I'd only placed one in a manikin, and my preceptor was swamped. The patient was
-  stable, so we agreed on fifteen minutes. I read the policy, set everything up and talked her through my
-  steps outside the door. She stood beside me and corrected my angle once, and the X-ray confirmed placement.
-  I wouldn't do a skill alone until I'd been checked off on it, however busy we were.
+  and then ask a nurse who's competent in it to be at the bedside while I do it. That happened the first time
+  I had to change a wound vac dressing, when the nurse who knew them best was swamped. The patient was stable,
+  so we agreed on fifteen minutes. I read the policy, set everything up and talked her through my steps
+  outside the door. She stood beside me and corrected how I cut the foam, and it sealed on the first try. I
+  wouldn't do a skill alone until I'd been checked off on it, however busy we were, because the patient's
+  safety matters more than my looking capable.
+models:
+  student: >-
+    I'd say up front, "I haven't done that before, and I'd like to learn it." Then I'd check with my
+    instructor or the nurse whether it's something a student is allowed to do here. If it isn't, or if the
+    patient can't wait, the nurse should do it, and I'd watch or answer call lights to free her up. If it's
+    allowed and there's time, I'd read the hospital's procedure, gather the supplies and do it with her right
+    beside me. That happened in clinical with removing a urinary catheter. I'd only practiced in the lab, and
+    the nurse was rushing. It wasn't urgent, so I read the steps and waited ten minutes for my instructor, who
+    watched me do it. A busy unit doesn't make it safe for me to guess, because the patient is the one who'd
+    pay for it.
 sharper: >-
   I'd be upfront that it's new to me, and I'd make it easy for someone to help. On a busy unit, "Can you teach
   me this?" sounds like half an hour that nobody has. So I'd first ask whether the patient can wait. If they
@@ -67,40 +89,39 @@ rubric:
     label: Is honest and prepares
     weight: 0.35
     ten:
-      - Say openly that you have not done the procedure before
-      - Read the facility's policy or procedure before doing it
+      - point: Say openly that you have not done the procedure before
+        ask: What do you say when you're asked?
+      - point: Prepare first, such as by reading the policy or reviewing the steps
+        ask: How do you get ready?
     zero: Hides the inexperience or prepares in no way
     fails:
       - Performing an unfamiliar procedure alone without training or supervision
       - Claiming to be trained in a skill you have never learned
   - id: patient-need
-    label: Keeps the patient's care on time
-    weight: 0.25
+    label: Puts the patient first
+    weight: 0.3
     ten:
-      - Consider how urgently the patient needs the procedure
-      - Have a competent nurse do the procedure if it cannot wait
+      - point: Put the patient's safety ahead of speed or looking capable
+        ask: Why not just try it, when everyone's busy?
+      - point: Keep care moving, such as trading tasks or having a trained nurse do it
+        ask: How does the patient still get care on time?
     zero: Declines and leaves the patient's need unmet
-  - id: learning
-    label: Learns it safely for your role
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Check whether a student is allowed to do the task
-          - Do it only with your instructor or nurse beside you
-        zero: Agrees to anything a staff member asks
-      newGrad:
-        ten:
-          - Ask an experienced nurse to supervise you at the bedside
-          - Get signed off before doing it on your own
-        zero: Mentions no supervision
-      residency:
-        ten:
-          - Have your preceptor supervise your first attempt
-          - Describe how you will seek out the skills you still lack
-        zero: Waits for new skills to come along
+    adds:
       experienced:
         ten:
-          - Find an expert on the procedure to supervise you
-          - Help other nurses on the unit learn the procedure too
-        zero: Relies on years of experience in place of training
+          - point: Weigh how urgently the patient needs the procedure
+            ask: How do you decide whether it can wait?
+  - id: learning
+    label: Learns it safely
+    weight: 0.35
+    ten:
+      - point: Ask someone qualified to supervise or show you
+        ask: Who do you want at the bedside?
+      - point: Use the chance to gain the skill, such as by watching or getting signed off
+        ask: How will you be ready next time?
+    zero: Mentions no supervision
+    adds:
+      student:
+        ten:
+          - point: Check that the procedure is allowed in your role
+            ask: How do you know a student may do it?

@@ -1,6 +1,8 @@
 prompt: >-
   You walk in and find your patient vomiting a large amount of bright red blood. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [GI bleed, hematemesis, hemorrhage, bleeding, hypovolemic shock, varices, airway, rapid response, emergency]
 model: >-
   The airway comes first. I'd pull on gloves, sit the patient up and forward, or roll them on their side if
   they're faint or drowsy, and get the suction going. At the same time I'd call a rapid response and my charge
@@ -10,6 +12,16 @@ model: >-
   a blood count and a type and crossmatch. Nothing goes by mouth. I'd keep the basin so the team can see it,
   and tell them roughly how much there was and whether the patient's on a blood thinner or has liver disease.
   It's terrifying to see your own blood like that, so I'd keep telling them I'm staying and help is coming.
+models:
+  student: >-
+    I'd hit the emergency button and shout for the nurse, because that much fresh blood can turn into shock in
+    minutes. I'd stay in the room, pull on gloves and protect the airway, sitting the patient up and forward,
+    or rolling them onto their side if they're faint. I'd make sure the suction is within the nurse's reach.
+    Then I'd get a blood pressure, pulse and saturation, and notice whether they're pale, clammy or getting
+    confused. I wouldn't give them anything to drink, and I'd keep the basin so the team can see it. When the
+    nurse came in, I'd tell her when it started, that it was bright red and about how much there was. From
+    there I'd take direction, like bringing IV supplies or repeating the vitals. The patient will be
+    terrified, so I'd keep saying that I'm right here.
 sharper: >-
   I'd glove up, get the patient leaning forward or on their side, turn on suction and call a rapid response
   without leaving. Then vitals, oxygen if needed, two good IVs and nothing by mouth. What I'd be careful about
@@ -66,11 +78,13 @@ makeover:
     come later, but my job is keeping them breathing and perfusing until then.
 rubric:
   - id: airway
-    label: Protects the airway
+    label: Protects the patient
     weight: 0.3
     ten:
-      - Sit the patient forward or turn them on their side
-      - Keep the airway clear, such as with suction
+      - point: Protect the airway, such as by sitting the patient forward, side-lying or suction
+        ask: How do you keep them from choking?
+      - point: Stay at the bedside with the patient
+        ask: Where are you while help is coming?
     zero: Does nothing to keep the patient from choking
     fails:
       - Keeping a vomiting patient flat on their back
@@ -79,32 +93,28 @@ rubric:
     label: Gauges the blood loss
     weight: 0.3
     ten:
-      - Check pulse and blood pressure for signs of shock
-      - Note how much blood the patient has lost
+      - point: Check vital signs or other signs of shock
+        ask: How do you tell whether they're going into shock?
+      - point: Gather facts for the team, such as the amount of blood or blood thinner use
+        ask: What will the team want to know about the bleed?
     zero: Takes no vital signs and ignores the amount
   - id: response
-    label: Responds for your role
+    label: Gets help and prepares
     weight: 0.4
-    byTrack:
+    ten:
+      - point: Call for emergency help right away, such as the nurse or rapid response
+        ask: Who do you call, and how fast?
+    zero: Makes no urgent call and prepares nothing
+    adds:
       student:
         ten:
-          - Call for the nurse or emergency help at once
-          - Stay with the patient until help arrives
-        zero: Handles it alone or leaves to look for someone
-      newGrad:
+          - point: Help as the nurse directs, such as by fetching supplies
+            ask: How do you help once the nurse is there?
+      licensed:
         ten:
-          - Call rapid response or the provider from the bedside
-          - Make sure there is good IV access for fluids or blood
-        zero: Makes no urgent call and prepares nothing
-      residency:
-        ten:
-          - Call rapid response at once
-          - Get your preceptor to the bedside
-          - Name a skill for managing bleeding that you want to practice
-        zero: Tries to manage a hemorrhage without help
+          - point: Make sure there is good IV access
+            ask: What does the patient need in place for treatment?
       experienced:
         ten:
-          - Give coworkers specific jobs, such as starting a second large IV
-          - Ask the provider for what is needed next, such as blood
-          - Consider whether a blood thinner is adding to the bleeding
-        zero: Calls for help and then only waits for instructions
+          - point: Anticipate the next orders, such as a crossmatch, blood or endoscopy
+            ask: What orders do you get ready for?

@@ -3,6 +3,18 @@ prompt: >-
   teaching, routine oral medications, and a stable patient who needs a bath and a walk. What do you delegate,
   and what do you keep?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    delegation,
+    five rights of delegation,
+    LVN,
+    CNA,
+    UAP,
+    aide,
+    scope of practice,
+    team nursing,
+    prioritization,
+  ]
 model: >-
   I'd keep the admission assessment and the discharge teaching, because those take an RN's judgment. I'd see
   the admission first, since I don't know yet how sick they are. The LPN can give the routine oral medications
@@ -11,7 +23,7 @@ model: >-
   task, and I'd be specific. To the assistant I'd say, "Please walk him to the desk and back before eleven,
   with the gait belt. If he's dizzy or short of breath, sit him down and call me." I'd ask the LPN to tell me
   about any dose that's held or refused. I'm still accountable for those patients, so I'd check back with both
-  before lunch. If I wasn't sure what an LPN can do here, I'd ask my charge nurse first.
+  before lunch.
 sharper: >-
   The admission assessment and discharge teaching stay with me, since they need an RN. Oral meds go to the
   LPN, within state rules and our policy, and the bath and walk go to the assistant, each with a time and what
@@ -70,43 +82,37 @@ makeover:
 rubric:
   - id: sorting
     label: Matches tasks to licenses
-    weight: 0.4
+    weight: 0.35
     ten:
-      - Keep the admission assessment and discharge teaching with the RN
-      - Give the routine oral medications to the LPN
-      - Give the bath and walk to the nursing assistant
+      - point: Give the routine oral medications to the LPN
+        ask: What goes to the LPN?
+      - point: Give the bath and walk to the nursing assistant
+        ask: What goes to the nursing assistant?
     zero: Never says who does which task
     fails:
       - Asking the nursing assistant to do the admission assessment or give medications
+  - id: judgment
+    label: Keeps the RN's work
+    weight: 0.4
+    ten:
+      - point: Keep the new admission's assessment yourself
+        ask: Who sees the new admission?
+      - point: Keep the discharge teaching yourself
+        ask: Who does the discharge teaching?
+      - point: Give a reason for the split, such as scope of practice or nursing judgment
+        ask: Why do you divide it that way?
+    zero: Hands off assessment or teaching, or guesses at what others may do
   - id: direction
     label: Directs and follows up
-    weight: 0.3
+    weight: 0.25
     ten:
-      - Tell the LPN or assistant what to report back to you
-      - Check back on the work you delegated
+      - point: Give clear directions, such as what to report back to you
+        ask: What do you tell them when you hand it off?
+      - point: Stay accountable for delegated work, such as by checking back
+        ask: How do you know it got done?
     zero: Hands off tasks and forgets them
-  - id: judgment
-    label: Delegates at your level
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Say that delegating is the RN's decision
-          - Send requests beyond your role back to the nurse
-        zero: Assigns work to staff as a student
-      newGrad:
-        ten:
-          - Recognize that LPN scope depends on state rules or facility policy
-          - Ask the charge nurse when unsure what can be delegated
-        zero: Guesses at what others are allowed to do
-      residency:
-        ten:
-          - Name what you find hard about delegating
-          - Plan to practice delegating with your preceptor's feedback
-        zero: Assumes exam knowledge is enough
+    adds:
       experienced:
         ten:
-          - Confirm or build each person's skill for the task
-          - Take a task back when the patient's condition changes
-          - Keep the team coordinated with planned check-ins
-        zero: Assigns by job title alone and leads no further
+          - point: Weigh the situation before delegating, such as each person's competence or the patient's stability
+            ask: What do you check before you hand a task over?

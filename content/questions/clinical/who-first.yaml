@@ -4,6 +4,18 @@ prompt: >-
   and one is angry about a late discharge. Who do you see first, and why?
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [
+    prioritization,
+    prioritize,
+    priority,
+    triage,
+    ABCs,
+    multiple patients,
+    clinical judgment,
+    critical thinking,
+    acuity,
+  ]
 model: >-
   I'd see the patient with pneumonia first. New restlessness and confusion in someone with a lung infection
   could mean low oxygen or sepsis, and that can turn dangerous in minutes. At the bedside I'd look at how hard
@@ -14,6 +26,16 @@ model: >-
   on me. That patient is second, and I'd want the incision looked at before anyone assumes it's routine pain.
   Third is the blood sugar, which needs the ordered insulin timed with breakfast. The discharge is last, since
   that person is stable, but I'd send word about when to expect me.
+models:
+  student: >-
+    I'd go to the patient with pneumonia first. Being newly restless and confused with a lung infection can
+    mean low oxygen or sepsis, and breathing comes before everything else on that list. I'd call the nurse to
+    come with me right away, since she needs to assess that change. While she's on her way, I'd stay with the
+    patient, sit them up, and get a saturation, a respiratory rate and the rest of the vitals to give her. The
+    surgical patient is second. A seven is real pain, so I'd make sure a nurse hears about it now and can
+    bring something for it. Third is the blood sugar of 240, which isn't an emergency, but the nurse needs
+    that number before the breakfast tray comes. The discharge is last, because that person is upset but safe.
+    I'd stop by when I could, apologize for the wait and find out what's holding it up.
 sharper: >-
   The patient with pneumonia, because new confusion there could be low oxygen or sepsis. I'd check breathing,
   saturation and vitals, start oxygen per protocol if it's needed, and call the provider or rapid response
@@ -77,9 +99,10 @@ rubric:
     label: Picks the unstable patient
     weight: 0.4
     ten:
-      - Choose the confused patient with pneumonia first
-      - Explain that new confusion could mean low oxygen or sepsis
-      - Check that patient's breathing or oxygen level
+      - point: Choose the confused patient with pneumonia first
+        ask: Who do you see first?
+      - point: Explain that new confusion could mean low oxygen or sepsis
+        ask: What could that change mean?
     zero: Picks another patient first or never chooses
     fails:
       - Dismissing the new confusion as normal and leaving that patient unchecked
@@ -87,31 +110,22 @@ rubric:
     label: Accounts for the other three
     weight: 0.25
     ten:
-      - Rank the other three patients
-      - Say how the surgical patient's pain gets attention soon
+      - point: Say how the surgical patient's pain gets attention
+        ask: What happens about the patient in pain?
+      - point: Say where the blood sugar or the discharge falls in your order
+        ask: Where do the other two fit?
     zero: Never mentions the other patients
-  - id: team
-    label: Uses the team for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the assigned nurse about the confusion right away
-          - Offer help within a student's role, such as taking vital signs
-        zero: Plans to manage all four patients without a nurse
-      newGrad:
-        ten:
-          - Alert the charge nurse or preceptor early
-          - Call the provider or rapid response with your findings
-        zero: Tells nobody about the change
-      residency:
-        ten:
-          - Bring your preceptor in on the unstable patient
-          - Say how you would get feedback on your priorities
-        zero: Works alone and shows no plan to learn prioritizing
+    adds:
       experienced:
         ten:
-          - Start oxygen or other protocol care on your own judgment
-          - Ask the provider for a specific evaluation or workup
-          - Assign the other patients' needs to specific team members
-        zero: Only reports to another nurse and waits for direction
+          - point: Delegate to cover the others, such as asking a colleague to treat the pain
+            ask: Who looks after the others while you're in that room?
+  - id: team
+    label: Acts on the change
+    weight: 0.35
+    ten:
+      - point: Check the pneumonia patient's breathing, oxygen level or vital signs
+        ask: What do you check when you get there?
+      - point: Act on the change, such as getting oxygen started or alerting the nurse or provider
+        ask: What do you do about what you find?
+    zero: Picks a patient but does nothing about the change

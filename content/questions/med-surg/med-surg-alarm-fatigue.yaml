@@ -2,15 +2,37 @@ prompt: >-
   One patient's telemetry alarm has gone off a dozen times this shift, and so far it's been nothing. It's
   going off again, and a coworker says to just silence it. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    alarm fatigue,
+    telemetry,
+    tele,
+    false alarms,
+    cardiac monitor,
+    silencing alarms,
+    patient safety,
+    peer pressure,
+    shortcuts,
+  ]
 model: >-
   I'd go look at the patient. Twelve false alarms don't tell me anything about the thirteenth, and it takes a
   minute to see that they're awake, breathing comfortably and have a pulse that matches the screen. If they're
   fine, I'd work out why it keeps firing. Usually it's dried-out electrodes, a loose lead or a weak battery,
   so I'd clean and dry the skin, put on fresh patches and ask the monitor tech whether the tracing's better.
   If the alarm's accurate but the limit doesn't suit this patient, say someone who always sleeps in the high
-  forties, I'd talk with my charge nurse and ask the provider about new parameters per policy. I wouldn't turn
-  it off or widen it on my own. To my coworker I'd say, "It's driving me nuts too. Let me check him and see if
-  I can fix it." And I'd tell the next shift what we changed.
+  forties, I'd talk with my charge nurse and ask the provider about new parameters per policy, or whether they
+  still need telemetry at all. I wouldn't turn it off or widen it on my own. To my coworker I'd say, "It's
+  driving me nuts too. Let me check him and see if I can fix it." And I'd tell the next shift what we changed.
+models:
+  student: >-
+    I wouldn't silence it. A dozen false alarms don't prove this one is false, so I'd tell my coworker, "Let
+    me look at him first," and go to the room. I'd see whether he's awake and breathing comfortably, and ask
+    if he has any chest pain or dizziness. If anything seemed wrong, I'd call for the nurse from the bedside.
+    If he looked fine, I'd check for a simple reason it keeps firing, like a loose lead or a patch that's
+    dried out. Either way I'd tell his nurse that it's gone off again and what I saw, since she's the one who
+    can read the rhythm. With her okay, I'd put on fresh electrodes. If the limits don't suit him, that's for
+    her and the provider to change. I'd rather make a wasted trip than teach myself to stop hearing that
+    sound.
 sharper: >-
   I'd check the patient first, and tell my coworker I'd rather fix it than mute it. Then I'd question the idea
   that it's been nothing, because each of those twelve alarms was judged alone, maybe by different people. I'd
@@ -71,40 +93,41 @@ rubric:
     label: Answers the alarm
     weight: 0.4
     ten:
-      - Check the patient before the alarm is silenced
-      - Tell the coworker politely that you will check first
+      - point: Check the patient before the alarm is silenced
+        ask: What do you do before anyone silences it?
+      - point: Say why it cannot be ignored, such as that this one could be real
+        ask: Why not just silence it?
     zero: Assumes that it is another false alarm
     fails:
       - Turning off or silencing the alarm without anyone checking the patient
       - Changing alarm limits against policy just to stop the noise
   - id: cause
     label: Fixes the cause
-    weight: 0.25
+    weight: 0.3
     ten:
-      - Look for why the alarm keeps going off
-      - Name a practical fix, such as fresh electrodes
+      - point: Look for why the alarm keeps going off, such as loose leads
+        ask: Why might it keep going off?
     zero: Keeps answering the alarm without trying to fix it
-  - id: settings
-    label: Handles alarms for your role
-    weight: 0.35
-    byTrack:
+    adds:
       student:
         ten:
-          - Tell the nurse about the repeated alarm
-          - Leave silencing and alarm settings to the nurse
-        zero: Decides alone that the alarm does not matter
-      newGrad:
+          - point: Leave silencing or alarm settings to the nurse
+            ask: Which part of this isn't yours to do?
+      licensed:
         ten:
-          - Ask the charge nurse or provider whether the limits fit this patient
-          - Change alarm limits only with an order or as policy allows
-        zero: Never raises the problem with anyone
-      residency:
-        ten:
-          - Review the alarms or settings with your preceptor
-          - Say how you will learn to tell false alarms from real ones
-        zero: Copies whatever habits the unit has
+          - point: Fix the source of false alarms, such as with fresh electrodes
+            ask: What would stop the false alarms?
+  - id: settings
+    label: Raises it with the team
+    weight: 0.3
+    ten:
+      - point: Raise the repeated alarms with someone, such as the nurse, charge nurse or provider
+        ask: Who do you talk to about the repeated alarms?
+      - point: Turn down the coworker's suggestion, such as by saying you will check first
+        ask: How do you answer your coworker?
+    zero: Never raises the problem with anyone
+    adds:
       experienced:
         ten:
-          - Review whether the alarm limits or telemetry order still fit the patient
-          - Lead a change that cuts false alarms across the unit
-        zero: Deals with this one alarm and ignores the unit's habit
+          - point: Question whether the monitoring fits this patient, such as the limits or need for telemetry
+            ask: Do the settings, or telemetry itself, still suit this patient?

@@ -2,15 +2,38 @@ prompt: >-
   An older patient who was sharp this morning is now confused, pulling at her IV and trying to climb out of
   bed. A coworker suggests restraints. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    delirium,
+    confusion,
+    confused patient,
+    altered mental status,
+    AMS,
+    restraints,
+    elderly,
+    geriatric,
+    sundowning,
+    fall risk,
+  ]
 model: >-
   I'd stay with her, lower the bed and speak calmly, from the front, telling her who I am and where she is.
   Confusion that comes on in hours points to delirium, and that usually has a medical cause. So I'd check her
   vitals, oxygen and blood sugar, look for stroke signs, and see whether she's in pain, constipated or has a
-  full bladder. I'd review what medications she's had. Then I'd tell my charge nurse and call the provider to
-  report it as a sudden change in mental status. To my coworker I'd say, "Let's try a few things first,
-  because tying her down will probably scare her more." I'd take her to the toilet, get her glasses and
-  hearing aids on, cover the IV with a sleeve, and ask for a sitter or a family member. Restraints would be a
-  last resort if she's in immediate danger, with an order and close checks.
+  full bladder. I'd review her medications for anything new, like a sedative or a sleep aid. Then I'd tell my
+  charge nurse and call the provider to report it as a sudden change in mental status. To my coworker I'd say,
+  "Let's try a few things first, because tying her down will probably scare her more." I'd take her to the
+  toilet, get her glasses and hearing aids on, cover the IV with a sleeve, and ask for a sitter or a family
+  member. Restraints would be a last resort if she's in immediate danger, with an order and close checks.
+models:
+  student: >-
+    I'd stay right beside her so she doesn't fall, lower the bed and call her nurse to the room. She was sharp
+    this morning, so this is a medical change, maybe delirium, and it needs assessing now. It could be low
+    oxygen, an infection, a new medication or just a full bladder. I'd tell my coworker, "Let's get the nurse
+    and try some other things first." Restraints are a last resort that takes an order, and they often make
+    people more frightened. While I waited, I'd speak slowly, tell her who I am and where she is, and get her
+    glasses and hearing aids on. I'd ask whether she hurts or needs the bathroom. When the nurse came, I'd
+    describe how she was earlier and when I noticed the difference. Then I'd get vitals with a saturation, and
+    offer to sit with her while the nurse calls the provider.
 sharper: >-
   I'd stay, keep my voice low, and treat it as delirium. That means vitals, oxygen, sugar, a stroke check and
   a call to the provider about a sudden change, with my charge nurse in the loop. Before anyone got
@@ -71,43 +94,34 @@ rubric:
     label: Looks for the cause
     weight: 0.35
     ten:
-      - Treat the sudden confusion as a medical change, such as delirium
-      - Check for causes such as low oxygen, infection, a full bladder or medications
+      - point: Treat the sudden confusion as a medical change, such as delirium
+        ask: What does sudden confusion tell you?
+      - point: Consider causes, such as low oxygen, infection, a full bladder or low blood sugar
+        ask: What could be behind it?
     zero: Puts it down to age or dementia
+    adds:
+      experienced:
+        ten:
+          - point: Review her medications for a drug that could be causing it
+            ask: What do you look for on her medication list?
   - id: least-restrictive
     label: Keeps her safe gently
     weight: 0.35
     ten:
-      - Keep someone with her so she does not fall
-      - Try a calming measure, such as reassurance, toileting or family
-      - Keep restraints as a last resort
+      - point: Try a calming measure, such as reorienting her, toileting or bringing in family
+        ask: What might settle her?
+      - point: Keep restraints as a last resort
+        ask: What do you tell your coworker about restraints?
     zero: Turns first to restraints or sedation
     fails:
       - Restraining or sedating her for staff convenience
       - Threatening her or handling her roughly
   - id: escalation
-    label: Escalates for your role
+    label: Protects her and escalates
     weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse right away that the confusion is new
-          - Leave any decision about restraints to the nurse
-        zero: Manages her alone and never reports the change
-      newGrad:
-        ten:
-          - Report the sudden change to the provider
-          - Involve the charge nurse in keeping her safe
-        zero: Waits to see whether she settles
-      residency:
-        ten:
-          - Report the sudden change to the provider
-          - Bring in your preceptor
-          - Name a delirium care skill you want to build
-        zero: Follows the coworker's lead without asking anyone
-      experienced:
-        ten:
-          - Recommend specific changes to her medications or care plan
-          - Coach coworkers on alternatives to restraints
-          - Describe a step that prevents delirium on your unit
-        zero: Reports the behavior and proposes nothing
+    ten:
+      - point: Keep her from falling, such as by staying, a sitter or a bed alarm
+        ask: How do you keep her safe right now?
+      - point: Report the sudden change, such as to her nurse or the provider
+        ask: Who needs to know about this change?
+    zero: Waits to see whether she settles

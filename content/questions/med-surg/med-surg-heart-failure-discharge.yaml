@@ -2,6 +2,18 @@ prompt: >-
   Your patient is going home today after his third heart failure admission this year. He says he's heard it
   all before. How do you handle his discharge?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    CHF,
+    heart failure,
+    readmission,
+    discharge teaching,
+    patient education,
+    teach-back,
+    noncompliant,
+    nonadherence,
+    daily weights,
+  ]
 model: >-
   He probably has heard it all, so I'd sit down and ask him what happens at home. I'd say, "Walk me through
   the week before you came in." I'm listening for whether he can afford his pills, who does the cooking, and
@@ -9,9 +21,19 @@ model: >-
   himself every morning, know which medications changed, and go easy on salt. He should call for a gain of two
   or three pounds in a day or five in a week, or whatever his provider set, and call 911 for chest pain or
   trouble breathing at rest. I'd have him tell me what he'd do if the scale jumped on a Saturday. For any
-  barrier I found, I'd bring in the case manager or pharmacist before he leaves, and make sure he has an
-  appointment within a week. If he still seemed short of breath, I'd call the provider before he went
-  anywhere.
+  barrier I found, I'd bring in the case manager or pharmacist before he leaves, ask about home health, and
+  make sure he has an appointment within a week. If he still seemed short of breath, I'd call the provider
+  before he went anywhere.
+models:
+  student: >-
+    I'd believe him, and I wouldn't recite it all again. His nurse does the discharge teaching, so the most
+    useful thing I can do is pull up a chair and ask, "What's the hardest part once you're home?" I'd listen
+    for practical problems, like pills he can't afford, no scale, or meals that come out of a can. Whatever I
+    learned, I'd take to his nurse before he leaves, so she can bring in the case manager or pharmacist and
+    check that he has a follow-up visit he can get to. Then, if she agrees, I'd reinforce the one or two
+    things she most wants him to keep, like weighing himself every morning and calling if he's up two or three
+    pounds overnight or more short of breath. I'd ask him to tell me in his own words what he'd do if that
+    happened, and let her know how it went.
 sharper: >-
   I'd agree with him, and ask which part is hardest to live with. I tried that in my practicum with a man who
   could recite the whole booklet. He told me he skipped his water pill on workdays, because he drove a
@@ -70,10 +92,12 @@ makeover:
 rubric:
   - id: barriers
     label: Finds out why he comes back
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Ask him what gets in the way at home
-      - Consider a practical barrier, such as cost, food or transportation
+      - point: Ask him about life at home or what gets in the way
+        ask: What do you ask him before you teach anything?
+      - point: Consider a practical barrier, such as cost, food or transportation
+        ask: What might be making the plan hard to follow?
     zero: Blames him or repeats the same lecture
     fails:
       - Charting discharge teaching that you did not give
@@ -82,32 +106,28 @@ rubric:
     label: Teaches what keeps him home
     weight: 0.35
     ten:
-      - Cover weighing himself every day
-      - Tell him which changes mean he should call for help
-      - Have him explain the plan back to you
+      - point: Cover a key habit, such as daily weights or when to call for help
+        ask: What matters most for him to do at home?
+      - point: Have him explain the plan back to you
+        ask: How do you know he can use it?
     zero: Hands over the packet with no specific teaching
   - id: follow-up
-    label: Sets up support for your role
-    weight: 0.35
-    byTrack:
+    label: Sets up support
+    weight: 0.3
+    ten:
+      - point: Help get him more support, such as a case manager, pharmacist or family
+        ask: Who else can help with what you found?
+    zero: Sends him home with no support or follow-up
+    adds:
       student:
         ten:
-          - Tell the nurse about any barrier he mentions
-          - Leave the discharge teaching or medication questions for the nurse to lead
-        zero: Does the discharge alone or never passes on what he said
-      newGrad:
+          - point: Tell his nurse what you learned from him
+            ask: What do you pass on to his nurse?
+      licensed:
         ten:
-          - Bring in a case manager, pharmacist or other help for his barriers
-          - Confirm that he has a follow-up appointment soon
-        zero: Sends him home with no support or follow-up
-      residency:
-        ten:
-          - Ask your preceptor or case manager to help with his barriers
-          - Name a discharge teaching skill you are working on
-        zero: Uses no help and has no learning goal
+          - point: Arrange follow-up after discharge, such as an early appointment or home health
+            ask: Who sees him next, and how soon?
       experienced:
         ten:
-          - Ask the provider to change a discharge plan that will not work
-          - Coordinate services such as home health before he leaves
-          - Give a result, such as a readmission you helped prevent
-        zero: Completes the standard discharge without questioning it
+          - point: Fit the plan to his own barrier or goal
+            ask: How is this discharge different from his last two?

@@ -2,6 +2,7 @@ prompt: >-
   The monitor tech calls to say that your patient, who has been in sinus rhythm, is now in atrial fibrillation
   at 150. What do you do?
 tracks: [newGrad, residency, experienced]
+keywords: [afib, a-fib, RVR, arrhythmia, dysrhythmia, telemetry, tele, EKG, ECG, cardiac, tachycardia]
 model: >-
   I'd go straight to the room, because I need to know how the patient's tolerating it. I'd check whether
   they're alert, ask about chest pain, dizziness or shortness of breath, and get a blood pressure, saturation
@@ -9,9 +10,8 @@ model: >-
   rapid response, and I'd want the crash cart nearby. If they're stable, I'd keep them in bed, get a
   twelve-lead per protocol to confirm the rhythm, and let my charge nurse know. I'd ask the tech exactly when
   it started, and look at the morning's potassium and magnesium and whether any heart medication was missed.
-  Then I'd call the provider promptly with all of that. I'd make sure the IV works, give what's ordered, and
-  watch the pressure and rate closely as it goes in. If they order a drip I haven't run before, I'd have my
-  charge nurse set it up with me.
+  Then I'd call the provider promptly with all of that. I'd expect an order for something to slow the rate, so
+  I'd make sure the IV works, and I'd watch the pressure and rhythm closely as it goes in.
 sharper: >-
   I'd see the patient first and check pressure, alertness, breathing and chest pain. Unstable means rapid
   response. If they're stable, I'd get a twelve-lead, tell my charge nurse and call the provider with the time
@@ -71,44 +71,36 @@ rubric:
     label: Checks the patient first
     weight: 0.4
     ten:
-      - Go to the bedside right away
-      - Check the blood pressure
-      - Look for symptoms such as chest pain, dizziness or shortness of breath
+      - point: Go to see the patient right away
+        ask: Where do you go first?
+      - point: Check the blood pressure or full vital signs
+        ask: What do you measure?
+      - point: Look for symptoms such as chest pain, dizziness or shortness of breath
+        ask: How do you tell whether they're tolerating it?
     zero: Works from the monitor without seeing the patient
     fails:
       - Ignoring the call or leaving the new rhythm for the next shift
       - Giving a heart rate medication that you know has not been ordered
   - id: workup
-    label: Gathers what the provider needs
-    weight: 0.25
+    label: Gets ready for treatment
+    weight: 0.3
     ten:
-      - Get a twelve-lead ECG to confirm the rhythm
-      - Check for a trigger, such as low electrolytes or a missed medication
+      - point: Get a twelve-lead ECG
+        ask: How do you confirm the rhythm?
+      - point: Prepare for treatment, such as checking IV access or expecting a rate-control order
+        ask: What orders do you get ready for?
     zero: Gathers nothing beyond the heart rate
-  - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Pass the message to the patient's nurse immediately
-          - Leave reading and treating the rhythm to the nurse
-        zero: Sits on the message or interprets it alone
-      newGrad:
-        ten:
-          - Call the provider promptly with your findings
-          - Call rapid response if the patient is unstable
-          - Bring in your charge nurse or an experienced nurse
-        zero: Charts the rhythm without an urgent call
-      residency:
-        ten:
-          - Notify the provider promptly
-          - Bring in your preceptor
-          - Say how you will build your rhythm reading skills
-        zero: Overstates their rhythm skills and seeks no help
+    adds:
       experienced:
         ten:
-          - Recommend a next step to the provider based on the likely cause
-          - Prepare for emergency treatment if the patient is unstable
-          - Raise what comes after rate control, such as stroke prevention
-        zero: Relays the rate and offers no judgment
+          - point: Look for a trigger, such as low electrolytes, infection or a missed medication
+            ask: What might have set it off?
+  - id: escalation
+    label: Escalates
+    weight: 0.3
+    ten:
+      - point: Call the provider promptly with your findings
+        ask: Who do you call, and with what?
+      - point: Call rapid response if the patient is unstable
+        ask: What if they aren't tolerating it?
+    zero: Charts the rhythm without an urgent call

@@ -2,6 +2,18 @@ prompt: >-
   Your patient is three days out from a bowel resection and was doing well. Today his pain is worse despite
   medication, his belly is firm, his heart rate is 120 and he doesn't want to walk. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    post-op complication,
+    anastomotic leak,
+    peritonitis,
+    acute abdomen,
+    abdominal pain,
+    surgical patient,
+    sepsis,
+    deteriorating patient,
+    calling the surgeon,
+  ]
 model: >-
   By day three he should be getting better, so worse pain with a firm belly and that pulse makes me worry
   about a leak or bleeding. I'd get a full set of vitals with a temperature, and gently examine his abdomen
@@ -11,6 +23,16 @@ model: >-
   his heart rate's 120 and the medication isn't touching his pain. I need you to come examine him." I'd expect
   labs, fluids and probably a CT. I'd ask for pain relief too, but I wouldn't let another dose be the whole
   plan. If his pressure dropped or I couldn't get anyone to come, I'd call a rapid response.
+models:
+  student: >-
+    Three days out he should be feeling better, so I wouldn't put this down to ordinary pain or not wanting to
+    walk. A firm belly and a pulse of 120 make me worry about a leak or bleeding inside. I'd leave him in bed,
+    stay with him and call his nurse to come now. If she couldn't, I'd get the charge nurse. While I waited,
+    I'd take a full set of vitals with a temperature, and look at whether his dressing or the fluid in his
+    drain has changed. I'd hold off on giving him anything to eat or drink until she's seen him. Then I'd tell
+    her, "He was doing well yesterday. Now his pain's worse even after his medicine, his belly's firm and his
+    heart rate's 120." She'll assess him and call the surgeon, and I'd keep repeating vitals and tell her at
+    once if he looks worse.
 sharper: >-
   I'd suspect a leak or a bleed. I'd get full vitals, check his abdomen, incision, drain and urine, stop
   anything by mouth, and call the surgeon to come, with my charge nurse aware. The difficulty is that each
@@ -69,43 +91,39 @@ rubric:
     label: Sees a complication
     weight: 0.3
     ten:
-      - Say that this is not normal recovery for day three
-      - Name a serious possible cause, such as a leak or bleeding
+      - point: Treat this as a possible complication rather than normal recovery
+        ask: Is this what you expect on day three?
+      - point: Name a serious possible cause, such as a leak, bleeding or infection
+        ask: What are you worried it could be?
     zero: Treats it as ordinary pain or gas
     fails:
       - Giving more pain medicine and leaving the changes unreported
       - Forcing him to walk or eat without assessing him
   - id: assessment
     label: Assesses and protects him
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Get a full set of vital signs
-      - Check his abdomen, incision or drain
-      - Hold food and drink until he has been evaluated
+      - point: Get a full set of vital signs
+        ask: What do you measure?
+      - point: Protect him until he is evaluated, such as nothing by mouth or skipping the walk
+        ask: What do you put on hold until he's been seen?
     zero: Gets a pain score and nothing else
+    adds:
+      licensed:
+        ten:
+          - point: Examine his abdomen, incision or drain
+            ask: What do you examine?
   - id: escalation
-    label: Escalates for your role
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Get his nurse right away
-          - Tell the nurse how he differs from before
-        zero: Notes that he declined the walk and moves on
-      newGrad:
-        ten:
-          - Call the surgeon to examine him now
-          - Call rapid response if he worsens or nobody comes
-        zero: Saves it for rounds or asks only for pain medicine
-      residency:
-        ten:
-          - Call the surgeon right away
-          - Bring in your preceptor
-          - Say how you will sharpen your post-op assessment in residency
-        zero: Doubts their findings and waits
+    label: Escalates
+    weight: 0.35
+    ten:
+      - point: Escalate right away, such as to his nurse, the surgeon or rapid response
+        ask: Who do you call, and how soon?
+      - point: Report specific findings, such as the firm belly or heart rate
+        ask: What do you tell them?
+    zero: Saves it for rounds or asks only for pain medicine
+    adds:
       experienced:
         ten:
-          - Ask the surgeon for specific tests, such as labs or imaging
-          - Go up the chain if your concern is dismissed
-          - Get him ready for a possible return to surgery
-        zero: Reports the findings and accepts a plan to wait
+          - point: Anticipate the workup, such as labs, a CT scan or a return to surgery
+            ask: What orders do you get ready for?

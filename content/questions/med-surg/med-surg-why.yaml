@@ -3,6 +3,18 @@ prompt: >-
   unit?
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [
+    why med-surg,
+    medsurg,
+    medical-surgical,
+    telemetry,
+    tele,
+    why this specialty,
+    motivation,
+    floor nursing,
+    stepping stone,
+  ]
 model: >-
   I did my practicum on a med-surg telemetry floor, and it was the rotation where I never looked at the clock.
   In one shift I'd have a fresh hip repair, someone in alcohol withdrawal and a man learning to use insulin,
@@ -13,6 +25,25 @@ model: >-
   noticing early which one of the five is changing. In my first year I want to get solid at that and at
   reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd like to earn my med-surg
   certification here.
+models:
+  student: >-
+    I like the variety, and I like that the patients are awake and there long enough to get to know. In one
+    clinical day on a telemetry floor I helped with a new knee, a woman in heart failure and a man with an
+    infected foot. I had him again the next morning, and because I'd talked with him so much, I could tell he
+    was a little foggy. I told his nurse, and it turned out to be early sepsis. She had four other patients
+    and still caught up with all of them by noon. Keeping that many people straight and knowing who needs you
+    first is a specialty, and it's the one I want to get good at. While I'm in school, I'd bring dependable
+    vitals and basic care, and I'd like to start recognizing rhythms. If it's a good fit, this is where I'd
+    hope to apply when I graduate.
+  experienced: >-
+    I've done five years of med-surg, and to me it's the specialty. I like never knowing what mix I'll get,
+    and I like being the one who gets people ready to manage at home. It takes real skill to carry five
+    patients and still notice which one is changing. A few months ago I had a woman who was due to go home
+    after a hip repair, and she was just a little more winded walking than the day before. I held the
+    discharge and called the hospitalist, and her scan showed a pulmonary embolism. Nothing had alarmed. I
+    only caught it because I knew her. I'd bring that eye, my med-surg certification and a couple of years of
+    running charge. Your unit adds more cardiac patients than I see now, so I'd get to go deeper on rhythms
+    without leaving the work I love. I'm looking for a floor to stay on.
 sharper: >-
   I can tell you the moment I chose it. In my practicum, my preceptor walked out of a room and said, "He's
   getting sick." His vitals were normal. He'd just stopped complaining about the food and didn't want the game
@@ -21,7 +52,8 @@ sharper: >-
   a specialty, and it's the one I want to be good at. I know the price is a heavy assignment and a lot of
   turnover in the beds. So my first year is about assessment and rhythms, and asking nurses like her what they
   saw that I didn't. I'd like to certify, and eventually be the one on this floor who says it first.
-sharperMove: Uses one witnessed moment to show med-surg as a specialty worth staying in, which answers the stepping-stone doubt.
+sharperMove: Uses one witnessed moment to show med-surg as a specialty worth staying in, which answers the
+  stepping-stone doubt.
 avoid:
   - trap: Saying you want a year of basics before the ICU
     panelHears: You'll take the training and leave just as you become useful.
@@ -72,8 +104,10 @@ rubric:
     label: Chooses med-surg for itself
     weight: 0.4
     ten:
-      - Name what you like about med-surg patients or work
-      - Describe a patient or moment that drew you to this work
+      - point: Name what you like about med-surg patients or work
+        ask: What do you enjoy about this kind of floor?
+      - point: Describe a real experience that drew you to this work
+        ask: Which patient or shift showed you that?
     zero: Calls it a foundation or a stepping stone and nothing more
     fails:
       - Admitting you would lie about your plans to get the job
@@ -82,30 +116,22 @@ rubric:
     label: Knows what the work takes
     weight: 0.25
     ten:
-      - Acknowledge a real demand of the unit, such as a heavy patient load
-      - Show that med-surg takes skill, such as noticing early changes
+      - point: Name a real demand of the unit, such as juggling several patients
+        ask: What makes this work hard?
+      - point: Treat med-surg as skilled work in its own right
+        ask: What do you say to people who call it a stepping stone?
     zero: Describes the unit as easy or basic
   - id: future
-    label: Has a plan that fits your level
+    label: Sees a future on the unit
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Name bedside skills you want to practice as an extern
-          - Say what you hope to learn from the unit's nurses
-        zero: Only wants the job for a resume
-      newGrad:
-        ten:
-          - Name a skill you want to build in your first year
-          - Show that you intend to stay and grow on the unit
-        zero: Talks mainly about the next job
-      residency:
-        ten:
-          - Link a part of the residency to your med-surg goals
-          - Name a specific learning goal for your residency year
-        zero: Would take any unit that has a residency
+    ten:
+      - point: Name a skill you want to build or bring here
+        ask: What do you want to get good at here, or bring?
+      - point: Show that you want to stay or grow on the unit
+        ask: Where does this unit fit in your plans?
+    zero: Talks mainly about the next job
+    adds:
       experienced:
         ten:
-          - Give a result you achieved for patients or your unit
-          - Say what you would add to the team, such as precepting or leading projects
-        zero: Talks only about what they hope to learn
+          - point: Say what your years of practice would add to the unit
+            ask: What would the team gain from your experience?

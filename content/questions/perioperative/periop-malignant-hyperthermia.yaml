@@ -1,15 +1,29 @@
 prompt: >-
-  Twenty minutes into a general anesthetic on a healthy young man, the anesthesia provider says that the end-tidal carbon
-  dioxide keeps climbing, the heart rate is 140 and the patient is rigid. What are you thinking, and what's your part?
+  Twenty minutes into a general anesthetic on a healthy young man, the anesthesia provider says that the
+  end-tidal carbon dioxide keeps climbing, the heart rate is 140 and the patient is rigid. What are you
+  thinking, and what's your part?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    MH,
+    malignant hyperthermia,
+    dantrolene,
+    Ryanodex,
+    anesthesia emergency,
+    OR,
+    operating room,
+    circulator,
+    crisis,
+  ]
 model: >-
-  I'm thinking malignant hyperthermia, and I'd say so out loud. I wouldn't wait for a fever, because that can come later. I'd
-  call overhead for help and the MH cart, and make sure the surgeon's heard, so the case can be stopped as soon as it's
-  safe. Anesthesia turns off the triggering gas and ventilates with full oxygen. The most useful thing nurses can do is get
-  dantrolene into him fast, so I'd take that job or whichever one I'm assigned, and mix it with sterile water, following
-  the card on the cart. I'd have a second nurse check it with me and repeat back the order. Others would be cooling him if
-  he's hot, sending labs, placing a catheter and calling the MH hotline. I've never seen a real case, so I'd stick to the
-  checklist and say when each task's done. He'd go to the ICU afterward, since it can come back.
+  I'm thinking malignant hyperthermia, and I'd say so out loud. I wouldn't wait for a fever, because that can
+  come later. I'd call overhead for help and the MH cart, and make sure the surgeon's heard, so the case can
+  be stopped as soon as it's safe. Anesthesia turns off the triggering gas and ventilates with full oxygen.
+  The most useful thing nurses can do is get dantrolene into him fast, so I'd start mixing it with sterile
+  water, following the card on the cart. I'd have a second nurse check it with me and repeat back the order.
+  As help arrives, I'd hand out jobs from the checklist, so someone's cooling him if he's hot, someone's
+  sending a gas and a potassium and placing a catheter, and someone's calling the MH hotline. He'd go to the
+  ICU afterward, since it can come back.
 sharper: >-
   Those three signs together mean malignant hyperthermia to me, fever or no fever. I'd name it, call for help
   and the cart, and make sure the surgeon knows while anesthesia stops the gas and gives full oxygen. Then I'd
@@ -35,17 +49,18 @@ versions:
     list, which I now understand. I wouldn't mix or give the drug. I could bring ice for cooling or carry
     blood to the lab, and I'd report back each time so that nobody wonders whether it's been done.
   newGrad: >-
-    I'd suspect malignant hyperthermia and call for the cart and extra staff while anesthesia gets him off the gas. In my
-    practicum, a pre-op patient mentioned that an uncle had died under anesthesia, and I passed it on. They changed her whole
-    plan, and my preceptor took me through the cart that afternoon. So I know dantrolene comes first, then cooling and labs,
-    then intensive care. I'd take the job I'm given, work from the checklist, and repeat back every order. If I were mixing,
-    I'd have someone verify it, because I know my hands would be shaking.
+    I'd suspect malignant hyperthermia and call for the cart and extra staff while anesthesia gets him off the
+    gas. In my practicum, a pre-op patient mentioned that an uncle had died under anesthesia, and I passed it
+    on. They changed her whole plan, and my preceptor took me through the cart that afternoon. So I know
+    dantrolene comes first, then cooling and labs, then intensive care. I'd take the job I'm given, work from
+    the checklist, and repeat back every order. If I were mixing, I'd have someone verify it, because I know
+    my hands would be shaking.
   residency: >-
-    It sounds like malignant hyperthermia, so we need help, the cart, the gas off and dantrolene as fast as possible, with
-    cooling and the ICU to follow. I'd take one task from my preceptor and see it through. I got to mix an expired vial in a
-    school lab, and I was surprised by how long it took me. I'd also picked up saline, and the instructor let me find that
-    mistake by reading the label. It's rare enough that I may only learn it through drills, so I'd like to do a timed one in
-    each nursing role during the residency.
+    It sounds like malignant hyperthermia, so we need help, the cart, the gas off and dantrolene as fast as
+    possible, with cooling and the ICU to follow. I'd take one task from my preceptor and see it through. I
+    got to mix an expired vial in a school lab, and I was surprised by how long it took me. I'd also picked up
+    saline, and the instructor let me find that mistake by reading the label. It's rare enough that I may only
+    learn it through drills, so I'd like to do a timed one in each nursing role during the residency.
   experienced: >-
     During a shoulder repair on a college athlete, I called malignant hyperthermia overhead as anesthesia shut
     off the gas, and handed out role cards as people came in, two to mix dantrolene, one for cooling and labs,
@@ -55,54 +70,47 @@ versions:
     that relatives need to tell any anesthesia team.
 makeover:
   weak: >-
-    That might be malignant hyperthermia. I remember it from an exam, and I know it's rare and they get a really high fever.
-    Anesthesia would be in charge of that, so I'd stay calm, follow their lead and get them anything they asked for.
+    That might be malignant hyperthermia. I remember it from an exam, and I know it's rare and they get a
+    really high fever. Anesthesia would be in charge of that, so I'd stay calm, follow their lead and get them
+    anything they asked for.
   improved: >-
-    I remember from an exam that rising carbon dioxide and rigidity are early signs of malignant hyperthermia, often ahead of
-    the fever. I'd call for help and the MH cart right away while anesthesia stops the gas. They'll lead, but they need
-    nurses to get the dantrolene mixed, so I'd start on that with the checklist and a second nurse verifying. I'd repeat each
-    order back. As more people came, we'd cool him and send labs, and then he'd need the ICU, because the reaction can
-    return hours later.
+    I remember from an exam that rising carbon dioxide and rigidity are early signs of malignant hyperthermia,
+    often ahead of the fever. I'd call for help and the MH cart right away while anesthesia stops the gas.
+    They'll lead, but they need nurses to get the dantrolene mixed, so I'd start on that with the checklist
+    and a second nurse verifying. I'd repeat each order back. As more people came, we'd cool him and send
+    labs, and then he'd need the ICU, because the reaction can return hours later.
 rubric:
   - id: recognize
     label: Names it and calls for help
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Recognize malignant hyperthermia from the early signs
-      - Call for extra help or the emergency cart right away
+      - point: Recognize malignant hyperthermia
+        ask: What do you think is happening?
+      - point: Call for extra help or the emergency cart right away
+        ask: What do you call for?
     zero: Misses the emergency or leaves it all to anesthesia
     fails:
       - Dismissing the warning signs and telling the team to carry on
   - id: treatment
     label: Knows what saves him
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Say that the triggering anesthetic must be stopped
-      - Make getting dantrolene ready a top priority
-      - Name supportive care, such as cooling, labs or intensive care
+      - point: Say that the triggering anesthetic must be stopped
+        ask: What has to be turned off?
+      - point: Get dantrolene ready quickly
+        ask: Which drug does he need, and who prepares it?
     zero: Mentions only cooling or no treatment at all
   - id: level
     label: Does your part in the crisis
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Act as a runner under the nurse's direction
-          - Leave mixing and giving the drug to licensed staff
-        zero: Takes on medications or gets in the team's way
-      newGrad:
-        ten:
-          - Follow the emergency checklist for your assigned job
-          - Repeat back orders or have the drug double-checked
-        zero: Works from memory with no clear job
-      residency:
-        ten:
-          - Take one clear task from your preceptor or the leader
-          - Say how drills will prepare you for this rare emergency
-        zero: Assumes it is too rare to prepare for
+    weight: 0.25
+    ten:
+      - point: Help cool him
+        ask: What do you do about his temperature?
+      - point: Help with further care, such as labs, a urinary catheter or transfer to intensive care
+        ask: What else will he need, now and afterward?
+    zero: Names no job beyond calling for help
+    adds:
       experienced:
         ten:
-          - Assign roles as helpers arrive
-          - Watch for complications, such as rhythm changes or dark urine
-          - See that the patient and family learn about the inherited risk
-        zero: Waits for instructions and plans nothing ahead
+          - point: Organize the helpers, such as assigning people to mix the drug or call the hotline
+            ask: How do you use the people who come?
