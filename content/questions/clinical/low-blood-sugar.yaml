@@ -43,9 +43,10 @@ versions:
   student: >-
     I'd call the nurse from the room right away and give her the number and the symptoms, because 48 can't
     wait. I'd stay so the patient doesn't try to stand. I wouldn't hand over juice on my own, since they're
-    confused and she needs to decide whether they can swallow. Once she says so, I can get it and help them
-    drink, and set a timer for the fifteen-minute recheck. On one rotation I'd noticed my patient's breakfast
-    went back untouched, and telling the nurse explained the whole thing, so I'd mention what they've eaten.
+    confused and she needs to decide whether they can swallow. If they can't, nothing goes by mouth and she'll
+    treat it another way. If they can, I can get it and help them drink, and set a timer for the
+    fifteen-minute recheck. On one rotation I'd noticed my patient's breakfast went back untouched, and
+    telling the nurse explained the whole thing, so I'd mention what they've eaten.
   newGrad: >-
     I'd treat first, by the protocol, with juice if they're swallowing safely and IV dextrose if they aren't.
     In my practicum I came back with peanut butter crackers, and my preceptor explained that they work too
@@ -55,14 +56,14 @@ versions:
     whisked off to X-ray.
   residency: >-
     I'd see whether they can swallow, give fast sugar per the protocol, and call my preceptor while I stay for
-    the fifteen-minute recheck. We'd notify the provider and look for the cause. Insulin timing is something I
-    know I need practice with. An instructor once asked me when my patient's insulin would peak, and I
-    couldn't tell her, so I started writing peak times beside mealtimes on my worksheet. In residency I'd like
-    to spend a morning with your diabetes educator and have my preceptor check how I line up fingersticks,
-    trays and doses.
+    the fifteen-minute recheck. If they can't swallow, it's IV dextrose or glucagon instead. We'd notify the
+    provider and look for the cause. Insulin timing is something I know I need practice with. An instructor
+    once asked me when my patient's insulin would peak, and I couldn't tell her, so I started writing peak
+    times beside mealtimes on my worksheet. In residency I'd like to spend a morning with your diabetes
+    educator and have my preceptor check how I line up fingersticks, trays and doses.
   experienced: >-
     I check the swallow, treat under our protocol and recheck at fifteen minutes, and I have a coworker bring
-    dextrose so I don't have to leave. Then I want the reason. One of my patients went low two mornings
+    IV dextrose in case they can't swallow. Then I want the reason. One of my patients went low two mornings
     running, and each time someone gave juice and moved on. His steroids had been tapered and his insulin
     hadn't. I laid that out for the hospitalist and recommended revising the regimen, and he had no more lows.
     I brought the case to our practice council, and pharmacy now reviews the insulin orders after any low on
