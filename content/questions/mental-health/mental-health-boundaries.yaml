@@ -2,15 +2,37 @@ prompt: >-
   A patient tells you that you're the only nurse who understands her, then asks you to bend a unit rule and
   keep it between the two of you. How do you respond?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    psych,
+    professional boundaries,
+    splitting,
+    limit setting,
+    therapeutic relationship,
+    borderline,
+    manipulation,
+    secrets,
+    behavioral health,
+  ]
 model: >-
   It'd be nice to hear, and that's my cue to slow down. Say she wants her phone after hours. I'd tell her,
   "I'm glad you feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team,
   because we all work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she
   feels most alone, and I can help with that. We could sit for ten minutes, use a skill from her plan, or
   write down what she wants to say on tomorrow's call. If she got angry and said I'm just like the others, I'd
-  stay friendly, check that she's feeling safe, and still come back when I said I would. I'd tell my charge
-  nurse and put it in report in neutral words, so she gets the same answer from everybody. I don't think of it
-  as manipulation. It's probably how she's had to get her needs met.
+  stay friendly, check that she's feeling safe, and still come back when I said I would. I'd tell the team,
+  chart it and put it in report in neutral words, so she gets the same answer from everybody. I don't think of
+  it as manipulation. It's probably how she's had to get her needs met.
+models:
+  student: >-
+    It'd be nice to hear, and that's my cue to slow down. Say she wants her phone after hours. I'd tell her,
+    "I'm glad you feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team,
+    because we all work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she
+    feels most alone, and I can help with that. We could sit in the dayroom for ten minutes, or write down
+    what she wants to say on tomorrow's call. If she got angry and said I'm just like the others, I'd stay
+    friendly, check that she's feeling safe, and still come back when I said I would. I'd tell her nurse right
+    afterward, in neutral words, so she gets the same answer from everybody, and I'd talk it over with my
+    instructor. I don't think of it as manipulation. It's probably how she's had to get her needs met.
 sharper: >-
   I'd say, "I'm glad talking helps. The phone stays put until morning, and I share things with the team.
   What's making tonight hard?" Then I'd make an appointment, something like, "I'll be back at nine for ten
@@ -68,8 +90,10 @@ rubric:
     label: Holds the limit
     weight: 0.35
     ten:
-      - Tell the patient clearly that you will not bend the rule
-      - Tell her that you do not keep secrets from the team
+      - point: Tell the patient clearly that you will not bend the rule
+        ask: What do you say about the rule?
+      - point: Tell her that you do not keep secrets from the team
+        ask: What do you say about keeping it between you?
     zero: Is vague or blames the rule on other staff
     fails:
       - Making a secret exception for the patient
@@ -78,31 +102,26 @@ rubric:
     label: Stays therapeutic
     weight: 0.35
     ten:
-      - Respond warmly to her feelings
-      - Ask what need lies behind the request
-      - Offer support that fits within the rules
+      - point: Acknowledge her feelings or her trust in you
+        ask: How do you show that you still care?
+      - point: Turn to the need behind the request, such as by asking or offering an alternative
+        ask: What might she really need, and what can you offer?
     zero: Labels her as manipulative or pulls away from her
   - id: team
     label: Keeps the team together
     weight: 0.3
-    byTrack:
+    ten:
+      - point: Pass the request on to the care team, such as her nurse or in handoff
+        ask: Who do you tell afterward?
+      - point: Say why the boundary matters, such as consistency, fairness or her safety
+        ask: Why hold the line?
+    zero: Keeps the exchange to yourself
+    adds:
       student:
         ten:
-          - Tell the patient's nurse what she asked
-          - Talk it over with your instructor
-        zero: Tells nobody about the conversation
-      newGrad:
-        ten:
-          - Share the request with the charge nurse or in handoff
-          - Aim for the same answer from every staff member
-        zero: Leaves the team unaware
-      residency:
-        ten:
-          - Bring it to your preceptor or clinical supervision
-          - Reflect on your own reaction to being singled out
-        zero: Shows no awareness of the pull of being the favorite
+          - point: Take it to her nurse or your instructor
+            ask: Who guides you on this as a student?
       experienced:
         ten:
-          - Lead the team in agreeing on one consistent care plan
-          - Coach staff who are being drawn into exceptions
-        zero: Holds the line alone while the team stays divided
+          - point: Work toward one consistent response from all staff
+            ask: How do you keep the team from being split?

@@ -3,15 +3,38 @@ prompt: >-
   de-escalate.
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [
+    psych,
+    deescalation,
+    agitation,
+    aggression,
+    violent patient,
+    CPI,
+    crisis,
+    code gray,
+    behavioral health,
+    workplace violence,
+  ]
 model: >-
-  I'd let a coworker know before I approached, so someone's in sight and can move the other patients along.
-  I'd stand a couple of arm's lengths away, a little to the side, with my hands visible and neither of us cut
-  off from the door. Only one of us should talk. I'd keep my voice low and say, "You look really angry. What
-  happened?" and then listen. In my psych rotation, a man who looked just like that had been waiting two hours
-  to call his daughter. I'd acknowledge whatever it is, and offer choices I can deliver, like walking with me,
-  using the quiet room, or a medication if he has one ordered and wants it. I'd also be thinking about pain,
-  withdrawal or a drug side effect. If he kept building or made a threat, I'd back away and call the charge
-  nurse and the response team. Once he'd settled, I'd ask what would help next time, and chart it.
+  Before I approached, I'd ask one coworker to stay in sight and another to move the other patients along. I'd
+  stand a couple of arm's lengths away, a little to the side, with my hands visible and neither of us cut off
+  from the door. Only one of us should talk. I'd keep my voice low and say, "You look really angry. What
+  happened?" and then listen. It may be as simple as waiting two hours to call his daughter. I'd acknowledge
+  whatever it is, and offer choices I can deliver, like walking with me, using the quiet room, or a medication
+  if he has one ordered and wants it. I'd also be thinking about pain, withdrawal or a drug side effect. If he
+  kept building or made a threat, I'd back away and call the charge nurse and the response team. Once he'd
+  settled, I'd ask what would help next time, and chart it.
+models:
+  student: >-
+    First I'd get the nurse or the nearest trained staff member, because clenched fists tell me this could
+    turn physical and it isn't something for a student to take on alone. I'd stay a couple of arm's lengths
+    away, with my hands visible and neither of us cut off from the door. If he spoke to me before they
+    arrived, I'd keep my voice low and slow and say, "You look really angry. I want to hear what happened." I
+    wouldn't argue or touch him. Once the nurse was there, I'd let her be the one voice, and I'd help move the
+    other patients out of the dayroom. I'd expect her to offer him choices, like a walk, the quiet room or a
+    medication he has ordered. If he kept building or made a threat, I'd back away and call for the response
+    team. Afterward I'd tell her what I saw just before it started.
 sharper: >-
   I look for something I can honestly agree with. First I get a coworker in view, have the other patients
   moved, and stay well out of reach with a clear way out. Then I ask quietly what happened. Once, with my
@@ -21,7 +44,8 @@ sharper: >-
   quiet room or walk with me while his nurse sorted out the phone. We asked about pain and restlessness from
   his medication as well. If agreeing hadn't brought him down, or he'd threatened anyone, I'd have stepped
   back and called the charge nurse and the team.
-sharperMove: It finds the true part of the patient's complaint and agrees with it out loud, showing the moment the anger turned.
+sharperMove: It finds the true part of the patient's complaint and agrees with it out loud, showing the moment
+  the anger turned.
 avoid:
   - trap: Telling the patient to calm down
     panelHears: You would turn distress into a power struggle.
@@ -71,8 +95,10 @@ rubric:
     label: Keeps everyone safe
     weight: 0.3
     ten:
-      - Keep a safe distance or a clear way out
-      - Have other patients moved away
+      - point: Keep a safe distance or a clear way out
+        ask: Where do you stand?
+      - point: Get him and the other patients apart
+        ask: What about the other people in the room?
     zero: Crowds or corners the patient
     fails:
       - Grabbing or threatening the patient to make them comply
@@ -81,33 +107,28 @@ rubric:
     label: Talks the patient down
     weight: 0.35
     ten:
-      - Use a calm, quiet voice
-      - Ask about or acknowledge what is upsetting the patient
-      - Offer the patient simple choices
+      - point: Say that you would speak to him calmly
+        ask: How do you use your voice?
+      - point: Ask about or acknowledge what is upsetting him
+        ask: What are your first words to him?
+      - point: See that he is offered options, such as a quiet space or a walk
+        ask: What choices can he be given?
     zero: Argues, recites rules or orders the patient to calm down
   - id: team
-    label: Uses the team for your role
+    label: Uses the team
     weight: 0.35
-    byTrack:
+    ten:
+      - point: Alert other staff so that you have backup
+        ask: Who knows what is happening?
+      - point: Say what happens if he keeps escalating, such as calling the response team
+        ask: What if talking does not work?
+    zero: Handles it alone with no backup
+    adds:
       student:
         ten:
-          - Get the nurse or trained staff right away
-          - Let trained staff lead while you report what you saw
-        zero: Tries to handle the patient alone
-      newGrad:
-        ten:
-          - Have a coworker nearby before you approach
-          - Consider a physical cause such as pain, withdrawal or a side effect
-          - Call for more help if the patient keeps escalating
-        zero: Goes in alone with no backup plan
-      residency:
-        ten:
-          - Have your preceptor or a coworker back you up
-          - Use a debrief or feedback to improve how you de-escalate
-        zero: Goes in alone and seeks no feedback
+          - point: Let the nurse or trained staff take the lead
+            ask: Who should be leading this?
       experienced:
         ten:
-          - Direct the team by giving each person a role
-          - Lead a debrief afterward
-          - Update the care plan with the patient's triggers
-        zero: Waits for someone else to take charge
+          - point: Direct the team, such as by giving out jobs or keeping to one speaker
+            ask: What do you ask the other staff to do?

@@ -2,16 +2,38 @@ prompt: >-
   A frightened patient says that voices are talking to him and asks, "You hear them too, don't you?" What do
   you say and do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    psych,
+    hallucinations,
+    psychosis,
+    schizophrenia,
+    command hallucinations,
+    therapeutic communication,
+    reality orientation,
+    behavioral health,
+  ]
 model: >-
   I'd say, "I don't hear them, but I believe that you do, and it sounds frightening." I want to be truthful
-  without getting into an argument about what's real. I'd give him some room, keep my sentences short, and
-  avoid touching him. Then I'd ask what the voices are saying, and specifically whether they're telling him to
-  hurt himself or anyone else. If they are, I'd ask whether he feels he has to obey, stay with him, and get
-  the charge nurse and the provider right away. I'd also want to know if this is new for him, because if it
-  is, I'm checking vitals and thinking about delirium, withdrawal or a medication. After that I'd ask what's
-  helped before. Lots of people have their own methods, like headphones, walking or humming. I'd move us away
-  from the television, offer his as-needed medication if one's ordered, and check back to see if it eased. I'd
-  chart what he heard in his own words.
+  without getting into an argument about what's real. I'd tell him he's safe here and that I'll stay, give him
+  some room, keep my sentences short, and avoid touching him. Then I'd ask what the voices are saying, and
+  specifically whether they're telling him to hurt himself or anyone else. If they are, I'd ask whether he
+  feels he has to obey, stay with him, and get the charge nurse and the provider right away. I'd also want to
+  know if this is new for him, because if it is, I'm checking vitals and thinking about delirium, withdrawal
+  or a medication. After that I'd ask what's helped before. Lots of people have their own methods, like
+  headphones, walking or humming. I'd move us away from the television, offer his as-needed medication if
+  one's ordered, and check back to see if it eased. I'd chart what he heard in his own words.
+models:
+  student: >-
+    I'd say, "I don't hear them, but I believe that you do, and it sounds frightening." I want to be truthful
+    without getting into an argument about what's real. I'd give him some room, keep my sentences short, and
+    avoid touching him. Then I'd ask what the voices are saying, and specifically whether they're telling him
+    to hurt himself or anyone else. Whatever he answered, I'd stay with him where staff can see us and ask
+    someone to bring his nurse, urgently if there's any talk of harm. I'd give her his exact words, since
+    she's the one to assess him and decide about medication. While we waited, I'd remind him that he's in the
+    hospital and I'm right here, and ask what's helped before. Lots of people have their own methods, like
+    headphones, walking or humming. I'd move us away from the television, and later I'd check back to see if
+    it had eased.
 sharper: >-
   "No, I don't hear them. I can see they're scaring you, though, and I'll stay." Then I'd treat him as the
   expert, since he may have lived with these voices for years. I'd ask what they're saying, whether they're
@@ -72,43 +94,44 @@ rubric:
     label: Is honest and kind
     weight: 0.35
     ten:
-      - Tell him gently that you do not hear the voices
-      - Acknowledge how frightening or real it is for him
-      - Help him cope with something like a quiet space, music or company
+      - point: Tell him that you do not hear the voices
+        ask: How do you answer his question?
+      - point: Acknowledge how frightening or real it is for him
+        ask: What do you say about how he feels?
     zero: Plays along, argues with him or brushes it aside
     fails:
       - Mocking the patient for hearing voices
   - id: risk
     label: Checks for danger
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Ask what the voices are saying
-      - Ask whether they tell him to harm himself or others
+      - point: Ask what the voices are saying
+        ask: What do you want to know about the voices?
+      - point: Check whether he may harm himself or others, such as on the voices' command
+        ask: What safety question do you ask?
     zero: Never asks about what he hears
     fails:
       - Ignoring voices that command him to harm someone
-  - id: role
-    label: Follows up for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Get the patient's nurse promptly
-          - Pass on what he said in his own words
-        zero: Keeps talking with him and tells no one
-      newGrad:
-        ten:
-          - Report commands or a change to the charge nurse or provider
-          - Check for a medical cause if the voices are new
-        zero: Assumes it is just his illness and reports nothing
-      residency:
-        ten:
-          - Bring commands or a change to your preceptor
-          - Name a skill in caring for psychosis that you want to build
-        zero: Judges the risk alone and names nothing to learn
+    adds:
       experienced:
         ten:
-          - Adjust his observation or surroundings to match the risk
-          - Recommend a treatment review to the provider
-          - Build a coping plan that the whole team uses
-        zero: Passes it on and offers no plan
+          - point: Say how you would step up care for dangerous commands, such as staying with him
+            ask: What changes if the voices tell him to do harm?
+  - id: role
+    label: Supports and follows up
+    weight: 0.3
+    ten:
+      - point: Help him cope, such as with a quiet space, music or company
+        ask: What could help him right now?
+      - point: Pass on what he is experiencing, such as to the nurse, provider or chart
+        ask: Who needs to know?
+    zero: Leaves him alone with it and tells no one
+    adds:
+      student:
+        ten:
+          - point: Stay with him while the nurse is brought in
+            ask: Where are you until the nurse comes?
+      licensed:
+        ten:
+          - point: Consider his medication, such as an ordered as-needed dose
+            ask: What treatment might he have available?

@@ -1,15 +1,38 @@
 prompt: When is restraint or seclusion justified, and what are your responsibilities once a patient is in it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    psych,
+    restraints,
+    least restrictive,
+    last resort,
+    violent patient,
+    patient rights,
+    CMS,
+    Joint Commission,
+    behavioral health,
+  ]
 model: >-
   Only when someone's about to be seriously hurt and the gentler options have failed or there's no time for
   them. Being loud, refusing medication or short staffing doesn't qualify. Before that point I'd have tried
   talking, a quieter space and an offer of ordered medication. If a patient's swinging a chair at people
-  anyway, I'd call the charge nurse and the trained team, and we'd use the least restrictive thing that works.
-  It needs a provider's order right away, that order is time-limited, and the patient has to be evaluated face
-  to face within an hour. Someone watches continuously. I'd make sure he's never face down and nothing's
-  pressing on his chest, and I'd check breathing, circulation and skin, and offer water and the toilet, as
-  often as policy says. I'd tell him what we need to see to release him, and end it as soon as he's safe. Then
-  I'd document it all and talk it over with him.
+  anyway, I'd call the trained team, make sure everyone knows their role, and use the least restrictive thing
+  that works. It needs a provider's order right away, that order is time-limited, and the patient has to be
+  evaluated face to face within an hour. Someone watches continuously. I'd make sure he's never face down and
+  nothing's pressing on his chest, and I'd check breathing, circulation and skin, and offer water and the
+  toilet, as often as policy says. I'd tell him what we need to see to release him, and end it as soon as he's
+  safe. Then I'd document it all and debrief with him and the staff about what could prevent another one.
+models:
+  student: >-
+    Only when someone's about to be seriously hurt and the gentler options have failed, like talking, a
+    quieter space or the nurse offering medication. Being loud, refusing treatment or short staffing doesn't
+    qualify, and it's never a punishment. It takes a provider's order, which is time-limited, and a
+    face-to-face evaluation. As a student I wouldn't make that decision or put hands on anyone. That belongs
+    to the nurse and the trained team. Once a patient's in it, someone watches continuously. His breathing,
+    circulation and skin get checked as often as policy says, and he's offered water and the toilet. I could
+    help with those basics alongside the nurse, keep him covered, and tell her at once if his color or
+    breathing changed. All of it gets documented. And it ends as soon as he's safe, even if there's time left
+    on the order.
 sharper: >-
   It's justified when there's immediate physical danger and talking, space and offered medication haven't
   worked. And from the moment it starts, my job is getting him out. With the charge nurse and team there, I'd
@@ -75,45 +98,44 @@ rubric:
     label: Treats it as a last resort
     weight: 0.3
     ten:
-      - Limit it to immediate danger to the patient or others
-      - Try less restrictive options first
+      - point: Limit it to immediate danger to the patient or others
+        ask: When is it justified?
+      - point: Say that less restrictive options come first
+        ask: What has to be tried before it?
     zero: Gives no clear threshold for using it
     fails:
       - Using restraint or seclusion as punishment or for staff convenience
   - id: care
     label: Protects the patient during it
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Keep the patient under constant observation
-      - Check breathing and circulation
-      - End it as soon as the patient is safe
+      - point: Say that the patient is closely monitored, such as for breathing and circulation
+        ask: What gets watched and checked?
+      - point: Cover basic needs, such as fluids, toileting or movement
+        ask: What care does the patient still need?
+      - point: Say that it ends as soon as the patient is safe
+        ask: When does it stop?
     zero: Says nothing about care once it has started
     fails:
       - Leaving a restrained patient unmonitored
       - Keeping a patient face down or pressing on the chest or neck
   - id: role
-    label: Knows your part
-    weight: 0.35
-    byTrack:
+    label: Follows the rules
+    weight: 0.3
+    ten:
+      - point: Say that it needs a provider's order
+        ask: Who has to authorize it?
+    zero: Mentions no order or record
+    adds:
       student:
         ten:
-          - Leave holds and restraints to trained staff
-          - Alert the nurse at once to danger or distress
-        zero: Would join a hold without training
-      newGrad:
+          - point: Keep to a student's part, such as observing and reporting to the nurse
+            ask: What is your part as a student?
+      licensed:
         ten:
-          - Involve the charge nurse or trained team
-          - Get a provider's order right away
-          - Make sure a face-to-face evaluation happens within an hour
-        zero: Acts alone and mentions no order
-      residency:
-        ten:
-          - Complete restraint training before taking part
-          - Review each episode with your preceptor or the team
-        zero: Assumes that school was preparation enough
+          - point: Document the episode
+            ask: What goes in the chart?
       experienced:
         ten:
-          - Lead the team through the episode
-          - Secure the order and the face-to-face evaluation
-          - Use the debrief to reduce future restraint use
-        zero: Treats it as routine and reviews nothing
+          - point: Debrief afterward with the patient or the team
+            ask: What do you do once it is over?

@@ -2,6 +2,19 @@ prompt: >-
   A patient who has been very depressed seems suddenly peaceful, gives away her books and tells you, "You
   won't have to worry about me much longer." What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    psych,
+    suicide,
+    suicidal ideation,
+    SI,
+    self-harm,
+    depression,
+    one-to-one,
+    sitter,
+    C-SSRS,
+    behavioral health,
+  ]
 model: >-
   That worries me a lot, because sudden calm and giving things away can mean she's made a decision. I'd sit
   down with her right then and ask, "Are you thinking about killing yourself?" Asking won't put the idea in
@@ -11,6 +24,16 @@ model: >-
   one-to-one observation. We'd check her room and belongings per policy, and I'd explain to her why. Even if
   she denied it, I'd report what I saw and keep her in sight until she'd been evaluated. I'd complete our risk
   assessment, chart her exact words, and make sure the next shift hears them too.
+models:
+  student: >-
+    That worries me a lot, because sudden calm and giving things away can mean she's made a decision. I'd sit
+    down with her right then and ask, "Are you thinking about killing yourself?" Asking won't put the idea in
+    her head. If she says yes, I'd thank her for telling me and ask whether she has a plan. I'd listen without
+    arguing about all she has to live for, and I wouldn't promise to keep it secret. I wouldn't leave her
+    alone, so I'd use the call light or send someone for her nurse right away. I'd give the nurse her exact
+    words and tell her about the books and the change in mood, even if she'd denied everything. The nurse does
+    the full risk assessment and calls the provider. I'd expect one-to-one observation, and I'd help check the
+    room for anything she could use, as the nurse directs.
 sharper: >-
   I'd ask her straight out, and I'd plan for her saying no, because someone who's decided may not want to be
   stopped. I'd sit down and say, "Are you planning to kill yourself?" If she smiles and says she's fine, I'd
@@ -73,45 +96,41 @@ rubric:
     label: Asks directly
     weight: 0.35
     ten:
-      - Recognize her words and behavior as warning signs of suicide
-      - Ask her directly whether she is thinking of killing herself
-      - Listen calmly to her answer
+      - point: Recognize her words and behavior as warning signs of suicide
+        ask: What do these changes tell you?
+      - point: Ask her directly whether she is thinking of killing herself
+        ask: What do you ask her, in what words?
     zero: Takes it as improvement or only reassures her
     fails:
       - Promising to keep suicidal thoughts secret
+    adds:
+      licensed:
+        ten:
+          - point: Ask whether she has a plan or the means
+            ask: If she says yes, what do you ask next?
   - id: protect
     label: Keeps her safe now
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Make sure she is not left alone
-      - Check for items she could use to harm herself
+      - point: Make sure someone stays with her
+        ask: Who is with her from now on?
+      - point: Name a further precaution, such as one-to-one observation or removing dangerous items
+        ask: What else keeps her safe?
     zero: Takes no immediate safety step
     fails:
       - Leaving her alone after she discloses a suicide plan
       - Waiting until the end of the shift to tell anyone
   - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Call the nurse to you right away
-          - Report exactly what the patient said and did
-        zero: Tries to counsel her alone
-      newGrad:
-        ten:
-          - Ask whether she has a plan
-          - Notify the charge nurse or provider immediately
-          - Ask for closer observation such as one-to-one
-        zero: Only charts it or saves it for report
-      residency:
-        ten:
-          - Bring in your preceptor and the provider immediately
-          - Seek observed practice or feedback on suicide risk assessment
-        zero: Judges the risk alone and seeks no feedback
+    label: Escalates at once
+    weight: 0.3
+    ten:
+      - point: Alert the nurse in charge of her care or the provider right away
+        ask: Who do you tell, and when?
+      - point: Pass on what she said and did, in your report or the chart
+        ask: What exactly do you report or record?
+    zero: Keeps it to yourself or only charts it
+    adds:
       experienced:
         ten:
-          - Start constant observation yourself under the unit's protocol
-          - Recommend changes to her treatment or discharge plan
-          - Brief the staff on the warning signs
-        zero: Waits for orders before protecting her
+          - point: Think ahead, such as keeping precautions despite a denial or briefing the next shift
+            ask: How do you keep her safe beyond this conversation?

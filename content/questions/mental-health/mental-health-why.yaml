@@ -1,14 +1,27 @@
 prompt: Why do you want to work in mental health nursing, and what do you expect to find hardest about it?
 tracks: [student, newGrad, residency, experienced]
+keywords: [why psych, psychiatric nursing, behavioral health, why this specialty, motivation, mental illness]
 model: >-
   I went into school assuming I'd do ICU. Then in my psych rotation I was assigned a woman so depressed she
   didn't lift her head. I sat with her for ten minutes each clinical day and felt completely useless. In my
   last week she was showered and in group, and she told me she'd counted on those ten minutes. I'd never seen
   the relationship itself do that much of the work, and I wanted to get good at it. I also like that people
-  recover and go back to jobs and kids, and that I'll still use my medical assessment, since physical illness
-  gets missed in these patients. The hardest part for me will be seeing someone readmitted after they'd done
-  so well. I know I could take that personally. I've learned to talk those cases through with a senior nurse,
-  and I swim after work. As a new nurse, I'd ask for help early whenever a patient's safety is in question.
+  recover and go back to jobs and kids, and that I'll still use what I've learned about the body, since
+  physical illness gets missed in these patients. The hardest part for me will be seeing someone readmitted
+  after they'd done so well. I know I could take that personally. I've learned to talk those cases through
+  with a nurse I trust, and I swim to clear my head. What I bring is patience, and I'm comfortable with
+  silence.
+models:
+  experienced: >-
+    In five years on a medical floor, I kept asking for the patients with a psychiatric history. One was a
+    woman admitted after an overdose, so depressed she didn't lift her head. I sat with her for ten minutes
+    every shift. On the fourth night she told me she still had pills at home, and we got that into her plan
+    before she transferred. I'd never seen the relationship itself do that much of the work, and I want it to
+    be the center of my job. People recover and go back to jobs and kids. I bring solid medical assessment,
+    which matters because delirium and withdrawal get missed in these patients, and I've calmed a lot of
+    frightened people. The hardest part for me will be seeing someone readmitted after they'd done so well,
+    since I'm used to problems that resolve. I talk those cases through with a colleague, and I swim after
+    work.
 sharper: >-
   A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she was
   well enough to plan her return to work, she told me she'd counted on those visits. I want to get good at
@@ -18,7 +31,8 @@ sharper: >-
   was talking to her. So I'll handle it by explaining every restriction, leaving people each choice I safely
   can, and taking my discomfort to supervision. I'm already a patient listener, and when safety's in question
   I'll get my charge nurse early. I hope I never stop minding the keys.
-sharperMove: It names the tension particular to psychiatry, being both helper and keyholder, and shows how to work within it.
+sharperMove: It names the tension particular to psychiatry, being both helper and keyholder, and shows how to
+  work within it.
 avoid:
   - trap: Saying that psych seems calmer or less physical than the floor
     panelHears: You are escaping something and will be shocked by your first week.
@@ -69,39 +83,33 @@ rubric:
     label: Has a grounded reason
     weight: 0.35
     ten:
-      - Describe a specific experience that drew you to mental health care
-      - Speak of patients as people who can recover
+      - point: Describe a specific experience that drew you to mental health care
+        ask: What first drew you to it?
+      - point: Name something about the work itself that appeals to you
+        ask: What do you like about the work?
     zero: Gives only a general interest or wants an easier job
     fails:
       - Ridiculing people with mental illness or blaming them for it
   - id: realism
     label: Is realistic about the work
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name one part of the work that will be hard for you
-      - Say how you will cope with it or get support
+      - point: Name one part of the work that will be hard for you
+        ask: What will be hardest?
+      - point: Say how you will cope with it or get support
+        ask: How will you handle that?
     zero: Claims that nothing will be hard
   - id: fit
-    label: Fits your stage
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say what you hope to learn from the unit's nurses
-          - Show that you would take patient concerns to the nurse
-        zero: Expects to act as the patients' therapist
-      newGrad:
-        ten:
-          - Name a skill from your training that you would use here
-          - Show that you would ask for help early on safety concerns
-        zero: Offers no skill and expects to need no help
-      residency:
-        ten:
-          - Say why you want a structured residency for psychiatric nursing
-          - Name a skill you want to develop through feedback
-        zero: Gives no reason for wanting a residency
+    label: Fits the work
+    weight: 0.3
+    ten:
+      - point: Show a strength that suits the work, such as listening, patience or staying calm
+        ask: What do you bring to these patients?
+      - point: Show what nursing can do for these patients, such as building trust or aiding recovery
+        ask: What difference have you seen good care make?
+    zero: Shows nothing that suits you to these patients
+    adds:
       experienced:
         ten:
-          - Give a result you achieved with patients who had mental health needs
-          - Show how you have led or taught other staff
-        zero: Talks only about leaving the current job
+          - point: Draw on your own nursing practice with patients who had mental health needs
+            ask: What have your years as a nurse shown you?

@@ -2,16 +2,38 @@ prompt: >-
   In the middle of the night, a patient with advanced cancer looks at you and asks, "Am I dying?" What do you
   say?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    end of life,
+    hospice,
+    palliative care,
+    prognosis,
+    therapeutic communication,
+    goals of care,
+    death,
+    onc,
+    difficult conversation,
+  ]
 model: >-
   I'd put down whatever I was holding and pull up a chair. Then I'd say, "That's a big question. What's making
   you ask tonight?" and wait. He might be feeling something new, like trouble breathing, that I need to assess
   and treat. Or he may have known for a while and wants someone who won't change the subject. I'd ask what his
   doctors have told him and what he thinks is happening. I wouldn't say he's going to be fine, and I'd admit I
   don't know how long he has. If he's been told the cancer can't be stopped, I can be honest about that.
-  "You're very sick, and I'm worried too. What frightens you most?" I'd stay as long as I could and ask if
-  there's someone he'd like me to call, or a chaplain. With his okay, I'd let the provider know he's ready for
-  a frank conversation, ask about palliative care, and put his words in my handoff so he doesn't have to work
-  up the nerve twice.
+  "You're very sick, and I can hear how worried you are. What frightens you most?" I'd stay as long as I could
+  and ask if there's someone he'd like me to call, or a chaplain. With his okay, I'd let the provider know
+  he's ready to talk about his goals, ask about palliative care, and put his words in my handoff so he doesn't
+  have to work up the nerve twice.
+models:
+  student: >-
+    I'd put down whatever I was holding and pull up a chair. Then I'd say, "That's a big question. What's
+    making you ask tonight?" and wait. He might be feeling something new, like trouble breathing, that his
+    nurse needs to know about right away. Or he may have known for a while and wants someone who won't change
+    the subject. I wouldn't say he's going to be fine, and it isn't my place as a student to tell him what to
+    expect. I'd say, "I don't know the answer, but I can see it's weighing on you. What frightens you most?"
+    Then I'd listen, and ask if there's someone he'd like with him, family or a chaplain. I'd tell him his
+    question deserves a real answer and that I'm going to bring in his nurse. I'd give her his exact words, so
+    she can involve his doctor and he doesn't have to work up the nerve twice.
 sharper: >-
   I'd sit down and ask, "What's your body telling you?" and then let it be quiet. If he says he thinks he is,
   and that fits what he's been told, I'd say, "I'm worried about that too." I'd admit I don't know when. Then
@@ -72,40 +94,37 @@ rubric:
     label: Stays and listens
     weight: 0.35
     ten:
-      - Sit down or stay with the patient
-      - Ask an open question about what he is thinking or feeling
+      - point: Sit down or stay with the patient
+        ask: What do you do before you say anything?
+      - point: Ask an open question about what the patient is thinking or feeling
+        ask: What do you ask in return?
     zero: Changes the subject or leaves
   - id: honesty
     label: Is gently honest
     weight: 0.3
     ten:
-      - Be honest about what you know and do not know
-      - Acknowledge his fear or worry in words
+      - point: Give a truthful reply, even if it is that you do not know
+        ask: How do you answer honestly?
+      - point: Respond to the patient's fear or worry
+        ask: What do you say about how they feel?
     zero: Offers only stock phrases or guesses at a timeline
     fails:
       - Promising a dying patient that he will get better
   - id: next
-    label: Follows through for your role
+    label: Follows through
     weight: 0.35
-    byTrack:
+    ten:
+      - point: Pass the question on to someone who can discuss the outlook
+        ask: Who needs to hear that they asked?
+      - point: Offer further comfort, such as easing symptoms, calling family or a chaplain
+        ask: What else can you offer tonight?
+    zero: Tells no one and offers nothing more
+    adds:
       student:
         ten:
-          - Tell the nurse what the patient asked
-          - Leave questions about prognosis to the nurse and provider
-        zero: Tells no one about the question
-      newGrad:
-        ten:
-          - Check for symptoms such as pain or breathlessness
-          - Ask the provider to talk with him about his outlook
-        zero: Lets the question end with the shift
-      residency:
-        ten:
-          - Take his question to your preceptor or the provider
-          - Seek coaching or practice in end-of-life conversations
-        zero: Avoids these conversations and seeks no help with them
+          - point: Bring in the patient's nurse
+            ask: Who do you get as a student?
       experienced:
         ten:
-          - Find out what matters most to him in the time left
-          - Arrange a family or goals-of-care meeting
-          - Help newer nurses learn these conversations
-        zero: Refers the whole conversation to someone else
+          - point: Move toward a talk about the patient's goals, such as with palliative care
+            ask: What conversation should come next?

@@ -3,16 +3,30 @@ prompt: >-
   explain it?
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [chemo, patient education, side effects, teach-back, cancer treatment, infusion, onc, plain language]
 model: >-
-  Before explaining anything, I'd ask what she's heard and what scares her most, since she may be picturing
-  what a relative went through thirty years ago. I'd have read up on her regimen first, because they're all
-  different. Then I'd keep it simple. "This medicine attacks cells that grow fast. Cancer cells do, and so do
-  some healthy ones in your mouth, your stomach, your hair and your blood. That's where side effects come
-  from." I'd cover the few she's most likely to have and what we do about each, like the nausea medicine she
-  gets beforehand. I'd spend the most time on fever. Her infection-fighting cells will drop, so a temperature
-  of 100.4 or higher, or shaking chills, means calling us right away, day or night. I'd have her tell that
-  back to me, and send it home in writing with the number. Anything I wasn't sure of, I'd check with the
-  pharmacist, and questions about her odds I'd take to her oncologist.
+  Before explaining anything, I'd tell her it's normal to be scared and ask what she's heard and what scares
+  her most, since she may be picturing what a relative went through thirty years ago. I'd have read up on her
+  regimen first, because they're all different. Then I'd keep it simple. "This medicine attacks cells that
+  grow fast. Cancer cells do, and so do some healthy ones in your mouth, your stomach, your hair and your
+  blood. That's where side effects come from." I'd cover the few she's most likely to have and what we do
+  about each, like the nausea medicine she gets beforehand. I'd spend the most time on fever. Her
+  infection-fighting cells will drop, so a temperature of 100.4 or higher, or shaking chills, means calling us
+  right away, day or night. I'd have her tell that back to me, and send it home in writing with the number.
+  Anything I wasn't sure of, I'd check with the pharmacist, and questions about her odds I'd take to her
+  oncologist.
+models:
+  student: >-
+    I'd sit down, tell her it makes sense to be scared, and ask what she's heard and what worries her most.
+    She may be picturing what a relative went through thirty years ago. I'd be honest that I'm a student, and
+    that her oncology nurse is the one to teach her, because every regimen is different. So we'd write her
+    questions down, and I'd bring the nurse in before anything started. I'd stay for the teaching, and
+    afterward I could go back over it in simple words. Chemo attacks fast-growing cells, and some healthy ones
+    get caught too, which is why people can feel tired or sick to their stomach. There's good medicine for the
+    nausea. I'd especially repeat the nurse's warning that she'll catch infections more easily, so a fever
+    means calling right away. Then I'd ask her to tell it back to me, and let the nurse know about anything
+    that's still unclear.
 sharper: >-
   I'd ask what worries her most and answer that first. Then I'd say, "Chemo goes after fast-growing cells, and
   some healthy ones get caught too," and I'd draw it on a calendar, after checking her regimen with the
@@ -73,46 +87,44 @@ makeover:
     tonight.
 rubric:
   - id: plain
-    label: Explains it at her level
-    weight: 0.35
+    label: Starts with her
+    weight: 0.3
     ten:
-      - Ask what she already knows or fears most
-      - Explain how chemotherapy works in everyday words
-      - Pair a likely side effect with what can be done about it
+      - point: Ask what she already knows or fears most
+        ask: What do you find out before you explain?
+      - point: Respond to her fear, such as by sitting down or saying it is normal
+        ask: How do you help her feel less frightened?
     zero: Lectures in jargon or only hands over a packet
     fails:
       - Promising that the treatment will cure her
+  - id: role
+    label: Explains it plainly
+    weight: 0.35
+    ten:
+      - point: Put what chemotherapy does, or a likely side effect, in everyday words
+        ask: How would you put it simply?
+    zero: Gives no clear picture of what to expect
+    adds:
+      student:
+        ten:
+          - point: Bring in the oncology nurse to do the teaching
+            ask: Who should teach her about her drugs?
+      licensed:
+        ten:
+          - point: Tell her what can be done about side effects, such as nausea medicine
+            ask: What help can she count on?
+      experienced:
+        ten:
+          - point: Fit the teaching to her particular regimen
+            ask: How does her own regimen shape what you say?
   - id: safety
     label: Sends her home safe
     weight: 0.35
     ten:
-      - Teach her to call right away for a fever
-      - Have her repeat the key points back
+      - point: See that she knows to report warning signs, such as a fever
+        ask: What must she call about right away?
+      - point: Help it stick, such as with teach-back or something in writing
+        ask: How will she remember it?
     zero: Never says when to call for help
     fails:
       - Telling her to treat a fever at home and wait
-  - id: role
-    label: Teaches within your role
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Bring her questions to the oncology nurse
-          - Reinforce only what the nurse has already taught
-        zero: Does the chemotherapy teaching alone
-      newGrad:
-        ten:
-          - Review her specific regimen before teaching
-          - Take what you cannot answer to the pharmacist or oncologist
-        zero: Guesses at answers
-      residency:
-        ten:
-          - Plan to complete chemotherapy training
-          - Use a preceptor's feedback to improve your teaching
-        zero: Expects to teach it alone with no training
-      experienced:
-        ten:
-          - Tailor the teaching to a specific drug and the patient's life
-          - Arrange follow-up after the first treatment
-          - Improve how other nurses teach new patients
-        zero: Gives every patient the same talk

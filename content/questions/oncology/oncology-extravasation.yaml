@@ -2,16 +2,28 @@ prompt: >-
   During a vesicant chemotherapy infusion, your patient says that the IV site is burning, and you see slight
   swelling. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords: [extravasation, infiltration, chemo, IV complication, antidote, infusion, hazardous drugs, onc]
 model: >-
   I stop the infusion immediately. Burning and swelling with a vesicant is an extravasation until proven
   otherwise, and that drug can destroy tissue. I don't flush, since that would push more in, and I don't pull
   the catheter yet. Wearing chemo protective gear, I'd disconnect the tubing and try to draw back whatever I
-  can through it. I'd call for my charge nurse or another chemo-trained nurse and the extravasation kit, and
-  notify the provider and pharmacy. The antidote, and whether it's a warm or cold compress, depend on the
-  drug, so I'd follow the protocol and the orders for that, and for when the catheter comes out. I'd elevate
-  the arm, outline and measure the area, and photograph it per policy. I'd tell the patient what's happened
-  and that she was right to speak up. Then I'd document it, file a safety report, and teach her to call about
-  blistering or worsening pain, with a recheck scheduled.
+  can through it. I'd send a colleague for the extravasation kit and the charge nurse, and notify the provider
+  and pharmacy. The antidote, and whether it's a warm or cold compress, depend on the drug, so I'd follow the
+  protocol and the orders for that, and for when the catheter comes out. I'd elevate the arm, outline and
+  measure the area, and photograph it per policy. I'd tell the patient what's happened and that she was right
+  to speak up. Then I'd document it, file a safety report, and teach her to call about blistering or worsening
+  pain, with a recheck scheduled.
+models:
+  student: >-
+    Burning and swelling with a vesicant means the drug may be leaking into her tissue, and it can do serious
+    damage. The infusion has to be stopped immediately, so I'd press the call button and call out for the
+    nearest nurse without leaving the bedside. I'd say, "Her chemo site is burning and swollen, and it just
+    started." As a student I don't handle chemotherapy or the line. I'd ask the patient to keep her arm still,
+    and tell her she was right to speak up and that help's coming. I know the line mustn't be flushed, and
+    that the catheter stays in at first so the nurse can draw back what she can. She'll notify the provider
+    and follow the protocol for that drug, which decides the antidote and whether the compress is warm or
+    cold. I could fetch the extravasation kit, and give her the time it began for when she marks and documents
+    the site.
 sharper: >-
   Pump off, no flush, and the catheter stays in while I glove and gown and aspirate what I can. I'd get a
   chemo-trained nurse and the kit, call the provider and pharmacy, and follow that drug's protocol for the
@@ -74,46 +86,50 @@ makeover:
 rubric:
   - id: stop
     label: Limits the damage
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Get the infusion stopped immediately
-      - Leave the catheter in at first so the drug can be drawn back
+      - point: Recognize that the drug may be leaking into the tissue
+        ask: What do you think is happening?
+      - point: Get the infusion stopped immediately
+        ask: What has to happen first?
     zero: Treats it as an ordinary IV problem
     fails:
       - Flushing the line after a suspected leak
       - Letting the vesicant keep running despite burning and swelling
+    adds:
+      licensed:
+        ten:
+          - point: Leave the catheter in at first to draw back the drug
+            ask: What do you do with the catheter?
   - id: treat
     label: Treats and tracks the site
     weight: 0.3
     ten:
-      - Say that treatment follows the protocol for that specific drug
-      - Make sure the site is marked, measured or photographed
+      - point: Say that treatment follows the extravasation protocol, such as an antidote or compress
+        ask: How is the site treated?
+      - point: See that the site is tracked, such as by marking, photographing or documenting it
+        ask: How will anyone know if it spreads?
     zero: Guesses at a treatment and records nothing
-  - id: role
-    label: Responds for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Call the nurse to the patient immediately
-          - Leave handling the chemotherapy line to the nurse
-        zero: Finishes another task before telling the nurse
-        fails:
-          - Removing or restarting a chemotherapy line on your own
-      newGrad:
-        ten:
-          - Get the charge nurse or a chemotherapy-trained nurse
-          - Notify the provider promptly
-          - Teach the patient which changes at the site to report
-        zero: Manages it alone without notifying the provider
-      residency:
-        ten:
-          - Call your preceptor and the provider at once
-          - Plan to complete training or drills before giving vesicants
-        zero: Would manage vesicants without training or help
+    adds:
       experienced:
         ten:
-          - Coordinate any antidote with the provider and pharmacy
-          - Arrange follow-up checks of the site
-          - Review the cause to prevent another leak on the unit
-        zero: Handles the moment with no follow-up or review
+          - point: Plan for later tissue damage, such as with rechecks or a surgical consult
+            ask: What follow-up do you set up?
+  - id: role
+    label: Gets help and informs the patient
+    weight: 0.3
+    ten:
+      - point: Tell the patient what is happening or what to watch for
+        ask: What do you say to the patient?
+    zero: Handles it alone and tells no one
+    adds:
+      student:
+        ten:
+          - point: Call the nurse to the patient immediately
+            ask: Who do you call, and how fast?
+        fails:
+          - Removing or restarting a chemotherapy line on your own
+      licensed:
+        ten:
+          - point: Notify the provider promptly
+            ask: Who do you notify?

@@ -2,6 +2,8 @@ prompt: >-
   Your hospice patient is grimacing and breathing hard. His daughter doesn't want him to have the ordered
   morphine, because she's afraid it will kill him. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [end of life, palliative care, comfort care, opioids, pain management, air hunger, family refusal, dying]
 model: >-
   I'd assess him first, and if he can tell me what he wants, that decides it. If he can't, I'd go by his face,
   his breathing and his documented wishes, and confirm who decides for him. I'd check for something fixable,
@@ -12,6 +14,16 @@ model: >-
   He may be sleepier." I'd offer to give it and stay, so we can watch his face together, and I'd reassess. If
   she still said no, I'd call the hospice provider and my supervisor right then, because he can't be left like
   that, and I'd never slip it in behind her back.
+models:
+  student: >-
+    He's in distress, so I'd call his nurse right away and tell her about the grimacing, how hard he's
+    breathing and what his daughter said. The medication is the nurse's to give and to explain. While she's
+    coming, I'd raise the head of the bed and turn on a fan. Then I'd turn to the daughter and say, "I can see
+    how much you want to protect him. What have you heard about morphine?" Often someone she loved died soon
+    after a dose. I'd listen without arguing, and ask her to tell the nurse the same thing. I'd expect the
+    nurse to explain that morphine eases pain and the feeling of not getting air, and that given as ordered it
+    isn't expected to shorten his life. If she still said no, the nurse would bring in the hospice provider.
+    I'd stay with them, keep watching his face and breathing, and report whether he's easing.
 sharper: >-
   I'd assess him, ask what he wants if he can say, and sit him up with a fan going. Then I'd ask her what
   she's afraid of, and listen for the part that's hard to say, which is often, "If I agree and he dies
@@ -76,42 +88,46 @@ rubric:
     label: Keeps the patient at the center
     weight: 0.3
     ten:
-      - Assess his pain and breathing
-      - Act to ease his distress now, such as by repositioning him
+      - point: Assess or report his signs of pain and hard breathing
+        ask: What do you notice about him?
+      - point: Ease his distress in another way too, such as repositioning or staying to recheck him
+        ask: What else can you do for his comfort?
     zero: Talks only about the daughter and forgets the patient
     fails:
       - Walking away and leaving him to suffer
       - Deceiving the daughter about the morphine or giving more than is ordered
-  - id: fear
-    label: Meets the daughter's fear
-    weight: 0.35
-    ten:
-      - Ask the daughter what she is afraid of
-      - Explain that morphine as ordered eases pain and breathlessness
-      - Explain that the illness is what is causing his death
-    zero: Dismisses her or only says that it was ordered
-  - id: role
-    label: Follows through for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Get the nurse right away
-          - Leave medication decisions to the nurse
-        zero: Advises the family on the medication alone
-      newGrad:
-        ten:
-          - Call the hospice provider promptly if she still objects
-          - Reassess his comfort after the dose
-        zero: Charts a refusal and moves on
-      residency:
-        ten:
-          - Bring in your preceptor or the provider without delay
-          - Seek coaching on explaining comfort medications to families
-        zero: Struggles alone while the patient waits
+    adds:
       experienced:
         ten:
-          - Base the decision on the patient's own wishes
-          - Work out an ongoing comfort plan that the family can follow
-          - Bring in the social worker or chaplain for the family
-        zero: Settles one dose and leaves no plan
+          - point: Bring the decision back to the patient's own wishes or goals
+            ask: What would he want?
+  - id: fear
+    label: Meets the daughter's fear
+    weight: 0.4
+    ten:
+      - point: Ask about or acknowledge the daughter's fear
+        ask: What do you say to her first?
+      - point: See that she hears that morphine eases pain and breathlessness
+        ask: What does she need to know about the morphine?
+    zero: Dismisses her or only says that it was ordered
+    adds:
+      licensed:
+        ten:
+          - point: Explain that morphine as ordered is not expected to hasten his death
+            ask: How do you answer her fear that it will kill him?
+  - id: role
+    label: Follows through
+    weight: 0.3
+    ten:
+      - point: Keep the daughter involved, such as by staying with her or agreeing on a plan
+        ask: How do you keep her with you?
+    zero: Accepts the refusal and does nothing more
+    adds:
+      student:
+        ten:
+          - point: Get the nurse right away
+            ask: Who do you call?
+      licensed:
+        ten:
+          - point: Bring in the hospice provider or team if she is still worried
+            ask: What if she still says no?

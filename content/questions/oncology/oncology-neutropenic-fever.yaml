@@ -2,16 +2,40 @@ prompt: >-
   Your patient had chemotherapy ten days ago and her neutrophil count is very low. Her temperature is now 101,
   but she says she feels fine. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    neutropenia,
+    febrile neutropenia,
+    neutropenic fever,
+    sepsis,
+    ANC,
+    chemo,
+    blood cultures,
+    oncologic emergency,
+    infection,
+    onc,
+  ]
 model: >-
   I treat it as an emergency, however good she looks. With so few neutrophils, fever may be the only sign of
   infection she can produce, and she could be septic in a couple of hours. I'd get full vitals, check her
   mental status, and look quickly for a source at her central line, mouth, lungs and skin. I'd tell my charge
   nurse and call the provider right away with her temperature, her count and her allergies. I'd expect orders
-  for blood cultures, from the line and a vein per policy, a lactate and broad-spectrum antibiotics. Cultures
-  go first, but the antibiotic needs to be running within the hour, so I wouldn't hold it for a urine sample
-  or an X-ray. I wouldn't just give acetaminophen and recheck, and nothing goes rectally. I'd explain to her
-  why we're hurrying, then repeat her vitals often. If her pressure dropped or she got confused, I'd call a
-  rapid response.
+  for blood cultures, from the line and a vein per policy, a lactate and broad-spectrum antibiotics. I'd ask a
+  colleague to gather the supplies and alert pharmacy while I'm on the phone. Cultures go first, but the
+  antibiotic needs to be running within the hour, so I wouldn't hold it for a urine sample or an X-ray. I
+  wouldn't just give acetaminophen and recheck, and nothing goes rectally. I'd explain to her why we're
+  hurrying, then repeat her vitals often. If her pressure dropped or she got confused, I'd call a rapid
+  response.
+models:
+  student: >-
+    I'd treat it as an emergency, however good she looks. With so few neutrophils, fever may be the only sign
+    of infection she can produce, and she could be septic in a couple of hours. I'd call her nurse right away,
+    from the bedside, and say, "Her temperature's 101, and her neutrophils are very low." While the nurse was
+    coming, I'd get the rest of her vital signs and notice whether she has chills or seems confused. I
+    wouldn't wait to recheck it later. I'd expect the nurse to assess her and call the provider, and then
+    blood cultures, with antibiotics running within the hour. I could help by fetching supplies, being strict
+    about hand hygiene and repeating her vitals as often as the nurse wants. I'd tell the patient why we're
+    hurrying, and I'd speak up at once if her pressure dropped or she got drowsy.
 sharper: >-
   I write down the time of that temperature, because she needs antibiotics within sixty minutes of it. She has
   almost nothing to fight with, so feeling fine doesn't reassure me. In the first ten minutes I get full
@@ -72,43 +96,47 @@ rubric:
     label: Sees the emergency
     weight: 0.35
     ten:
-      - Treat the fever as an emergency even though she feels fine
-      - Take a full set of vital signs
+      - point: Treat the fever as an emergency even though she feels fine
+        ask: How serious is this, and why?
+      - point: Check her further, such as with full vital signs
+        ask: What do you check right away?
     zero: Treats it as an ordinary fever
     fails:
       - Giving a fever reducer and waiting without telling anyone
+    adds:
+      licensed:
+        ten:
+          - point: Look for a source of infection, such as her line, mouth or lungs
+            ask: Where might the infection be?
   - id: treatment
     label: Knows what must happen fast
     weight: 0.3
     ten:
-      - Expect blood cultures before the first antibiotic dose
-      - Aim for antibiotics to start within one hour
+      - point: Expect blood cultures to be drawn
+        ask: What tests do you expect?
+      - point: Expect antibiotics to start urgently, such as within the hour
+        ask: What treatment does she need, and how soon?
     zero: Mentions neither cultures nor antibiotics
     fails:
       - Refusing to start ordered antibiotics until the culture results are back
-  - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse about the temperature immediately
-          - Help with tasks in your scope, such as repeat vitals or supplies
-        zero: Records the temperature and moves on
-      newGrad:
-        ten:
-          - Call the provider right away
-          - Look for a source such as her line, mouth or lungs
-          - Call a rapid response if she shows signs of shock
-        zero: Saves it for rounds
-      residency:
-        ten:
-          - Call the provider right away with your preceptor's support
-          - Name a part of the fever protocol you want to practice
-        zero: Waits for the preceptor to notice
+    adds:
       experienced:
         ten:
-          - Start the unit's neutropenic fever protocol yourself
-          - Delegate tasks so that nothing delays the antibiotic
-          - Give the provider a recommendation based on your own findings
-        zero: Waits to be told each step
+          - point: Head off delays, such as by starting the protocol, delegating or alerting pharmacy
+            ask: How do you keep the antibiotic from being late?
+  - id: escalation
+    label: Escalates and keeps watch
+    weight: 0.35
+    ten:
+      - point: Keep watching her for signs of sepsis or getting worse
+        ask: What do you watch for afterward?
+    zero: Charts it and waits
+    adds:
+      student:
+        ten:
+          - point: Tell the nurse about the temperature immediately
+            ask: Who do you tell, and when?
+      licensed:
+        ten:
+          - point: Call the provider right away
+            ask: Who do you call, and when?

@@ -1,5 +1,18 @@
 prompt: Why oncology or hospice, and how will you keep going when patients you've grown close to die?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    why oncology,
+    cancer nursing,
+    palliative care,
+    why this specialty,
+    motivation,
+    grief,
+    compassion fatigue,
+    burnout,
+    self-care,
+    onc,
+  ]
 model: >-
   I like knowing my patients. In my preceptorship I looked after a man with leukemia for most of a month, long
   enough to know he hid his nausea when his kids visited. One morning he didn't want the sports page, and that
@@ -7,8 +20,28 @@ model: >-
   is my best skill, and I love that oncology runs on it. He died a few weeks after I finished, and it hit me
   harder than I expected. I called my preceptor, went to the unit's remembrance and signed the card for his
   wife. So I know I'll grieve, and I know that talking and an afternoon in my garden help. If I noticed I was
-  dreading work or going numb, I'd use the counseling program. Starting out, I'd ask plenty of questions and
-  earn my chemotherapy competency once my basics are solid.
+  dreading work or going numb, I'd use the counseling program. Knowing I made some of his days easier is what
+  makes me want to come back.
+models:
+  student: >-
+    I like knowing my patients. On my medical rotation I was assigned the same man with leukemia four weeks
+    running, long enough to know he hid his nausea when his kids visited. One morning he didn't want the
+    sports page, so I took his temperature and got his nurse, and she caught an infection early. Noticing
+    small changes is my best skill, and I love that oncology runs on it. He died a few weeks after I finished,
+    and it hit me harder than I expected. I talked with my instructor, went to the unit's remembrance and
+    signed the card for his wife. So I know I'll grieve, and I know that talking and an afternoon in my garden
+    help. If I noticed I was dreading work or going numb, I'd use the counseling program. Knowing I made some
+    of his days easier is what makes me want to come back.
+  experienced: >-
+    I like knowing my patients. In six years of med-surg, the cancer patients are the ones I've asked for. I
+    looked after one man with leukemia for most of a month, long enough to know he hid his nausea when his
+    kids visited. One morning he didn't want the sports page, and that was my first clue he was getting
+    septic. I assessed him, called the provider, and had antibiotics running within the hour. Noticing small
+    changes is my best skill, and I love that oncology runs on it. He died that spring, and it hit me harder
+    than I expected. I talked with a colleague, went to the unit's remembrance and signed the card for his
+    wife. So I know I'll grieve, and I know that talking and an afternoon in my garden help. If I noticed I
+    was dreading work or going numb, I'd use the counseling program. Knowing he got three more months with
+    those kids is what keeps me coming back.
 sharper: >-
   I chose it because of a man with leukemia I cared for through my preceptorship. I knew him well enough that
   when he skipped the sports page, I took his temperature and got my preceptor, and it was early sepsis. I
@@ -69,41 +102,36 @@ rubric:
     label: Has a grounded reason
     weight: 0.35
     ten:
-      - Describe a specific experience that drew you to cancer or hospice care
-      - Name a part of the nursing work itself that appeals to you
+      - point: Describe a specific experience that drew you to cancer or hospice care
+        ask: What first drew you to it?
+      - point: Name a part of the nursing work itself that appeals to you
+        ask: What do you like about the work?
     zero: Offers only a general wish to make a difference
   - id: grief
     label: Has a way to carry loss
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Admit that patient deaths affect you
-      - Name a person or service you turn to for support
-      - Name a habit that helps you recover
+      - point: Acknowledge that patient deaths affect you
+        ask: How does a loss affect you?
+      - point: Name a person or service you turn to for support
+        ask: Who do you talk to?
+      - point: Name a habit or ritual that helps you recover
+        ask: What restores you?
     zero: Claims to be unaffected or has no way to cope
     fails:
       - Planning to skip dying patients' care to spare your own feelings
       - Relying on alcohol or drugs to get through shifts
   - id: fit
-    label: Fits your stage
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Say what you hope to learn from oncology or hospice nurses
-          - Name the basic care you can offer within a student's role
-        zero: Names nothing to learn or to offer
-      newGrad:
-        ten:
-          - Name a skill from your training that these patients need
-          - Show that you will ask for help while you learn the specialty
-        zero: Expects compassion alone to be enough
-      residency:
-        ten:
-          - Name an oncology or hospice skill to learn in the residency
-          - Say how you would use the cohort, mentors or debriefs
-        zero: Gives no reason for wanting a residency
+    label: Fits the work
+    weight: 0.25
+    ten:
+      - point: Show a strength that suits these patients, such as listening or noticing changes
+        ask: What do you bring to these patients?
+      - point: Say what makes the work worthwhile even when a patient dies
+        ask: What makes it worth the grief?
+    zero: Shows nothing that would keep you in this work
+    adds:
       experienced:
         ten:
-          - Give a result you achieved for seriously ill or dying patients
-          - Say how you support coworkers after a death
-        zero: Shows no results and no care for the team
+          - point: Draw on your own nursing practice with seriously ill or dying patients
+            ask: What have your years as a nurse shown you?
