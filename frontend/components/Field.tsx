@@ -7,11 +7,23 @@ import { Text } from './Text';
 
 interface InputProps extends Pick<
   TextInputProps,
-  'value' | 'defaultValue' | 'onChangeText' | 'placeholder' | 'multiline' | 'autoCorrect' | 'returnKeyType'
+  | 'value'
+  | 'defaultValue'
+  | 'onChangeText'
+  | 'placeholder'
+  | 'multiline'
+  | 'autoCorrect'
+  | 'returnKeyType'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'selection'
+  | 'onSelectionChange'
+  | 'onSubmitEditing'
 > {
   label: string;
   invalid?: boolean;
   readOnly?: boolean;
+  /** Size a multiline field with `height` and `flexGrow`: inside a ScrollView, a phone ignores `flexBasis`. */
   style?: ViewStyle;
 }
 

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import {
   FlatList,
   type FlatListProps,
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewProps,
   StyleSheet,
   View,
   type ViewStyle,
@@ -22,10 +23,16 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function TopBar({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
+interface TopBarProps {
+  title?: string;
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+export function TopBar({ title, onBack = goBack, children }: TopBarProps): ReactElement {
   return (
     <Line gap="xs" style={styles.topBar}>
-      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       {title && (
         <Heading level={1} face="section" maxFontSizeMultiplier={1.3} style={styles.fill}>
           {title}
@@ -97,15 +104,25 @@ function Frame({ header, footer, inTab, children }: Props): ReactElement {
   );
 }
 
+interface ScreenProps extends Props, Pick<ScrollViewProps, 'onScroll'> {
+  gap?: keyof typeof space;
+  scrollRef?: RefObject<ScrollView | null>;
+}
+
 export function Screen({
   children,
   gap = 'section',
+  scrollRef,
+  onScroll,
   ...frame
-}: Props & { gap?: keyof typeof space }): ReactElement {
+}: ScreenProps): ReactElement {
   const content = useContentStyle(gap, frame.inTab);
   return (
     <Frame {...frame}>
       <ScrollView
+        ref={scrollRef}
+        onScroll={onScroll}
+        scrollEventThrottle={100}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -120,12 +137,13 @@ export function Screen({
 /** A screen that is one long list, of which only the part in view is rendered. */
 export function ListScreen<Item>({
   header,
+  footer,
   inTab,
   ...list
-}: Pick<Props, 'header' | 'inTab'> & FlatListProps<Item>): ReactElement {
+}: Omit<Props, 'children'> & FlatListProps<Item>): ReactElement {
   const content = useContentStyle('row', inTab);
   return (
-    <Frame header={header} inTab={inTab}>
+    <Frame header={header} footer={footer} inTab={inTab}>
       <FlatList
         initialNumToRender={7}
         maxToRenderPerBatch={5}

@@ -3,7 +3,7 @@ import { monthOf } from '@nursing/shared/calendar';
 import { countReview, markSpent, reviewsLeft } from '@nursing/shared/quota';
 import type { Attempt } from '@nursing/shared/records';
 import { type AnswerFault, checkAnswer } from '@nursing/shared/review';
-import { findBlanks } from '@nursing/shared/text';
+import { countWords, findBlanks } from '@nursing/shared/text';
 import { requestReview, type ReviewResult } from '@/api/reviews';
 import { today } from '@/device/clock';
 import { isOnline } from '@/device/network';
@@ -11,8 +11,11 @@ import { attempts, updateAttempt } from './attempts';
 import { creditDaily } from './daily';
 import { currentEntitlement, currentReceipt, installId, updateEntitlement } from './entitlement';
 
+/** She is asked before a review is spent on fewer words than this. */
+export const BRIEF_WORDS = 30;
+
 /** Why nothing was sent. */
-export type Hold = AnswerFault | 'quota' | 'receipt' | 'offline' | 'blanks' | 'duplicate';
+export type Hold = AnswerFault | 'quota' | 'receipt' | 'offline' | 'blanks' | 'brief' | 'duplicate';
 export type Outcome = 'graded' | 'failed' | 'quota';
 export type Submission = { hold: Hold } | { outcome: Promise<Outcome> };
 
@@ -28,6 +31,13 @@ function holdFor(attempt: Attempt): Hold | null {
   // A failed attempt may have been counted with its reply lost, so only the server can refuse its retry.
   if (attempt.status !== 'failed' && reviewsLeft(entitlement, monthOf(today())) <= 0) return 'quota';
   return entitlement.isPro && currentReceipt() === null ? 'receipt' : null;
+}
+
+/** What she is asked to confirm before a review is spent. A retry has been confirmed already. */
+function doubtAbout({ status, text }: Attempt): Hold | null {
+  if (status !== 'draft') return null;
+  if (findBlanks(text).length > 0) return 'blanks';
+  return countWords(text) < BRIEF_WORDS ? 'brief' : null;
 }
 
 async function settle(
@@ -71,18 +81,12 @@ async function review(attempt: Attempt): Promise<Outcome> {
 }
 
 /** The one way to a review: privacy, length, quota and connection are checked in that order, then it is sent. */
-export async function submitAttempt(
-  id: string,
-  { allowBlanks }: { allowBlanks: boolean },
-): Promise<Submission> {
+export async function submitAttempt(id: string, { confirmed }: { confirmed: boolean }): Promise<Submission> {
   const online = await isOnline();
   // Nothing is awaited from here until the attempt is marked, so a double tap sends once.
   const attempt = attempts.all()[id];
   if (!attempt) return { hold: 'too_short' };
   if (isSent(attempt)) return { hold: 'duplicate' };
-  const hold = holdFor(attempt) ?? (online ? null : 'offline');
-  if (hold) return { hold };
-  if (!allowBlanks && attempt.status === 'draft' && findBlanks(attempt.text).length > 0)
-    return { hold: 'blanks' };
-  return { outcome: review(attempt) };
+  const hold = holdFor(attempt) ?? (online ? null : 'offline') ?? (confirmed ? null : doubtAbout(attempt));
+  return hold ? { hold } : { outcome: review(attempt) };
 }

@@ -5,7 +5,7 @@ const FORMAT_VERSION = 2;
 export type Migration = (kind: string, data: unknown) => unknown;
 
 const ADDED_IN_FORMAT_2: Record<string, object> = {
-  attempt: { dailyDate: null },
+  attempt: { rewriteOf: null },
   mock: { secondsSpent: [] },
 };
 

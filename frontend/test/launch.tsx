@@ -10,7 +10,8 @@ import bank from '@/assets/question-bank.json';
 import { queryClient } from '@/queries/client';
 import { dismissToast } from '@/queries/toast';
 
-export const ANSWER = 'I stayed with the patient, took a set of vital signs and called the charge nurse.';
+export const ANSWER =
+  'I stayed with the patient, took a set of vital signs and called the charge nurse. She came at once, we turned the oxygen up together, and I charted what I had seen.';
 export const post = jest.spyOn(client(), 'post');
 
 export const inZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);

@@ -20,11 +20,11 @@ export function newAttempt(
     worked: [],
     improve: [],
     rewrite: null,
+    rewriteOf: null,
     safetyConcern: null,
     selfRating: null,
     flagged: false,
     source,
-    dailyDate: null,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };

@@ -31,12 +31,15 @@ const isFailure = oneOf([
 ]);
 export type Failure = Infer<typeof isFailure>;
 
-const scored = { criterionId: text, score: number };
-const point = { text, verdict: oneOf(VERDICTS) };
-const quoted = { evidence: orNull(text) };
+const evidence = orNull(text);
+const scored = {
+  criterionId: text,
+  score: number,
+  /** The coach's verdicts, or her own ticks. Records of format 1 have none. */
+  points: optional(listOf(shape({ text, verdict: oneOf(VERDICTS), evidence }))),
+};
 
-/** `points` holds her ticks. A rating of format 1 has only the score. */
-const isSelfRated = shape({ ...scored, points: optional(listOf(shape(point))) });
+const isSelfRated = shape(scored);
 export type SelfRated = Infer<typeof isSelfRated>;
 
 export const isAttempt = shape({
@@ -49,18 +52,16 @@ export const isAttempt = shape({
   status: oneOf(['draft', 'submitted', 'graded', 'failed']),
   failure: orNull(isFailure),
   score: orNull(number),
-  criterionScores: listOf(
-    shape({ ...scored, ...quoted, points: optional(listOf(shape({ ...point, ...quoted }))) }),
-  ),
+  criterionScores: listOf(shape({ ...scored, evidence })),
   worked: texts,
   improve: texts,
   rewrite: orNull(text),
+  /** The graded attempt whose rewrite began this one. */
+  rewriteOf: orNull(text),
   safetyConcern: orNull(text),
   selfRating: orNull(listOf(isSelfRated)),
   flagged: flag,
   source: oneOf(['practice', 'daily', 'mock']),
-  /** The day whose question it was first sent for. */
-  dailyDate: orNull(text),
   createdAt: time,
   /** When it was last edited, sent or rated. */
   updatedAt: time,
@@ -102,6 +103,8 @@ export const isMockSession = shape({
   attemptIds: texts,
   /** By position. A question without an entry has had no time yet. */
   secondsSpent: listOf(number),
+  /** Set while the timer runs for the question at `position`. */
+  runningSince: optional(time),
   position: number,
   timed: flag,
   startedAt: time,
@@ -115,6 +118,8 @@ export const isDailyState = shape({
   /** "YYYY-MM-DD" on the device's calendar. */
   date: time,
   questionId: text,
+  /** An answer was sent in time, so the day stays open until it is completed. */
+  answerSent: optional(flag),
   completed: flag,
   streak: number,
 });

@@ -12,8 +12,8 @@ export function useSubmit(
 ): { submit: () => Promise<void>; notice: ReactElement | null } {
   const [hold, setHold] = useState<Hold | null>(null);
 
-  async function send(allowBlanks: boolean): Promise<void> {
-    const submission = await submitAttempt(attemptId, { allowBlanks });
+  async function send(confirmed: boolean): Promise<void> {
+    const submission = await submitAttempt(attemptId, { confirmed });
     if ('hold' in submission) {
       setHold(submission.hold);
       if (submission.hold === 'quota') openPaywall('quota');
