@@ -28,20 +28,20 @@ models:
     In clinical I had a woman with a kidney infection who'd been sharp and chatty at breakfast. Around eleven,
     while I was helping her wash, she asked me twice what day it was. That wasn't her, so I took her vital
     signs. Her pulse had gone from the eighties to 116, and her pressure was down twenty points. I stayed with
-    her and called her nurse to the bedside. I said, "She's newly confused, and her numbers have changed,"
-    and gave her both sets. The nurse assessed her and called a rapid response. I repeated vitals when she
-    asked, kept the patient calm, and let my instructor know. It was early sepsis, and the team started
-    treatment within the hour. I heard the next week that she'd gone home. I learned that I don't have to know
-    what's wrong before I speak up.
+    her and called her nurse to the bedside. I said, "She's newly confused, and her numbers have changed," and
+    gave her both sets. The nurse assessed her and called a rapid response. I repeated vitals when she asked,
+    kept the patient calm, and let my instructor know. It was early sepsis, and the team started treatment
+    within the hour. I heard the next week that she'd gone home. I learned that I don't have to know what's
+    wrong before I speak up.
   experienced: >-
-    Last spring I had a man two days out from a knee replacement who told me he just felt uneasy. His numbers
-    were all technically acceptable, but his heart rate had crept up twenty points since morning, and he was
-    pausing for breath between sentences. I did a focused assessment. His lungs were clear, his saturation had
-    slipped to 90, and one calf was tender. Clear lungs with a new oxygen need made me think of a pulmonary
-    embolism. I sat him up, started oxygen per protocol and called a rapid response, and I asked a colleague to
-    cover my other patients. I gave the provider the trend, told her what I suspected, and had a good IV in
-    before she ordered the scan. It showed clots in both lungs. He was on a blood thinner within the hour and
-    went home five days later. It's why I look at trends, and why I take an uneasy patient seriously.
+    Last spring I had a man two days out from a knee replacement who told me he just felt uneasy. Nothing had
+    set off an alarm, but his heart rate had crept up twenty points since morning, and he was pausing for
+    breath between sentences. I did a focused assessment. His lungs were clear, his saturation had slipped to
+    90, and one calf was tender. Clear lungs with a new oxygen need made me think of a pulmonary embolism. I
+    sat him up, started oxygen per protocol and called a rapid response, and I asked a colleague to cover my
+    other patients. I gave the provider the trend, told her what I suspected, and had a good IV in before she
+    ordered the scan. It showed clots in both lungs. He was on a blood thinner within the hour and went home
+    five days later. It's why I look at trends, and why I take an uneasy patient seriously.
 sharper: >-
   At eight, my practicum patient was doing the crossword in pen, with a pulse of 82 and a pressure of 128 over
   70. At eleven she asked me twice what day it was, so I rechecked. Her pulse was 116, her pressure was 104
@@ -70,15 +70,15 @@ versions:
   newGrad: >-
     During my capstone, a man was snoring after surgery, and his wife was glad he was resting. I counted his
     breathing for a full minute and got eight. He opened his eyes when I shook him, then drifted off
-    mid-sentence. I called my preceptor from the bedside, sat him up and kept telling him to breathe. We stopped
-    his pain pump, put on oxygen and called a rapid response, and she gave naloxone under the protocol. He woke
-    up, and his pain plan was changed. I now check how easily a sleeping patient wakes.
+    mid-sentence. I called my preceptor from the bedside, sat him up and kept telling him to breathe. We
+    stopped his pain pump, put on oxygen and called a rapid response, and she gave naloxone under the
+    protocol. He woke up, and his pain plan was changed. I now check how easily a sleeping patient wakes.
   residency: >-
     On my postpartum rotation, a new mother said she felt lightheaded, and I saw that she'd soaked a pad I had
     changed twenty minutes earlier. Her pulse was 118. I pressed the emergency button and told the nurse those
-    three things. She found the uterus soft, began massaging it and called the hemorrhage team, while I weighed
-    pads and repeated vitals. The bleeding stopped with medication, and she didn't need surgery. I'd almost put
-    the dizziness down to a long labor, so now I always look before I explain something away.
+    three things. She found the uterus soft, began massaging it and called the hemorrhage team, while I
+    weighed pads and repeated vitals. The bleeding stopped with medication, and she didn't need surgery. I'd
+    almost put the dizziness down to a long labor, so now I always look before I explain something away.
   experienced: >-
     A woman with COPD had been anxious and on her call light all evening, and then she went quiet. Her
     saturation read 98, but she was hard to wake, and I found her oxygen had been turned up during a walk and
@@ -87,8 +87,8 @@ versions:
     She was talking by morning and avoided intubation. I always go and look when a busy light stops ringing.
 makeover:
   weak: >-
-    I had a patient once who just didn't look right, and I had a bad feeling about his breathing. I let someone
-    know and they took care of it. It turned out to be fluid. You always have to trust your gut.
+    I had a patient once who just didn't look right, and I had a bad feeling about his breathing. I let
+    someone know and they took care of it. It turned out to be fluid. You always have to trust your gut.
   improved: >-
     In clinical, a man with heart failure who'd been lying flat that morning asked me for a third pillow. I
     noticed he could only say a few words at a time. I checked his vitals, and his saturation had dropped from

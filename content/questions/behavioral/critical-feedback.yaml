@@ -6,11 +6,12 @@ model: >-
   Halfway through my practicum, my preceptor told me, "You collect good data, and then you hand it to me and
   wait." That hurt, because I'd thought I was doing well. I could feel myself wanting to argue, so I thanked
   her and asked for an example. She reminded me that I'd reported a low blood pressure that morning without
-  noticing the patient had two medications due that would lower it further. She was right. From then on,
-  whenever I brought her a finding, I made myself add what I thought it meant and what I wanted to do.
-  Anything urgent I still told her immediately. I was wrong a fair amount at first, but she could finally see
-  my reasoning and correct it. Two weeks later I asked her whether she saw a difference. She said I'd started
-  sounding like a nurse, and clinical judgment was the most improved score on my final evaluation.
+  noticing the patient had two medications due that would lower it further. She was right, and that patient
+  could have been hurt. From then on, whenever I brought her a finding, I made myself add what I thought it
+  meant and what I wanted to do. Anything urgent I still told her immediately. I was wrong a fair amount at
+  first, but she could finally see my reasoning and correct it. Two weeks later I asked her whether she saw a
+  difference. She said I'd started sounding like a nurse, and clinical judgment was the most improved score on
+  my final evaluation.
 models:
   student: >-
     Halfway through my first med-surg rotation, my instructor told me, "You write down good numbers, and then

@@ -125,7 +125,7 @@ rubric:
     ten:
       - point: Bring in someone who could help, such as an interpreter, nurse, dietitian or chaplain
         ask: Who else did you involve?
-      - point: Say what the experience showed you about caring for people
+      - point: Say what you took from the experience
         ask: What did you take from it?
     zero: Keeps it to one moment and takes nothing from it
     adds:

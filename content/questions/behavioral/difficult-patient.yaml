@@ -124,6 +124,6 @@ rubric:
     ten:
       - point: Say how the patient's behavior or care changed afterward
         ask: How did things go after that?
-      - point: Say what the experience shows about handling hard behavior
+      - point: Say what you took from the experience
         ask: What did you take from it?
     zero: Talks about difficult patients in general with no result

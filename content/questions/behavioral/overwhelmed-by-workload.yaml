@@ -32,7 +32,7 @@ models:
     fell, and he made it to his test on time. Since that day I plan my morning by the hour, and I speak up
     while I'm only slightly behind.
   experienced: >-
-    One day last winter we were a nurse short, I had six patients, and everything landed at once. One was back
+    One day last winter on my surgical unit, I had five patients and everything landed at once. One was back
     from surgery, one had insulin due with his tray in front of him, one had a ride waiting for discharge, and
     another needed the bathroom. I sorted them by who could be harmed by waiting. That was the post-op
     patient, because nobody had assessed her yet. I told my charge nurse, "I'm going to the post-op. Can you
@@ -119,8 +119,8 @@ rubric:
     adds:
       experienced:
         ten:
-          - point: Delegate a suitable task to a specific team member
-            ask: What did you delegate, and to whom?
+          - point: Draw the example from a shift that you worked as the nurse
+            ask: Which of your own shifts shows this best?
   - id: afterward
     label: Comes out with a method
     weight: 0.3

@@ -22,14 +22,14 @@ models:
     instructor and went for some long walks. I learned that there's still a lot of care to give when nothing
     can be cured, and I'm glad I was there.
   experienced: >-
-    One who stays with me is a man with heart failure I'd cared for over many admissions. He'd chosen comfort
-    care, and on my third night with him I saw mottling and pauses in his breathing. I judged that he had
-    hours, so I called his wife in and got his orders adjusted before the air hunger got ahead of us. She was
-    frightened by the sound, so I explained that it was an expected change and that his face looked relaxed. I
-    lowered the rail so she could hold him. After he died, I gave her all the time she wanted and called the
-    chaplain. Then I asked a colleague to watch my patients for five minutes, and I cried. I was sad for
-    several days. I talked it over with a nurse who'd known him too, and went for some long walks. I've
-    learned that letting myself feel it is what keeps me able to do this well.
+    The one who stays with me is a man who was due to go home the next morning. We'd been talking about his
+    tomatoes at midnight, and at three he arrested. I started compressions, and we worked for forty minutes
+    without getting him back. Before his wife arrived, I cleared away the clutter, washed his face and put a
+    clean blanket over him. I sat beside her while the physician explained, told her what she'd see, and gave
+    her all the time she wanted. She asked about his last evening, and I could tell her it had been a happy
+    one. Then a colleague covered my patients for five minutes, and I cried. For days I went back over what I
+    might have missed. Our debrief helped, and so did long walks and talking with a nurse who'd been there.
+    I've learned that letting myself feel it is what keeps me able to do this well.
 sharper: >-
   The first patient I lost was on comfort care, and I'd had him three shifts. When his breathing changed, my
   preceptor and I treated his air hunger as ordered, and I explained to his wife what she was seeing. She was
@@ -88,7 +88,7 @@ rubric:
     label: Cares for patient and family
     weight: 0.35
     ten:
-      - point: Describe one particular patient who died or was dying
+      - point: Describe one particular patient's death, or the closest you have come to one
         ask: Who was the patient, and what happened?
       - point: Describe something you did for the patient's care, comfort or dignity
         ask: What did you do for the patient?

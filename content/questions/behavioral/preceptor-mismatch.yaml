@@ -103,6 +103,6 @@ rubric:
     ten:
       - point: Ask for a specific change that would help you learn
         ask: What did you ask for?
-      - point: Say what you took from it for working with future teachers
+      - point: Say what you took from it, such as how you would approach your next preceptor
         ask: What would you do with your next preceptor?
     zero: Leaves it to others to notice and fix

@@ -38,9 +38,9 @@ models:
     anaphylaxis could cost her airway. So I stopped the infusion, stayed with her and hit the staff assist
     button. I checked her breathing and got a set of vitals. I was thinking ahead to epinephrine, so I sent
     the first nurse who came for the emergency kit and had the aide call rapid response. By then there were
-    hives on her chest and a faint wheeze. I gave it under our protocol, and the patient recovered under close
-    monitoring. We added the allergy to her record. Even if it had turned out to be nothing, I'd be
-    comfortable with that decision.
+    hives on her chest and a faint wheeze. I gave the epinephrine under our protocol, and the patient
+    recovered under close monitoring. We added the allergy to her record. Even if it had turned out to be
+    nothing, I'd be comfortable with that decision.
 sharper: >-
   Five minutes into a new antibiotic, my practicum patient said her lips felt funny. She had no known
   allergies, no rash yet, and my preceptor wasn't in the room. I stopped the infusion, called for help and

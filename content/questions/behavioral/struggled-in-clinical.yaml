@@ -92,6 +92,6 @@ rubric:
     ten:
       - point: Give evidence that you can do it now
         ask: How do you know you improved?
-      - point: Say what the struggle taught you about how you learn
+      - point: Say what you took from the struggle
         ask: What will you do next time something is hard?
     zero: Says it just got easier with time

@@ -11,14 +11,14 @@ keywords:
     learning barriers,
   ]
 model: >-
-  My hardest student was a truck driver going home on insulin for the first time. He'd been given the booklet
+  In my practicum I had a truck driver going home on insulin for the first time. He'd been given the booklet
   twice and kept saying he had it, but when I handed him a practice pen, he didn't know which end to open. I
   asked what he'd taken from the teaching so far. He said he'd stopped listening at the word insulin, because
   he thought it meant losing his job. So we started there, and I asked the diabetes educator to come talk with
   him about the rules for drivers. He told me he learns with his hands, so I put the booklet away. We did
   three short sessions, one each on the meter, the pen and treating a low. With my preceptor watching, he gave
   his own injection at dinner. Then I asked what he'd do if he got shaky and sweaty, and he told me every
-  step. He went home the next day managing it himself.
+  step. He went home the next day managing his insulin himself.
 models:
   student: >-
     In clinical I had a man with heart failure who couldn't see why he had to weigh himself every day. His
@@ -37,7 +37,7 @@ models:
     him about the rules for drivers. He told me he learns with his hands, so I put the booklet away. We did
     three short sessions, one each on the meter, the pen and treating a low. He gave his own injection at
     dinner while I watched. Then I asked what he'd do if he got shaky and sweaty, and he told me every step. I
-    set up an outpatient class and a follow-up call, and he went home managing it himself.
+    set up an outpatient class and a follow-up call, and he went home managing his insulin himself.
 sharper: >-
   A truck driver in my preceptorship had been taught about his new insulin twice, and none of it had stuck.
   When I asked why, he said he was too worried about his job to listen, so I brought in the diabetes educator

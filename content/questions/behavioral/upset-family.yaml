@@ -38,9 +38,9 @@ models:
     nobody's told you why. I'm sorry. I'd be upset too." I checked on her mother, who was stable but miserable
     and glad to have her daughter involved. I said I didn't know the new time, and that I'd be back in fifteen
     minutes either way. I called the procedure area myself, and it turned out the case had been moved to the
-    next day. I got a diet order from the provider and asked for the first slot in the morning, and I was back
-    in ten minutes with the news and a tray on its way. The daughter apologized for yelling. She'd mostly been
-    scared that her mother had been forgotten.
+    next day. I got a diet order from the provider and asked for the first slot in the morning, so she
+    wouldn't be bumped again. I was back in ten minutes with the news and a tray on its way. The daughter
+    apologized for yelling. She'd mostly been scared that her mother had been forgotten.
 sharper: >-
   A daughter once shouted at me that we'd starved her mother all day for a procedure that never came. I took
   her somewhere quieter and listened to all of it. Then I told her, "You're right. We should have checked on

@@ -8,11 +8,12 @@ model: >-
   I'd ask him what's going on, because there's usually a reason and sometimes I can fix it. He might have a
   child to pick up, or be scared of the bill. I'd ask if he's having pain now, notice whether he's thinking
   clearly, and get the provider over before he's out the door. I'd be straight with him that one normal test
-  doesn't rule out a heart attack, and that he could die if we miss it. I'd offer to ask about drawing the
-  test before he goes. The provider needs to confirm he understands and can make the decision. If he can and
-  he still wants to go, that's his right, and I wouldn't make him feel bad about it. I'd take out his IV, give
-  him written instructions and follow-up, and tell him to call 911 for any chest pain or trouble breathing.
-  I'd say he's welcome back any time. Then I'd chart what we explained and what he said.
+  doesn't rule out a heart attack, and that he could die if we miss it. As a compromise, I'd offer to make a
+  call for him, or ask whether the second test can be drawn yet. The provider needs to confirm he understands
+  and can make the decision. If he can and he still wants to go, that's his right, and I wouldn't make him
+  feel bad about it. I'd take out his IV, give him written instructions and follow-up, and tell him to call
+  911 for any chest pain or trouble breathing. I'd say he's welcome back any time. Then I'd chart what we
+  explained and what he said.
 models:
   student: >-
     I'd ask him what's going on, because there's usually a reason and sometimes it can be fixed. He might have

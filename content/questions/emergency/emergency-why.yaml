@@ -21,14 +21,14 @@ models:
     seen. Years of bartending made me quick to earn a stranger's trust. I'd bring that to vitals, transport
     and keeping people informed, while I learn how nurses tell who's really sick.
   experienced: >-
-    I like meeting someone before there's a diagnosis. I've been a telemetry nurse for five years, and for the
+    I like meeting someone before there's a diagnosis. I've been a surgical nurse for four years, and for the
     last one I've floated to the emergency department whenever I could. One night a man came in because he
     felt a little off, and while I was hooking him up I noticed he kept dropping his phone from his left hand.
-    I did a quick neuro check and called a stroke alert, and he was in the scanner ten minutes later. That was
-    one hour out of a year, though. An ordinary day is belly pain, falls, someone in a mental health crisis,
-    and admitted patients waiting all day for a bed upstairs. I like those patients too, and I like that we
-    take whoever comes. I keep up by stopping every half hour to ask myself who's sickest and who I haven't
-    seen. I'd bring strong rhythm skills, and I know what the floor needs to hear in report.
+    I did a quick neuro check and called a stroke alert, and he was in the scanner ten minutes later. Hours
+    like that are rare, though. An ordinary day is belly pain, falls, someone in a mental health crisis, and
+    admitted patients waiting all day for a bed upstairs. I like those patients too, and I like that we take
+    whoever comes. I keep up by stopping every half hour to ask myself who's sickest and who I haven't seen.
+    I'd bring quick assessment and good IV skills, and I know what the floor needs to hear in report.
 sharper: >-
   I'll tell you about my least exciting practicum shift, because it's the one that decided me. We had two
   admitted patients boarding in the hall, a man sleeping off alcohol, and a woman with a toothache who had no

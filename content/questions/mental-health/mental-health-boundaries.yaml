@@ -111,16 +111,18 @@ rubric:
     label: Keeps the team together
     weight: 0.3
     ten:
-      - point: Pass the request on to the care team, such as her nurse or in handoff
-        ask: Who do you tell afterward?
       - point: Say why the boundary matters, such as consistency, fairness or her safety
         ask: Why hold the line?
     zero: Keeps the exchange to yourself
     adds:
       student:
         ten:
-          - point: Take it to her nurse or your instructor
-            ask: Who guides you on this as a student?
+          - point: Tell her nurse or your instructor what she asked
+            ask: Who do you tell afterward?
+      licensed:
+        ten:
+          - point: Share the request with the care team, such as in handoff or the chart
+            ask: Who do you tell afterward?
       experienced:
         ten:
           - point: Work toward one consistent response from all staff

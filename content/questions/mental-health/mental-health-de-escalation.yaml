@@ -20,7 +20,7 @@ model: >-
   Before I approached, I'd ask one coworker to stay in sight and another to move the other patients along. I'd
   stand a couple of arm's lengths away, a little to the side, with my hands visible and neither of us cut off
   from the door. Only one of us should talk. I'd keep my voice low and say, "You look really angry. What
-  happened?" and then listen. It may be as simple as waiting two hours to call his daughter. I'd acknowledge
+  happened?" and then listen. He may have been waiting two hours to make a phone call. I'd acknowledge
   whatever it is, and offer choices I can deliver, like walking with me, using the quiet room, or a medication
   if he has one ordered and wants it. I'd also be thinking about pain, withdrawal or a drug side effect. If he
   kept building or made a threat, I'd back away and call the charge nurse and the response team. Once he'd
@@ -97,7 +97,7 @@ rubric:
     ten:
       - point: Keep a safe distance or a clear way out
         ask: Where do you stand?
-      - point: Get him and the other patients apart
+      - point: Move the other patients away or lead this one somewhere quieter
         ask: What about the other people in the room?
     zero: Crowds or corners the patient
     fails:
@@ -107,12 +107,12 @@ rubric:
     label: Talks the patient down
     weight: 0.35
     ten:
-      - point: Say that you would speak to him calmly
+      - point: Use a calm voice with the patient
         ask: How do you use your voice?
-      - point: Ask about or acknowledge what is upsetting him
-        ask: What are your first words to him?
-      - point: See that he is offered options, such as a quiet space or a walk
-        ask: What choices can he be given?
+      - point: Ask about or acknowledge what is upsetting the patient
+        ask: What are your first words?
+      - point: See that the patient is offered options, such as a walk or ordered medication
+        ask: What choices can the patient be given?
     zero: Argues, recites rules or orders the patient to calm down
   - id: team
     label: Uses the team
@@ -120,7 +120,7 @@ rubric:
     ten:
       - point: Alert other staff so that you have backup
         ask: Who knows what is happening?
-      - point: Say what happens if he keeps escalating, such as calling the response team
+      - point: Say what happens if the patient keeps escalating, such as calling the response team
         ask: What if talking does not work?
     zero: Handles it alone with no backup
     adds:

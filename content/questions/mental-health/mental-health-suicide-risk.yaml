@@ -124,7 +124,7 @@ rubric:
     label: Escalates at once
     weight: 0.3
     ten:
-      - point: Alert the nurse in charge of her care or the provider right away
+      - point: Alert the right person immediately, such as her nurse, the charge nurse or the provider
         ask: Who do you tell, and when?
       - point: Pass on what she said and did, in your report or the chart
         ask: What exactly do you report or record?

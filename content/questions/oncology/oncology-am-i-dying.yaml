@@ -114,16 +114,18 @@ rubric:
     label: Follows through
     weight: 0.35
     ten:
-      - point: Pass the question on to someone who can discuss the outlook
-        ask: Who needs to hear that they asked?
       - point: Offer further comfort, such as easing symptoms, calling family or a chaplain
         ask: What else can you offer tonight?
     zero: Tells no one and offers nothing more
     adds:
       student:
         ten:
-          - point: Bring in the patient's nurse
-            ask: Who do you get as a student?
+          - point: Tell the nurse what the patient asked
+            ask: Who needs to hear that they asked?
+      licensed:
+        ten:
+          - point: Pass the question on to the provider or care team
+            ask: Who needs to hear that they asked?
       experienced:
         ten:
           - point: Move toward a talk about the patient's goals, such as with palliative care

@@ -6,7 +6,7 @@ sample: true
 keywords:
   [chemo, patient education, side effects, teach-back, cancer treatment, infusion, onc, plain language]
 model: >-
-  Before explaining anything, I'd tell her it's normal to be scared and ask what she's heard and what scares
+  Before explaining anything, I'd tell her it's normal to be scared and ask what she's heard and what worries
   her most, since she may be picturing what a relative went through thirty years ago. I'd have read up on her
   regimen first, because they're all different. Then I'd keep it simple. "This medicine attacks cells that
   grow fast. Cancer cells do, and so do some healthy ones in your mouth, your stomach, your hair and your

@@ -95,7 +95,7 @@ rubric:
     zero: Treats it as an ordinary IV problem
     fails:
       - Flushing the line after a suspected leak
-      - Letting the vesicant keep running despite burning and swelling
+      - Deciding that the infusion can continue despite burning and swelling
     adds:
       licensed:
         ten:

@@ -16,10 +16,10 @@ keywords:
   ]
 model: >-
   I'd put the supplies out of sight, crouch down and talk to her stuffed animal for a minute. Since we have a
-  little time, I'd use the numbing cream that's ordered and call child life. While it works, I'd take her dad
-  aside, ask what's helped before, and suggest we don't promise it won't hurt, because she needs to be able to
-  believe him. Just before we start, I'd tell her that a tiny straw will give her body a drink, and she may
-  feel a quick pinch. She can't choose whether, but she can choose bubbles or a video. We'd go to the
+  little time, I'd use the numbing cream that's ordered and call child life. While the cream works, I'd take
+  her dad aside, ask what's helped before, and suggest we don't promise it won't hurt, because she needs to be
+  able to believe him. Just before we start, I'd tell her that a tiny straw will give her body a drink, and
+  she may feel a quick pinch. She can't choose whether, but she can choose bubbles or a video. We'd go to the
   treatment room so her bed stays safe, and she'd sit on his lap in a hug, with a helper steadying her arm. I
   want one poke, so I'd draw any labs with it, and if I didn't see a good vein I'd get our best person first.
   Afterward I'd tell her exactly what she did well.
@@ -27,12 +27,12 @@ models:
   student: >-
     The nurse would start the IV, and my job would be helping this little girl through it. I'd crouch down and
     talk to her stuffed animal for a minute. Since we have a little time, I'd ask the nurse about numbing
-    cream and child life. While it works, we'd take her dad aside, ask what's helped before, and suggest we
-    don't promise it won't hurt, because she needs to be able to believe him. Just before we start, I'd tell
-    her that a tiny straw will give her body a drink, and she may feel a quick pinch. She can't choose
-    whether, but she can choose bubbles or a video. We'd go to the treatment room so her bed stays safe, and
-    she'd sit on his lap in a hug, and I'd keep her busy while the nurse works. Afterward I'd tell her exactly
-    what she did well.
+    cream and child life. While the cream works, we'd take her dad aside, ask what's helped before, and
+    suggest we don't promise it won't hurt, because she needs to be able to believe him. Just before we start,
+    I'd tell her that a tiny straw will give her body a drink, and she may feel a quick pinch. She can't
+    choose whether, but she can choose bubbles or a video. We'd go to the treatment room so her bed stays
+    safe, and she'd sit on his lap in a hug. I'd keep her busy while the nurse works. Afterward I'd tell her
+    exactly what she did well.
 sharper: >-
   I'd get down to her level, put on the ordered numbing cream and let her play with a tourniquet while it
   works. Her dad's saying it won't hurt because he's scared too, so I'd give him a job and a line. "You're the
