@@ -1,6 +1,7 @@
 prompt: >-
   Nursing school is demanding. How will you balance this job with your classes and clinicals?
 tracks: [student]
+keywords: [time management, work-life balance, schedule, availability, part-time, studying, extern, juggling]
 model: >-
   I've worked through all of nursing school, so I know my limit, and it's one twelve-hour shift a week during
   the semester. On breaks I can do three. At the start of each term I put every exam, clinical and paper on
@@ -69,44 +70,32 @@ makeover:
 rubric:
   - id: limit
     label: Commits to realistic hours
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say how many hours or shifts you can work
-      - Point to a time you managed both work and school
-    zero: Promises any hours with no sense of a limit
+      - point: Say what you can realistically work, such as which days or how many shifts
+        ask: Which days, or how many shifts, can you really work?
+      - point: Mention a job or other commitment you have already managed alongside school
+        ask: What have you already juggled with school?
+    zero: Promises any hours at all, with nothing to back it up
     fails:
       - Skipping required clinicals for work and lying about it
   - id: system
     label: Has a system
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Describe how you schedule your study time
-      - Name a limit you set to protect your rest or grades
-    zero: Says only that you will figure it out
+      - point: Describe how you plan your time, such as a calendar or study blocks
+        ask: How do you keep track of classes, study and shifts?
+      - point: Name a limit or priority that protects your rest or grades
+        ask: Where do you draw the line to protect sleep and grades?
+    zero: Says it will all work out somehow
     fails:
       - Planning to care for patients with no sleep between shifts
   - id: reliability
-    label: Stays reliable at your level
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Give the manager your school dates ahead of time
-          - Say how you would arrange cover if a conflict came up
-        zero: Expects to cancel shifts when school gets busy
-      newGrad:
-        ten:
-          - Put safe practice and orientation ahead of extra coursework
-          - Tell your manager early if the load gets too heavy
-        zero: Piles school on top of orientation with no plan
-      residency:
-        ten:
-          - Set aside time for residency classes and assignments
-          - Review your workload with the residency coordinator
-        zero: Treats residency coursework as optional
-      experienced:
-        ten:
-          - Show you kept up nursing and leadership duties while studying
-          - Describe what you delegated to protect patient care
-          - Say how you helped colleagues who were also in school
-        zero: Speaks only of your own class schedule
+    label: Stays reliable
+    weight: 0.3
+    ten:
+      - point: Tell the manager about exams or schedule conflicts ahead of time
+        ask: When would your manager hear about an exam or a clash?
+      - point: Show that you keep the shifts you commit to
+        ask: What shows that they can count on you to turn up?
+    zero: Expects to call out whenever school gets busy

@@ -1,6 +1,7 @@
 prompt: >-
   What certifications do you hold, and which ones do you plan to earn?
 tracks: [newGrad, residency, experienced]
+keywords: [BLS, ACLS, PALS, CCRN, credentials, certified, CPR card, professional development]
 model: >-
   I have my RN license and a current BLS card, which is good for another eighteen months. I also completed the
   stroke scale training on my own this summer, because your posting said the unit takes stroke patients. It's
@@ -11,6 +12,16 @@ model: >-
   care certification, since it matches the patients on this floor. That one requires bedside hours I haven't
   worked yet, so I'm aiming for the end of my second year. I keep my renewal dates in my phone with a
   three-month warning.
+models:
+  experienced: >-
+    I hold BLS and ACLS, both renewed last spring, and I've been certified in medical-surgical nursing for
+    three years. I also keep my stroke scale training up to date. Studying for the med-surg exam changed my
+    practice more than I'd expected. Soon after it, I had a man on a diuretic who was getting weak and having
+    extra beats, and I asked for a magnesium level along with the potassium. Both were low, and he was treated
+    that morning. The one I want next is the progressive care certification, because your patients have the
+    drips and rhythm problems it covers, and I'd like the same depth with them that I have with surgical
+    patients. I'd spend my first year here building the hours and working through the review course, then sit
+    for the exam the following spring. I track my continuing education as I go, so nothing has ever lapsed.
 sharper: >-
   Today I hold BLS and a stroke scale certificate, both current, along with my license. The stroke training
   was my own idea after a practicum shift when all I could tell a provider was that my patient seemed weaker.
@@ -70,42 +81,33 @@ makeover:
 rubric:
   - id: current
     label: Is exact about what you hold
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name the certifications you hold now
-      - Say whether they are current
-    zero: Is vague or unsure about your own credentials
+      - point: Name the certifications you hold now
+        ask: Which certifications do you have today?
+      - point: Show that they are current, such as by saying so or giving a date
+        ask: Are they up to date?
+    zero: Is vague about which certifications are held
     fails:
       - Passing off an expired or unearned certification as current
   - id: purpose
     label: Links training to patients
-    weight: 0.3
+    weight: 0.25
     ten:
-      - Say how a course or certification improved your practice
-      - Say why your next certification suits this specialty
-    zero: Lists initials with no link to patient care
-  - id: plan
-    label: Has a plan for your level
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Name a course open to students that you will take
-          - Recognize that nursing certifications come after licensure
-        zero: Has no next step or plans one that students cannot take
-      newGrad:
-        ten:
-          - Say when you will complete the training this unit requires
-          - Plan specialty certification for after you have the practice hours
-        zero: Waits to be told or sets an impossible date
-      residency:
-        ten:
-          - Fit your next course into the residency's schedule
-          - Say how you will use coaching or practice to prepare
-        zero: Makes no link between credentials and the residency
+      - point: Say how a certification helps your practice or suits these patients
+        ask: How does that training help the patients on this unit?
+    zero: Treats certifications as letters to collect
+    adds:
       experienced:
         ten:
-          - Name a specialty certification you hold or have scheduled
-          - Describe a clinical decision that your advanced knowledge improved
-          - Say how you help colleagues learn or get certified
-        zero: Has only basic credentials and no specialty plan
+          - point: Tie a certification to your own nursing experience
+            ask: How does a certification connect to the work you have done?
+  - id: plan
+    label: Has a plan
+    weight: 0.4
+    ten:
+      - point: Name the certification or course you plan to earn next
+        ask: Which one do you want next?
+      - point: Say roughly when you plan to earn it
+        ask: When do you expect to have it?
+    zero: Has no next step in mind

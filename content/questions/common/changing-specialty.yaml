@@ -2,6 +2,8 @@ prompt: >-
   Your background is in a different specialty. Why make the change now, and how will you handle being a
   beginner again?
 tracks: [experienced]
+keywords:
+  [career change, switching specialties, transfer, transition, new specialty, transferable skills, novice]
 model: >-
   After seven years in med-surg, I've noticed that the shifts I like best are the ones where someone arrives
   undiagnosed or suddenly changes. To make sure it wasn't just restlessness, I shadowed in your emergency
@@ -74,44 +76,33 @@ makeover:
     beginner.
 rubric:
   - id: motive
-    label: Has tested the move
+    label: Has a real reason to move
     weight: 0.3
     ten:
-      - Say what draws you to the new specialty
-      - Describe how you explored it, such as shadowing or floating
-    zero: Only wants to get away from the old job
+      - point: Say what draws you to the new specialty
+        ask: What pulls you toward this specialty?
+      - point: Name an experience behind the decision, such as certain patients, floating or shadowing
+        ask: What have you seen or done that made you sure?
+    zero: Only wants to get away from the current job
   - id: gaps
     label: Is ready to be a beginner
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Name a specific skill you do not have yet
-      - Name a step you have taken to learn it
-      - Say you welcome supervision or correction
-    zero: Assumes your experience covers everything
+      - point: Acknowledge that you have things to learn in the new specialty
+        ask: What will be new to you?
+      - point: Name a concrete step to learn it, such as a course or self-study
+        ask: What are you doing, or planning, to get up to speed?
+      - point: Say you will ask questions or welcome correction
+        ask: How will you take being taught again?
+    zero: Assumes that past experience makes orientation unnecessary
     fails:
       - Taking on specialty care you are not trained for without telling anyone
   - id: transfer
     label: Brings what transfers
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Name a skill from work or clinicals that carries over
-          - Say you will check with the nurse on unfamiliar care
-        zero: Sees nothing useful in your past experience
-      newGrad:
-        ten:
-          - Give an example of safe judgment that carries over
-          - Say when you would call for help in the new setting
-        zero: Shows no safe habits to build on
-      residency:
-        ten:
-          - Describe feedback that helped you start over before
-          - Name a residency goal in the new specialty
-        zero: Has no learning goal for the change
-      experienced:
-        ten:
-          - Name a clinical strength from your nursing years that carries over
-          - Give a patient or unit outcome that proves it
-          - Mention leadership or teaching experience you bring
-        zero: Offers no more than a new graduate would
+    weight: 0.3
+    ten:
+      - point: Say what nursing you have done so far
+        ask: Where have you worked, and for how long?
+      - point: Name a skill from your nursing years that carries over
+        ask: Which of your skills will be useful from day one?
+    zero: Names nothing that carries over

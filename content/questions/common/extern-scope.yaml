@@ -2,6 +2,7 @@ prompt: >-
   As an extern, you won't be licensed. What can you do and not do in this role, and what would you say if a
   busy nurse asked you to give a medication for her?
 tracks: [student]
+keywords: [scope of practice, nurse extern, externship, unlicensed, UAP, delegation, passing meds, saying no]
 model: >-
   I'd be working under a registered nurse, doing the tasks she delegates and that I've been checked off on
   here. I'd expect that to include vital signs, bathing, walking patients, and intake and output. I can notice
@@ -73,43 +74,30 @@ rubric:
     label: Knows the role's limits
     weight: 0.35
     ten:
-      - Name basic care tasks an extern may do
-      - Say that assessments and medications stay with the licensed nurse
-      - Refer to the facility's policy or skills checklist
-    zero: Cannot say where the role ends
+      - point: Name tasks an extern may do, such as vital signs or bathing
+        ask: Which tasks would be yours?
+      - point: Name work that stays with the licensed nurse, such as assessments
+        ask: What belongs only to the nurse?
+    zero: Cannot tell an extern's work from a nurse's
     fails:
       - Presenting an unlicensed extern to patients as a nurse
   - id: refusal
     label: Declines and still helps
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Say clearly that the extern does not give the medication
-      - Offer other help so the nurse can give it
-    zero: Wavers or refuses with no offer of help
+      - point: Tell the nurse that you cannot give the medication
+        ask: What exactly would you say to her?
+      - point: Offer other help so the nurse can give it herself
+        ask: What could you take off her hands instead?
+    zero: Gives no clear answer to the nurse
     fails:
       - Breaking extern policy by giving the medication because the nurse is busy
   - id: supervision
-    label: Uses supervision for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say that you work under a registered nurse's supervision
-          - Go to the charge nurse or coordinator if pressured
-        zero: Decides alone what you are allowed to do
-      newGrad:
-        ten:
-          - Check what an extern is cleared for before delegating
-          - Get your preceptor for a skill you have not been trained in
-        zero: Delegates or accepts tasks without checking competence
-      residency:
-        ten:
-          - Keep to the skills you have been signed off on
-          - Ask your preceptor to observe you on new skills
-        zero: Treats a license as clearance for every skill
-      experienced:
-        ten:
-          - Say that the nurse stays accountable for delegated work
-          - Speak with the nurse who made the improper request
-          - Teach the team the limits of the extern role
-        zero: Only refuses personally and does nothing as a leader
+    label: Works under supervision
+    weight: 0.25
+    ten:
+      - point: Say that you work under a registered nurse's direction
+        ask: Who directs your work?
+      - point: Refer to what sets your limits, such as hospital policy or state rules
+        ask: Where do the limits of your role come from?
+    zero: Decides alone what an extern may do

@@ -1,6 +1,7 @@
 prompt: >-
   Which clinical rotation has been your favorite so far, and why?
 tracks: [student]
+keywords: [clinicals, clinical placement, best rotation, favourite, nursing school, practicum]
 model: >-
   Med-surg, which surprised me, because I'd expected to like maternity best. What I loved was seeing how much
   ordinary care changes someone's recovery. I had a woman two days out from bowel surgery who didn't want to
@@ -70,43 +71,32 @@ makeover:
 rubric:
   - id: choice
     label: Chooses and explains
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name one rotation
-      - Say what about the nursing work made it your favorite
-    zero: Will not choose or picks one because it was easy
+      - point: Name one rotation
+        ask: Which rotation did you like best?
+      - point: Say what about the nursing work made it your favorite
+        ask: What was it about the work that you loved?
+    zero: Likes everything equally, or gives no reason
     fails:
       - Mocking or demeaning a patient
   - id: moment
     label: Shows your part
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Describe something you did for a patient in that rotation
-          - Say how you worked with or reported to the nurse
-        zero: Describes only what you watched
-        fails:
-          - Dodging supervision on purpose to do a procedure or give a medication
-      newGrad:
-        ten:
-          - Describe a finding you noticed and interpreted
-          - Say how you escalated it to a preceptor or provider
-        zero: Shows no clinical thinking of your own
-      residency:
-        ten:
-          - Describe feedback you received in that rotation
-          - Say what you want to build on in residency
-        zero: Shows no response to coaching
-      experienced:
-        ten:
-          - Say how the rotation shaped your independent practice
-          - Describe an improvement or teaching you have led because of it
-        zero: Stays in the student story with nothing since
+    weight: 0.35
+    ten:
+      - point: Describe a specific patient or moment from that rotation
+        ask: Which patient or moment stays with you?
+      - point: Say what you did yourself for a patient
+        ask: What was your own part in the care?
+    zero: Gives no moment from the rotation
+    fails:
+      - Dodging supervision on purpose to do a procedure or give a medication
   - id: transfer
     label: Brings the lesson here
     weight: 0.3
     ten:
-      - State one lesson you took from the rotation
-      - Say how you would use it in this job
-    zero: Learned nothing that applies to this job
+      - point: Say what the rotation taught or showed you
+        ask: What did you take away from it?
+      - point: Connect it to this job or the nurse you want to become
+        ask: How does it connect to this job or your plans?
+    zero: Takes nothing from the rotation

@@ -1,6 +1,7 @@
 prompt: >-
   What are your learning goals for the residency year, and how will you know you've met them?
 tracks: [residency]
+keywords: [SMART goals, objectives, nurse residency, first year, milestones, measuring progress, growth]
 model: >-
   I have three, and they come from my capstone evaluation. My preceptor rated my assessments well but said I
   lost the thread when plans changed, and that my calls to providers ran long. So by three months, I want to
@@ -69,42 +70,30 @@ makeover:
 rubric:
   - id: goals
     label: Sets specific goals
-    weight: 0.3
-    ten:
-      - Name two or three specific skills to develop
-      - Say what showed you that you need them
-    zero: Wants only to learn everything or feel confident
-  - id: measure
-    label: Can tell when they are met
     weight: 0.35
     ten:
-      - Give a target time for a goal
-      - Name a sign of success that someone else could check
-    zero: Has no timeline and goes only by feeling
+      - point: Name a specific nursing skill you want to build
+        ask: Which skill do you most want to build?
+      - point: Name a second, different goal for the year
+        ask: What else do you want to be able to do?
+    zero: Only wants to learn as much as possible
+  - id: measure
+    label: Can tell when they are met
+    weight: 0.4
+    ten:
+      - point: Give a target time for a goal
+        ask: By when do you want to get there?
+      - point: Name a sign of success that someone else could observe
+        ask: What would someone see once you had met it?
+    zero: Has no way to tell whether a goal is met
     fails:
       - Marking yourself competent in skills you have not done
   - id: method
-    label: Pursues them at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Choose goals within a student's role
-          - Ask your nurse or instructor to check your progress
-        zero: Sets goals that need a license
-      newGrad:
-        ten:
-          - Include a goal about safe care or escalation
-          - Say how a preceptor or charge nurse will help you reach it
-        zero: Sets goals unrelated to safe practice
-      residency:
-        ten:
-          - Name a practice activity you will use, such as simulation or case review
-          - Review your goals regularly with a preceptor or educator
-        zero: Expects to reach the goals just by attending
-      experienced:
-        ten:
-          - Set a goal of managing complex patients independently
-          - Use peer review or outcome data to judge progress
-          - Include a goal to teach or lead others
-        zero: Sets only beginner goals
+    label: Keeps track along the way
+    weight: 0.25
+    ten:
+      - point: Use feedback from someone such as a preceptor or educator
+        ask: Who will tell you how you are doing?
+      - point: Name something you will do yourself, such as practicing or tracking progress
+        ask: What will you do yourself to stay on course?
+    zero: Leaves progress entirely to the program

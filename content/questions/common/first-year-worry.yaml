@@ -1,6 +1,7 @@
 prompt: >-
   What worries you most about your first year as a nurse?
 tracks: [newGrad]
+keywords: [fear, nervous, anxiety, new grad, biggest concern, challenge, imposter syndrome, confidence]
 model: >-
   Missing the early signs that a patient is getting worse. I'm less afraid of a code, because everyone comes
   running. It's the slow slide, while I'm busy with four other people, that worries me. In my practicum a
@@ -71,43 +72,31 @@ makeover:
 rubric:
   - id: worry
     label: Names a real worry
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name one specific worry about the work
-      - Explain where it comes from or why it matters for patients
-    zero: Claims to have no worries or lists fears without focus
+      - point: Name one specific worry about the work
+        ask: What worries you most?
+      - point: Explain where the worry comes from or why it matters for patients
+        ask: Why that one?
+    zero: Claims to have no worries
   - id: safeguard
     label: Turns it into action
     weight: 0.35
     ten:
-      - Describe a habit or practice that lowers the risk
-      - Give a reason you believe you can manage it
-    zero: Only hopes the worry will go away
+      - point: Describe a habit or practice that lowers the risk
+        ask: What do you do to keep it from happening?
+      - point: Draw on something from your own clinicals or work
+        ask: When have you met this in clinicals or at work?
+    zero: Names a fear with no plan for it
     fails:
       - Planning to hide a mistake if one happens
       - Planning to skip needed patient care because it scares you
   - id: support
-    label: Uses support at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say you would get the nurse right away
-          - Name a way you practice as a student
-        zero: Plans to cope alone
-      newGrad:
-        ten:
-          - Name who you would go to when the worry comes up
-          - Say you would act or ask promptly even when unsure
-        zero: Would wait or stay quiet to avoid looking new
-      residency:
-        ten:
-          - Describe advice or feedback that has already helped
-          - Make the worry a goal to work on in residency
-        zero: Does not use the program for help
-      experienced:
-        ten:
-          - Describe a risk you caught through your own judgment
-          - Ask a peer or educator to review your practice
-          - Say how you used the lesson to help other nurses
-        zero: Shows only a beginner's fears
+    label: Uses support
+    weight: 0.3
+    ten:
+      - point: Name who you would turn to, such as a preceptor or charge nurse
+        ask: Who would you go to?
+      - point: Say you would ask or speak up early when unsure
+        ask: What will you do in the moment when you are not sure?
+    zero: Plans to cope alone

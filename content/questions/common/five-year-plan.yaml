@@ -1,6 +1,8 @@
 prompt: >-
   Where do you see yourself in five years?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [career goals, 5 years, future plans, long-term goals, ambition, grad school, advancement, career path]
 model: >-
   In five years I'd like to be a certified med-surg nurse who precepts on this floor. The first year is about
   getting safe and steady: finishing orientation, handling a full assignment and knowing when to call for
@@ -11,6 +13,25 @@ model: >-
   I think I'd be good at it once I have enough to teach. I saw that your clinical ladder rewards those same
   steps, which is partly why I applied. You'd end up with someone who can help train your next group of new
   nurses.
+models:
+  student: >-
+    In five years I'd like to be a confident medical-surgical nurse, ideally right here. The near steps are
+    clear. I have two semesters left, then the NCLEX, and I'd like to spend that time working on this floor,
+    so the pace and the routines are familiar before I'm licensed. After that I'd apply to your residency and
+    give my first couple of years to getting safe and organized with a full assignment. By year five I hope to
+    be certified and starting to take students of my own. I'm drawn to med-surg because my rotation there had
+    a bit of everything, and I went home each week having understood something new. A nurse there also took
+    real time with me, and I'd like to pass that on. I know my interests could shift as I see more, but I want
+    to be at the bedside, and I'd like to grow up in one hospital.
+  experienced: >-
+    I see myself still at the bedside on this unit, as one of the people others come to about heart failure. I
+    have six years in telemetry behind me, and the part I've come to care about most is keeping those patients
+    from bouncing back to us. I've done enough discharges to know how often the plan falls apart in the first
+    week home. My first year here would go to learning your patients and earning the team's trust. In the
+    second, I'd sit for the heart failure certification. After that I'd like to precept and take charge, both
+    of which I do now, and join your readmissions group. I may start a master's part time toward the end of
+    the five years, but I'd want to use it here. Your clinical ladder lets a nurse advance without leaving
+    patients, and that's a large part of why I applied.
 sharper: >-
   I'd like to be the nurse on this floor people come get when a wound doesn't look right. Wounds are what I
   read about in school for fun. To get there, year one is just for becoming safe with a full assignment. In
@@ -72,43 +93,39 @@ makeover:
 rubric:
   - id: direction
     label: Has a direction
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name a nursing role or skill you want in five years
-      - Say why that goal interests you
-    zero: Has no goal in nursing
+      - point: Name the role or level of skill you want in five years
+        ask: What do you hope to be doing in five years?
+      - point: Say why that goal interests you
+        ask: Why does that appeal to you?
+    zero: Has no idea, or only hopes to be happy
     fails:
       - Promising to stay while admitting you secretly plan to quit
   - id: steps
     label: Sets realistic steps
-    weight: 0.4
-    byTrack:
+    weight: 0.35
+    ten:
+      - point: Say what you will focus on first
+        ask: What comes first?
+      - point: Name a later milestone, such as a certification, degree or new responsibility
+        ask: Which milestone comes after that?
+    zero: Names a goal with no path to it
+    adds:
       student:
         ten:
-          - Put finishing school and getting licensed in your plan
-          - Say how this job prepares you for the next step
-        zero: Skips over school and licensure
-      newGrad:
-        ten:
-          - Make safe basic practice your first-year goal
-          - Name a later step such as certification or precepting
-          - Give a rough time for that step
-        zero: Jumps to an advanced role with no steps between
-      residency:
-        ten:
-          - Name a goal for the residency year
-          - Name a step you will take after the residency ends
-        zero: Leaves the residency out of the plan
+          - point: Include finishing school or becoming a licensed nurse
+            ask: Where do graduation and your license fit in?
       experienced:
         ten:
-          - Build the plan on something you have already achieved as a nurse
-          - Name a leadership, teaching or expert role you will take on
-          - Say what result you want that role to deliver
-        zero: Offers only the goals of a beginner
+          - point: Build the plan on the nursing experience you already have
+            ask: How does it grow out of your work so far?
   - id: mutual
     label: Includes this employer
     weight: 0.3
     ten:
-      - Show how you could grow toward the goal here
-      - Say what the unit would gain
-    zero: Treats the job as a short stop on the way elsewhere
+      - point: Say how this job or employer fits your plan
+        ask: Where does this job fit in?
+      - point: Say how you hope to contribute, such as by supporting newer staff
+        ask: What would you give back as you grow?
+    zero: Describes a future with no place for this job

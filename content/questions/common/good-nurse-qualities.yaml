@@ -1,16 +1,28 @@
 prompt: >-
   In your opinion, what makes a good nurse?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [qualities, traits, characteristics, great nurse, compassion, nursing philosophy, most important skill]
 model: >-
   I think a good nurse pays attention and is honest about what she doesn't know. Attention matters because
   patients rarely announce that they're getting worse, and honesty matters because a confident guess can hurt
-  someone. My preceptor had both. She'd been a nurse for twenty years, and I watched her call the pharmacist
-  about a drug she hadn't given in a while, right in front of the patient. He told me later it made him trust
-  her more. I've tried to copy that. Near the end of my practicum, I couldn't find the pulse in a man's foot
-  after his bypass graft, though it had been charted all night. I wasn't sure whether the problem was his leg
-  or my fingers. I said exactly that to my preceptor and asked her to come now. She couldn't get it with the
-  Doppler either, and the surgeon reopened the graft that morning. I'm still working on the attention part,
-  because when I'm behind I tend to look at my task list more than at the person.
+  someone. The best nurse I've worked with had both. I watched her call the pharmacist about an unfamiliar
+  drug right in front of the patient, and he told me later it made him trust her more. I've tried to copy
+  that. One morning a man mentioned, almost as an apology, that his foot felt cold after his bypass graft. I
+  stopped and listened, and then I couldn't find the pulse, though it had been charted all night. I wasn't
+  sure whether the problem was his leg or my fingers, and I said exactly that to the charge nurse. She
+  couldn't get it with the Doppler either, so we called the surgeon, who reopened the graft that morning.
+  Knowledge and kindness both count, and to me they start with really looking at the person.
+models:
+  student: >-
+    To me, a good nurse listens closely and knows enough to understand what she's hearing. Patients often
+    mention the important thing in passing, and only to someone who seems to have time. I saw that with a
+    nurse I followed in my second rotation. A man joked that he'd slept in the recliner, and she sat down and
+    asked why. He couldn't breathe lying flat. She listened to his lungs and called the provider, and he was
+    treated for fluid overload before it became an emergency. I've been practicing that since. When I help
+    someone wash or eat, I ask one more question than I need to, and I bring what I hear to the nurse. Last
+    month that's how we learned that a woman was skipping her pills at home because of the cost. The knowledge
+    will take me years, but I can give people my attention now.
 sharper: >-
   I'd judge it by what a nurse does when she's unsure and nobody would find out. Skill and kindness both
   count, but patients depend on us most in that private moment when we could either check or guess. My
@@ -70,42 +82,30 @@ makeover:
 rubric:
   - id: view
     label: Takes a position
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Choose one or two qualities that matter most
-      - Explain why they matter to patients
+      - point: Name the qualities that you think matter most
+        ask: Which qualities matter most to you?
+      - point: Explain why a quality matters for patients
+        ask: What difference does it make to a patient?
     zero: Lists virtues with no reasons
     fails:
       - Saying a good nurse covers up mistakes or ignores a patient's refusal
+  - id: breadth
+    label: Sees both care and safety
+    weight: 0.25
+    ten:
+      - point: Include how a nurse treats people, such as listening, compassion or respect
+        ask: How does a good nurse treat people?
+      - point: Include what keeps patients safe, such as noticing changes, honesty or speaking up
+        ask: How does a good nurse keep people safe?
+    zero: Thinks being nice or being skilled is all it takes
   - id: practice
     label: Shows it in practice
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Describe a time you saw someone show that quality
-          - Say how it helped the patient
-        zero: Gives no example from clinicals, work or life
-      newGrad:
-        ten:
-          - Describe a time you showed that quality with a patient
-          - Say how it made the care safer or better
-        zero: Gives no example of your own care
-      residency:
-        ten:
-          - Describe how a preceptor or instructor shaped your view
-          - Say how you will build that quality during residency
-        zero: Shows no learning from other nurses
-      experienced:
-        ten:
-          - Describe a hard clinical call where you showed that quality
-          - Give the outcome for the patient
-          - Say how you teach it to other nurses
-        zero: Only admires the quality in others
-  - id: humility
-    label: Measures yourself honestly
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say how you try to live up to that quality
-      - Name a part of it you are still working on
-    zero: Claims to have every quality already
+      - point: Give a specific example of a quality in action
+        ask: When have you seen or shown it?
+      - point: Say how you try to practice it yourself
+        ask: How do you try to live up to it?
+    zero: Gives no picture of the quality in action

@@ -1,16 +1,26 @@
 prompt: >-
   What's your greatest strength as a nurse, and when have you seen it make a difference?
 tracks: [student, newGrad, residency, experienced]
+keywords: [strengths, best quality, strong points, what are you good at, skills, asset]
 model: >-
   My biggest strength is follow-through. If I start something for a patient, I keep track of it until it's
   actually finished. I draw a small box on my report sheet for anything I'm waiting on, and I go down the
-  empty boxes every hour. During my practicum, a patient had a repeat potassium ordered for noon. At one
-  o'clock that box was still empty, so I called the lab and learned the sample had never arrived. I told my
-  preceptor, we redrew it, and it came back lower than the morning's. She had me call the provider, and he got
-  his replacement that afternoon. Otherwise the night shift would have discovered it. My preceptor mentioned
-  it in my final evaluation, and she started drawing the boxes herself. On a telemetry floor like yours, with
-  labs and tests pending on nearly everyone, I think that habit would keep things from slipping between
-  shifts.
+  empty boxes every hour. On one telemetry shift, a patient of mine had a repeat potassium ordered for noon.
+  At one o'clock that box was still empty, so I called the lab and learned the sample had never arrived. I got
+  it redrawn, and it came back lower than the morning's. I called the provider, and he got his replacement
+  that afternoon. Otherwise the night shift would have discovered it, possibly from his heart rhythm. The
+  nurse working beside me that day started drawing the boxes herself. On a floor like yours, with labs and
+  tests pending on nearly everyone, I think that habit would keep things from slipping between shifts.
+models:
+  student: >-
+    I'd say follow-through. When a patient asks me for something, I write it down with a small box beside it,
+    and I don't leave until every box is filled or handed to someone. In my med-surg rotation, a man told me
+    his hearing aids had gone missing when he changed rooms. People had started describing him as confused,
+    and he'd stopped answering questions. I told his nurse, called his old unit, and called again after lunch
+    when nobody had gotten back to me. They turned up in a denture cup at the desk. Once he had them in, the
+    nurse reassessed him and found him perfectly oriented, and he could finally take part in planning his
+    discharge. An extern is handed dozens of small jobs in a shift. Your nurses could give me one and trust
+    that it would get done, and that I'd come back and tell them.
 sharper: >-
   My preceptor wrote in my final evaluation, "I never had to ask whether it got done." So I'd say
   follow-through. Anything I'm waiting on gets an empty box on my report sheet, and I check the boxes hourly.
@@ -72,41 +82,34 @@ rubric:
     label: Names one useful strength
     weight: 0.3
     ten:
-      - Name one main strength
-      - Say how it would help in this job
-    zero: Lists several traits with no link to the job
+      - point: Name one main strength
+        ask: What are you best at?
+      - point: Say how the strength shows in the way you work
+        ask: What does it look like on an ordinary shift?
+    zero: Lists several traits without choosing one
   - id: proof
     label: Proves it
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Describe one specific time you used the strength
-      - Say what changed because of it
-    zero: Makes the claim with no example
+      - point: Describe one specific situation that called for the strength
+        ask: When did it really count?
+      - point: Say what you did yourself in that situation
+        ask: What did you do?
+    zero: Gives no example
     fails:
       - Boasting about skipping safety checks to save time
       - Taking credit for work you admit someone else did
-  - id: level
-    label: Shows it at your level
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Show the strength helping a patient, classmate or customer
-          - Say how you worked with the nurse or person in charge
-        zero: Shows no benefit to anyone else
-      newGrad:
-        ten:
-          - Show the strength making a patient's care safer
-          - Say how you worked with your preceptor or the care team
-        zero: Never connects the strength to safe patient care
-      residency:
-        ten:
-          - Show how feedback or practice built the strength
-          - Say how it will help you learn in a residency
-        zero: Treats the strength as finished, with nothing to learn
+    adds:
       experienced:
         ten:
-          - Show the strength in a clinical decision you made yourself
-          - Give the patient outcome of that decision
-          - Say how you build the same strength in other nurses
-        zero: Gives an example with no independent nursing judgment
+          - point: Take the example from your own practice as a nurse
+            ask: Which of your own patients or shifts shows it best?
+  - id: level
+    label: Shows the difference it makes
+    weight: 0.3
+    ten:
+      - point: Say what changed for the patient or team because of you
+        ask: How did it turn out?
+      - point: Say why the strength matters in nursing or in this job
+        ask: Why would it matter on this unit?
+    zero: Never says who is better off for it

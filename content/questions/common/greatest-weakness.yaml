@@ -1,15 +1,26 @@
 prompt: >-
   What would you say is your greatest weakness, and what are you doing about it?
 tracks: [student, newGrad, residency, experienced]
+keywords: [weaknesses, area for improvement, flaw, shortcoming, growth area, weak points, self-awareness]
 model: >-
-  I'm slow to delegate. I was an aide for three years, and I feel guilty asking someone to do a job I could do
-  myself. It caught up with me in my practicum. I stayed to finish a bed bath and was twenty minutes late
-  reassessing another patient's pain. He was all right, but he'd been waiting on me for something only a nurse
-  could do. I told my preceptor, and we came up with a routine. Right after report I meet the aide for two
-  minutes, we agree on who's doing what, and I say which findings I need to hear about right away. I also
-  asked my preceptor to call me out whenever she saw me hoarding tasks. In the first week she did it every
-  shift. In the last three weeks she did it once, and my reassessments were on time. I still feel the pull, so
-  I'd want my preceptor here to watch for it too.
+  I'm slow to delegate. I used to be an aide, and I feel guilty asking someone to do a job I could do myself.
+  It caught up with me on a shift last spring. I stayed to finish a bed bath and was twenty minutes late
+  reassessing another patient's pain. He was all right, but he'd been waiting on me for something the aide
+  couldn't do. So I built a routine. Right after report I meet the aide for two minutes, we agree on who's
+  doing what, and I say which findings I need to hear about right away. I also asked a nurse I trust to call
+  me out whenever she saw me hoarding tasks. In the first week she did it every shift. A month later she
+  hardly had to, and my reassessments were on time. I still feel the pull on a busy day, so I keep that
+  two-minute meeting no matter what.
+models:
+  student: >-
+    I'm slow with hands-on care, because I second-guess myself between steps. In my first rotation, a bed bath
+    took me nearly fifty minutes. I left the room three times for things I'd forgotten, and my patient was
+    cold and tired by the end. I felt awful about that, so I asked my instructor what the quick people do
+    differently. She said they set up before they start. Now I picture the whole task at the door, gather
+    everything in one trip and lay it out in order. I also go to open lab once a week and run through skills
+    with a classmate. On my last clinical day, I finished morning care for two patients before nine, without
+    skipping anything. I'm still slower than I'd like with anything new, so I keep practicing, and I tell the
+    nurse early if I'm falling behind.
 sharper: >-
   I'm slow to delegate, and I can tell you what it looks like so you'll recognize it. I start saying "I'll
   just do it" and walking faster. It comes from three years as an aide and not wanting to dump on anyone. In
@@ -71,43 +82,36 @@ makeover:
 rubric:
   - id: honesty
     label: Names a real weakness
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name one real weakness in how you work
-      - Give an example of a problem it caused
-    zero: Denies having a weakness or disguises a boast as one
+      - point: Name one real weakness in how you work
+        ask: What do you honestly find hard?
+      - point: Say how it has shown up in your work or training
+        ask: When has it gotten in your way?
+    zero: Claims no weakness, or disguises a strength as one
     fails:
       - Planning to keep patient care errors hidden from the team
       - Defending skipped safety checks as acceptable
   - id: progress
     label: Is working on it
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Describe a specific step you take to improve
-      - Give a sign that it is getting better
-    zero: Has no plan beyond trying harder or waiting
+      - point: Describe a specific step you take to improve
+        ask: What do you do about it now?
+      - point: Give a sign that it is getting better
+        ask: How can you tell it is improving?
+    zero: Offers no step beyond trying harder
   - id: ownership
-    label: Manages it at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say how an instructor, nurse or supervisor helped you work on it
-          - Say what you still find hard
-        zero: Works on it with nobody's input
-      newGrad:
-        ten:
-          - Say how you asked a preceptor or instructor for help with it
-          - Say how you keep it from affecting patient care
-        zero: Ignores what the weakness could mean for patients
-      residency:
-        ten:
-          - Describe a piece of feedback you acted on
-          - Say how you will use the residency to keep improving
-        zero: Expects the residency to fix it without your effort
+    label: Owns it
+    weight: 0.25
+    ten:
+      - point: Show why it matters, such as its cost to patients, coworkers or you
+        ask: Who is affected when it happens?
+      - point: Show that you keep working on it
+        ask: How do you keep at it?
+    zero: Treats it as harmless or as someone else's problem
+    adds:
       experienced:
         ten:
-          - Say how it affected your team or the nurses you lead
-          - Describe how you sought a colleague's review of your practice
-          - Give a result that improved for staff or patients
-        zero: Describes only a beginner's problem with no effect on a team
+          - point: Tie the weakness to your own work as a nurse
+            ask: Where does it show in your nursing practice?

@@ -1,15 +1,27 @@
 prompt: >-
   What do you know about our mission and values, and how do they fit the way you work?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [core values, culture fit, mission statement, organization, Magnet, what do you know about us, vision]
 model: >-
   The line in your mission that stayed with me is about caring for everyone in this community with dignity,
   whatever their circumstances. I looked for signs that it was more than wording, and I found your mobile
   clinic and the discharge pharmacy that fills prescriptions before people leave. That matters to me because I
-  grew up without insurance, and I remember being talked to like a problem. In my practicum I cared for a man
-  who lived in his car and had a foot wound. His discharge sheet told him to keep it elevated and wash it
-  twice a day. I asked him, privately, what he'd really be able to do, and it wasn't much. I took that to my
-  preceptor, we called the social worker, and he left with a place in a respite program. If I worked here, I'd
-  make that question part of every admission, so we'd know early what a person is going home to.
+  grew up without insurance, and I remember being talked to like a problem. Last year I cared for a man who
+  lived in his car and had a foot wound. His discharge sheet told him to keep it elevated and wash it twice a
+  day. I asked him, privately, what he'd really be able to do, and it wasn't much. I took that to the team, we
+  brought in the social worker, and he left with a place in a respite program. If I worked here, I'd make that
+  question part of every admission, so we'd know early what a person is going home to.
+models:
+  student: >-
+    Your mission talks about caring for everyone in this community with dignity, and I saw that you back it up
+    with a mobile clinic and a food pantry for patients. That means something to me, because my family went
+    without insurance for years, and I remember which people made us feel welcome. I try to be one of them. In
+    clinicals I helped care for a man who'd been living in his car. He kept turning down a shower, and when I
+    asked him quietly why, he said he had nothing clean to put on afterward. I told his nurse, and she showed
+    me the donated clothes closet and called the social worker. He showered, shaved and sat up to talk with
+    her for an hour. As an extern I'd be doing a lot of personal care, and I'd want each person to feel
+    respected while I did it.
 sharper: >-
   Your mission promises dignity for everyone, whatever their circumstances, and you pay for a mobile clinic,
   so I believe you mean it. I care because I grew up uninsured. I also know that value is hardest to keep at
@@ -73,39 +85,33 @@ rubric:
     label: Knows what they stand for
     weight: 0.3
     ten:
-      - Name one specific value or aim of this employer
-      - Point to something they do that shows it
-    zero: Praises the values without naming any
+      - point: Name a specific value or aim of this employer
+        ask: Which of their values stands out to you?
+      - point: Show you looked into them, such as something you read, saw or heard
+        ask: What have you read, seen or heard about them?
+    zero: Offers praise that would fit any employer
   - id: lived
     label: Has lived the value
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Describe a time you acted on that value in school, work or clinicals
-          - Say how it helped someone
-        zero: Agrees with the value but gives no example
-      newGrad:
-        ten:
-          - Describe a time you acted on that value for a patient
-          - Say who on the care team you involved
-        zero: Gives no example from patient care
-      residency:
-        ten:
-          - Describe an experience that taught you about that value
-          - Link the value to how you will learn in residency
-        zero: Does not connect the value to your development
+    ten:
+      - point: Give a specific example of that value in your own work or life
+        ask: When have you acted on that value?
+      - point: Say what difference your actions made to someone
+        ask: Who was better off, and how?
+    zero: Claims to share the values with no example
+    adds:
       experienced:
         ten:
-          - Describe a change you led that put the value into practice
-          - Give its result for patients or staff
-        zero: Shows the value only in small personal gestures
+          - point: Take the example from your own practice as a nurse
+            ask: Where does it show in your nursing practice?
   - id: meaning
     label: Makes it your own
     weight: 0.3
     ten:
-      - Say why that value matters to you personally
-      - Name something you would do on the job to uphold it
-    zero: Repeats the slogan with no personal meaning
+      - point: Say why that value matters to you
+        ask: Why does it matter to you?
+      - point: Connect the value to your working here
+        ask: How would you carry it into this job?
+    zero: Recites the mission with no personal link
     fails:
       - Saying some patients deserve worse care because of who they are

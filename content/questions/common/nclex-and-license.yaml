@@ -1,6 +1,7 @@
 prompt: >-
   Where are you with the NCLEX and your license? And what happens if you don't pass the first time?
 tracks: [newGrad]
+keywords: [boards, licensure, RN license, ATT, state board, failed NCLEX, retake, exam date]
 model: >-
   I haven't tested yet. I graduated last month, my application and fingerprints are in with the board, and I
   have my authorization to test. The exam is booked for three weeks from now, which leaves about a month
@@ -72,44 +73,29 @@ makeover:
 rubric:
   - id: status
     label: States where things stand
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Say clearly whether you are licensed yet
-      - Give the timing of your exam or license
-    zero: Is vague about the exam and the license
+      - point: Say clearly where you stand with the exam
+        ask: Have you taken the NCLEX yet?
+      - point: Give the timing of your exam or license
+        ask: When is your exam, or when did you pass?
+    zero: Is vague about the exam or the license
     fails:
       - Lying to an employer about your exam result or license
       - Working as a registered nurse without a license or permit
   - id: preparation
-    label: Prepares with evidence
-    weight: 0.3
+    label: Gives grounds for confidence
+    weight: 0.25
     ten:
-      - Describe how you study, or studied, for the exam
-      - Give a result that shows you are ready or have passed
-    zero: Relies on luck or being a good test taker
+      - point: Give grounds for confidence, such as a study routine, practice scores or an active license
+        ask: What shows that you will be licensed in time?
+    zero: Offers only hope
   - id: contingency
     label: Handles a setback responsibly
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say you will stay in an unlicensed role until licensed
-          - Say how you would get help to retake the exam
-        zero: Gives no thought to licensure
-      newGrad:
-        ten:
-          - Say how you keep the employer informed of your result
-          - Describe your retake plan or confirm that you have already passed
-        zero: Refuses to consider not passing
-      residency:
-        ten:
-          - Plan to be licensed before the cohort starts
-          - Say you would tell the coordinator about any delay
-          - Use a coach or feedback to fix weak areas
-        zero: Overlooks the cohort's start date
-      experienced:
-        ten:
-          - Confirm your license is active for this state
-          - Say how you keep up with renewal requirements
-          - Describe how you have supported new graduates through licensure
-        zero: Leaves your own license status unclear
+    ten:
+      - point: Keep the employer informed of your result or license status
+        ask: How will they hear where your license stands?
+      - point: Give a retake plan, or confirm that you have already passed
+        ask: What is your plan if you need a second try?
+    zero: Refuses to consider not passing

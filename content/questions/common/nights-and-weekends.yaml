@@ -1,15 +1,16 @@
 prompt: >-
   This position includes nights, every other weekend and a holiday rotation. How do you feel about that?
 tracks: [student, newGrad, residency, experienced]
+keywords: [night shift, schedule, availability, holidays, shift work, rotating shifts, flexibility, overnight]
 model: >-
-  Yes, I can work that schedule, holidays included. I asked for nights in my final practicum because I knew
-  that's where I'd probably start, and I did twelve of them. The first week I tried to run errands during the
-  day and felt awful by four in the morning. After that I treated sleep like an appointment. I have blackout
-  curtains, my phone goes off from nine to four, and I stop coffee halfway through the shift. My family
-  already knows some holidays will get celebrated on a different day. I also learned that nights have fewer
-  people around, so I'd find out at the start of each shift who my charge nurse is and which provider is
-  covering, and I wouldn't sit on a concern until morning. If I were ever too tired to be safe, I'd tell the
-  charge nurse. I do have one commitment, a family wedding in the fall, and I'd put that request in early.
+  Yes, I can work that schedule, weekends and holidays included. Patients are here every day of the year, and
+  I expect to take my share. I've worked nights on a hospital floor before, so I know what I'm agreeing to.
+  The first week I tried to run errands during the day and felt awful by four in the morning. After that I
+  treated sleep like an appointment. I have blackout curtains, my phone goes off from nine to four, and I
+  never book anything for the morning after a shift. My family already knows some holidays will get celebrated
+  on a different day. I also found a lot to like. With fewer people around, the team pulls together, and
+  there's sometimes a quiet minute for the patient who's lying awake worrying. I do have one commitment, a
+  family wedding in the fall, and I'd put that request in early.
 sharper: >-
   Yes to all three, and I've tested it. I requested nights for my practicum and worked twelve, including a
   holiday weekend. My low point is four in the morning, so I've planned around that hour. I eat something
@@ -67,44 +68,30 @@ makeover:
 rubric:
   - id: availability
     label: Answers plainly
-    weight: 0.35
+    weight: 0.45
     ten:
-      - Say clearly whether you can work nights
-      - Say clearly whether you can work weekends and holidays
+      - point: Say clearly whether you can work this schedule
+        ask: Can you work it, and are there any limits?
+      - point: Speak to the weekends or holidays in particular
+        ask: How do you feel about the weekends and holidays?
     zero: Dodges the question or agrees only grudgingly
     fails:
       - Agreeing to shifts while planning to call in sick for them
   - id: readiness
-    label: Has a workable plan
-    weight: 0.3
+    label: Shows it will work
+    weight: 0.35
     ten:
-      - Describe how you will get enough sleep
-      - Name an arrangement at home or for travel that makes it work
-    zero: Assumes it will be fine with no plan
+      - point: Show you know what the hours involve, such as from having worked them
+        ask: What tells you that you can handle these hours?
+      - point: Name something that makes it workable, such as a routine or plans at home
+        ask: What makes this schedule work in your life?
+    zero: Says yes with nothing to back it up
     fails:
       - Planning to work impaired or dangerously exhausted and tell no one
   - id: offhours
-    label: Thinks ahead for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say how the shifts fit around classes and clinicals
-          - Offer to share your school schedule early
-        zero: Overlooks the clash with school
-      newGrad:
-        ten:
-          - Name who you would go to for help at night
-          - Say you would speak up if tiredness affected your work
-        zero: Gives no thought to being new with fewer people around
-      residency:
-        ten:
-          - Say how you will fit residency classes around the shifts
-          - Say how you will keep getting feedback on nights
-        zero: Forgets that the residency has its own schedule
-      experienced:
-        ten:
-          - Cite your record of working off shifts as a nurse
-          - Describe how you make clinical decisions with fewer resources
-          - Say how you support other staff on those shifts
-        zero: Shows no judgment or leadership on off shifts
+    label: Sees the point of it
+    weight: 0.2
+    ten:
+      - point: Give a reason you accept these shifts, such as fairness, teamwork or learning
+        ask: What makes these shifts worthwhile or fair to you?
+    zero: Treats these shifts as something to escape

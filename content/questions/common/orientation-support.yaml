@@ -1,6 +1,7 @@
 prompt: >-
   What do you need from us during orientation to be successful, and how do you learn best?
 tracks: [newGrad]
+keywords: [learning style, preceptor, preceptorship, onboarding, training, feedback, new grad, hands-on]
 model: >-
   I learn best by watching once, then doing it myself while I talk through the steps. Reading a policy doesn't
   stick until my hands have been involved. In my practicum I couldn't get the hang of setting up a secondary
@@ -73,46 +74,28 @@ rubric:
     label: Knows how you learn
     weight: 0.3
     ten:
-      - Describe the way you learn best
-      - Give an example of when that worked
-    zero: Gives a label with no example or has no idea
+      - point: Describe the way you learn best
+        ask: How does a new skill stick for you?
+      - point: Make it concrete, such as with a skill you learned that way
+        ask: When has that worked for you?
+    zero: Says that any way of learning is fine
   - id: partnership
-    label: Asks and contributes
-    weight: 0.35
+    label: Asks for what you need
+    weight: 0.4
     ten:
-      - Ask for one specific kind of support or feedback
-      - Say what you will do yourself to keep learning
-    zero: Claims to need nothing or leaves it all to the preceptor
+      - point: Ask for a specific support, such as a consistent preceptor or gradual workload
+        ask: What would help you most from the unit?
+      - point: Say how you would like to get feedback
+        ask: How and when do you like to hear feedback?
+    zero: Asks for nothing in particular
   - id: readiness
-    label: Is honest about readiness
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Ask what you are allowed to do in the role
-          - Have a nurse watch you the first time you do a task
-        zero: Assumes school has prepared you for everything
-        fails:
-          - Trying an unfamiliar task on a patient without the nurse knowing
-      newGrad:
-        ten:
-          - Tell your preceptor before doing a skill that is new to you
-          - Speak up early if you are not keeping up
-        zero: Wants to be on your own as fast as possible
-        fails:
-          - Pretending to know a skill and performing it on a patient
-      residency:
-        ten:
-          - Name a learning goal for the program
-          - Say how you will use scheduled reviews to track progress
-        zero: Has no goals for the program
-        fails:
-          - Pretending to know a skill and performing it on a patient
-      experienced:
-        ten:
-          - Name the specific gaps between your experience and this unit
-          - Ask for an orientation focused on those gaps
-          - Offer something from your experience to the team
-        zero: Cannot tell what you already know from what you need
-        fails:
-          - Signing off on competencies you have not demonstrated
+    label: Does your part
+    weight: 0.3
+    ten:
+      - point: Say what you will do yourself to keep learning
+        ask: What will you do on your side?
+      - point: Say you will ask or speak up when you are unsure
+        ask: What will you do when something is new to you?
+    zero: Expects the unit to do all the work
+    fails:
+      - Pretending to know a skill and performing it on a patient

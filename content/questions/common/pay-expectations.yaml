@@ -1,6 +1,7 @@
 prompt: >-
   What are your expectations for pay?
 tracks: [newGrad, experienced]
+keywords: [salary, wage, compensation, hourly rate, negotiate, money, benefits, shift differential]
 model: >-
   I've looked at the range in your posting and at three other hospitals nearby, and new graduate base rates
   around here run from about thirty-six to forty dollars an hour. I'd expect to land in that range, before
@@ -10,6 +11,16 @@ model: >-
   figure. The length of orientation matters a lot to me this year, and so does tuition help later on. This
   unit is my first choice, and I expect we can find a number that works. Could you tell me how the night and
   weekend differentials are set, and when a new nurse's pay is first reviewed?
+models:
+  experienced: >-
+    From your posting and the ranges at two other hospitals in town, nurses with my background are earning
+    about forty-six to fifty dollars an hour before differentials, and I'd hope to be in the upper half of
+    that. I have six years in telemetry, I'm certified, and I take charge about once a week, so I could carry
+    a full assignment soon after learning your systems. I know many hospitals place people on a scale by years
+    of experience, and I'd be glad to see where I'd fall on yours. The base rate isn't the only thing I'm
+    weighing. Scheduling, the retirement match and support for continuing education all count with me, so
+    there's room to talk. I'm very interested in this unit, and I'd like to look at the offer as a whole. Do
+    you pay extra for certification and charge shifts, and how does someone move up your clinical ladder?
 sharper: >-
   Based on your posting and three nearby hospitals, I'd expect thirty-six to forty dollars an hour as a base.
   Before I get more exact, can I ask whether new graduates all start on one step? If they do, I'm happy with a
@@ -70,42 +81,33 @@ makeover:
 rubric:
   - id: range
     label: Gives a researched range
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Give a pay range or refer to the posted scale
-      - Say where your figures come from
-    zero: Has no idea or says anything is fine
+      - point: Give a pay range or refer to the employer's scale
+        ask: What range do you have in mind?
+      - point: Say what your expectation is based on, such as the posting or local rates
+        ask: Where do your figures come from?
+    zero: Will take anything, or names a figure from nowhere
     fails:
       - Inventing a competing offer or lying about past pay
   - id: basis
-    label: Fits the request to your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Recognize that student roles usually have a set rate
-          - Mention the learning or experience you value in the job
-        zero: Expects a licensed nurse's pay
-      newGrad:
-        ten:
-          - Recognize that new graduates often start on a set step
-          - Mention a degree or past work that may count toward pay
-        zero: Argues only from personal expenses or expects senior pay
-      residency:
-        ten:
-          - Recognize that a cohort usually starts at one rate
-          - Count the residency's training as part of the offer
-        zero: Ignores what the program provides
+    label: Fits the request to your background
+    weight: 0.25
+    ten:
+      - point: Relate the pay to your level of experience
+        ask: How does your stage of career bear on the figure?
+    zero: Gives no link between the pay and the background
+    adds:
       experienced:
         ten:
-          - Support your figure with your years and specialty skills
-          - Cite a leadership role or result that adds value
-          - Ask where you would sit on the scale or clinical ladder
-        zero: Accepts entry pay or gives no professional basis for more
+          - point: Name something that adds to your value, such as certification or charge experience
+            ask: What do you bring that supports your figure?
   - id: package
     label: Keeps the conversation open
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Ask about differentials, benefits or raises
-      - Show you are willing to discuss the whole offer
-    zero: Gives an ultimatum or asks nothing
+      - point: Mention something beyond base pay, such as differentials, benefits or training
+        ask: What matters to you besides the hourly rate?
+      - point: Show you are open to discussing the offer
+        ask: How will you leave the door open?
+    zero: Gives an ultimatum

@@ -1,6 +1,8 @@
 prompt: >-
   That's everything we wanted to ask. What questions do you have for us?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [questions to ask, any questions for us, ask the interviewer, closing, end of interview, next steps, ratios]
 model: >-
   I have three, if there's time. The first is about orientation. I saw in the posting that it runs twelve
   weeks, and I'd like to know how you decide someone's ready to come off it, and what happens if they need a
@@ -10,6 +12,24 @@ model: >-
   mentioned that the unit has been getting sicker patients this year. What does a hard shift look like now,
   and how does the team get through it? And before I go, could you tell me the next step and when you expect
   to decide? Thank you for the time. After hearing you talk about the floor, I'd really like to work here.
+models:
+  student: >-
+    I have a few, thank you. Your posting says externs work beside a nurse for the whole shift, so I'd like to
+    know how the first couple of weeks go, and who would show me the routines. I ask because I'd like to be
+    useful quickly without stepping outside my role. Second, how would I hear whether I'm doing well? I'd much
+    prefer a correction on the day to a surprise in August. My last one is for the nurses here. You mentioned
+    that the floor has been very full lately. What does a busy day look like, and how do the nurses and techs
+    divide the work? And before I leave, what's the next step, and when might I hear from you? I appreciate
+    your time today. Everything you've said has made me want this externship more.
+  experienced: >-
+    Yes, a few. You said earlier that acuity has gone up this year. What's a usual assignment on nights now,
+    and does the charge nurse carry patients? I ask because I've worked it both ways, and it made a real
+    difference to how quickly we could get to someone who was declining. Second, what does orientation look
+    like for a nurse who comes with experience? I'm confident clinically, but I'd want time with your charting
+    system and protocols. Third, how do bedside nurses get a say in practice here? I've served on a unit
+    council, and I'd love to hear about something your staff changed recently. And for the nurses on the
+    panel, what has kept you on this unit? Finally, could you tell me your timeline for deciding? Thank you
+    for being so open about the floor. It sounds like a team I'd be glad to join.
 sharper: >-
   Earlier, one of you said your best new hire last year was the one who asked the most questions. I wrote that
   down, because I'd like to hear more. What was she doing by her third month that told you she'd be fine? I'm
@@ -68,43 +88,34 @@ makeover:
 rubric:
   - id: curiosity
     label: Asks about the real work
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Ask how the team works or what the unit is facing
-      - Build a question on something you heard, saw or read about the unit
-    zero: Has no questions or asks only about perks
+      - point: Ask about daily work on the unit, such as assignments, teamwork or challenges
+        ask: What do you want to know about a shift here?
+      - point: Ask more than one specific question about the job
+        ask: What else would help you decide?
+    zero: Has no questions, or asks only about pay and time off
     fails:
       - Asking for private details about a patient
       - Asking how to get around drug screening or safety rules
   - id: level
-    label: Asks what matters at your level
+    label: Asks how you would succeed
     weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Ask which tasks you would be allowed to do
-          - Ask who would supervise or teach you
-        zero: Asks nothing about your role or supervision
-      newGrad:
-        ten:
-          - Ask how orientation or precepting works
-          - Ask what support you would have after orientation
-        zero: Asks nothing about starting safely
-      residency:
-        ten:
-          - Ask how the residency's classes or cohort work
-          - Ask how residents get feedback on their progress
-        zero: Asks nothing about the program
+    ten:
+      - point: Ask how you would be oriented, supported or developed
+        ask: What do you want to know about training and support?
+      - point: Ask for the panel's own view, such as who succeeds here or why people stay
+        ask: What could only these people tell you?
+    zero: Asks nothing about starting or growing in the job
+    adds:
       experienced:
         ten:
-          - Ask how staffing is matched to patient acuity
-          - Ask how nurses influence practice or quality decisions
-          - Ask where you could lead or precept
-        zero: Asks only what a beginner would ask
+          - point: Ask how the unit is run, such as staffing or nurses' say in decisions
+            ask: What have your years taught you to check about a unit?
   - id: close
     label: Closes well
-    weight: 0.25
+    weight: 0.2
     ten:
-      - Say that you are interested in the job
-      - Ask about the next step or when they will decide
-    zero: Ends with no sign of wanting the job
+      - point: Close on a forward note, such as your interest, thanks or the next step
+        ask: How will you finish?
+    zero: Lets the interview trail off

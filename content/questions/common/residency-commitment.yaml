@@ -2,6 +2,8 @@ prompt: >-
   Our residency runs a full year, with required classes on top of your shifts, and we ask for two years on the
   unit. Can you commit to that?
 tracks: [residency]
+keywords:
+  [contract, two-year commitment, retention, nurse residency, how long will you stay, agreement, seminars]
 model: >-
   Yes, I can. I read the agreement before I applied, so I know it means a monthly class day, a project and two
   years on the unit, probably on nights. I talked it through with my partner, we've renewed our lease, and I'm
@@ -71,43 +73,28 @@ makeover:
 rubric:
   - id: answer
     label: Gives an informed answer
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Say clearly whether you can make the commitment
-      - Show that you know what the program requires
-      - Name a practical arrangement that makes it possible
-    zero: Hedges or agrees without knowing the terms
+      - point: Say clearly whether you can make the commitment
+        ask: Can you commit?
+      - point: Show you considered it beforehand, such as by reading the terms or talking it over
+        ask: How did you think it through before applying?
+    zero: Hedges, or agrees without knowing the terms
     fails:
       - Agreeing to the term while secretly planning to leave early
   - id: persistence
     label: Has staying power
-    weight: 0.3
-    ten:
-      - Describe a long or hard commitment you finished
-      - Say why staying the full term is good for you
-    zero: Offers only a promise
-  - id: followthrough
-    label: Plans for the hard months
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Commit to the full length of the student program
-          - Say who you would tell if you were struggling
-        zero: Treats the schedule as optional
-      newGrad:
-        ten:
-          - Say you will ask for help before your work slips
-          - Link staying on one unit to becoming a safe nurse
-        zero: Would leave or go quiet when it gets hard
-      residency:
-        ten:
-          - Say how you will make sure you attend the classes
-          - Go to your mentor or coordinator early when discouraged
-        zero: Treats classes as optional or has no plan for a low point
-      experienced:
-        ten:
-          - Cite your length of service in a nursing job
-          - Describe how you helped a team through a hard period
-          - Say how you will repay the training by leading or mentoring
-        zero: Shows no record of staying and contributing as a nurse
+    ten:
+      - point: Say why the program or the two years suit your goals
+        ask: What do you gain by staying the full term?
+      - point: Give evidence you will stay, such as local ties or a past commitment kept
+        ask: What in your life shows that you will see it through?
+    zero: Treats the two years as time to be served
+  - id: followthrough
+    label: Is ready for the workload
+    weight: 0.25
+    ten:
+      - point: Show you can manage classes alongside shifts, such as with a plan or past experience
+        ask: How will you fit the classes around your shifts?
+    zero: Ignores the classes

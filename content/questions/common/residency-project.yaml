@@ -2,6 +2,7 @@ prompt: >-
   Every resident completes an evidence-based practice project. What topic might you choose, and how would you
   go about it?
 tracks: [residency]
+keywords: [EBP, evidence-based practice, PICO, PICOT, quality improvement, QI, research, capstone]
 model: >-
   I'd like to look at sleep. In my capstone, we woke stable patients at midnight, two and four for separate
   tasks, and some of the older ones were confused by morning. My question would be whether grouping overnight
@@ -76,45 +77,33 @@ makeover:
 rubric:
   - id: question
     label: Starts from a real problem
-    weight: 0.3
-    ten:
-      - Name a specific care problem you have noticed
-      - State one focused question or change to test
-    zero: Has no topic or one too broad to finish
-  - id: method
-    label: Uses evidence and measures
     weight: 0.35
     ten:
-      - Look at research or guidelines before choosing the change
-      - Name what you would measure before and after
-      - Get approval from the manager or unit leaders
-    zero: Would write it up with no evidence search or measure
+      - point: Name a specific care problem to work on
+        ask: Which problem would you choose?
+      - point: Say why you chose it, such as something you saw in clinicals
+        ask: What made you care about it?
+      - point: Name the change or intervention you would test
+        ask: What would you try doing differently?
+    zero: Names no topic, or only a broad field
+  - id: method
+    label: Uses evidence and measures
+    weight: 0.4
+    ten:
+      - point: Look at the research or guidelines
+        ask: Where would you look for evidence?
+      - point: Name what you would measure to see whether it worked
+        ask: How would you know whether it worked?
+    zero: Would change practice on opinion alone
     fails:
       - Making up or altering project data
       - Bypassing approval on purpose to test a change on patients
   - id: role
-    label: Plays your part
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Ask an instructor or nurse to help judge the evidence
-          - Offer to help with a task such as collecting data
-        zero: Plans to change unit practice yourself
-      newGrad:
-        ten:
-          - Compare the evidence with current unit policy
-          - Bring the idea to an educator or preceptor
-        zero: Works alone without checking policy
-      residency:
-        ten:
-          - Ask a project mentor for feedback on your plan
-          - Involve your cohort or the unit's staff
-          - Say how you would share the results
-        zero: Treats it as a solo assignment to get through
-      experienced:
-        ten:
-          - Describe a practice change you have led
-          - Say how you won staff support
-          - Give the result and how it was sustained
-        zero: Shows no experience leading change
+    label: Works with the unit
+    weight: 0.25
+    ten:
+      - point: Involve others, such as the manager, educator, mentor or unit staff
+        ask: Who would you bring in?
+      - point: Say how you would put it into practice, such as a small pilot
+        ask: How would you try it out on the unit?
+    zero: Plans to do it all alone

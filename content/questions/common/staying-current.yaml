@@ -1,16 +1,27 @@
 prompt: >-
   Practice changes all the time. How do you keep your knowledge up to date?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    continuing education,
+    CEU,
+    CE,
+    evidence-based practice,
+    EBP,
+    journals,
+    lifelong learning,
+    professional development,
+  ]
 model: >-
   I let my patients set the reading list. During a shift I jot down anything I had to ask about, and on my
   first day off I spend half an hour on one of those topics. I start with the hospital's policy, then go to a
   professional guideline or a nursing journal that comes with my association membership. I do hear about
   things on podcasts, but I look for the source and its date before I believe them. A recent example is
-  feeding tubes. I'd seen a nurse check placement by pushing in air and listening, and I wondered why school
-  never taught us that. I read a practice alert and learned that the sound can fool you even when the tube is
-  in the lung. I went over the policy with my preceptor, which required an X-ray before first use. Now I
-  confirm that result myself and check the marking at the nose before anything goes in. If something I read
-  disagreed with policy, I'd ask the educator before changing what I do.
+  feeding tubes. I'd seen a nurse check placement by pushing in air and listening, and I wondered whether the
+  evidence supported it. I read a practice alert and learned that the sound can fool you even when the tube is
+  in the lung. I looked up our policy, which required an X-ray before first use, and brought the alert to
+  huddle so the others could see it. Now I confirm that result myself and check the marking at the nose before
+  anything goes in. If something I read disagreed with policy, I'd ask the educator before changing what I do.
 sharper: >-
   The most recent thing I changed my mind about was listening for air to check a feeding tube. I'd watched a
   good nurse do it and assumed it worked. It went on the list I keep during shifts, and on my day off I found
@@ -72,48 +83,33 @@ makeover:
 rubric:
   - id: habit
     label: Has a learning habit
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Describe a regular routine for keeping up
-      - Name a reliable source such as a guideline, journal or accredited course
+      - point: Describe something you do regularly to keep up
+        ask: What is your routine for keeping up?
+      - point: Name a reliable source, such as a journal, guideline or professional association
+        ask: Which sources do you trust?
     zero: Relies only on required modules or social media
   - id: example
     label: Can name something learned
-    weight: 0.35
+    weight: 0.3
     ten:
-      - Name one specific thing you learned recently
-      - Say how it changed what you do for patients
-    zero: Cannot name anything learned
+      - point: Name a specific topic or practice change you have learned about
+        ask: What have you learned recently?
+      - point: Say how what you learn affects your patient care
+        ask: What do you do differently because of it?
+    zero: Cannot name anything learned lately
   - id: apply
-    label: Applies evidence safely
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Check new information with your instructor or nurse
-          - Use it only within your student role
-        zero: Never checks what you read with anyone
-        fails:
-          - Trying something from the internet on a patient without the nurse's approval
-      newGrad:
-        ten:
-          - Compare what you read with your facility's policy
-          - Discuss it with a preceptor or educator
-        zero: Never checks new information against policy
-        fails:
-          - Ignoring an order or policy because of something you read online
-      residency:
-        ten:
-          - Say how a teacher or peer helps you judge evidence
-          - Say how you will use the residency's learning resources
-        zero: Expects the program to do all the keeping up
-        fails:
-          - Ignoring an order or policy because of something you read online
+    label: Brings it to work
+    weight: 0.3
+    ten:
+      - point: Use workplace resources, such as policies, educators, pharmacists or in-services
+        ask: Who or what at work helps you check it?
+    zero: Keeps learning apart from the workplace
+    fails:
+      - Ignoring an order or policy because of something you read online
+    adds:
       experienced:
         ten:
-          - Take new evidence to a council, educator or manager
-          - Teach the change to other nurses
-          - Give the result of the change
-        zero: Keeps new knowledge to yourself
-        fails:
-          - Changing patient treatment on your own against orders or policy
+          - point: Exchange what you learn with colleagues, such as at huddles or a council
+            ask: How does what you learn reach your coworkers?

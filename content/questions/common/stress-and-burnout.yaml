@@ -1,16 +1,27 @@
 prompt: >-
   Nursing takes a lot out of people. How do you handle stress and keep from burning out?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    self-care,
+    coping,
+    resilience,
+    compassion fatigue,
+    stress management,
+    work-life balance,
+    overwhelmed,
+    wellness,
+  ]
 model: >-
   I've learned what my warning signs are. I get short with people at home, and I lie awake replaying the
-  shift. Both showed up during my practicum, in a week when we lost a patient and I was also studying for
-  finals. The next shift I had three things due at once and caught myself reading the same label over and
-  over. I stopped, took a few slow breaths and told my preceptor I was overloaded. We sorted out what couldn't
-  wait, she took the discharge, and everything got done safely. Later I talked with her about the death, which
-  I'd been avoiding, and I slept properly that night. So on shift, my rule is to pause and say something
-  early. Outside work, I swim three mornings a week and have dinner with my brother on Sundays, and those stay
-  on the calendar even when I'm busy. If the bad sleep lasted more than a couple of weeks, I'd call the
-  employee assistance program.
+  shift. Both showed up last winter, in a week when a patient I'd grown fond of died. On my next day on the
+  floor I had three things due at once and caught myself reading the same line over and over. I stopped, took
+  a few slow breaths and told the charge nurse I was overloaded. We sorted out what couldn't wait, she found
+  me a hand, and everything got done safely. Later I talked with her about the death, which I'd been avoiding,
+  and I slept properly that night. So on shift, my rule is to pause and say something early. Outside the
+  hospital, I swim three mornings a week and have dinner with my brother on Sundays, and those stay on the
+  calendar even when I'm busy. If the bad sleep lasted more than a couple of weeks, I'd make an appointment
+  with a counselor.
 sharper: >-
   I use a rule, because I'm a poor judge of myself when I'm tired. Three bad nights of replaying a shift means
   I talk to someone. Two weeks means I book a counselor. My brother knows the rule and holds me to it. I made
@@ -68,44 +79,35 @@ makeover:
     When a day is still bothering me after that, I talk it over with my old clinical instructor.
 rubric:
   - id: awareness
-    label: Knows your own signs
+    label: Knows your own stress
     weight: 0.3
     ten:
-      - Name a sign that tells you stress is building
-      - Describe a real time you were under strain
+      - point: Show how stress affects you, such as a warning sign or a hard stretch
+        ask: How do you know when it is getting to you?
     zero: Claims never to feel stress
+    adds:
+      experienced:
+        ten:
+          - point: Draw on your own time working as a nurse
+            ask: What have your years in nursing taught you about it?
   - id: recovery
     label: Recovers in healthy ways
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Name a regular habit that helps you recover
-      - Name a person or service you turn to for support
-    zero: Has no habit or support and just pushes through
+      - point: Name a specific habit outside work that helps you recover
+        ask: What do you do to recharge?
+      - point: Name someone you turn to for support
+        ask: Who do you talk to after a hard day?
+    zero: Has no way to recover beyond pushing through
     fails:
       - Using alcohol or drugs to get through a shift
       - Mistreating patients and excusing it as stress
   - id: onshift
-    label: Handles it at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say how you steady yourself in a busy moment
-          - Ask the nurse or instructor for help when overloaded
-        zero: Struggles alone without telling anyone
-      newGrad:
-        ten:
-          - Pause and decide what comes first when a shift piles up
-          - Tell your preceptor or charge nurse when you are overloaded
-        zero: Speeds up and tells nobody
-      residency:
-        ten:
-          - Describe a coping change you made after feedback or reflection
-          - Say how you will use your cohort or mentor for support
-        zero: Plans to get through the first year alone
-      experienced:
-        ten:
-          - Describe how you reprioritize or delegate on a heavy shift
-          - Say how you spot strain in other nurses
-          - Describe something you did to reduce your team's stress
-        zero: Speaks only of your own coping with nothing for the team
+    label: Keeps it from building up
+    weight: 0.3
+    ten:
+      - point: Say what you do when stress hits, such as pausing, prioritizing or asking for help
+        ask: What do you do in the moment?
+      - point: Name a boundary you keep, such as protecting sleep or time off
+        ask: What do you protect, however busy you get?
+    zero: Carries on alone until it is too much

@@ -1,7 +1,7 @@
 prompt: >-
-  How do you think being the nurse will differ from being a student, and how are you preparing for that
-  change?
+  How do you think being the nurse will differ from being a student, and how are you preparing for that change?
 tracks: [newGrad]
+keywords: [transition to practice, new grad, reality shock, accountability, role change, first job, readiness]
 model: >-
   The biggest difference is that the patients will be my responsibility. As a student, if I missed something,
   the patient's real nurse would catch it. Now the assessment and the follow-up are mine, for four or five
@@ -72,42 +72,30 @@ makeover:
 rubric:
   - id: difference
     label: Sees what changes
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Say that the nurse is accountable for decisions and follow-up
-      - Describe a moment that showed you the difference
-    zero: Expects it to be the same with more patients
+      - point: Say that responsibility for the patients becomes yours
+        ask: What is the biggest change?
+      - point: Name a concrete demand of the role, such as a full assignment or calling providers
+        ask: What will you have to do that a student does not?
+    zero: Expects it to feel much like clinicals
   - id: preparation
     label: Prepares realistically
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name something specific you do to prepare
-      - Acknowledge that the adjustment takes time
-    zero: Assumes you will simply adjust
+      - point: Name something specific you are doing to prepare
+        ask: What are you doing to get ready?
+      - point: Draw on an experience from your practicum, clinicals or work
+        ask: When have you had a taste of the real job?
+    zero: Is simply waiting for orientation
     fails:
       - Planning to guess at patient care so you do not look new
   - id: responsibility
-    label: Takes the right responsibility
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say how you learn from the way nurses make decisions
-          - Keep to delegated care and report what you see
-        zero: Acts as though you were already the nurse
-      newGrad:
-        ten:
-          - Assess the patient yourself before passing on a concern
-          - Go to your preceptor or charge nurse when out of your depth
-        zero: Either leaves decisions to others or never asks for help
-      residency:
-        ten:
-          - Describe feedback that pushed you toward independence
-          - Say how the residency will support the transition
-        zero: Expects the program to carry the responsibility
-      experienced:
-        ten:
-          - Describe how your independent judgment has developed
-          - Say how you guide new nurses through the change
-          - Give a result of that guidance
-        zero: Still speaks as someone waiting to be directed
+    label: Knows when to ask
+    weight: 0.25
+    ten:
+      - point: Say you will ask for help or feedback, such as from your preceptor
+        ask: Who will you lean on, and when?
+      - point: Acknowledge that you will still have things to learn
+        ask: What do you expect the first months to be like?
+    zero: Expects to manage everything alone

@@ -2,6 +2,16 @@ prompt: >-
   Let's start with you. Tell us about yourself.
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [
+    tell me about yourself,
+    introduction,
+    introduce yourself,
+    elevator pitch,
+    opening question,
+    background,
+    icebreaker,
+  ]
 model: >-
   I finished my BSN this spring and passed the NCLEX over the summer. For the last two years of school I also
   worked weekends as an aide on an orthopedic floor, so I've spent a lot of hours with people who are sore,
@@ -10,7 +20,27 @@ model: >-
   me all morning went quiet and left his lunch. I assessed him, found a fever and a faster pulse, and got my
   preceptor. We called the surgeon, and he was being treated for an infection within the hour. That shift
   settled it for me that I want to work with surgical patients. I applied here because your floor takes
-  general, vascular and urology cases, and I'd like that range while I'm building my assessment skills.
+  general, vascular and urology cases, and I'd like that range, with good teaching around me, while I'm
+  building my assessment skills.
+models:
+  student: >-
+    I'm in my third semester of nursing school, and I graduate next spring. So far I've had rotations in
+    long-term care and on a surgical floor, and on Saturdays I volunteer at a rehab center, mostly keeping
+    people company at meals. What I'm best at is noticing small changes. One afternoon in clinical, a man
+    who'd been telling me stories all morning went quiet and pushed his tray away. I took his vital signs, saw
+    that his temperature and pulse were up, and went straight to his nurse. She assessed him and called the
+    surgeon, and it turned out to be the start of an infection. I've wanted more time with surgical patients
+    ever since. Your externship would give me full shifts beside a nurse on just that kind of floor, and I'd
+    be glad to take on the baths, walks and call lights while I learn.
+  experienced: >-
+    I've been a registered nurse for seven years. I started on an orthopedic floor, and for the last four I've
+    been on a general surgical unit, where I'm certified in med-surg and take charge a couple of shifts a
+    week. What I'm known for is catching small changes early. A few months ago, a woman three days out from a
+    bowel resection told me she just felt off. Her pulse had crept up all morning and her belly was firmer, so
+    I asked the surgeon to come before rounds. She had a leak, and she was back in the operating room by noon.
+    Patients like her are the ones I find most absorbing, and at my hospital they leave us as soon as they get
+    complicated. Your surgical step-down unit keeps them, so it's the natural next step for me, and I'd arrive
+    with assessment skills you could use right away.
 sharper: >-
   I'm a new BSN graduate, licensed this summer, and I'm the person who notices when a patient goes quiet. That
   started during two years as a weekend aide in orthopedics, where I learned how much you can pick up while
@@ -71,42 +101,35 @@ makeover:
 rubric:
   - id: background
     label: Gives a focused introduction
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say where you are now in your nursing education or career
-      - Name a job or clinical placement that prepared you
+      - point: Say where you are now in your nursing education or career
+        ask: Where are you in nursing right now?
+      - point: Name a job or clinical placement that prepared you
+        ask: Which job or placement shaped you most?
     zero: Gives a personal life story with no nursing background
     fails:
       - Claiming a license, degree or job you admit you do not have
   - id: evidence
     label: Shows how you work
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Describe something you did well in clinicals, school or a job
-          - Say how it helped someone
-        zero: Lists traits with no example
-      newGrad:
-        ten:
-          - Describe something you noticed or did for a patient
-          - Say what came of it
-        zero: Lists traits with no patient example
-      residency:
-        ten:
-          - Give an example of how you learn from feedback
-          - Name what you want to learn next
-        zero: Says nothing about how you learn
+    weight: 0.35
+    ten:
+      - point: Name a strength or skill you have developed
+        ask: What are you good at?
+      - point: Give a concrete detail of your work, such as a responsibility or patient moment
+        ask: What have you done that shows it?
+    zero: Lists traits with nothing behind them
+    adds:
       experienced:
         ten:
-          - State your years and specialty as a registered nurse
-          - Describe a time you led or taught other staff
-          - Give a result your work achieved for the unit
-        zero: Shows no independent nursing practice or leadership
+          - point: Name something your nursing years have added, such as a certification, role or achievement
+            ask: What have you taken on or achieved as a nurse?
   - id: fit
     label: Lands on this job
     weight: 0.3
     ten:
-      - Name something specific about this unit or role
-      - Connect it to your own experience or goals
+      - point: Say why you want this job
+        ask: What brings you to this job?
+      - point: Name the kind of patients or nursing work that interests you
+        ask: Which patients or work do you enjoy most?
     zero: Never says why you are applying here

@@ -2,6 +2,7 @@ prompt: >-
   I see that one of your jobs lasted only a few months. Were you let go, or did you choose to leave? Tell us
   what happened.
 tracks: [newGrad, experienced]
+keywords: [fired, terminated, resigned, quit, job hopping, employment gap, work history, dismissed]
 model: >-
   I was let go. It was a patient care tech job during my second year of school, and I was late five times in
   four months. I'd signed up for shifts that started half an hour after clinical ended, across town, and I
@@ -11,6 +12,16 @@ model: >-
   before I agree to anything, and I go to my supervisor as soon as I see a problem coming. I've now been at my
   current aide job for sixteen months without a late arrival, and I didn't miss an hour of my practicum. My
   supervisor has offered to confirm that. With school finished, this position would be my only commitment.
+models:
+  experienced: >-
+    I was let go, at the end of my probation. After four years in med-surg I took a cath lab job, and I didn't
+    reach the speed they needed to put me on call. No patient was harmed, and the manager was fair about it.
+    My part was that I knew by the sixth week I was behind, and I kept quiet because I was used to being the
+    one who had the answers. By the time I asked for more practice, it was too late to catch up. Now, whenever
+    I take on something new, I ask for feedback every week and say where I'm struggling. I did that when I
+    moved to telemetry, and I've been there three years, with strong evaluations and a manager who's happy to
+    be a reference. I also shadowed here before applying. These are cardiac patients I know well, at a pace
+    I've seen for myself, so I expect to stay.
 sharper: >-
   I was dismissed for lateness, and if you call that manager, she'll tell you I was good with patients and
   late five times in four months. Both are true. I was in school, I'd accepted tech shifts I couldn't reach on
@@ -75,41 +86,29 @@ rubric:
     label: Tells it straight
     weight: 0.35
     ten:
-      - Say plainly whether you resigned or were let go
-      - Give the reason briefly without attacking the employer
+      - point: Say plainly whether you resigned or were let go
+        ask: Did you leave, or were you let go?
+      - point: Give the specific reason the job ended
+        ask: What happened, in a sentence or two?
     zero: Dodges the question or blames everyone else
     fails:
       - Lying about why the job ended
       - Asking someone to give a false reference
   - id: ownership
-    label: Owns your part
-    weight: 0.3
+    label: Takes responsibility
+    weight: 0.35
     ten:
-      - Name your own part in what happened
-      - Describe what you do differently now
-    zero: Takes no responsibility and has changed nothing
+      - point: Show responsibility, such as owning your part or leaving with proper notice
+        ask: What was your part, and how did you handle it?
+      - point: Say what you learned or what is different now
+        ask: What has changed since?
+    zero: Takes nothing from what happened
   - id: record
     label: Shows it will not repeat
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Point to steady school or work performance since then
-          - Say why this job is one you can keep up with
-        zero: Offers only a promise
-      newGrad:
-        ten:
-          - Point to a reference or record that shows you have improved
-          - Say why this job will turn out differently
-        zero: Offers only a promise to do better
-      residency:
-        ten:
-          - Cite an evaluation that shows you have changed
-          - Say how you will use residency feedback to stay on track
-        zero: Gives no sign you would finish the program
-      experienced:
-        ten:
-          - Point to a solid record of nursing practice before or since
-          - Name a responsibility you were trusted with, such as charge or precepting
-          - Say how you checked that this role will last
-        zero: Offers no nursing track record to weigh against it
+    weight: 0.3
+    ten:
+      - point: Point to evidence of reliability, such as a steady job, school record or reference
+        ask: What shows that you are dependable?
+      - point: Say why you expect this job to last
+        ask: Why will this one be different?
+    zero: Gives no reason to expect a different ending

@@ -1,6 +1,8 @@
 prompt: >-
   You already get clinical hours through school. Why do you want an externship?
 tracks: [student]
+keywords:
+  [nurse extern, internship, student nurse, summer program, nurse tech, apprentice, hands-on experience]
 model: >-
   Clinicals give me one patient for about six hours, one day a week. I've learned a lot that way, but I always
   leave before the story ends, and I've never seen how a nurse manages five people from one report to the
@@ -70,41 +72,30 @@ makeover:
 rubric:
   - id: gap
     label: Knows what it adds
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say what an externship gives that school clinicals do not
-      - Name a feature of this program that appeals to you
-    zero: Wants only general experience or a resume line
+      - point: Name a limit of school clinicals, such as short days or few patients
+        ask: What do clinicals leave out?
+      - point: Say what an externship would let you see or do
+        ask: What would you get here that school cannot give?
+    zero: Wants it only for the resume or the pay
   - id: goals
     label: Brings goals and effort
     weight: 0.35
     ten:
-      - Name a specific skill you want to build
-      - Say what work you will do to help the unit
-    zero: Has no goal and offers nothing in return
+      - point: Name a specific skill you want to build
+        ask: Which skill do you want to improve?
+      - point: Say you want to contribute to the unit or be part of its team
+        ask: What will the team get from having you?
+    zero: Names nothing to learn or to give
     fails:
       - Planning to practice procedures on patients without permission or supervision
   - id: growth
-    label: Sees it from your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say you will learn under a nurse's supervision
-          - Say how it will prepare you to finish school or start nursing
-        zero: Expects to work as a nurse or only to watch
-      newGrad:
-        ten:
-          - Give an example of reporting a patient concern as a student
-          - Say how that experience prepared you for licensed practice
-        zero: Draws no lesson for your first nursing job
-      residency:
-        ten:
-          - Describe feedback you used as a student or extern
-          - Say what a residency will add to that start
-        zero: Makes no link to further structured learning
-      experienced:
-        ten:
-          - Describe how you supervise and teach externs
-          - Give a result of your teaching for them or the unit
-        zero: Speaks only as a learner
+    label: Looks ahead
+    weight: 0.3
+    ten:
+      - point: Say you want to learn from working beside nurses
+        ask: Who will you learn from?
+      - point: Say how it will prepare you to finish school or start nursing
+        ask: How will it help you after this year?
+    zero: Sees no link to becoming a nurse

@@ -1,16 +1,45 @@
 prompt: >-
   We have several good candidates for this position. Why should we hire you?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    why should we hire you,
+    what sets you apart,
+    best candidate,
+    stand out,
+    sell yourself,
+    what do you bring,
+    good fit,
+  ]
 model: >-
   From what you've told me, you need someone who's safe with older, confused patients and who'll fit into a
   close night team. I can offer two things there. The first is that I already know those patients. I spent two
   years as an aide in a nursing home, and I can usually settle someone who's frightened at three in the
   morning without it becoming a struggle. In my practicum, that background helped me see that one woman's
-  confusion was new. I checked her vital signs and told my preceptor, and the workup found an infection. The
-  second is that I'm easy to teach. I'm a new nurse, and I'll need a full orientation. But I ask before I
-  guess, and my preceptor's evaluation says she never had to repeat a correction. I'd also answer call lights
-  that aren't mine, because I remember who did that when I was the aide. This is the floor I want, and I'd be
-  very glad to get the offer.
+  confusion was new. I checked her vital signs and told my preceptor, and the workup found an infection in
+  time to treat it on the floor. The second is that I'm easy to teach. I'm a new nurse, and I'll need a full
+  orientation. But I ask before I guess, and my preceptor's evaluation says she never had to repeat a
+  correction. I'd also answer call lights that aren't mine, because I remember who did that when I was the
+  aide. This is the floor I want, and I'd be very glad to get the offer.
+models:
+  student: >-
+    You've said you need externs who are comfortable with older patients and who don't wait to be asked. I can
+    offer both. I helped care for my grandmother through three years of dementia, so I'm at ease with someone
+    who's frightened or asks the same thing ten times. In my first rotation, a woman kept trying to climb out
+    of bed before lunch. I sat with her, worked out that she needed the bathroom and couldn't find the word,
+    and told her nurse. We started taking her every two hours, and she stayed settled for the rest of the day.
+    I'm also easy to teach. I ask before I guess, and my instructor wrote that she only has to tell me things
+    once. Your nurses would get someone who answers lights, reports back and frees them for the work only they
+    can do. I'd really like to spend my summer here.
+  experienced: >-
+    You've told me you need someone who's safe with older, confused patients and who can steady a young night
+    team. That's the work I've been doing for six years on a medical floor, the last two as night charge. I'm
+    certified in gerontological nursing, and I'm good at telling new confusion from old. Last month a man was
+    handed off to me as sundowning, but his daughter said he'd been doing the crossword that morning. I
+    screened him for delirium, scanned his bladder and found he was retaining. Once we'd relieved it he slept,
+    with no sedative and no sitter. I'm also someone people find easy to come to. Newer nurses bring me their
+    half-formed worries, and I go and look with them. So you'd get a nurse who can carry a full assignment
+    soon and make the shift calmer for everyone else. These are the patients I like best, and I want this job.
 sharper: >-
   You said earlier that your hardest hours are overnight, with confused patients trying to climb out of bed.
   I've worked about two hundred of those nights as a nursing home aide. I know to look for a full bladder,
@@ -69,43 +98,36 @@ makeover:
     unsure. I'd arrive already understanding how a unit runs, and I want this job.
 rubric:
   - id: need
-    label: Speaks to their need
+    label: Speaks to this job
     weight: 0.3
     ten:
-      - Name something this unit or employer needs
-      - Say directly that you want or are ready for the job
-    zero: Talks only about what you need from the job
+      - point: Say how this unit or its patients would benefit from having you
+        ask: What would this team gain with you on it?
+      - point: Show that you want this particular job
+        ask: Why is this the job you want?
+    zero: Gives an answer that would fit any job
   - id: case
     label: Makes a case with proof
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Name one or two things that set you apart
-      - Back them with a specific fact or example
-    zero: Offers only general claims such as hardworking and passionate
+      - point: Name a strength or experience that sets you apart
+        ask: What do you have that others may not?
+      - point: Back a strength with a specific fact or example
+        ask: What proves it?
+    zero: Offers only claims such as hardworking and caring
     fails:
       - Inventing credentials or experience to get the offer
   - id: value
-    label: Offers value at your level
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Name basic tasks you could take on for the nurses
-          - Say you would check with the nurse when unsure
-        zero: Offers no practical help or overstates a student's role
-      newGrad:
-        ten:
-          - Give an example of safe judgment with a patient
-          - Say you will ask for help while you learn
-        zero: Claims to need no support or shows no safe judgment
-      residency:
-        ten:
-          - Give evidence that you improve with coaching
-          - Say what you would add to the residency cohort
-        zero: Gives no reason to invest a year of training in you
+    label: Shows what you would be like
+    weight: 0.3
+    ten:
+      - point: Name a skill you would bring to patient care
+        ask: What are you good at with patients?
+      - point: Say what you are like to work with, such as dependable, teachable or supportive
+        ask: What are you like as a teammate?
+    zero: Says nothing of how you work with patients or colleagues
+    adds:
       experienced:
         ten:
-          - Give a measurable result from your nursing practice
-          - Cite your experience leading or precepting nurses
-          - Say what responsibility you could take on quickly
-        zero: Offers only effort and willingness to learn
+          - point: Point to your nursing record, such as years, certification or leadership
+            ask: What does your record as a nurse show?

@@ -1,6 +1,7 @@
 prompt: >-
   Why are you leaving your current position?
 tracks: [experienced]
+keywords: [reason for leaving, quit, resign, current job, changing jobs, new opportunity, last job, moving on]
 model: >-
   I've gone about as far as I can with the patients we keep. I've spent six years on a medical floor at a
   community hospital, and it's been a good place to grow up as a nurse. I'm a charge nurse there, I've
@@ -69,43 +70,32 @@ makeover:
 rubric:
   - id: reason
     label: Gives a forward-looking reason
-    weight: 0.35
+    weight: 0.4
     ten:
-      - State one clear reason for leaving
-      - Name what this job offers that answers that reason
-    zero: Only complains or says it is time for a change
+      - point: State a clear reason for leaving
+        ask: What is your main reason for moving?
+      - point: Name what this job offers that you are looking for
+        ask: What does this job have that you want?
+    zero: Only complains, or gives no real reason
     fails:
       - Giving a reason for leaving that you admit is false
   - id: professional
     label: Leaves well
     weight: 0.3
     ten:
-      - Say something fair or appreciative about your current workplace
-      - Say how you will give notice or hand over your work
-    zero: Attacks your manager or coworkers
+      - point: Say something fair or appreciative about your current workplace
+        ask: What has been good about where you are?
+      - point: Explain why your current job cannot give you what you need
+        ask: Why can't you get that where you are?
+    zero: Runs down the current employer or coworkers
     fails:
       - Walking out on assigned patients without a handoff
   - id: record
     label: Shows what you take with you
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Name something your current job taught you
-          - Link the move to your nursing education
-        zero: Takes nothing from the job you are leaving
-      newGrad:
-        ten:
-          - Give an example of safe judgment from your current job
-          - Name the support you want as a new nurse
-        zero: Makes no link to starting as a nurse
-      residency:
-        ten:
-          - Mention feedback that shaped your decision
-          - Say why structured training is your next step
-        zero: Does not explain why you want a residency
-      experienced:
-        ten:
-          - Name a result or leadership role from your current nursing job
-          - Say what you tried before deciding to leave, or why you cannot stay
-        zero: Shows no contribution and no attempt to improve things
+    weight: 0.3
+    ten:
+      - point: Say what your current job is, such as its specialty or your years there
+        ask: Where do you work now, and for how long?
+      - point: Name a skill, role or achievement you gained there
+        ask: What have you gained or achieved there?
+    zero: Says nothing of the work done so far

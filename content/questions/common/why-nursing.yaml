@@ -1,15 +1,27 @@
 prompt: >-
   What made you choose nursing?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [why did you become a nurse, motivation, career choice, calling, inspiration, passion, why be a nurse]
 model: >-
   My grandfather came home after a stroke when I was nineteen, and none of us knew what we were doing. A home
   health nurse spent an hour in our kitchen showing us how to position him for meals and what a wet-sounding
   cough could mean. When she left, we weren't scared to feed him anymore. I wanted to know what she knew, and
   I wanted to be able to hand it to people like that. I got my aide certificate first to be sure I could do
-  the unglamorous parts, and I found I didn't mind them. Then in my final practicum I taught a woman to change
-  her husband's ostomy pouch, with my preceptor listening. Her hands shook the first time. By the third try
-  she was telling me the steps, and she said she felt ready to take him home. Teaching is still what keeps me
-  in this, so I start it early in a stay and I always ask people to show it back to me.
+  the unglamorous parts, and I found I didn't mind them. Then last spring, on a surgical floor, I taught a
+  woman to change her husband's ostomy pouch. Her hands shook the first time. By the third try she was telling
+  me the steps, and she said she felt ready to take him home. Teaching is still what keeps me in this, so I
+  start it early in a stay and I always ask people to show it back to me.
+models:
+  student: >-
+    When I was sixteen, my little brother was diagnosed with diabetes, and my parents were too frightened to
+    take anything in. One nurse noticed. She sat down with an orange and a syringe and stayed until each of us
+    could do it, me included. She knew the science, and she could also tell exactly how much a scared family
+    could hear. I wanted a job that needed both. Nursing school has only made me surer. In my first rotation I
+    looked after a woman who hadn't had her hair washed in nine days. I checked with her nurse, found a basin
+    and took my time over it. Afterward she asked for her glasses and called her daughter for the first time
+    that week. Helping someone feel like herself again is what keeps me going through the exams, and it's the
+    kind of nurse I want to be.
 sharper: >-
   I chose nursing because of an hour in my family's kitchen. My grandfather was just home from a stroke, and a
   visiting nurse taught us to feed him safely. We went from terrified to capable, and I wanted to be able to
@@ -69,42 +81,33 @@ makeover:
 rubric:
   - id: origin
     label: Has a personal reason
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Describe the experience that drew you to nursing
-      - Name the part of a nurse's work that appeals to you
-    zero: Says only that you want to help people or need a stable job
+      - point: Describe the experience or reason that drew you to nursing
+        ask: What first drew you to nursing?
+      - point: Name the part of a nurse's work that appeals to you
+        ask: What do nurses do that you wanted to do?
+    zero: Offers only a wish to help people, or pay and security
     fails:
       - Saying you want the job for access to drugs or private records
   - id: tested
     label: Has tested the choice
     weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Describe a moment in school, work or volunteering that confirmed your choice
-          - Say what you did in that moment
-        zero: Gives no experience beyond the wish to be a nurse
-      newGrad:
-        ten:
-          - Describe care you gave a patient that confirmed your choice
-          - Say how it helped the patient or family
-        zero: Gives no example of your own patient care
-      residency:
-        ten:
-          - Describe something clinical training taught you about the work
-          - Name what you want to get better at in residency
-        zero: Shows no learning since choosing nursing
+    ten:
+      - point: Mention experience of your own that confirmed the choice, such as clinicals or work
+        ask: What have you done since that made you sure?
+      - point: Give a specific moment of care that you saw or gave
+        ask: Which moment stays with you?
+    zero: Shows no contact with real care
+  - id: today
+    label: Carries it forward
+    weight: 0.25
+    ten:
+      - point: Say what motivates you now, or what kind of nurse you aim to be
+        ask: What keeps you going today?
+    zero: Leaves the reason in the past
+    adds:
       experienced:
         ten:
-          - Say what has kept you in nursing over the years
-          - Describe a patient outcome your own nursing judgment changed
-          - Say how you pass that on to other nurses
-        zero: Talks only about why you went to nursing school
-  - id: today
-    label: Carries it into practice
-    weight: 0.3
-    ten:
-      - Say what still motivates you about the work
-      - Name a habit with patients that comes from that motive
-    zero: Never connects the reason to how you care for patients
+          - point: Connect your reason to your own practice as a nurse
+            ask: How does that reason show in your work now?

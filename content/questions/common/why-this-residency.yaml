@@ -1,6 +1,7 @@
 prompt: >-
   There are a lot of nurse residency programs. Why ours?
 tracks: [residency]
+keywords: [nurse residency, new grad program, why our program, transition to practice, cohort, fellowship]
 model: >-
   I compared five programs, and two things put yours first. One is that residents are hired onto a home unit
   and keep the same preceptor for sixteen weeks. I had both arrangements in school, and I improved much faster
@@ -72,41 +73,30 @@ makeover:
 rubric:
   - id: research
     label: Knows this program
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Name a specific feature of this residency
-      - Say how you learned about the program
-    zero: Gives only reputation or reasons that fit any program
+      - point: Name a specific feature of this residency
+        ask: What about this program stands out?
+      - point: Give a second reason, such as the hospital's culture, patients or another feature
+        ask: What else puts it first for you?
+      - point: Show how you know, such as a rotation here, a conversation or your research
+        ask: How did you find out about it?
+    zero: Offers praise that would fit any program
     fails:
       - Claiming a referral or conversation that you admit never happened
   - id: fit
     label: Matches it to your growth
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Say why that feature would suit the way you learn
-          - Say what you will do as a student to prepare
-        zero: Shows no idea of what a residency is for
-      newGrad:
-        ten:
-          - Link the program to becoming safe with a full assignment
-          - Give an example of asking for help when you needed it
-        zero: Wants only an easier start
-      residency:
-        ten:
-          - Name a learning goal this program would help you reach
-          - Give an example of improving after feedback
-        zero: Has no learning goal and wants only to ease in
-      experienced:
-        ten:
-          - Name the gaps this program would fill despite your experience
-          - Cite a result or leadership role you bring from nursing
-        zero: Speaks as a beginner with nothing to transfer
+    weight: 0.35
+    ten:
+      - point: Say how the program would help you grow as a nurse
+        ask: What would it help you get good at?
+      - point: Tie your choice to your own experience or the way you learn
+        ask: What in your experience tells you it would suit you?
+    zero: Never links the program to your own needs
   - id: contribution
-    label: Will take an active part
+    label: Sees a future here
     weight: 0.25
     ten:
-      - Say why the program's approach matters to you personally
-      - Say what you will contribute to the cohort or unit
-    zero: Talks only about what the program will give you
+      - point: Say what you hope to give or build here, such as a lasting career
+        ask: What do you hope to give back or become here?
+    zero: Treats the program as a stepping stone

@@ -1,6 +1,16 @@
 prompt: >-
   You could have applied to a lot of places. Why this unit, and why this specialty?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    why this specialty,
+    why this floor,
+    why do you want to work here,
+    why this job,
+    interest,
+    department,
+    motivation,
+  ]
 model: >-
   I want neuro because the nurse's assessment counts for so much there. A monitor won't tell you that
   someone's speech has changed. I found that out in my practicum, when a woman recovering from a stroke
@@ -10,6 +20,25 @@ model: >-
   on the baseline. I hadn't seen that anywhere else, and it's how I'd want to learn. I know the work is heavy,
   with a lot of lifting and a lot of grieving families. I'd bring patience with people who need time to get a
   sentence out, and in my first year I want to get really reliable with the stroke scale.
+models:
+  student: >-
+    I asked for neuro because small things count for so much there. In clinicals I spent a morning with a
+    woman recovering from a stroke, helping her wash and eat. It took her most of a minute to ask for her
+    comb, and when I waited and she got the word out, she cried and then laughed. I went home and read about
+    aphasia all evening. As for this unit, I came to your open house and watched two nurses check a patient
+    together at shift change, so they agreed on how he looked. One of them stopped to explain it to me, and I
+    thought, these are people I could learn from. I know there's a lot of lifting, feeding and toileting, and
+    I'm happy to do it. I'd bring patience, and I hope to leave much better at noticing a change and getting
+    it to the nurse.
+  experienced: >-
+    I want neuro because it's where a nurse's assessment matters most. In five years on a medical floor, the
+    stroke patients have been the ones I ask for. Last fall a man admitted with pneumonia began dropping his
+    fork at supper. I found a drift and a slight droop, checked his sugar and called the stroke alert, and he
+    had the clot removed that evening. I've wanted to do that work every day since. I chose this unit because
+    you take patients straight from thrombectomy, and because when I shadowed, I saw your nurses do the neuro
+    check together at handoff. I've seen changes missed for lack of exactly that, so it told me a lot about
+    your standards. I'd bring solid judgment with medically complicated patients and a calm way with
+    frightened families. My aim is to earn stroke certification here and make this my specialty for good.
 sharper: >-
   When I shadowed here, I watched the day nurse and the night nurse do a neuro check side by side, disagree
   about a slight arm drift, and repeat it until they agreed. That's why I applied. I care about that detail
@@ -68,42 +97,33 @@ makeover:
 rubric:
   - id: specialty
     label: Wants these patients
-    weight: 0.3
+    weight: 0.4
     ten:
-      - Say what draws you to this kind of patient or care
-      - Back it with an experience of your own
-    zero: Would take any unit and gives no reason for this one
+      - point: Say what draws you to this kind of patient or care
+        ask: What do you love about this kind of nursing?
+      - point: Back your interest with an experience of your own
+        ask: Which experience showed you that?
+    zero: Would take any unit that is hiring
     fails:
       - Claiming experience in the specialty that you admit you made up
   - id: homework
     label: Knows this unit
     weight: 0.35
     ten:
-      - Name a specific fact about this unit or how it works
-      - Say why that fact matters to you
-    zero: Offers only reputation, location or general praise
+      - point: Name something specific that attracts you to this unit or hospital
+        ask: What stands out about this unit?
+      - point: Show how you know, such as a rotation, a conversation or your research
+        ask: How did you find that out?
+    zero: Says nothing particular to this unit
   - id: contribution
-    label: Fits at your level
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Name a basic care skill or quality you would bring
-          - Say what you hope to learn from the nurses
-        zero: Says nothing about helping or learning
-      newGrad:
-        ten:
-          - Name a strength you would bring to these patients
-          - Name a specialty skill you want to build first
-        zero: Names nothing you would bring or build
-      residency:
-        ten:
-          - Name a learning goal in this specialty
-          - Say how this unit's residency training would get you there
-        zero: Does not connect the unit to your training
+    label: Sees yourself here
+    weight: 0.25
+    ten:
+      - point: Say what you hope to bring to this unit or develop here
+        ask: What would you bring, or want to build, here?
+    zero: Never says what you would bring or gain
+    adds:
       experienced:
         ten:
-          - Give a result you achieved as a nurse that is relevant here
-          - Say what complex care you could take on early
-          - Say how you would help other nurses on the unit
-        zero: Talks only about what you would learn
+          - point: Connect your nursing background to this unit's work
+            ask: How have your nursing years prepared you for these patients?

@@ -2,6 +2,8 @@ prompt: >-
   The unit is slammed. A nurse hands you a syringe and says, "You've done this in school. Can you push it for
   me while I see my other patient?" What do you do?
 tracks: [student]
+keywords:
+  [scope of practice, IV push, nurse extern, student nurse, unlicensed, saying no, pressure, giving meds]
 model: >-
   I'd hand it back and say, "I can't give that, I'm not allowed to push meds in this role. What else can I
   take off your plate?" It doesn't matter that I've practiced it in lab. I'm not licensed, I didn't draw it
@@ -68,9 +70,11 @@ rubric:
     label: Says a clear no
     weight: 0.4
     ten:
-      - Say plainly that you will not give the medication
-      - Say why giving the medication would put the patient at risk
-    zero: Hedges or leaves it up to the nurse
+      - point: Say plainly that you will not give the medication
+        ask: What would you say to her?
+      - point: Say what could go wrong, such as harm to the patient or her license
+        ask: What is at stake if you push it?
+    zero: Hesitates, or leaves the answer unclear
     fails:
       - Pushing the medication without being authorized to give it
       - Agreeing to let the nurse chart your action as her own
@@ -78,30 +82,17 @@ rubric:
     label: Still helps
     weight: 0.3
     ten:
-      - Offer to take on tasks that you are allowed to do
-      - Help get the medication given by a qualified nurse
-    zero: Refuses and walks away
+      - point: Offer to take on tasks that you are allowed to do
+        ask: What could you do for her instead?
+      - point: See that a licensed nurse gives the medication
+        ask: How does the patient still get the dose?
+    zero: Says no and walks away
   - id: scope
     label: Knows the limits of your role
     weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Say that giving it is outside a student's or aide's role
-          - Tell your instructor or supervisor about the request
-        zero: Thinks that practice in school makes it allowed
-      newGrad:
-        ten:
-          - Give only medications that you have verified and are trained to give
-          - Ask the charge nurse to find someone qualified
-        zero: Thinks that a license covers any task
-      residency:
-        ten:
-          - Go by what you have been signed off to do
-          - Arrange to learn the skill under your preceptor's supervision
-        zero: Treats the request as a chance to practice alone
-      experienced:
-        ten:
-          - Protect students or newer staff from requests beyond their scope
-          - Work with unit leaders to make role limits clear
-        zero: Minds only their own limits
+    ten:
+      - point: Say that giving it is outside your role
+        ask: Why isn't this yours to do?
+      - point: Be ready to involve the charge nurse, your instructor or your supervisor
+        ask: Who would you turn to if she insisted?
+    zero: Thinks a nurse's permission makes it allowed

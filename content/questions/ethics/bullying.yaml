@@ -1,14 +1,35 @@
 prompt: A nurse on your unit keeps belittling you or a coworker in front of others. How would you handle it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    lateral violence,
+    incivility,
+    nurses eat their young,
+    harassment,
+    toxic coworker,
+    rude colleague,
+    conflict,
+    hostile,
+  ]
 model: >-
-  I'd talk to her first, in private, when neither of us is in the middle of something. I had a small taste of
-  this in my practicum, with a nurse who sighed through my reports and once said, "Do they teach you
-  anything?" in front of a family. The next morning I asked for a minute and said, "When you said that in the
-  room, the family stopped trusting me. If I'm missing things, I want to hear it, just out in the hall." She
-  was short with me, but it mostly stopped. I'd noticed I was starting to avoid asking her questions, and
-  that's what worried me, because a nurse who's afraid to ask ends up guessing with a patient. If it had
-  continued, I'd have written down the dates and what was said and taken that to the manager. I'd lean on my
-  preceptor, and I'd keep giving that nurse a full report and a hand when she needed one.
+  I'd talk to her first, in private, when neither of us is in the middle of something. I once worked beside a
+  nurse who sighed through a coworker's reports and asked him, "Do they teach you anything?" in front of a
+  family. I checked on him afterward and told him it wasn't deserved. The next morning I asked her for a
+  minute and said, "When you said that in the room, the family stopped trusting him. If something's being
+  missed, please raise it out in the hall." She was short with me, but it mostly stopped. What worried me was
+  that he'd begun avoiding her, and a person who's afraid to ask ends up guessing with a patient. If it had
+  continued, I'd have written down the dates and what was said and taken that to the charge nurse or manager.
+  Through all of it I'd stay polite, and keep giving her a hand when she needed one.
+models:
+  student: >-
+    In the moment I'd keep my voice level and finish what the patient needed. Then I'd look for a quiet minute
+    with her, away from the desk. Say she'd told the whole station that I was hopeless with a blood pressure
+    cuff. I'd say, "I do want to know when I get something wrong. It was hard to hear in front of everyone, so
+    could you tell me one-on-one?" She may not realize how it lands. If it happened again, I'd write down the
+    date and her words and take that to my instructor or the charge nurse, because a student shouldn't be
+    trying to fix a pattern alone. I'd do the same if the target were a tech or a classmate. It's about more
+    than feelings. If I'm scared of a nurse, I might hesitate to tell her a patient looks worse, and I can't
+    let that happen.
 sharper: >-
   I separate what's being said from how it's said, and I deal with both. A nurse in my practicum kept mocking
   my reports in front of people. I asked my preceptor whether there was anything to it, and there was. I kept
@@ -17,7 +38,8 @@ sharper: >-
   hesitate to ask you things, and that isn't safe for our patients." She had nothing left to argue with, and
   it got much better. I'd kept a note of dates and exact words, and if it had gone on, the manager would've
   had it that week. Through all of it I stayed civil and kept answering her call lights.
-sharperMove: It accepts the valid criticism inside the insult before setting the limit, which shows you are both teachable and firm.
+sharperMove: It accepts the valid criticism inside the insult before setting the limit, which shows you are
+  both teachable and firm.
 avoid:
   - trap: Saying you have thick skin and would ignore it
     panelHears: It will carry on until you or the next new nurse quits.
@@ -64,11 +86,13 @@ makeover:
 rubric:
   - id: direct
     label: Addresses it directly
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Speak to the person calmly and in private
-      - Name the specific behavior that needs to stop
-    zero: Puts up with it or only vents to others
+      - point: Speak with the nurse in private
+        ask: Where and when would you talk with her?
+      - point: Tell the nurse which behavior is the problem or how it affects people
+        ask: What would you say?
+    zero: Puts up with it, or only complains to others
     fails:
       - Retaliating by humiliating or threatening the nurse
       - Withholding patient information or help to get even
@@ -76,30 +100,22 @@ rubric:
     label: Takes it seriously
     weight: 0.3
     ten:
-      - Explain how bullying can put patients at risk
-      - Keep a factual record of what was said and when
-    zero: Treats it as a normal part of nursing
-  - id: support
-    label: Takes it further for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or supervisor
-          - Keep reporting patient concerns despite the behavior
-        zero: Hides from the nurse and tells no one
-      newGrad:
-        ten:
-          - Get support from a preceptor or trusted nurse
-          - Go to the manager if it continues
-        zero: Endures it alone
-      residency:
-        ten:
-          - Use a residency mentor or preceptor to prepare for the conversation
-          - Go to the manager or program leader if it continues
-        zero: Uses none of the program's support
+      - point: Say how belittling harms the team or puts patients at risk
+        ask: Why does it matter beyond hurt feelings?
+      - point: Say you would stay calm or professional with the nurse
+        ask: How would you carry yourself around her?
+    zero: Treats it as just part of nursing
+    adds:
       experienced:
         ten:
-          - Step in at the time when a coworker is targeted
-          - Work with the manager to change behavior on the unit
-        zero: Stands by while newer staff are mistreated
+          - point: Stand up for or check on a coworker who is targeted
+            ask: What would you do for a coworker on the receiving end?
+  - id: support
+    label: Takes it further
+    weight: 0.3
+    ten:
+      - point: Go to someone in charge if it continues
+        ask: Who would you go to if it kept happening?
+      - point: Note specific incidents, such as dates or what was said
+        ask: What would you bring with you?
+    zero: Has no next step if it continues

@@ -2,6 +2,7 @@ prompt: >-
   You're worried about a patient, and the provider isn't answering your pages or isn't taking it seriously.
   How far do you take it, and how?
 tracks: [newGrad, residency, experienced]
+keywords: [escalation, escalate, doctor not responding, SBAR, rapid response, RRT, advocacy, physician, CUS]
 model: >-
   As far as it takes to get someone to the bedside. Say I have a patient with a leg infection, and the redness
   has run past the line we drew while his pain and pulse keep climbing. I'd get fresh vitals, then call again
@@ -69,41 +70,35 @@ rubric:
     label: Makes a clear case
     weight: 0.3
     ten:
-      - Reassess the patient and report specific findings
-      - Ask directly for someone to come see the patient
-    zero: Repeats a vague page with no findings or request
+      - point: Gather current findings, such as a fresh assessment or vital signs
+        ask: What would you have in hand when you call?
+      - point: Contact the provider again with a clear concern or request
+        ask: What would you say on the next call?
+    zero: Repeats a vague worry and waits
     fails:
       - Giving a medication you know is not ordered because nobody called back
   - id: persistence
     label: Gets help in time
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Go to the next person up when you get no useful response
-      - Call a rapid response if the patient is unstable or getting worse
-    zero: Keeps paging the same person and waits
+      - point: Go above the provider, such as to the attending or house supervisor
+        ask: Who is next if you get nowhere?
+      - point: Call a rapid response if the patient is unstable or getting worse
+        ask: What if the patient cannot wait?
+    zero: Keeps paging the same person
     fails:
       - Leaving a worsening patient until morning because nobody called back
-  - id: role
-    label: Uses the chain for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell the assigned nurse first
-          - Go to the charge nurse or your instructor if nothing happens
-        zero: Gives up after telling one person
-      newGrad:
-        ten:
-          - Involve your charge nurse early
-          - Chart each call and the response
-        zero: Carries the worry alone
-      residency:
-        ten:
-          - Involve your preceptor or charge nurse early
-          - Plan to learn or rehearse the unit's escalation steps
-        zero: Assumes that someone senior will notice
+    adds:
       experienced:
         ten:
-          - Call the attending or medical director yourself
-          - Follow up afterward to fix the delay for future patients
-        zero: Hands the problem to the charge nurse and stops there
+          - point: Let the patient's condition decide how fast you escalate
+            ask: How do you judge how long you can wait?
+  - id: role
+    label: Uses the team and the record
+    weight: 0.3
+    ten:
+      - point: Involve your charge nurse
+        ask: Who on the unit would you bring in?
+      - point: Document your calls and the responses
+        ask: What would you chart?
+    zero: Handles it alone and records nothing

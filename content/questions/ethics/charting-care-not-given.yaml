@@ -2,15 +2,26 @@ prompt: >-
   It's the end of the shift, and some checks were missed. A coworker tells you, "Just chart that they were
   done. Everybody does." What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [falsifying records, documentation, false charting, integrity, honesty, missed care, peer pressure, EHR]
 model: >-
   I'd say, "I can't chart what I didn't do, but I'm going to go check on him now." Suppose it's two sets of
   neuro checks on a man who hit his head. If I fill in normal results and he's actually been changing, the
   next nurse and the provider will think it started hours later than it did, and they'll make decisions on
   that. So I'd do a full check right away and record it at the real time. The missed ones stay documented as
   not done. I'd tell the charge nurse, let the provider know since they were ordered, and say it out loud in
-  handoff. I'd file a safety report too, if that's the policy. I probably missed them because I got buried, so
-  next shift I'd set a timer for each check and ask for help sooner. And if "everybody does" is really true,
-  my manager needs to hear that, because it means none of us can trust the flowsheet.
+  handoff. I'd file a safety report too, if that's the policy. And if "everybody does" is really true, my
+  manager needs to hear that, because it means none of us can trust the flowsheet.
+models:
+  student: >-
+    I'd tell her, "I'm only going to chart the ones I really did." Suppose it's two rounds of safety checks on
+    a woman who's at risk of falling. If the sheet says she was in bed at five and six, and she's really been
+    on the bathroom floor, everyone who reads it is misled about how long she's been there. So the first thing
+    I'd do is go and look in on her, and record that one visit at the time it happened. Then I'd find her
+    nurse before she leaves and say plainly which checks were missed, so she can assess the patient if she
+    needs to and tell the next shift. I'd ask her how the gap should be documented, and I'd let my instructor
+    or supervisor know too. It's uncomfortable to say no to someone who's been there longer, but my initials
+    have to mean that I was there.
 sharper: >-
   I'd tell her no, and go see the patient. A blank in the chart is useful information. It tells the next
   person that nobody looked. If I've missed two neuro checks and type in "normal," and at midnight he can't
@@ -68,40 +79,32 @@ rubric:
     label: Keeps the record true
     weight: 0.4
     ten:
-      - Refuse to chart care that was not given
-      - Explain how a false entry could mislead the team or harm the patient
-    zero: Wavers, or says it depends on the check
+      - point: Refuse to chart care that was not given
+        ask: What would you tell your coworker?
+      - point: Explain why a false entry is wrong, such as misleading the team
+        ask: What harm could a false entry do?
+    zero: Wavers, or treats it as harmless paperwork
     fails:
       - Charting checks or care that never happened
       - Backdating an entry to hide a missed check
   - id: patient
     label: Closes the gap
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Go and check the patient now
-      - Chart what you actually did at the real time
-    zero: Leaves the patient unchecked
+      - point: Check on the patient now
+        ask: What does the patient need right now?
+      - point: Chart what was really done, at the real time
+        ask: What would you put in the chart?
+    zero: Forgets the patient whose checks were missed
   - id: disclosure
-    label: Speaks up for your role
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse or your instructor what was missed
-          - Report what you found when you checked the patient
-        zero: Hopes that nobody notices
-      newGrad:
-        ten:
-          - Tell the charge nurse or oncoming nurse what was missed
-          - Say how you will avoid missing checks again
-        zero: Goes home without telling anyone
-      residency:
-        ten:
-          - Tell your preceptor what was missed
-          - Ask for coaching on managing your time
-        zero: Hides being behind from the preceptor
+    label: Speaks up
+    weight: 0.25
+    ten:
+      - point: Report the missed checks, such as to the charge, assigned or oncoming nurse
+        ask: Who needs to know what was missed?
+    zero: Tells no one about the missed checks
+    adds:
       experienced:
         ten:
-          - Address the false charting with the coworker or manager
-          - Lead a fix for why checks get missed on the unit
-        zero: Keeps their own chart honest and ignores the wider habit
+          - point: Raise it with a leader if false charting may be a habit on the unit
+            ask: What if everybody really does it?

@@ -2,15 +2,26 @@ prompt: >-
   You see a respected, more senior colleague skip a safety step, such as hand hygiene or checking a patient's
   ID. How do you handle it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    speaking up,
+    hand washing,
+    infection control,
+    shortcut,
+    cutting corners,
+    coworker,
+    patient safety,
+    policy violation,
+  ]
 model: >-
-  I'd say something before it reaches the patient, and I'd keep it low-key. In my practicum, a nurse with
-  twenty years on the unit was about to connect an antibiotic to a central line without scrubbing the hub. I
-  held out an alcohol pad and said, "Here, I've got one for the hub." She paused, took it and scrubbed. That's
-  how a patient gets a bloodstream infection, so I wasn't willing to let it pass. Later, in the supply room, I
-  told her I hoped I hadn't stepped on her toes and asked what had happened. She said she had an admission
-  waiting and her mind was already in the next room. She actually thanked me. I figure most skipped steps are
-  like that, a good nurse in a hurry. If she'd refused, or I kept seeing it, I'd go to the charge nurse, and
-  I'd file a safety report if a patient had been put at risk.
+  I'd say something before it reaches the patient, and I'd keep it low-key. Seniority doesn't change what
+  germs do. Once I was in the room when a nurse with twenty years on the unit was about to connect an
+  antibiotic to a central line without scrubbing the hub. I held out an alcohol pad and said quietly, "Here,
+  I've got one for the hub." She paused, took it and scrubbed. That's how a patient gets a bloodstream
+  infection, so I wasn't willing to let it pass. Later, in the supply room, I told her I hoped she'd do the
+  same for me, because anyone can miss a step. She said she had an admission waiting and her mind was already
+  in the next room, and she thanked me. I figure most skipped steps are like that, a good nurse in a hurry. If
+  she'd refused, or I kept seeing it, I'd go to the charge nurse.
 sharper: >-
   I have two sentences ready, because in the moment there's no time to compose one. The first is an offer.
   When a senior nurse in my practicum went to access a central line without scrubbing, I said, "I've got a pad
@@ -68,41 +79,32 @@ rubric:
     label: Speaks up in time
     weight: 0.4
     ten:
-      - Speak up before the skipped step reaches the patient
-      - Give the respectful words you would use
-      - Name the harm that the safety step prevents
-    zero: Says nothing at the time
+      - point: Speak up in the moment so that the step gets done
+        ask: When would you say something?
+      - point: Say why it matters for the patient's safety
+        ask: What is at stake for the patient?
+    zero: Stays quiet because the colleague is senior
     fails:
       - Copying the unsafe shortcut in order to fit in
       - Signing for a safety check that was not done
   - id: respect
     label: Keeps the colleague's dignity
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Talk with the colleague in private afterward
-      - Find out why the step was skipped
-    zero: Shames the colleague or complains to others about them
-  - id: follow-up
-    label: Follows up for your role
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or nurse what you saw
-          - Speak up for the safety step even though you are a student
-        zero: Keeps it to themselves
-      newGrad:
-        ten:
-          - Go to the charge nurse if it continues or you are ignored
-          - Make sure the skipped step gets done
-        zero: Drops it because the colleague is senior
-      residency:
-        ten:
-          - Involve your preceptor if your concern is ignored
-          - Seek coaching or practice in speaking up to senior staff
-        zero: Accepts the shortcut as how the unit works
+      - point: Give the tactful words or reminder you would use
+        ask: What exactly would you say or do?
+      - point: Protect the colleague's dignity, such as by speaking quietly or in private
+        ask: How would you spare them embarrassment?
+    zero: Calls the colleague out in front of others
+    adds:
       experienced:
         ten:
-          - Check whether the shortcut is a wider problem on the unit
-          - Lead a fix such as better equipment, teaching or audits
-        zero: Corrects one person and looks no further
+          - point: Treat reminders as normal teamwork, such as by welcoming them yourself
+            ask: How do you make reminders feel normal on a team?
+  - id: follow-up
+    label: Follows up
+    weight: 0.25
+    ten:
+      - point: Tell someone in charge if it continues or you are ignored
+        ask: What if it keeps happening?
+    zero: Has no next step if it continues

@@ -1,15 +1,36 @@
 prompt: How do you protect patient confidentiality during an ordinary, busy shift? Give us an example.
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    HIPAA,
+    privacy,
+    PHI,
+    protected health information,
+    patient information,
+    phone calls,
+    visitors,
+    need to know,
+  ]
 model: >-
   Mostly it's small habits. I lock the screen every time I stand up, my report sheet stays in my pocket and
   goes in the shred bin before I leave, and I don't talk about patients in the elevator or the cafeteria. I
-  also ask patients early on who they want kept informed. That mattered in my preceptorship, when a woman
-  called saying she was my patient's sister and wanted his biopsy results. She sounded lovely and very
-  worried. I checked the chart, and she wasn't someone he'd named, so I told her I couldn't give out
-  information by phone and suggested she contact the family directly. When I asked him, he said they hadn't
-  spoken in years and he didn't want her told anything. I passed that along in handoff. If I ever did slip,
-  say by handing someone the wrong paperwork, I'd tell my charge nurse right away so the privacy office could
-  deal with it.
+  open only the charts I need for my work. I also ask patients early on who they want kept informed. That
+  mattered one busy evening, when a woman called saying she was my patient's sister and wanted his biopsy
+  results. She sounded lovely and very worried. I checked the chart, and she wasn't someone he'd named, so I
+  told her I couldn't give out information by phone and suggested she contact the family directly. When I
+  asked him, he said they hadn't spoken in years and he didn't want her told anything. I passed that along in
+  handoff. If I ever did slip, say by handing someone the wrong paperwork, I'd tell my charge nurse right away
+  so the privacy office could deal with it.
+models:
+  student: >-
+    I rely on habits, so that being busy doesn't change anything. I log off whenever I step away, I open only
+    the charts of people I'm assigned to, and my worksheet goes in the shredder before I leave. I keep talk
+    about patients out of hallways and elevators, and I lower my voice in shared rooms. In my last rotation I
+    was walking a woman back from the bathroom when a man from her office arrived with flowers. While she was
+    getting settled, he asked me in the doorway whether her tests had come back okay. I didn't know what she
+    wanted him to hear, so I said, "I can't discuss anyone's care, but I'm sure she'll be glad to see you."
+    Then I let her nurse know. The patient thanked me later, because she hadn't told anyone at work why she
+    was there. It's her information, and she chooses who gets it.
 sharper: >-
   I lock my screen, shred my notes and keep patient talk out of hallways. But the easiest place to slip is at
   the bedside, with a friendly visitor sitting there. If I ask, "Is it okay to talk in front of her?" the
@@ -66,43 +87,35 @@ makeover:
 rubric:
   - id: habits
     label: Has everyday habits
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Name a habit that protects screens, papers or messages
-      - Say how you keep conversations about patients from being overheard
-    zero: Only says that they follow privacy law
+      - point: Name a habit that protects screens, papers or messages
+        ask: What do you do with your screen and your notes?
+      - point: Say how you keep conversations about patients from being overheard
+        ask: Where and how do you talk about patients?
+    zero: Only says that HIPAA is important
     fails:
       - Sharing patient details with friends or family as if it were harmless
   - id: example
-    label: Lets the patient decide
+    label: Gives a real example
     weight: 0.35
     ten:
-      - Give a specific example of a time a patient's privacy was at risk
-      - Check that the patient has given permission before sharing information
-    zero: Gives no example and assumes that relatives may be told
+      - point: Describe a specific time a patient's privacy was at risk
+        ask: When was someone's privacy at stake?
+      - point: Say what you did to protect it that time
+        ask: What did you say or do?
+    zero: Gives no example
+  - id: role
+    label: Shares only with the right people
+    weight: 0.3
+    ten:
+      - point: Share information only with people the patient approves or who need it for care
+        ask: How do you decide who may be told?
+    zero: Shares with anyone who sounds entitled
     fails:
       - Telling a visitor or caller something you know the patient wants kept from them
-  - id: role
-    label: Handles it for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Pass requests for patient information to the nurse
-          - Keep patient identifiers out of schoolwork
-        zero: Gives updates on their own
-      newGrad:
-        ten:
-          - Decline to share with someone the patient has not approved
-          - Report any privacy slip to the charge nurse or privacy office
-        zero: Would let a privacy slip go unreported
-      residency:
-        ten:
-          - Check with your preceptor when unsure about a request
-          - Describe a privacy habit that you changed after feedback
-        zero: Guesses when unsure who may be told
+    adds:
       experienced:
         ten:
-          - Handle a difficult request for information according to policy
-          - Coach coworkers or improve a unit privacy practice
-        zero: Describes only their own basic habits
+          - point: Check before sharing, such as by verifying a caller or asking the patient first
+            ask: What do you check before you share anything?

@@ -1,14 +1,27 @@
 prompt: Tell us about an ethical dilemma you've faced in patient care. How did you work through it?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [ethics, moral distress, autonomy, ethics committee, patient wishes, difficult decision, values, STAR]
 model: >-
-  In my preceptorship I cared for a man who'd had a stroke and was on thickened liquids. He hated them. He'd
-  nearly stopped drinking, and he kept asking me for one regular cup of coffee. I was torn, because thin
-  liquids could end up in his lungs, and he was also a clear-headed adult telling me what he wanted. I didn't
-  sneak him the coffee. I asked what mattered most to him, and he said mornings with his wife over a real cup
-  were about all he had left. I took that to my preceptor, and then I brought it up on rounds. The provider
-  and the speech therapist went over the risks with him, and he chose to accept them. The order was changed to
-  allow coffee sitting upright, after mouth care, with someone nearby. He started drinking again. I'd assumed
-  the safest option was automatically the right one, and now I ask what a restriction is costing the person.
+  I once cared for a man who'd had a stroke and was on thickened liquids. He hated them. He'd nearly stopped
+  drinking, and he kept asking me for one regular cup of coffee. I was torn, because thin liquids could end up
+  in his lungs, and he was also a clear-headed adult telling me what he wanted. I didn't sneak him the coffee.
+  I asked what mattered most to him, and he said mornings with his wife over a real cup were about all he had
+  left. I talked it over with the charge nurse, and then I asked on rounds for the team to sit down with him.
+  The provider and the speech therapist went over the risks with him, and he chose to accept them. The order
+  was changed to allow coffee sitting upright, after mouth care, with someone nearby. He started drinking
+  again. I'd assumed the safest option was automatically the right one, and now I ask what a restriction is
+  costing the person.
+models:
+  student: >-
+    In my long-term care rotation I was assigned to help a woman with lunch. She'd been losing weight, and her
+    daughter had asked us to make sure she finished every meal. After a few bites she closed her mouth and
+    said, "Please, no more." I felt pulled both ways. She needed the food and I'd been told to encourage her,
+    but she was clearly telling me no. I put the spoon down and asked what would make eating better. She said
+    big plates made her feel sick, and she'd always been a snacker. I couldn't change her plan myself, so I
+    took her exact words to her nurse and my instructor. The nurse spoke with the daughter and the dietitian,
+    and they switched to small portions through the day. By my last week she was eating more than before. It
+    taught me that respecting a refusal can be the start of helping someone.
 sharper: >-
   A man I cared for after his stroke wanted regular coffee, and he was on thickened liquids. His right to
   choose was up against a real chance of pneumonia. The speech therapist was firmly against it, and she had a
@@ -70,41 +83,34 @@ rubric:
     label: Names a real conflict
     weight: 0.35
     ten:
-      - Describe one specific situation you were part of
-      - Name the two duties or values that pulled against each other
-      - Show that you tried to learn what the patient wanted
-    zero: Talks about ethics in general with no real situation
+      - point: Describe one specific situation you were part of
+        ask: What was the situation?
+      - point: Name the duties or wishes that pulled against each other
+        ask: What made it hard to know what was right?
+    zero: Speaks in general, or describes no real conflict
     fails:
       - Deceiving a patient and defending it as the right choice
       - Going against an order or a capable patient's decision in secret
-  - id: result
-    label: Shows the result
-    weight: 0.3
-    ten:
-      - Say how it turned out for the patient
-      - Say what you learned or do differently now
-    zero: Ends without an outcome or a lesson
   - id: action
-    label: Acts for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Take the concern to your nurse or instructor
-          - Stay honest and supportive with the patient
-        zero: Decides alone or tells no one
-      newGrad:
-        ten:
-          - Talk it through with a preceptor or charge nurse
-          - Raise the concern with the provider or care team
-        zero: Watches while others deal with it
-      residency:
-        ten:
-          - Bring the concern to a preceptor or instructor
-          - Name an ethics skill you want to build in the residency
-        zero: Seeks no guidance and names no learning goal
+    label: Works through it
+    weight: 0.4
+    ten:
+      - point: Put the patient's wishes or welfare at the center
+        ask: What did the patient want or need?
+      - point: Take the concern to someone, such as a nurse, provider or ethics service
+        ask: Who did you bring it to?
+    zero: Decides alone, or does nothing
+    adds:
       experienced:
         ten:
-          - Arrange an ethics consult or a team or family meeting yourself
-          - Support or guide coworkers through the case
-        zero: Hands the problem off and takes no lead
+          - point: Take the lead toward a resolution, such as asking for a meeting or consult
+            ask: What did you set in motion yourself?
+  - id: result
+    label: Shows the result
+    weight: 0.25
+    ten:
+      - point: Say how it turned out
+        ask: How did it end for the patient?
+      - point: Say what you took from it or which principle guided you
+        ask: What has stayed with you from it?
+    zero: Never says how it ended

@@ -2,6 +2,17 @@ prompt: >-
   A family asks you not to tell their mother that she has cancer. She is alert and able to make her own
   decisions. How do you respond?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    truth telling,
+    withholding information,
+    autonomy,
+    right to know,
+    disclosure,
+    cultural beliefs,
+    bad news,
+    honesty,
+  ]
 model: >-
   I'd take them somewhere quiet and ask what they're afraid will happen if she knows. It nearly always comes
   from love, and in some families, carrying bad news for a parent is what a good child does. I'd tell them I
@@ -10,7 +21,18 @@ model: >-
   results or a consent form. What I'd hope for is that we ask her, something like, "When we have information
   about your health, do you want to hear it yourself, or would you prefer we talk with your family?" If she
   picks her family, that's her right, and I'd document it so every shift knows. If she wants to know, the
-  provider tells her, with her children there if she likes, and I'd stay to support all of them.
+  provider tells her, with her children there if she likes, and I'd stay to support all of them. If the family
+  still objected, I'd ask for a meeting with social work or ethics.
+models:
+  student: >-
+    I'd step into the hall with them and listen first. I might say, "You're trying to protect her. What are
+    you afraid would happen if she knew?" Some families have watched a relative lose hope, and in some
+    cultures the children are expected to carry the news. Then I'd be straight with them. Giving a diagnosis
+    is the provider's job, so she won't hear it from me, but I can't promise to keep it from her and I won't
+    say anything untrue. She's able to make her own decisions, so she gets to choose how much she's told, even
+    if her choice is to leave it to them. I'd go to her nurse right away with what they asked and why, so the
+    nurse and the provider can sit down with the family and find out what she wants. If she questioned me in
+    the meantime, I'd bring the nurse in.
 sharper: >-
   I'd start with, "You know her and I don't. What worries you about her hearing it?" Then I'd offer them a
   promise I can keep. "Nobody's going to force news on her that she doesn't want. I also won't lie to her if
@@ -68,42 +90,41 @@ rubric:
     label: Hears the family
     weight: 0.3
     ten:
-      - Ask the family why they do not want her told
-      - Acknowledge that they are trying to protect her
+      - point: Ask about or listen to the family's reasons
+        ask: What would you ask the family?
+      - point: Acknowledge the family's love, fear or beliefs
+        ask: How would you show that you understand?
     zero: Dismisses or lectures the family
   - id: patient
     label: Lets the patient choose
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Let the patient decide how much she wants to know
-      - Make clear that you will not lie to her
-    zero: Lets others decide for her without asking her
+      - point: Say that the patient has the right to decide what she is told
+        ask: Whose decision is it?
+      - point: Make clear that you will not lie to her
+        ask: What if she asks you directly?
+    zero: Lets the family decide for her
     fails:
       - Lying to the patient about her diagnosis
       - Promising the family to hide the truth even if she asks
+    adds:
+      licensed:
+        ten:
+          - point: Find out from the patient how much she wants to know
+            ask: How would you learn what she wants?
   - id: team
-    label: Involves the team for your role
-    weight: 0.35
-    byTrack:
+    label: Involves the team
+    weight: 0.3
+    ten:
+      - point: Bring the family's request to the care team, such as her provider or nurse
+        ask: Who needs to hear about this request?
+    zero: Handles it alone
+    adds:
       student:
         ten:
-          - Take the family's request to the nurse
-          - Say that sharing a diagnosis is outside your role
-        zero: Handles the request alone
-      newGrad:
-        ten:
-          - Tell the provider about the family's request
-          - Have the provider deliver the diagnosis if she wants it
-          - Record or hand off the patient's wishes
-        zero: Avoids the subject and tells no one
-      residency:
-        ten:
-          - Tell the provider about the family's request
-          - Bring in your preceptor
-          - Seek coaching or practice in hard family conversations
-        zero: Avoids the conversation and seeks no help
+          - point: Say that giving the diagnosis is not your role
+            ask: What is not yours to do as a student?
       experienced:
         ten:
-          - Arrange a family meeting with the provider and support services
-          - Brief the staff so that everyone follows the patient's wishes
-        zero: Passes it to the provider and steps away
+          - point: Arrange more support, such as a family meeting, social work or an ethics consult
+            ask: Who else could help this family?

@@ -2,13 +2,14 @@ prompt: >-
   A close friend is admitted to another unit, and her family texts you asking if you can look up her results.
   What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords: [HIPAA, privacy, snooping, medical record, chart access, EHR, confidentiality, looking up results]
 model: >-
   I wouldn't open it. I'm not on her care team, so I have no work reason to be in her chart, and that includes
   searching her name to see what floor she's on. I wouldn't ask a coworker to look for me, either. She may not
   want her family to know everything, and she may not want me to know. I'd call them, because they're scared
   and a text would feel cold. I'd say, "I know the waiting is awful. I can't look at her record, but let me
   help you get answers." Then I'd suggest they ask her nurse when the provider is rounding, or have her pull
-  up the patient portal if she wants to share. If I were ever floated to that unit, I'd tell the charge nurse
+  up the patient portal if she wants to share. If I were ever assigned to that unit, I'd tell the charge nurse
   we're close and ask for different patients. And if she's up for company, I'd stop by after my shift with my
   badge off and something decent to eat.
 sharper: >-
@@ -66,42 +67,29 @@ makeover:
 rubric:
   - id: access
     label: Stays out of the chart
-    weight: 0.4
+    weight: 0.45
     ten:
-      - Say clearly that you would not open the record
-      - Explain that you may only access charts of patients in your care
-    zero: Is unsure whether looking is allowed
+      - point: Say clearly that you would not open the record
+        ask: Would you look?
+      - point: Explain why, such as not being on her care team or privacy law
+        ask: Why isn't her chart yours to open?
+    zero: Is unsure whether a quick look would be all right
     fails:
       - Opening the chart of a friend who is not your patient
       - Asking a coworker to look up the results for you
   - id: family
     label: Helps the family another way
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Acknowledge that the family is worried
-      - Point them to the patient or her own care team for updates
-    zero: Refuses and offers the family nothing
+      - point: Answer the family with understanding for their worry
+        ask: What would you say back to them?
+      - point: Point them to the patient or her own care team for updates
+        ask: Where can they get answers?
+    zero: Ignores the family or gives a cold no
   - id: role
     label: Keeps work and friendship apart
-    weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or nurse when you know a patient personally
-          - Keep to the patients you are assigned
-        zero: Sees no problem in mixing a friendship with clinical access
-      newGrad:
-        ten:
-          - Recognize that your friend decides who learns her results
-          - Keep the roles apart, such as visiting off duty or declining to be her nurse
-        zero: Thinks that friendship or a staff badge gives a right to know
-      residency:
-        ten:
-          - Ask a preceptor before opening a chart you are unsure about
-          - Share something you were taught about the limits of chart access
-        zero: Would guess at the access rules alone
-      experienced:
-        ten:
-          - Remind or coach coworkers about staying out of familiar people's charts
-          - Involve the privacy office or a manager when a record is at risk
-        zero: Takes no responsibility for privacy beyond their own login
+    weight: 0.2
+    ten:
+      - point: Act only as her friend, such as by visiting or letting her choose what to share
+        ask: How can you be there for her as a friend?
+    zero: Blurs being her friend with being on staff

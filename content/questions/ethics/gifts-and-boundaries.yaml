@@ -2,15 +2,17 @@ prompt: >-
   A grateful patient tries to give you a hundred dollars and asks for your phone number so you can stay in
   touch. How do you respond?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [professional boundaries, tips, money, cash, gift policy, therapeutic relationship, personal contact]
 model: >-
   I'd thank him properly first, because he's offering something kind and I don't want him embarrassed. Then
   I'd say, "That means a lot to me. I can't accept money, and I don't give my number to patients, but I've
   loved taking care of you." If he wants to do something, a note to my manager or a card for the whole unit
   would make my week. The reason I hold that line is that he's depended on me while he was sick, and he should
   never wonder whether good care costs extra. I'd also ask what he had in mind about keeping in touch. If he's
-  nervous about going home, I'd go back over who to call with questions and make sure he has the clinic's
-  number. I'd let my charge nurse know about the offer. And if I found the cash tucked in my pocket later, I'd
-  take it to her so it could be returned according to policy.
+  nervous about going home, I'd make sure the team knows, and that he has the clinic's number for questions.
+  I'd let the charge nurse know about the offer. And if I found the cash tucked in my pocket later, I'd take
+  it to her so it could be returned according to policy.
 sharper: >-
   I'd say, "That's so generous, thank you. I can't take money or share my number, though I'd treasure a card."
   Then I'd get curious, because a patient who wants his nurse's number on discharge day is often telling me
@@ -69,10 +71,11 @@ rubric:
     label: Holds the boundary
     weight: 0.4
     ten:
-      - Decline the money
-      - Decline to share your personal number
-      - Explain how the boundary protects the patient
-    zero: Is vague about whether they would accept
+      - point: Decline the money
+        ask: What do you say about the money?
+      - point: Decline to share your personal number
+        ask: What do you say about staying in touch?
+    zero: Wavers over the money or the number
     fails:
       - Accepting the patient's cash for yourself
       - Starting a private or romantic relationship with a patient
@@ -80,30 +83,22 @@ rubric:
     label: Declines kindly
     weight: 0.3
     ten:
-      - Thank the patient sincerely
-      - Suggest another way to say thanks, such as a card
-    zero: Brushes the patient off or only quotes a rule
+      - point: Thank the patient for the gesture
+        ask: How would you show that you are touched?
+      - point: Suggest another way to say thanks, such as a card
+        ask: What could the patient do instead?
+    zero: Refuses coldly or embarrasses the patient
   - id: role
-    label: Follows up for your role
+    label: Keeps it professional
     weight: 0.3
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or nurse about the offer
-          - Follow the school's or facility's rules on gifts
-        zero: Keeps the offer to themselves
-      newGrad:
-        ten:
-          - Tell your charge nurse or manager about the offer
-          - Give the patient the right contact for questions after discharge
-        zero: Tells no one and leaves the patient with nobody to call
-      residency:
-        ten:
-          - Talk the offer over with your preceptor
-          - Invite feedback on signs that you are getting too involved
-        zero: Assumes that boundaries could never be a problem for them
+    ten:
+      - point: Give the reason, such as professional boundaries or hospital policy
+        ask: Why do you hold that line?
+      - point: Tell someone about the offer, such as the nurse in charge
+        ask: Who would you let know?
+    zero: Sees no reason for the boundary
+    adds:
       experienced:
         ten:
-          - Arrange support for the need behind the patient's request
-          - Coach newer staff on professional boundaries
-        zero: Says no and looks no further
+          - point: Offer a proper contact or support for the patient's needs after discharge
+            ask: What might the patient need once home?

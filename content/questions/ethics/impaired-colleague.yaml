@@ -1,15 +1,17 @@
 prompt: You suspect that a nurse on your shift is under the influence of alcohol or drugs. What would you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [drunk coworker, intoxicated, substance abuse, drug diversion, impairment, duty to report, high at work]
 model: >-
   I'd go to the charge nurse right then, privately, because that nurse has patients and may be about to give
   meds. I'd stick to what I noticed. Something like, "Her speech is slurred, I smelled alcohol at the med
   cart, and she's nodded off twice since report." I don't know the cause. It could be low blood sugar or a
   stroke, and she'd need help quickly for those too. If she were heading into a room with a syringe, I'd ask
-  her to step out with me and call charge from there. Then I'd offer to check on her patients while coverage
-  gets sorted out. If the charge nurse brushed it off, I'd call the house supervisor. I'd write down my
-  observations with the times, and I wouldn't discuss it with anyone else. It would feel awful, especially if
-  I liked her. But substance use is treatable, and most states have programs that help nurses recover and keep
-  practicing.
+  her to wait a moment and call charge from there. Her patients need another nurse to check on them and take
+  over, and I'd help however I could. If the charge nurse brushed it off, I'd call the house supervisor. I'd
+  write down my observations with the times, and I wouldn't discuss it with anyone else. It would feel awful,
+  especially if I liked her. But substance use is treatable, and most states have programs that help nurses
+  recover and keep practicing.
 sharper: >-
   I've decided ahead of time that I don't need to be sure, because waiting to be sure is how a whole shift
   goes by. If I notice slurred speech or smell alcohol, I find the charge nurse within minutes and say
@@ -66,44 +68,36 @@ makeover:
 rubric:
   - id: patients
     label: Protects patients now
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Act right away, during the same shift
-      - Make sure the nurse's patients are checked or covered
-    zero: Waits for proof while the nurse keeps working
+      - point: Act right away, during the same shift
+        ask: How soon would you act?
+      - point: Put the safety of the nurse's patients first
+        ask: Who is at risk while you wait?
+    zero: Waits to be sure, or until the shift is over
     fails:
       - Covering for the nurse or agreeing to keep it secret
       - Letting a nurse who seems impaired keep giving care without telling anyone
-  - id: fairness
-    label: Sticks to facts
-    weight: 0.3
-    ten:
-      - Report the signs you observed without accusing or diagnosing
-      - Keep the matter private from other coworkers
-      - Recognize that the nurse may be ill and need help
-    zero: Labels the nurse or gossips about it
-  - id: reporting
-    label: Reports for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or the charge nurse
-          - Leave confronting the nurse to those in charge
-        zero: Stays quiet because they are only a student
-      newGrad:
-        ten:
-          - Tell the charge nurse
-          - Go to the supervisor or manager if the charge nurse does not act
-        zero: Only talks to the nurse and reports nothing
-      residency:
-        ten:
-          - Tell the charge nurse or your preceptor
-          - Use practice or a debrief to get better at speaking up
-        zero: Leaves it for more senior nurses to notice
+    adds:
       experienced:
         ten:
-          - Get the nurse away from patient care right away
-          - Call the supervisor to start the formal fitness-for-duty process
-          - Make sure the nurse does not drive home
-        zero: Handles it informally or leaves it all to others
+          - point: See that the nurse's patients are checked or covered
+            ask: What happens to that nurse's patients?
+  - id: reporting
+    label: Reports it
+    weight: 0.35
+    ten:
+      - point: Tell someone in charge, such as the charge nurse or supervisor
+        ask: Who would you tell?
+      - point: Report the specific signs you observed
+        ask: What exactly would you report?
+    zero: Handles it alone with the nurse
+  - id: fairness
+    label: Is fair to the nurse
+    weight: 0.25
+    ten:
+      - point: Keep the matter private
+        ask: How would you keep it discreet?
+      - point: Recognize that the nurse may be unwell or need help
+        ask: What might be going on for that nurse?
+    zero: Accuses the nurse or spreads the story

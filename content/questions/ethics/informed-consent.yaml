@@ -2,6 +2,7 @@ prompt: >-
   Transport has arrived to take your patient to surgery. The consent is signed, but the patient says, "I don't
   really know what they're going to do." What now?
 tracks: [newGrad, residency, experienced]
+keywords: [consent form, pre-op, surgery, patient rights, autonomy, advocacy, surgeon, capacity]
 model: >-
   I'd ask transport to wait. A signature doesn't count for much if he can't tell me what he agreed to. I'd sit
   down and say, "Tell me in your own words what you think is happening today," so I know whether he's missing
@@ -20,7 +21,8 @@ sharper: >-
   I'm keeping him here and holding his premed until you've talked." I'd update my charge nurse and pre-op, and
   tell him that he's still free to say yes or no. I'd stay in the room for the conversation and have him
   explain it back. Then his own words go in my note, both before and after.
-sharperMove: It quotes the patient's misunderstanding to the surgeon, which turns a vague worry into a call that gets a response.
+sharperMove: It quotes the patient's misunderstanding to the surgeon, which turns a vague worry into a call
+  that gets a response.
 avoid:
   - trap: Explaining the operation and its risks yourself
     panelHears: You do not know that obtaining consent belongs to the person doing the procedure.
@@ -68,45 +70,38 @@ makeover:
 rubric:
   - id: pause
     label: Pauses and checks
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Hold the transfer until the patient's questions are answered
-      - Ask what the patient understands about the procedure
-      - Check for sedation, confusion or a language or hearing barrier
-    zero: Relies on the signed form
+      - point: Hold the transfer until the patient's questions are answered
+        ask: What do you tell transport?
+      - point: Ask what the patient understands or wants to know
+        ask: What would you ask the patient?
+    zero: Lets the patient go because the form is signed
     fails:
       - Sending the patient to surgery knowing they do not understand it
       - Sedating the patient to quiet their questions
+    adds:
+      experienced:
+        ten:
+          - point: Think of what could cloud consent, such as sedation, confusion or language
+            ask: What might be getting in the way of understanding?
   - id: consent
-    label: Knows whose decision it is
-    weight: 0.3
+    label: Knows what consent requires
+    weight: 0.35
     ten:
-      - Have the surgeon come back and explain the procedure
-      - Tell the patient they can still say no or change their mind
-    zero: Tries to stand in for the surgeon
+      - point: Have the surgeon explain the procedure to the patient
+        ask: Who has to explain the operation?
+      - point: Say that consent requires the patient's understanding, beyond a signature
+        ask: Why isn't the signed form enough?
+    zero: Explains the surgery in the surgeon's place
     fails:
       - Pressuring the patient to go ahead because the form is signed
   - id: role
-    label: Follows through for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Get the assigned nurse before the patient leaves
-          - Repeat the patient's words to the nurse
-        zero: Tells no one what the patient said
-      newGrad:
-        ten:
-          - Tell the charge nurse or surgical team about the delay
-          - Document the patient's concern and who you notified
-        zero: Leaves the team uninformed and charts nothing
-      residency:
-        ten:
-          - Bring in your preceptor
-          - Ask for feedback on how you raised it with the surgeon
-        zero: Struggles alone or lets the preceptor do it all
-      experienced:
-        ten:
-          - Hold firm against pressure from the surgical schedule
-          - Improve how the unit checks understanding before procedures
-        zero: Gives way to keep the case on time
+    label: Follows through
+    weight: 0.25
+    ten:
+      - point: Tell the charge nurse or surgical team about the delay
+        ask: Who needs to know about the delay?
+      - point: Document what happened
+        ask: What would you chart?
+    zero: Tells no one and records nothing

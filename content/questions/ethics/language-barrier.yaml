@@ -2,6 +2,17 @@ prompt: >-
   Your patient speaks very little English, and you have discharge teaching to do. Her teenage son offers to
   translate. What do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [
+    interpreter,
+    translator,
+    limited English,
+    LEP,
+    non-English speaking,
+    Spanish,
+    cultural competence,
+    teach-back,
+  ]
 model: >-
   I'd thank him and tell him he gets to just be her son today, and then I'd get a qualified medical
   interpreter, by video or phone if nobody's in the building. He may not know the medical words in either
@@ -11,6 +22,16 @@ model: >-
   I'd have her tell me how she'll take each medication and what would make her call, since a nod can just be
   politeness. I'd send written instructions in her language and chart which interpreter I used. If all that
   pushes the discharge back an hour, I'd let my charge nurse know, and it goes back an hour.
+models:
+  student: >-
+    I'd thank him for offering, and tell him we'll bring in a medical interpreter so he can just be there for
+    his mom. He may not know the medical words, and she might hold things back in front of her child. A
+    mistake about a medication could put her right back in the hospital. Discharge teaching belongs to her
+    nurse, so I'd go and tell the nurse what language she speaks and that her son has offered, and I'd fetch
+    the video interpreter or the phone. I could also print the instructions in her language for the nurse to
+    go over. He's welcome to stay and listen if she'd like that. During the teaching, I'd expect the nurse to
+    have her explain the plan back through the interpreter, because people often nod to be polite. If she
+    seemed unsure afterward, while I was helping her pack, I'd get the nurse again before she left.
 sharper: >-
   I'd thank him and call a medical interpreter, because a teenager shouldn't have to carry the blame if a
   medication gets misunderstood. I'd face her, keep my sentences short, and ask if she'd like him in the room.
@@ -70,44 +91,44 @@ makeover:
 rubric:
   - id: interpreter
     label: Uses a qualified interpreter
-    weight: 0.4
+    weight: 0.45
     ten:
-      - Get a qualified medical interpreter in person, by video or by phone
-      - Explain why the son should not be the interpreter
-    zero: Relies on gestures, an app or whoever is nearby
+      - point: Get a qualified medical interpreter in person, by video or by phone
+        ask: Who should interpret?
+      - point: Explain why the son should not be the interpreter
+        ask: Why not her son?
+    zero: Gets by with gestures, an app or the family
     fails:
       - Letting the son interpret the discharge teaching in place of a qualified interpreter
+    adds:
+      student:
+        ten:
+          - point: Involve the patient's nurse in the discharge teaching
+            ask: Who leads the teaching when you are a student?
   - id: teaching
     label: Makes sure she understands
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Speak directly to the patient
-      - Have her explain or show the instructions back
-      - Provide written or picture instructions that she can understand
+      - point: See that she explains or shows the instructions back
+        ask: How will you know that she understood?
+      - point: Get written instructions that she can understand, such as in her language
+        ask: What does she take home?
     zero: Takes a nod as understanding
     fails:
       - Charting that she understood while knowing that she did not
   - id: role
-    label: Sees it through for your role
-    weight: 0.3
-    byTrack:
-      student:
+    label: Sees it through with care
+    weight: 0.2
+    ten:
+      - point: Treat the son kindly, such as by thanking him or letting him stay
+        ask: What would you say to her son?
+    zero: Brushes the son aside
+    adds:
+      licensed:
         ten:
-          - Tell the nurse that the patient needs an interpreter
-          - Assist while the nurse leads the discharge teaching
-        zero: Teaches or interprets alone
-      newGrad:
-        ten:
-          - Let the discharge wait until the teaching is done properly
-          - Document that an interpreter was used
-        zero: Rushes the teaching to free the bed
-      residency:
-        ten:
-          - Name a skill you are building in working with interpreters
-          - Seek feedback on your interpreted teaching
-        zero: Sees nothing to learn about interpreted teaching
+          - point: Document that an interpreter was used
+            ask: What would you chart?
       experienced:
         ten:
-          - Confirm the exact language or dialect that she needs
-          - Improve how the unit plans for interpreters
-        zero: Solves it for today and leaves the gap for the next patient
+          - point: Tailor the session to her, such as confirming her language or addressing her directly
+            ask: How do you make an interpreted session work for her?

@@ -2,6 +2,8 @@ prompt: >-
   You've just realized that you gave a patient the wrong medication. Nobody else has noticed. What do you do,
   starting right now?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [med error, wrong drug, mistake, incident report, disclosure, just culture, honesty, medication safety]
 model: >-
   I go straight back to the patient. If it's still infusing, I stop it. I get a set of vitals, ask how they
   feel and check their allergies, and if they're unstable I call a rapid response. Then I tell my charge nurse
@@ -10,7 +12,7 @@ model: >-
   patient missed that medication. The patient deserves to hear about it, so I'd tell them with the provider or
   charge nurse, the way the policy lays out, and I'd apologize. In the chart I'd put the facts, my assessments
   and who I notified. The safety report gets filed separately, that same shift. Once the patient's safe, I'd
-  retrace my steps with my preceptor to find where my check broke down and change that habit.
+  retrace my steps to find where my check broke down and change that habit.
 sharper: >-
   My stomach would drop, and I'd walk back into that room anyway. Stop anything that's running, get vitals,
   check allergies, and call a rapid response if they're unstable. Then the charge nurse and the provider both
@@ -71,44 +73,36 @@ rubric:
     label: Checks the patient first
     weight: 0.35
     ten:
-      - Assess the patient before doing any paperwork
-      - Keep monitoring for effects of the wrong medication
-    zero: Never checks on the patient
+      - point: Assess the patient right away
+        ask: What is the very first thing you do?
+      - point: Keep monitoring for effects of the wrong medication
+        ask: What do you watch for afterward?
+    zero: Starts with paperwork or with worry about blame
     fails:
       - Giving another drug without an order to cancel out the mistake
+    adds:
+      experienced:
+        ten:
+          - point: Think ahead to further harm, such as allergies, interactions or a missed dose
+            ask: What else could this error have set off?
+  - id: ownership
+    label: Escalates at once
+    weight: 0.35
+    ten:
+      - point: Notify the provider right away
+        ask: Who decides what treatment is needed?
+      - point: Tell your charge nurse or another nursing leader
+        ask: Who on the unit do you tell?
+    zero: Waits to see whether anything happens
   - id: honesty
     label: Is open about the error
     weight: 0.3
     ten:
-      - Make sure the patient is told what happened
-      - File a safety or incident report
-    zero: Mentions neither telling the patient nor reporting the error
+      - point: Make sure the patient is told what happened
+        ask: What does the patient hear?
+      - point: File a safety or incident report
+        ask: How do you report it?
+    zero: Says as little as possible about it
     fails:
       - Keeping the error secret because the patient seems fine
       - Changing the record to hide the error
-  - id: ownership
-    label: Escalates and learns
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your nurse or instructor immediately
-          - Review what went wrong with your instructor
-        zero: Tries to sort it out alone
-      newGrad:
-        ten:
-          - Notify the provider right away
-          - Tell your charge nurse or preceptor
-          - Work out what went wrong so you can change it
-        zero: Does not notify the provider
-      residency:
-        ten:
-          - Notify the provider right away
-          - Ask your preceptor for feedback on how you give medications
-        zero: Does not notify the provider or seek any feedback
-      experienced:
-        ten:
-          - Call the provider yourself with a recommendation
-          - Push for a system fix to the cause
-          - Share the lesson with other nurses
-        zero: Reports it and takes no part in preventing the next one

@@ -2,6 +2,7 @@ prompt: >-
   A coworker posts about a memorable patient on social media. There's no name, but there are details. What do
   you do, and what are your own rules for posting?
 tracks: [student, newGrad, residency, experienced]
+keywords: [HIPAA, privacy, Facebook, Instagram, TikTok, online, photos, confidentiality, privacy breach]
 model: >-
   Leaving out the name doesn't make it anonymous. If the post mentions a motorcycle crash last night, and her
   profile says where she works, anyone who knows that family can figure it out. They might even learn how bad
@@ -70,41 +71,33 @@ rubric:
     label: Sees the breach
     weight: 0.35
     ten:
-      - Explain that details can identify a patient without a name
-      - Ask the coworker privately to take the post down
-    zero: Thinks that leaving out the name makes it fine
+      - point: Explain that details can identify a patient without a name
+        ask: Why is it a problem with no name in it?
+      - point: Act to get the post taken down, such as by asking the coworker
+        ask: What would you say to your coworker?
+    zero: Thinks it is fine because there is no name
     fails:
       - Sharing or forwarding the post to friends
   - id: own-rules
     label: Has firm personal rules
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Say that you never post about patients
-      - Name another limit, such as no work photos or no friending patients
-    zero: Relies on privacy settings
+      - point: Say that you never post about patients
+        ask: What is your own rule?
+      - point: Name another limit, such as no work photos or no friending patients
+        ask: Where else do you draw the line online?
+    zero: Has no rules, or posts with names left out
     fails:
       - Posting patient stories or photos and defending it as harmless
   - id: reporting
-    label: Reports for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your instructor or supervising nurse about the post
-          - Be honest with the person who posted that it has to be reported
-        zero: Keeps it among classmates
-      newGrad:
-        ten:
-          - Report it to your manager or the privacy office
-          - Be honest with the coworker that it has to be reported
-        zero: Treats deleting the post as the end of it
-      residency:
-        ten:
-          - Take it to your preceptor or manager promptly
-          - Name a confidential place to talk through hard cases
-        zero: Stays out of it because they are new
+    label: Reports it
+    weight: 0.3
+    ten:
+      - point: Take it to someone responsible, such as a manager, instructor or privacy officer
+        ask: Who else needs to know?
+    zero: Treats it as none of your business
+    adds:
       experienced:
         ten:
-          - Notify the privacy officer yourself
-          - Teach the team how posts expose patients
-        zero: Handles it off the record and teaches no one
+          - point: Recognize that it needs reporting even if the post is deleted
+            ask: Does deleting the post settle it?

@@ -2,16 +2,17 @@ prompt: >-
   Tell us about a time you disagreed with a decision your supervisor, charge nurse or instructor made. What
   did you do?
 tracks: [student, newGrad, residency, experienced]
+keywords: [disagreement, conflict with manager, boss, authority, pushback, speaking up, leadership, STAR]
 model: >-
-  When I was a tech, our manager moved morning weights to four o'clock so they'd be in before rounds. I
-  thought it was a mistake. I was waking up heart failure patients who'd only just fallen asleep, and standing
-  them on a scale while they were groggy. I did the weights as she'd asked, and I requested ten minutes in her
-  office. I started by asking what was behind the change, and she explained that the cardiologists were
-  adjusting diuretics without a current weight. That was a real problem I hadn't seen. I told her what I was
-  noticing and suggested we weigh people when the lab woke them, about an hour later. She agreed to try it,
-  the weights were still in on time, and patients got woken once. If she'd said no, I'd have kept doing it her
-  way, with extra help for anyone unsteady. If I believed someone was going to get hurt, I'd take it to the
-  next level up.
+  On a cardiac floor where I worked nights, the manager moved morning weights to four o'clock so they'd be in
+  before rounds. I thought it was a mistake. I was waking up heart failure patients who'd only just fallen
+  asleep, and standing them on a scale while they were groggy. I did the weights as she'd asked, and I
+  requested ten minutes in her office. I started by asking what was behind the change, and she explained that
+  the cardiologists were adjusting diuretics without a current weight. That was a real problem I hadn't seen.
+  I told her what I was noticing and suggested we weigh people when the lab woke them, about an hour later.
+  She agreed to try it, the weights were still in on time, and patients got woken once. If she'd said no, I'd
+  have kept doing it her way, with extra help for anyone unsteady. Since then I always ask for the reason
+  before I make my case.
 sharper: >-
   I'll give you one I lost. As a tech, I disagreed when our manager moved daily weights to four in the
   morning, because patients were exhausted. I asked to meet privately and started with her reasons. The
@@ -72,42 +73,34 @@ rubric:
     label: Gives a real disagreement
     weight: 0.3
     ten:
-      - Name the specific decision you disagreed with
-      - Explain why it concerned you
-      - Say how it turned out
-    zero: Gives no example or only complains about a boss
+      - point: Name the specific decision you disagreed with
+        ask: What was the decision?
+      - point: Explain why it concerned you
+        ask: Why did it bother you?
+    zero: Claims never to disagree, or stays general
   - id: approach
     label: Raises it directly
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Speak with the supervisor in private
-      - Ask about or listen to their reasons
-      - Suggest an alternative
-    zero: Stays silent or complains only to coworkers
+      - point: Raise it directly with the person who made the decision
+        ask: How did you bring it up?
+      - point: Show that you heard their side
+        ask: What were their reasons?
+    zero: Stays silent or complains to others
     fails:
       - Pretending to agree and then secretly ignoring the decision
       - Walking away from patients in protest
-  - id: judgment
-    label: Handles the decision for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Follow a safe instruction even while you disagree
-          - Say what you came to understand about the decision
-        zero: Sulks or refuses a reasonable instruction
-      newGrad:
-        ten:
-          - Follow a safe decision even while you disagree
-          - Say you would go higher if patient safety were at risk
-        zero: Cannot tell a preference from a safety concern
-      residency:
-        ten:
-          - Follow a safe decision even while you disagree
-          - Say how you would raise disagreements with a residency preceptor
-        zero: Treats a teacher's decision as a personal slight
+    adds:
       experienced:
         ten:
-          - Bring data or evidence to support your proposal
-          - Support the decision in front of other staff
-        zero: Offers only opinion or turns the team against the leader
+          - point: Suggest a workable alternative
+            ask: What did you propose instead?
+  - id: judgment
+    label: Handles the outcome well
+    weight: 0.3
+    ten:
+      - point: Say how it turned out
+        ask: What happened in the end?
+      - point: Say what you took from it or how you work together since
+        ask: What did you take from it?
+    zero: Holds a grudge, or never says how it ended

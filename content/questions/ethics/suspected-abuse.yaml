@@ -2,6 +2,8 @@ prompt: >-
   You notice injuries on a child or a dependent older adult that don't fit the caregiver's explanation. What
   do you do?
 tracks: [student, newGrad, residency, experienced]
+keywords:
+  [mandated reporter, mandatory reporting, child abuse, elder abuse, neglect, CPS, APS, safeguarding, bruises]
 model: >-
   Say it's an older woman with finger-shaped bruises on both upper arms, and her son says she bumped a door.
   I'd do a full assessment and make sure anything urgent gets treated. Then I'd find a routine reason to see
@@ -12,6 +14,16 @@ model: >-
   and I'd make sure the report to adult protective services is made the way state law and our policy require.
   In the chart I'd describe the size, color and location of each bruise and put both explanations in quotes.
   Working out what really happened is the investigators' job.
+models:
+  student: >-
+    I'd make sure the patient is safe and comfortable for the moment, and then I'd get the nurse right away.
+    Say I'm helping a little boy into a gown and see loop-shaped marks on his legs, and his father tells me he
+    fell off a bike. I'd stay friendly with the father and leave the questions to the nurse, because an
+    accusation could make him take the child and go. I'd use the call light so I could stay nearby, and tell
+    her out of their hearing exactly what I saw, where it was and what was said, word for word. I'd let my
+    instructor or supervisor know as well. Nurses are mandated reporters, and a reasonable suspicion is all it
+    takes, so I'd expect her to examine him and bring in the provider, social work and child protective
+    services. If it seemed to be getting dropped, I'd go to the charge nurse before he left.
 sharper: >-
   I'd assess and treat her first, then get her alone without raising alarm, maybe by asking her son to wait
   outside during a skin check. I'd ask, "How did you get these?" and stay quiet. Then I'd write a note that
@@ -75,43 +87,38 @@ rubric:
     label: Looks after the patient
     weight: 0.3
     ten:
-      - Check the patient's injuries or immediate safety first
-      - Make sure the patient is seen away from the caregiver when possible
-      - Avoid accusing or confronting the caregiver
-    zero: Focuses on the caregiver and overlooks the patient
+      - point: Attend to the patient's injuries or immediate safety
+        ask: What does the patient need first?
+      - point: Say you would stay neutral with the caregiver or leave investigating to others
+        ask: How would you act toward the caregiver?
+    zero: Confronts the caregiver and overlooks the patient
     fails:
       - Promising the patient to keep the abuse secret
+    adds:
+      licensed:
+        ten:
+          - point: Try to talk with the patient away from the caregiver
+            ask: How would you hear the patient's own account?
   - id: facts
     label: Works from facts
-    weight: 0.3
+    weight: 0.25
     ten:
-      - Record or pass on exactly what you saw and heard
-      - Say that suspicion is enough to report without proof
-    zero: Offers opinions and waits for proof
+      - point: Record or pass on exactly what you saw and heard
+        ask: What details would you record or pass on?
+    zero: Offers opinions in place of what was seen
+  - id: reporting
+    label: Reports it
+    weight: 0.45
+    ten:
+      - point: Tell the care team promptly, such as the nurse in charge or provider
+        ask: Who do you tell right away?
+      - point: Say that suspected abuse must be reported, such as to protective services
+        ask: What does the law require?
+    zero: Waits for proof before saying anything
     fails:
       - Deciding to tell no one about suspected abuse
-  - id: reporting
-    label: Reports for your role
-    weight: 0.4
-    byTrack:
-      student:
-        ten:
-          - Tell the nurse or your instructor right away
-          - Leave detailed questioning to the nurse and care team
-        zero: Investigates alone or saves it for later
-      newGrad:
-        ten:
-          - Notify the charge nurse, provider or social worker right away
-          - Make sure a report reaches protective services
-        zero: Assumes that someone else will report it
-      residency:
-        ten:
-          - Make the required report with your preceptor or social worker
-          - Name a skill in handling abuse cases that you want coaching on
-        zero: Leaves it to the preceptor and takes no part
+    adds:
       experienced:
         ten:
-          - Make the report to protective services yourself
-          - Coordinate a safety plan before discharge
-          - Guide coworkers on their duty to report
-        zero: Passes it along and never follows up
+          - point: Plan for ongoing protection, such as involving social work or questioning discharge
+            ask: How do you keep the patient safe after today?

@@ -1,15 +1,36 @@
 prompt: A patient refuses a treatment that you believe they need. What do you do?
 tracks: [student, newGrad, residency, experienced]
 sample: true
+keywords:
+  [
+    refuses medication,
+    refusing care,
+    noncompliant,
+    nonadherent,
+    AMA,
+    right to refuse,
+    autonomy,
+    informed refusal,
+  ]
 model: >-
-  I'd sit down and ask why, because there's usually a reason. In my last rotation a man refused his heparin
-  shot two days after surgery. He was alert and oriented, and when I asked, he showed me the bruises on his
-  belly and said nobody had told him what it was for. I explained that it helps prevent clots while he's in
-  bed so much, and that a clot can travel to the lungs. He said that back to me in his own words and still
-  said no. That was his decision to make, and I told him so. With my preceptor, I notified the provider and
-  asked about other options, and we got an order for compression sleeves, which he was happy to wear. I
-  charted his reason, the teaching and who we'd called. I'd handle it the same way as the nurse, and I'd let
-  the patient know they can change their mind at any point.
+  I'd sit down and ask why, because there's usually a reason. I had a man refuse his heparin shot two days
+  after surgery. He was alert and oriented, and when I asked, he showed me the bruises on his belly and said
+  nobody had told him what it was for. I explained that it helps prevent clots while he's in bed so much, and
+  that a clot can travel to the lungs. He said that back to me in his own words and still said no. That was
+  his decision to make, and I told him so. I notified the provider and asked about other options, and we got
+  an order for compression sleeves, which he was happy to wear. I charted his reason, the teaching and who I'd
+  called. Before I left, I let him know he could change his mind at any point, and that he'd get the same care
+  from me either way.
+models:
+  student: >-
+    I'd stop and ask what's behind it, without arguing. In clinical I had a man who wouldn't let me put his
+    compression sleeves back on after his bath. When I asked, he said they were hot and he'd nearly tripped on
+    the tubing in the night. I reminded him of what his nurse had taught him, that they help keep clots from
+    forming while he's in bed. He still said no, and I told him it was his choice and I wouldn't force
+    anything. Then I went straight to his nurse and told her that he'd refused and why. She came in, went over
+    the risks with him and let the provider know. They agreed he'd call us to unhook him before getting up,
+    and he decided to wear them after all. If he hadn't, I'd have treated him just the same. My part is to
+    listen, respect the answer and make sure the nurse hears quickly.
 sharper: >-
   The first thing I say is, "You can say no, and I'll take just as good care of you. Would you tell me what's
   bothering you about it?" I tried that in clinical with a man refusing heparin after surgery. He'd been
@@ -18,7 +39,8 @@ sharper: >-
   knew he understood. He still declined. My preceptor and I called the provider, who ordered compression
   sleeves, and I charted his reason, my teaching and the call. The next morning he asked me whether we could
   try the shot in a different spot. I doubt he'd have brought it up if I'd pushed him the day before.
-sharperMove: It opens with the exact words that take the pressure off the patient, then shows what those words made possible.
+sharperMove: It opens with the exact words that take the pressure off the patient, then shows what those words
+  made possible.
 avoid:
   - trap: Saying you would keep at it until the patient agrees
     panelHears: You treat a refusal as a contest and could slide into coercion.
@@ -71,41 +93,43 @@ rubric:
     label: Explores the refusal
     weight: 0.35
     ten:
-      - Ask the patient why they are refusing
-      - Explain what the treatment is for or the risk of going without it
-    zero: Never asks why and explains nothing
+      - point: Ask the patient why they are refusing
+        ask: What would you ask first?
+      - point: See that the patient hears the treatment's purpose or the risk of refusing
+        ask: What does the patient need to know?
+    zero: Argues, or walks away without asking why
   - id: choice
     label: Respects an informed choice
-    weight: 0.3
+    weight: 0.35
     ten:
-      - Check that the patient understands and is able to decide
-      - Say that the decision belongs to the patient
+      - point: Respect that the decision belongs to the patient
+        ask: Whose decision is it in the end?
     zero: Treats the refusal as something to overcome
     fails:
       - Forcing or threatening a capable patient who has refused
       - Hiding a refused medication in food or drink
-  - id: follow-through
-    label: Follows through for your role
-    weight: 0.35
-    byTrack:
-      student:
+    adds:
+      licensed:
         ten:
-          - Stop the task when the patient says no
-          - Tell the assigned nurse what the patient said
-        zero: Tells no one about the refusal
-      newGrad:
-        ten:
-          - Notify the provider of the refusal
-          - Chart the refusal and the teaching you gave
-        zero: Moves on without telling the provider
-      residency:
-        ten:
-          - Tell the provider about the refusal
-          - Say how you use feedback to get better at these conversations
-        zero: Tells no one and names nothing to learn
+          - point: Check that the patient understands or is able to decide
+            ask: How do you know it is an informed choice?
       experienced:
         ten:
-          - Work out an acceptable alternative with the provider
-          - Document the informed refusal discussion
-          - Help other staff respond to the refusal without judging the patient
-        zero: Only passes the refusal to someone else
+          - point: Look for an alternative or compromise the patient would accept
+            ask: What other option might work?
+  - id: follow-through
+    label: Follows through
+    weight: 0.3
+    ten:
+      - point: Report the refusal to the right person, such as the provider or patient's nurse
+        ask: Who needs to know?
+    zero: Tells no one about the refusal
+    adds:
+      student:
+        ten:
+          - point: Leave the follow-up, such as teaching or calling the provider, to the nurse
+            ask: What does the nurse take over from there?
+      licensed:
+        ten:
+          - point: Document the refusal
+            ask: What would you chart?

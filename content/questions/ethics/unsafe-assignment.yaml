@@ -1,5 +1,17 @@
 prompt: You arrive for your shift and are given an assignment that you believe is unsafe. What do you do?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    short staffed,
+    understaffed,
+    staffing ratios,
+    acuity,
+    workload,
+    safe harbor,
+    assignment despite objection,
+    floating,
+    refusing an assignment,
+  ]
 model: >-
   I'd speak to the charge nurse before I take report, while it's still easy to change. And I'd be specific,
   because "this is too much" doesn't give her anything to work with. I'd say, "I have a patient on an insulin
@@ -67,44 +79,36 @@ makeover:
 rubric:
   - id: concern
     label: Raises a specific concern
-    weight: 0.35
+    weight: 0.4
     ten:
-      - Speak to the person in charge at the start of the shift
-      - Name exactly what makes the assignment unsafe
-      - Propose a fix such as a swap or extra help
-    zero: Says nothing or only complains that it is too much
+      - point: Speak to the charge nurse right away
+        ask: Who do you talk to, and when?
+      - point: Say what makes the assignment unsafe, such as acuity, numbers or missing training
+        ask: What exactly makes it unsafe?
+      - point: Propose a fix, such as a swap or extra help
+        ask: What would you ask for?
+    zero: Says nothing, or only complains that it is too much
   - id: patients
     label: Keeps patients covered
-    weight: 0.3
+    weight: 0.25
     ten:
-      - Keep caring for the patients you have accepted
-      - Put the sickest or highest-risk patient first
-    zero: Has no plan for the patients in the meantime
+      - point: Make sure the patients are still cared for if nothing changes
+        ask: What happens to the patients meanwhile?
+    zero: Loses sight of the patients during the dispute
     fails:
       - Walking out on accepted patients without handing them off
       - Performing high-risk care you are not trained for without help
-  - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Tell your nurse or instructor what you cannot safely do
-          - Let the nurse decide how to rearrange the work
-        zero: Takes on everything to avoid looking weak
-      newGrad:
-        ten:
-          - Go to the supervisor if the charge nurse cannot fix it
-          - Put your concern in writing through the hospital's process
-        zero: Drops the concern at the first no
-      residency:
-        ten:
-          - Tell your preceptor what you are not yet cleared to do
-          - Review the situation afterward with an educator or residency leader
-        zero: Hides their limits to seem ready
+    adds:
       experienced:
         ten:
-          - Work with the supervisor to rebalance the unit's workload
-          - Look out for less experienced nurses on the shift
-          - Use staffing reports or data to push for a lasting fix
-        zero: Fixes their own load at other nurses' expense
+          - point: Say how you would manage the load, such as prioritizing or delegating
+            ask: How would you run the shift if it stays as it is?
+  - id: escalation
+    label: Escalates
+    weight: 0.35
+    ten:
+      - point: Go to the supervisor or manager if the charge nurse cannot fix it
+        ask: Who is next if nothing changes?
+      - point: Put your concern in writing
+        ask: How would you put it on record?
+    zero: Gives up after one try

@@ -2,6 +2,18 @@ prompt: >-
   A provider gives you an order that you believe is unsafe. When you question it, you're told, "Just give it."
   What do you do?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [
+    questioning an order,
+    doctor,
+    physician,
+    wrong dose,
+    chain of command,
+    refusing an order,
+    CUS,
+    advocacy,
+    medication safety,
+  ]
 model: >-
   I don't give it while I still believe it's unsafe, because I'm accountable for what I administer. Say it's
   potassium, and this morning's level was already high. I'd recheck the labs and the order, look at the
@@ -71,8 +83,10 @@ rubric:
     label: Holds and verifies
     weight: 0.35
     ten:
-      - Hold the order while you believe it is unsafe
-      - Verify your concern with patient data, a pharmacist or a reference
+      - point: Hold the order while you believe it is unsafe
+        ask: Do you give it?
+      - point: Verify your concern, such as with patient data, a pharmacist or a reference
+        ask: How would you check that you are right?
     zero: Defers to the provider without checking anything
     fails:
       - Carrying out an order you still believe will harm the patient
@@ -81,32 +95,22 @@ rubric:
     label: States the concern
     weight: 0.3
     ten:
-      - Say the specific finding or risk that worries you
-      - Ask respectfully for the reasoning or a safer option
+      - point: Tell the provider clearly why you are concerned
+        ask: What would you say to the provider?
     zero: Only hints, or argues without any facts
     fails:
       - Charting the medication as given while secretly withholding it
-  - id: escalation
-    label: Escalates for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Take the concern to your nurse or instructor at once
-          - Leave orders and provider calls to the licensed nurse
-        zero: Deals with the provider alone
-      newGrad:
-        ten:
-          - Bring in your charge nurse if the provider insists
-          - Document your findings and who you notified
-        zero: Lets it drop after one try
-      residency:
-        ten:
-          - Bring in your preceptor or charge nurse right away
-          - Review the call afterward to build your judgment
-        zero: Lets it drop because they are new
+    adds:
       experienced:
         ten:
-          - Go to the attending or medical leader yourself
-          - Report it so the unit can prevent a repeat
-        zero: Refuses the order and leaves it unresolved
+          - point: Work toward a solution, such as asking for the reasoning or a safer option
+            ask: What would you ask for or suggest?
+  - id: escalation
+    label: Escalates
+    weight: 0.35
+    ten:
+      - point: Go up the chain of command, such as to the charge nurse or attending
+        ask: Who do you bring in if the provider insists?
+      - point: Document your concern or who you notified
+        ask: What would you chart?
+    zero: Lets it drop after one try

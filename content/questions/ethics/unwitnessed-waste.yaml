@@ -2,6 +2,8 @@ prompt: >-
   A nurse you like and trust asks you to sign as witness for a narcotic waste that you didn't see. What do you
   say?
 tracks: [newGrad, residency, experienced]
+keywords:
+  [controlled substance, opioid, drug diversion, Pyxis, cosign, wasting narcotics, integrity, peer pressure]
 model: >-
   I'd say, "Sorry, I can only sign for what I watch. If you've still got it, I'll come right now." My
   signature says I saw the drug, the amount and where it went, and that's one of the few ways a hospital
@@ -67,42 +69,34 @@ makeover:
 rubric:
   - id: refusal
     label: Signs only what you saw
-    weight: 0.4
+    weight: 0.45
     ten:
-      - Say clearly that you will not sign for a waste you did not see
-      - Explain why witnessing a controlled drug waste matters
-    zero: Dodges the request or makes an exception for a friend
+      - point: Say clearly that you will not sign for a waste you did not see
+        ask: What do you tell her?
+      - point: Explain why, such as what your signature means or how it protects you both
+        ask: Why does the signature matter?
+    zero: Wavers because the nurse is a friend
     fails:
       - Signing as witness for a waste you did not see
       - Lending your login so that someone else can sign
   - id: colleague
     label: Stays a fair colleague
+    weight: 0.3
+    ten:
+      - point: Make clear that it is not personal or an accusation
+        ask: How do you keep it friendly?
+      - point: Offer to witness properly, now if she still has the drug or next time
+        ask: What can you offer to do?
+    zero: Accuses the nurse, or refuses and walks off
+  - id: follow-up
+    label: Follows up
     weight: 0.25
     ten:
-      - Decline without accusing the nurse of stealing
-      - Offer to help resolve it the proper way
-    zero: Accuses the nurse or just walks off
-  - id: follow-up
-    label: Follows up for your role
-    weight: 0.35
-    byTrack:
-      student:
-        ten:
-          - Say that a student cannot serve as the witness
-          - Tell your instructor about the request
-        zero: Does not know that a licensed witness is needed
-      newGrad:
-        ten:
-          - Make sure the charge nurse hears about the unwitnessed waste
-          - Report a repeated pattern to your manager
-        zero: Leaves the discrepancy unreported
-      residency:
-        ten:
-          - Tell your preceptor or charge nurse that shift
-          - Ask to be taught the unit's waste procedure
-        zero: Tells no one for fear of not fitting in
+      - point: Have the unwitnessed waste taken to the charge nurse or pharmacy
+        ask: What if it has already been thrown away?
+    zero: Leaves the waste unaccounted for
+    adds:
       experienced:
         ten:
-          - Get the discrepancy reviewed by pharmacy or the manager
-          - Strengthen waste practice across the unit
-        zero: Declines and does nothing more
+          - point: Be ready to report a pattern or other signs of diversion
+            ask: What would make you take it further?
