@@ -54,7 +54,7 @@ export function draftFrom(earlier: Attempt, text: string): string {
 export async function rateAttempt(attempt: Attempt, selfRating: CriterionScore[]): Promise<boolean> {
   const now = new Date();
   const stored = await updateAttempt(attempt.id, { selfRating, updatedAt: now.toISOString() });
-  await creditDaily(attempt, now);
+  await creditDaily(attempt.questionId);
   return stored;
 }
 

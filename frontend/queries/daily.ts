@@ -1,14 +1,13 @@
-import { unlockedBy } from '@nursing/shared/access';
+import { type Unlock, unlockedBy } from '@nursing/shared/access';
 import type { QuestionSummary } from '@nursing/shared/bank';
-import { completeDay, currentStreak, dayAnsweredBy, pickDailyQuestion } from '@nursing/shared/daily';
+import { completeDay, currentStreak, daysOpenFor, pickDailyQuestion } from '@nursing/shared/daily';
 import type { Attempt, DailyState } from '@nursing/shared/records';
-import { timeZone, today } from '@/device/clock';
 import { KINDS } from '@/storage/kinds';
 import { catalog, findSummary } from './bank';
 import { useIsPro } from './entitlement';
 import { storedProfile } from './profile';
 import { recordQueries } from './records';
-import { useToday } from './today';
+import { openDates, useOpenDates, useToday } from './today';
 
 export const days = recordQueries(KINDS.day);
 
@@ -32,25 +31,43 @@ export function useStreak(): number {
   return currentStreak(days.useAll(), useToday());
 }
 
+const openDaysOf = (questionId: string): DailyState[] => daysOpenFor(questionId, days.all(), openDates());
+
 export function sourceFor(questionId: string): Attempt['source'] {
-  return days.all()[today()]?.questionId === questionId ? 'daily' : 'practice';
+  return openDaysOf(questionId).length > 0 ? 'daily' : 'practice';
 }
 
-/** Completes the day, if any, whose question this attempt answered at `moment`. */
-export async function creditDaily(attempt: Attempt, moment: Date): Promise<void> {
-  const state = dayAnsweredBy(attempt, days.all(), moment, timeZone());
-  if (state && !state.completed) await days.keep(state.date, completeDay(days.all(), state));
+/** Notes that an answer was sent in time, so that a slow or failed review does not cost the day. */
+export async function holdDailyOpen(questionId: string): Promise<void> {
+  const waiting = openDaysOf(questionId).filter(({ completed }) => !completed);
+  await Promise.all(waiting.map((day) => days.keep(day.date, { ...day, answerSent: true })));
 }
 
-/** Whether a question's premium tabs are open. */
-export function useIsUnlocked(question: QuestionSummary): boolean {
+/** Completes the open days, if any, that asked this question. */
+export async function creditDaily(questionId: string): Promise<void> {
+  const waiting = openDaysOf(questionId).filter(({ completed }) => !completed);
+  await Promise.all(
+    waiting.flatMap((day) => completeDay(days.all(), day).map((state) => days.keep(state.date, state))),
+  );
+}
+
+/** The latest open day that asked this question. */
+export function useDayOf(questionId: string): DailyState | undefined {
+  return daysOpenFor(questionId, days.useAll(), useOpenDates()).at(-1);
+}
+
+/** Tells what opens a question's premium tabs and self-check. */
+export function useUnlocks(): (questionId: string) => Unlock | null {
   const isPro = useIsPro();
-  const isDaily = useDaily()?.questionId === question.id;
-  return unlockedBy(question, { isPro, isDaily }) !== null;
+  const all = days.useAll();
+  const dates = useOpenDates();
+  return (id) => unlockedBy(findSummary(id), { isPro, isDaily: daysOpenFor(id, all, dates).length > 0 });
 }
 
-export function useCanSelfRate(attempt: Attempt): boolean {
-  const isPro = useIsPro();
-  const isDaily = dayAnsweredBy(attempt, days.useAll(), new Date(), timeZone()) !== undefined;
-  return unlockedBy(findSummary(attempt.questionId), { isPro, isDaily }) !== null;
+export function useIsUnlocked({ id }: Pick<QuestionSummary, 'id'>): boolean {
+  return useUnlocks()(id) !== null;
+}
+
+export function useCanSelfRate({ questionId }: Attempt): boolean {
+  return useIsUnlocked({ id: questionId });
 }

@@ -1,55 +1,104 @@
 import { randomUUID } from 'expo-crypto';
-import { drawMockQuestions, isLeftTooLong } from '@nursing/shared/mock';
-import type { MockSession } from '@nursing/shared/records';
+import {
+  drawMockQuestions,
+  isLeftTooLong,
+  movedTo,
+  withTimerRunning,
+  withTimerStopped,
+} from '@nursing/shared/mock';
+import type { Audience, MockSession } from '@nursing/shared/records';
 import { KINDS } from '@/storage/kinds';
+import { attempts } from './attempts';
 import { catalog } from './bank';
 import { recordQueries } from './records';
 
 export const mocks = recordQueries(KINDS.mock);
 
-type Plan = Parameters<typeof drawMockQuestions>[1] & Pick<MockSession, 'title' | 'timed'>;
+export interface MockPlan extends Pick<MockSession, 'title' | 'timed'> {
+  /** A category or a pack's id. */
+  group: string;
+  length: number;
+}
 
-/** Resolves to the new session's id, or null if it could not be stored. */
-export async function startMock({ title, timed, ...draw }: Plan): Promise<string | null> {
+const activeMocks = (): MockSession[] =>
+  Object.values(mocks.all()).filter(({ status }) => status === 'active');
+
+const abandoned = (session: MockSession): MockSession => ({
+  ...session,
+  status: 'abandoned',
+  endedAt: session.lastActiveAt,
+});
+
+/**
+ * Starts a session in place of any active one, which is kept only if it has an answer.
+ * Resolves to the new session's id, or to null, with nothing replaced, if it could not be stored.
+ */
+export async function startMock(
+  { title, timed, ...draw }: MockPlan,
+  audience: Audience,
+): Promise<string | null> {
   const id = randomUUID();
   const now = new Date().toISOString();
-  const questionIds = drawMockQuestions(catalog.questions, draw, Math.random);
-  const attemptIds = questionIds.map(() => randomUUID());
-  const session: MockSession = {
+  const questionIds = drawMockQuestions(catalog, audience, draw, Math.random);
+  const replaced = activeMocks();
+  const isStored = await mocks.save(id, {
     id,
     title,
     timed,
     questionIds,
-    attemptIds,
-    secondsSpent: questionIds.map(() => 0),
+    attemptIds: questionIds.map(() => randomUUID()),
+    secondsSpent: [],
     position: 0,
     startedAt: now,
     lastActiveAt: now,
     endedAt: null,
     status: 'active',
-  };
-  return (await mocks.save(id, session)) ? id : null;
+  });
+  if (!isStored) return null;
+  for (const session of replaced) {
+    const hasAnswer = session.attemptIds.some((attemptId) => attempts.all()[attemptId]);
+    void mocks.keep(session.id, hasAnswer ? abandoned(session) : null);
+  }
+  return id;
 }
 
-/** Notes activity at a question. Moving past the last one finishes the session. */
-export function moveMock(id: string, position?: number): void {
+/** Notes activity in an active session, along with any change to it. */
+export function touchMock(
+  id: string,
+  change: (session: MockSession, now: Date) => MockSession = (session) => session,
+): void {
   const session = mocks.all()[id];
   if (session?.status !== 'active') return;
-  const now = new Date().toISOString();
-  const moved = { ...session, position: position ?? session.position, lastActiveAt: now };
+  const now = new Date();
   void mocks.keep(
     id,
-    moved.position < session.questionIds.length ? moved : { ...moved, status: 'finished', endedAt: now },
+    isLeftTooLong(session, now)
+      ? abandoned(session)
+      : { ...change(session, now), lastActiveAt: now.toISOString() },
   );
 }
 
+export function moveMock(id: string, position: number): void {
+  touchMock(id, (session, now) => movedTo(session, position, now));
+}
+
+/** Runs the current question's timer, and returns the way to stop it. */
+export function runMockTimer(id: string): () => void {
+  touchMock(id, withTimerRunning);
+  return () => touchMock(id, withTimerStopped);
+}
+
 export function abandonLeftMocks(): void {
-  for (const session of Object.values(mocks.all())) {
-    if (isLeftTooLong(session, new Date()))
-      void mocks.keep(session.id, { ...session, status: 'abandoned', endedAt: session.lastActiveAt });
+  for (const session of activeMocks()) {
+    if (isLeftTooLong(session, new Date())) void mocks.keep(session.id, abandoned(session));
   }
 }
 
+/** Newest first. */
+export function useMocks(): MockSession[] {
+  return Object.values(mocks.useAll()).sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
 export function useActiveMock(): MockSession | undefined {
-  return Object.values(mocks.useAll()).find(({ status }) => status === 'active');
+  return useMocks().find(({ status }) => status === 'active');
 }

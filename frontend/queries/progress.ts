@@ -9,7 +9,11 @@ import { useProfile } from './profile';
 export function useReadiness(): Readiness {
   const attempts = useAttempts();
   const streak = useStreak();
-  return useMemo(() => readinessOf(catalog.questions, attempts, streak), [attempts, streak]);
+  const profile = useProfile();
+  return useMemo(
+    () => readinessOf(catalog.questions, profile, attempts, streak),
+    [profile, attempts, streak],
+  );
 }
 
 export function usePath(): PathProgress {

@@ -8,7 +8,7 @@ import { requestReview, type ReviewResult } from '@/api/reviews';
 import { today } from '@/device/clock';
 import { isOnline } from '@/device/network';
 import { attempts, updateAttempt } from './attempts';
-import { creditDaily } from './daily';
+import { creditDaily, holdDailyOpen } from './daily';
 import { currentEntitlement, currentReceipt, installId, updateEntitlement } from './entitlement';
 
 /** She is asked before a review is spent on fewer words than this. */
@@ -40,12 +40,7 @@ function doubtAbout({ status, text }: Attempt): Hold | null {
   return countWords(text) < BRIEF_WORDS ? 'brief' : null;
 }
 
-async function settle(
-  attempt: Attempt,
-  result: ReviewResult,
-  asPro: boolean,
-  sentAt: Date,
-): Promise<Outcome> {
+async function settle(attempt: Attempt, result: ReviewResult, asPro: boolean): Promise<Outcome> {
   if ('reply' in result) {
     const { remaining, month, ...feedback } = result.reply;
     await Promise.all([
@@ -53,7 +48,7 @@ async function settle(
       updateEntitlement((entitlement, deviceMonth) =>
         countReview(entitlement, deviceMonth, { asPro, remaining, month }),
       ),
-      creditDaily(attempt, sentAt),
+      creditDaily(attempt.questionId),
     ]);
     return 'graded';
   }
@@ -70,14 +65,14 @@ async function settle(
 
 async function review(attempt: Attempt): Promise<Outcome> {
   const { id, prompt, rubric, text: answer } = attempt;
-  const sentAt = new Date();
+  void holdDailyOpen(attempt.questionId);
   const asPro = currentEntitlement().isPro;
-  await updateAttempt(id, { status: 'submitted', failure: null, updatedAt: sentAt.toISOString() });
+  await updateAttempt(id, { status: 'submitted', failure: null, updatedAt: new Date().toISOString() });
   const result = await requestReview(
     { installId: installId(), receipt: asPro ? currentReceipt() : null, prompt, rubric, answer },
     id,
   );
-  return settle(attempt, result, asPro, sentAt);
+  return settle(attempt, result, asPro);
 }
 
 /** The one way to a review: privacy, length, quota and connection are checked in that order, then it is sent. */

@@ -4,7 +4,7 @@ import type { SearchField } from '@nursing/shared/search';
 import { runWhenIdle } from '@/device/idle';
 
 /** The search library stays out of the first screen's download. */
-export const searchQuery = queryOptions({
+const searchQuery = queryOptions({
   queryKey: ['search'],
   retry: true,
   queryFn: async () => ({ createSearch: (await import('@nursing/shared/search')).createSearch }),

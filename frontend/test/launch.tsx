@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
+import { createSearch } from '@nursing/shared/search';
 import { client } from '@/api/client';
 import bank from '@/assets/question-bank.json';
 import { queryClient } from '@/queries/client';
@@ -57,6 +58,7 @@ export async function launch(initialUrl = '/') {
   dismissToast();
   // Jest cannot run the bundler's `import()`.
   queryClient.setQueryData(['bank'], bank);
+  queryClient.setQueryData(['search'], { createSearch });
   const now = Date.now();
   renderRouter('./app', { initialUrl });
   jest.useFakeTimers({ now, doNotFake: ['queueMicrotask'] });

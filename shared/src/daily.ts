@@ -1,7 +1,7 @@
 import { isAskedOf } from './audience';
 import type { QuestionSummary } from './bank';
 import { addDays, dayAt } from './calendar';
-import type { Attempt, Audience, ById, DailyState } from './records';
+import type { Audience, ById, DailyState } from './records';
 
 const SPECIALTY_WEIGHT = 3;
 const MIDNIGHT_GRACE_MS = 60 * 60_000;
@@ -39,8 +39,11 @@ function runEndingOn(days: ById<DailyState>, last: string): number {
   return length;
 }
 
-export function completeDay(days: ById<DailyState>, state: DailyState): DailyState {
-  return { ...state, completed: true, streak: runEndingOn(days, addDays(state.date, -1)) + 1 };
+/** The day, completed, and any completed days after it, whose streaks a late answer joins up. */
+export function completeDay(days: ById<DailyState>, state: DailyState): DailyState[] {
+  const done = { ...state, completed: true, streak: runEndingOn(days, addDays(state.date, -1)) + 1 };
+  const next = days[addDays(state.date, 1)];
+  return [done, ...(next?.completed ? completeDay({ ...days, [done.date]: done }, next) : [])];
 }
 
 /** The run of completed days, or 0 once a whole day has been missed. Tomorrow counts after a flight west. */
@@ -48,16 +51,26 @@ export function currentStreak(days: ById<DailyState>, today: string): number {
   return Math.max(...[-1, 0, 1].map((offset) => runEndingOn(days, addDays(today, offset))));
 }
 
-/** The day that this attempt would complete now: today, or for an hour after midnight the day it was begun. */
-export function dayAnsweredBy(
-  attempt: Pick<Attempt, 'questionId' | 'createdAt'>,
+/** Today and, for an hour after midnight, yesterday. */
+export function datesOpenAt(now: Date, timeZone: string | undefined): string[] {
+  return [
+    ...new Set([now, new Date(now.getTime() - MIDNIGHT_GRACE_MS)].map((moment) => dayAt(moment, timeZone))),
+  ];
+}
+
+/**
+ * The days that an answer to this question counts for, oldest first: those of the open dates, and any whose answer
+ * was sent in time but has not been graded.
+ */
+export function daysOpenFor(
+  questionId: string,
   days: ById<DailyState>,
-  now: Date,
-  timeZone: string | undefined,
-): DailyState | undefined {
-  const begun = dayAt(new Date(attempt.createdAt), timeZone);
-  const inGrace = begun === dayAt(new Date(now.getTime() - MIDNIGHT_GRACE_MS), timeZone);
-  return [days[dayAt(now, timeZone)], inGrace ? days[begun] : undefined].find(
-    (state) => state?.questionId === attempt.questionId,
-  );
+  openDates: readonly string[],
+): DailyState[] {
+  return Object.values(days)
+    .filter(
+      (day) =>
+        day.questionId === questionId && (openDates.includes(day.date) || (day.answerSent && !day.completed)),
+    )
+    .sort((a, b) => a.date.localeCompare(b.date));
 }

@@ -1,26 +1,80 @@
-import type { QuestionSummary, Track } from './bank';
-import type { MockSession } from './records';
+import { isAskedOf } from './audience';
+import { type Catalog, CLOSING_ID, OPENING_ID, WHY_SPECIALTY_ID } from './bank';
+import type { Audience, MockSession } from './records';
 
 export const MOCK_LENGTHS = [5, 10] as const;
 export const MOCK_SECONDS = 120;
 const ABANDON_AFTER_MS = 24 * 60 * 60_000;
 
-/**
- * Draws a session from a category or pack, taking the track's own questions first. A short pack is topped up
- * from the clinical scenarios.
- */
+/** The track's questions in a category or pack. The specialty category is her own pack. */
+export function mockPool(
+  { questions, packs }: Catalog,
+  { track, specialty }: Audience,
+  group: string,
+): string[] {
+  const audience = { track, specialty: packs.some(({ id }) => id === group) ? group : specialty };
+  return questions
+    .filter(
+      (question) => [question.category, question.packId].includes(group) && isAskedOf(question, audience),
+    )
+    .map(({ id }) => id);
+}
+
+/** Draws a session, in the order that a panel would ask it. A short pool is filled from the track's general questions. */
 export function drawMockQuestions(
-  questions: readonly QuestionSummary[],
-  { group, length, track }: { group: string; length: number; track: Track },
+  catalog: Catalog,
+  audience: Audience,
+  { group, length }: { group: string; length: number },
   random: () => number,
 ): string[] {
-  const draw = (name: string): string[] =>
-    questions
-      .filter(({ category, packId }) => category === name || packId === name)
-      .map(({ id, tracks }) => ({ id, order: random() + (tracks.includes(track) ? 0 : 1) }))
+  const shuffled = (ids: string[]): string[] =>
+    ids
+      .map((id) => ({ id, order: random() }))
       .sort((a, b) => a.order - b.order)
       .map(({ id }) => id);
-  return [...new Set([...draw(group), ...draw('clinical')])].slice(0, length);
+  // A pack has its own "why", so the general one would ask it twice.
+  const general = catalog.questions
+    .filter(
+      (question) => isAskedOf(question, { ...audience, specialty: null }) && question.id !== WHY_SPECIALTY_ID,
+    )
+    .map(({ id }) => id);
+  const drawn = [...new Set([...shuffled(mockPool(catalog, audience, group)), ...shuffled(general)])].slice(
+    0,
+    length,
+  );
+  const among = (ids: string[]): string[] => ids.filter((id) => drawn.includes(id));
+  return [
+    ...new Set([
+      ...among([OPENING_ID, ...catalog.packs.map(({ whyId }) => whyId)]),
+      ...drawn.filter((id) => id !== CLOSING_ID),
+      ...among([CLOSING_ID]),
+    ]),
+  ];
+}
+
+/** The time used on the current question. A clock that was set back takes none away. */
+export function secondsUsed({ secondsSpent, position, runningSince }: MockSession, now: Date): number {
+  const running = runningSince ? Math.max(0, now.getTime() - Date.parse(runningSince)) : 0;
+  return (secondsSpent[position] ?? 0) + running / 1000;
+}
+
+export function withTimerRunning(session: MockSession, now: Date): MockSession {
+  return { ...session, runningSince: session.runningSince ?? now.toISOString() };
+}
+
+export function withTimerStopped(session: MockSession, now: Date): MockSession {
+  const secondsSpent = session.questionIds.map((_, position) =>
+    position === session.position ? secondsUsed(session, now) : (session.secondsSpent[position] ?? 0),
+  );
+  return { ...session, secondsSpent, runningSince: undefined };
+}
+
+/** Each question keeps its own time. Moving past the last one finishes the session. */
+export function movedTo(session: MockSession, position: number, now: Date): MockSession {
+  const moved = { ...withTimerStopped(session, now), position };
+  return position < session.questionIds.length
+    ? moved
+    : { ...moved, status: 'finished', endedAt: now.toISOString() };
 }
 
 export function isLeftTooLong({ status, lastActiveAt }: MockSession, now: Date): boolean {

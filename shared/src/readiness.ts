@@ -1,12 +1,14 @@
 import { bestScores } from './attempts';
+import { categoryFor } from './audience';
 import { CATEGORIES, type Category, type QuestionSummary } from './bank';
-import type { Attempt } from './records';
+import type { Attempt, Audience } from './records';
 
 export const FULL_STREAK = 7;
 
 export interface CategoryStanding {
   category: Category;
   graded: number;
+  /** The questions that she is asked, and any others that she has had graded. */
   total: number;
   /** The mean of the best scores, or null with none graded. */
   mean: number | null;
@@ -26,12 +28,18 @@ const meanOf = (values: number[]): number | null =>
 /** 40% categories covered, 40% mean best score, 20% streak. Only AI-graded attempts count towards the first two. */
 export function readinessOf(
   questions: readonly QuestionSummary[],
+  audience: Audience,
   attempts: readonly Attempt[],
   streak: number,
 ): Readiness {
   const best = bestScores(attempts);
   const categories = CATEGORIES.map((category) => {
-    const own = questions.filter((question) => question.category === category);
+    const own = [
+      ...new Set([
+        ...categoryFor(questions, audience, category),
+        ...questions.filter((question) => question.category === category && best.has(question.id)),
+      ]),
+    ];
     const scores = own.flatMap(({ id }) => best.get(id) ?? []);
     return { category, graded: scores.length, total: own.length, mean: meanOf(scores) };
   });

@@ -2,34 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
-import { MOCK_SECONDS } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
 import { cleanText } from '@nursing/shared/text';
-import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button, TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
-import { minutesAndSeconds } from '@/constants/labels';
 import { useIsPro } from '@/queries/entitlement';
-import { mocks, moveMock } from '@/queries/mocks';
+import { mocks, moveMock, touchMock } from '@/queries/mocks';
 import { Missing } from '../common/Missing';
-import { useSecondsSince } from '../common/useSecondsSince';
 import { WithQuestion } from '../common/WithBank';
 import { Composer } from '../editor/Composer';
 import { useDraft } from '../editor/useDraft';
 import { MockProOnly } from './MockSetup';
 import { MockSummary } from './MockSummary';
-
-/** A guide only: at zero, nothing happens to the text. */
-function Timer(): ReactElement {
-  const [start] = useState(() => Date.now());
-  const left = MOCK_SECONDS - useSecondsSince(start);
-  return left > 0 ? (
-    <Badge icon="timer-outline" label={minutesAndSeconds(left)} />
-  ) : (
-    <Badge icon="timer-outline" tone="gold" label="Time's up" />
-  );
-}
+import { Timer } from './Timer';
 
 function MockQuestion({
   session,
@@ -41,7 +27,7 @@ function MockQuestion({
   attemptId: string;
 }): ReactElement {
   const { id, position, questionIds, timed } = session;
-  const draft = useDraft(attemptId, question, 'mock', () => moveMock(id));
+  const draft = useDraft(attemptId, question, 'mock', () => touchMock(id));
   const [text, setText] = useState(draft.opened.text);
   const isFinal = isSent(draft.opened);
   const isLast = position === questionIds.length - 1;
@@ -49,7 +35,7 @@ function MockQuestion({
 
   const move = (by: number): void => void draft.save().then(() => moveMock(id, position + by));
 
-  useEffect(() => moveMock(id), [id]);
+  useEffect(() => touchMock(id), [id]);
 
   return (
     <Composer
@@ -65,7 +51,11 @@ function MockQuestion({
         )
       }
       prompt={question.prompt}
-      topBar={<TopBar title={`${position + 1} of ${questionIds.length}`}>{timed && <Timer />}</TopBar>}
+      topBar={
+        <TopBar title={`${position + 1} of ${questionIds.length}`}>
+          {timed && <Timer session={session} />}
+        </TopBar>
+      }
       tools={
         position > 0 && <TextButton icon="arrow-back" label="Previous question" onPress={() => move(-1)} />
       }

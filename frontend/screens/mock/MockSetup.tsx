@@ -1,122 +1,153 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CATEGORIES } from '@nursing/shared/bank';
-import { MOCK_LENGTHS, MOCK_SECONDS } from '@nursing/shared/mock';
+import { MOCK_LENGTHS, MOCK_SECONDS, mockPool } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
 import { Screen, TopBar } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
 import { Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { CATEGORY_LABELS } from '@/constants/labels';
-import { formatDayOf } from '@/device/clock';
 import { catalog, findPack } from '@/queries/bank';
 import { useIsPro } from '@/queries/entitlement';
-import { mocks, startMock } from '@/queries/mocks';
+import { startMock, useMocks } from '@/queries/mocks';
 import { useProfile } from '@/queries/profile';
 import { ProOnly } from '../common/ProOnly';
+import { openSession, placeIn, SessionRow } from './SessionRow';
 
-const GROUPS = [...CATEGORIES.map((id) => ({ id, title: CATEGORY_LABELS[id].name })), ...catalog.packs];
+interface Group {
+  id: string;
+  title: string;
+}
 
-const openSession = (id: string): void => router.navigate(`/mock/${id}`);
+/** The categories, in which "Specialty" is her own pack, then the other packs. */
+function groupsFor(specialty: string | null): Group[] {
+  const own = findPack(specialty);
+  return [
+    ...CATEGORIES.flatMap((id): Group | Group[] => {
+      const { name } = CATEGORY_LABELS[id];
+      if (id !== 'specialty') return { id, title: name };
+      return own ? { id, title: `${name}: ${own.title}` } : [];
+    }),
+    ...catalog.packs.filter((pack) => pack !== own),
+  ];
+}
 
-function SessionRow({ session }: { session: MockSession }): ReactElement {
-  const { id, title, status, position, questionIds, startedAt } = session;
-  const state = {
-    active: `Resume at question ${position + 1} of ${questionIds.length}`,
-    finished: 'Finished',
-    abandoned: 'Abandoned, answers kept',
-  }[status];
+function ResumeOrReplace({
+  session,
+  onReplace,
+  onClose,
+}: {
+  session: MockSession;
+  onReplace: () => void;
+  onClose: () => void;
+}): ReactElement {
+  const closeAnd = (act: () => void) => (): void => {
+    onClose();
+    act();
+  };
   return (
-    <Row
-      icon={status === 'active' ? 'play-outline' : 'reader-outline'}
-      title={title}
-      subtitle={`${formatDayOf(startedAt)} · ${state}`}
-      onPress={() => openSession(id)}
-    />
+    <Sheet title="Resume or replace?" onClose={onClose}>
+      <Text>
+        You're at {placeIn(session)} in a session ({session.title}). If you replace it, the answers that you
+        wrote are kept.
+      </Text>
+      <Button main label="Resume session" onPress={closeAnd(() => openSession(session.id))} />
+      <Button label="Replace with a new one" onPress={closeAnd(onReplace)} />
+    </Sheet>
   );
 }
 
 function Setup(): ReactElement {
-  const { track } = useProfile();
-  const [group, setGroup] = useState<{ id: string; title: string }>({
-    id: 'common',
-    title: CATEGORY_LABELS.common.name,
-  });
+  const profile = useProfile();
+  const [group, setGroup] = useState<Group>({ id: 'common', title: CATEGORY_LABELS.common.name });
   const [length, setLength] = useState<number>(MOCK_LENGTHS[0]);
   const [timed, setTimed] = useState(false);
-  const [isStarting, setIsStarting] = useState(false);
-  const sessions = Object.values(mocks.useAll()).sort(
-    (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
-  );
+  const [step, setStep] = useState<'choosing' | 'asking' | 'starting'>('choosing');
+  const sessions = useMocks();
+  const active = sessions.filter(({ status }) => status === 'active');
   const earlier = sessions.filter(({ status }) => status !== 'active');
-  const topUp = length - (findPack(group.id)?.questionIds.length ?? length);
+  const own = mockPool(catalog, profile, group.id).length;
 
   async function start(): Promise<void> {
-    setIsStarting(true);
-    const id = await startMock({ group: group.id, title: group.title, length, timed, track });
-    setIsStarting(false);
+    setStep('starting');
+    const id = await startMock({ group: group.id, title: group.title, length, timed }, profile);
+    setStep('choosing');
     if (id) openSession(id);
   }
 
   return (
-    <Screen
-      header={<TopBar title="Mock Session" />}
-      footer={<Button main label="Start session" disabled={isStarting} onPress={() => void start()} />}
-    >
-      {sessions
-        .filter(({ status }) => status === 'active')
-        .map((session) => (
+    <>
+      <Screen
+        header={<TopBar title="Mock Session" />}
+        footer={
+          <Button
+            main
+            label="Start session"
+            disabled={step === 'starting'}
+            onPress={() => (active.length > 0 ? setStep('asking') : void start())}
+          />
+        }
+      >
+        {active.map((session) => (
           <SessionRow key={session.id} session={session} />
         ))}
-      <Section title="Category or pack">
-        <Line role="radiogroup" aria-label="Category or pack" wrap gap="xs">
-          {GROUPS.map((choice) => (
-            <Chip
-              key={choice.id}
-              role="radio"
-              label={choice.title}
-              on={choice.id === group.id}
-              onPress={() => setGroup(choice)}
-            />
-          ))}
-        </Line>
-      </Section>
-      <Section title="Length">
-        <Line role="radiogroup" aria-label="Length" wrap gap="xs">
-          {MOCK_LENGTHS.map((choice) => (
-            <Chip
-              key={choice}
-              role="radio"
-              label={`${choice} questions`}
-              on={choice === length}
-              onPress={() => setLength(choice)}
-            />
-          ))}
-        </Line>
-        {topUp > 0 && (
-          <Text face="small" tone="soft">
-            The last {topUp} will be clinical scenarios.
-          </Text>
-        )}
-        <Toggle
-          label="Timer"
-          detail={`${MOCK_SECONDS / 60} minutes a question. It never cuts you off.`}
-          on={timed}
-          onChange={setTimed}
-        />
-      </Section>
-      {earlier.length > 0 && (
-        <Section title="Earlier sessions">
-          {earlier.map((session) => (
-            <SessionRow key={session.id} session={session} />
-          ))}
+        <Section title="Category or pack">
+          <Line role="radiogroup" aria-label="Category or pack" wrap gap="xs">
+            {groupsFor(profile.specialty).map((choice) => (
+              <Chip
+                key={choice.id}
+                role="radio"
+                label={choice.title}
+                on={choice.id === group.id}
+                onPress={() => setGroup(choice)}
+              />
+            ))}
+          </Line>
         </Section>
+        <Section title="Length">
+          <Line role="radiogroup" aria-label="Length" wrap gap="xs">
+            {MOCK_LENGTHS.map((choice) => (
+              <Chip
+                key={choice}
+                role="radio"
+                label={`${choice} questions`}
+                on={choice === length}
+                onPress={() => setLength(choice)}
+              />
+            ))}
+          </Line>
+          {own < length && (
+            <Text face="small" tone="soft">
+              Your track is asked {own} of these. General questions fill the rest.
+            </Text>
+          )}
+          <Toggle
+            label="Timer"
+            detail={`${MOCK_SECONDS / 60} minutes a question. It never cuts you off.`}
+            on={timed}
+            onChange={setTimed}
+          />
+        </Section>
+        {earlier.length > 0 && (
+          <Section title="Earlier sessions">
+            {earlier.map((session) => (
+              <SessionRow key={session.id} session={session} />
+            ))}
+          </Section>
+        )}
+      </Screen>
+      {step === 'asking' && active[0] && (
+        <ResumeOrReplace
+          session={active[0]}
+          onReplace={() => void start()}
+          onClose={() => setStep('choosing')}
+        />
       )}
-    </Screen>
+    </>
   );
 }
 
