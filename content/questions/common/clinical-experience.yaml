@@ -41,9 +41,9 @@ models:
     take three patients, typically with sepsis, respiratory failure or a new heart attack, and I'm competent
     with cardiac drips, BiPAP, chest tubes and arterial lines. I earned my PCCN three years ago, and I'm
     relief charge and a preceptor. My strongest skill is seeing respiratory trouble early. Last month a man on
-    BiPAP became quiet and agreeable after fighting the mask all night, so I asked for a blood gas, and he was
-    in intensive care before he could stop breathing. Your unit takes the same kind of patients a step sicker,
-    so it builds directly on what I do.
+    BiPAP became quiet and agreeable after fighting the mask all night, so I asked for a blood gas. His carbon
+    dioxide had climbed, and we got him to intensive care in time. Your unit takes the same kind of patients a
+    step sicker, so it builds directly on what I do.
 sharper: >-
   Your floor is mostly cardiac and respiratory patients, so I'll start with the experience closest to that. My
   final practicum was fifteen shifts on medical telemetry, where I worked up to four patients with heart

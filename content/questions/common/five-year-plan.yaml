@@ -5,14 +5,14 @@ keywords:
   [career goals, 5 years, future plans, long-term goals, ambition, grad school, advancement, career path]
 model: >-
   In five years I'd like to be a certified med-surg nurse who precepts on this floor. The first year is about
-  getting safe and steady: finishing orientation, handling a full assignment and knowing when to call for
-  help. I don't want to pile much on top of that. In the second year I'd join your skin care committee,
-  because wounds were the thing I kept reading about in school when nobody had assigned it. Once I have the
-  practice hours, I'll sit for the certification exam, probably early in year three. Then I'd ask to take the
-  preceptor class. I tutored pharmacology for two years and loved watching something click for a classmate, so
-  I think I'd be good at it once I have enough to teach. I saw that your clinical ladder rewards those same
-  steps, which is partly why I applied. You'd end up with someone who can help train your next group of new
-  nurses.
+  getting safe and steady: finishing your training for new graduates, handling a full assignment and knowing
+  when to call for help. I don't want to pile much on top of that. In the second year I'd join your skin care
+  committee, because wounds were the thing I kept reading about in school when nobody had assigned it. Once I
+  have the practice hours, I'll sit for the certification exam, probably early in year three. Then I'd ask to
+  take the preceptor class. I tutored pharmacology for two years and loved watching something click for a
+  classmate, so I think I'd be good at it once I have enough to teach. I saw that your clinical ladder rewards
+  those same steps, which is partly why I applied. You'd end up with someone who can help train your next
+  group of new nurses.
 models:
   student: >-
     In five years I'd like to be a confident medical-surgical nurse, ideally right here. The near steps are
@@ -129,3 +129,8 @@ rubric:
       - point: Say how you hope to contribute, such as by supporting newer staff
         ask: What would you give back as you grow?
     zero: Describes a future with no place for this job
+    adds:
+      residency:
+        ten:
+          - point: Make the residency or new graduate training part of your plan
+            ask: Where does the residency year fit in?

@@ -82,7 +82,7 @@ makeover:
 rubric:
   - id: view
     label: Takes a position
-    weight: 0.4
+    weight: 0.35
     ten:
       - point: Name the qualities that you think matter most
         ask: Which qualities matter most to you?
@@ -93,7 +93,7 @@ rubric:
       - Saying a good nurse covers up mistakes or ignores a patient's refusal
   - id: breadth
     label: Sees both care and safety
-    weight: 0.25
+    weight: 0.2
     ten:
       - point: Include how a nurse treats people, such as listening, compassion or respect
         ask: How does a good nurse treat people?
@@ -102,10 +102,10 @@ rubric:
     zero: Thinks being nice or being skilled is all it takes
   - id: practice
     label: Shows it in practice
-    weight: 0.35
+    weight: 0.45
     ten:
       - point: Give a specific example of a quality in action
         ask: When have you seen or shown it?
-      - point: Say how you try to practice it yourself
+      - point: Name something you do yourself to practice it
         ask: How do you try to live up to it?
     zero: Gives no picture of the quality in action

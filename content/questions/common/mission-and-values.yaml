@@ -22,6 +22,15 @@ models:
     me the donated clothes closet and called the social worker. He showered, shaved and sat up to talk with
     her for an hour. As an extern I'd be doing a lot of personal care, and I'd want each person to feel
     respected while I did it.
+  experienced: >-
+    Your values put safety and honesty first, and I was struck that you post your infection and fall rates
+    publicly, including the quarters that didn't go well. That matters to me, because in seven years as a
+    nurse I've seen that care only improves where people can admit what went wrong. I try to work that way
+    myself. Last year I realized that I'd missed a dose of a patient's antibiotic during a hectic admission.
+    Nobody would have spotted it until morning. I checked on her, called the provider, told her what had
+    happened and filed the report. The dose was retimed that hour, and she said she trusted us more for
+    hearing it from me. The report also showed that those first doses were easy to miss on our screen, and
+    pharmacy fixed the display. I'd bring the same openness here, and I'd be glad to work where it's expected.
 sharper: >-
   Your mission promises dignity for everyone, whatever their circumstances, and you pay for a mobile clinic,
   so I believe you mean it. I care because I grew up uninsured. I also know that value is hardest to keep at

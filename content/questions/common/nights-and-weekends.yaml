@@ -11,6 +11,23 @@ model: >-
   on a different day. I also found a lot to like. With fewer people around, the team pulls together, and
   there's sometimes a quiet minute for the patient who's lying awake worrying. I do have one commitment, a
   family wedding in the fall, and I'd put that request in early.
+models:
+  student: >-
+    Yes, I can do that. My classes and clinicals all fall between Tuesday and Thursday, so weekend nights
+    leave me a full day to recover before school, and most holidays land in my breaks. The one thing I
+    wouldn't do is work the night before a clinical. I know what the hours feel like, because I spent last
+    summer on the overnight desk at a hotel. I learned to nap before going in, eat a real meal at midnight and
+    go straight to bed afterward with earplugs and an eye mask. My roommates already know to keep the
+    apartment quiet. I also think it's right for me to get used to this now. Nurses share the nights and
+    holidays, and I'd like to see how a unit runs at those hours before I'm the one responsible for it.
+  experienced: >-
+    That works for me, including the weekends and the holiday rotation. I've had some version of that schedule
+    for most of my seven years as a nurse, and three of those were straight nights. I know what keeps me
+    sharp. I group my shifts together, sleep in a cold, dark room as soon as I get home and leave the first
+    day off empty. My husband handles the school run on those mornings, and our kids think it's normal to have
+    Thanksgiving on a Saturday. I also believe in sharing the unpopular shifts evenly. I've been on a unit
+    where senior staff were excused from them, and it wore down everyone else, so I don't expect my years to
+    buy me out. All I'd ask is to see the schedule a few weeks ahead, so I can line things up at home.
 sharper: >-
   Yes to all three, and I've tested it. I requested nights for my practicum and worked twelve, including a
   holiday weekend. My low point is four in the morning, so I've planned around that hour. I eat something
@@ -68,7 +85,7 @@ makeover:
 rubric:
   - id: availability
     label: Answers plainly
-    weight: 0.45
+    weight: 0.3
     ten:
       - point: Say clearly whether you can work this schedule
         ask: Can you work it, and are there any limits?
@@ -79,7 +96,7 @@ rubric:
       - Agreeing to shifts while planning to call in sick for them
   - id: readiness
     label: Shows it will work
-    weight: 0.35
+    weight: 0.45
     ten:
       - point: Show you know what the hours involve, such as from having worked them
         ask: What tells you that you can handle these hours?
@@ -88,9 +105,18 @@ rubric:
     zero: Says yes with nothing to back it up
     fails:
       - Planning to work impaired or dangerously exhausted and tell no one
+    adds:
+      student:
+        ten:
+          - point: Say how these shifts fit around school
+            ask: How do they fit with your classes and clinicals?
+      experienced:
+        ten:
+          - point: Draw on the shifts you have worked as a nurse
+            ask: Which schedules have you worked as a nurse?
   - id: offhours
     label: Sees the point of it
-    weight: 0.2
+    weight: 0.25
     ten:
       - point: Give a reason you accept these shifts, such as fairness, teamwork or learning
         ask: What makes these shifts worthwhile or fair to you?

@@ -4,23 +4,33 @@ tracks: [student, newGrad, residency, experienced]
 keywords:
   [questions to ask, any questions for us, ask the interviewer, closing, end of interview, next steps, ratios]
 model: >-
-  I have three, if there's time. The first is about orientation. I saw in the posting that it runs twelve
+  I have a few, if there's time. The first is about orientation. I saw in the posting that it runs twelve
   weeks, and I'd like to know how you decide someone's ready to come off it, and what happens if they need a
   little longer. I ask because I do best when I know what I'm being measured on. Second, once I'm on my own,
   who would I turn to at two in the morning? I'm wondering whether your charge nurse takes patients, since
   that changes how easy it is to get a second look at someone. The third is for the staff nurses here. You
   mentioned that the unit has been getting sicker patients this year. What does a hard shift look like now,
-  and how does the team get through it? And before I go, could you tell me the next step and when you expect
-  to decide? Thank you for the time. After hearing you talk about the floor, I'd really like to work here.
+  and how does the team get through it? And what has kept you here? Before I go, could you tell me the next
+  step and when you expect to decide? Thank you for the time. After hearing you talk about the floor, I'd
+  really like to work here.
 models:
   student: >-
     I have a few, thank you. Your posting says externs work beside a nurse for the whole shift, so I'd like to
     know how the first couple of weeks go, and who would show me the routines. I ask because I'd like to be
     useful quickly without stepping outside my role. Second, how would I hear whether I'm doing well? I'd much
     prefer a correction on the day to a surprise in August. My last one is for the nurses here. You mentioned
-    that the floor has been very full lately. What does a busy day look like, and how do the nurses and techs
-    divide the work? And before I leave, what's the next step, and when might I hear from you? I appreciate
+    that the floor has been very full lately. What does a busy day look like, and what did your best externs
+    do that really helped? Before I leave, what's the next step, and when might I hear from you? I appreciate
     your time today. Everything you've said has made me want this externship more.
+  residency: >-
+    I do, and the first is about the residency. I saw that it combines precepted shifts with monthly seminars.
+    How are residents matched with preceptors, and what support is there in the months after the precepted
+    time ends? Friends a year ahead of me say that's the hardest stretch. Second, you mentioned that the unit
+    has grown this year. What would a typical assignment look like once I'm on my own, and how do people help
+    each other on a heavy night? Third, you've all watched a lot of residents come through. In your
+    experience, what do the ones who thrive do differently? I'd like to start on that before my first day. And
+    last, what happens next in the process, and when do you expect to choose the cohort? Thank you. This
+    conversation has made me even more eager to be part of it.
   experienced: >-
     Yes, a few. You said earlier that acuity has gone up this year. What's a usual assignment on nights now,
     and does the charge nurse carry patients? I ask because I've worked it both ways, and it made a real
@@ -108,6 +118,10 @@ rubric:
         ask: What could only these people tell you?
     zero: Asks nothing about starting or growing in the job
     adds:
+      residency:
+        ten:
+          - point: Ask about the residency itself, such as its classes, cohort or preceptors
+            ask: What do you want to know about the program?
       experienced:
         ten:
           - point: Ask how the unit is run, such as staffing or nurses' say in decisions

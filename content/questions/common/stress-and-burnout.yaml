@@ -22,6 +22,16 @@ model: >-
   hospital, I swim three mornings a week and have dinner with my brother on Sundays, and those stay on the
   calendar even when I'm busy. If the bad sleep lasted more than a couple of weeks, I'd make an appointment
   with a counselor.
+models:
+  experienced: >-
+    Nine years of nursing have taught me to catch it early. My signs are dreading the drive in and feeling
+    irritated by a call light. I had both two winters ago, when we were short for months and I kept saying yes
+    to overtime. I set a limit of one extra shift a month, and I've held to it since. I also turn off work
+    messages on my days off. During a shift, when things pile up, I stop for thirty seconds, decide what
+    really can't wait and hand something off before I'm underwater. After a bad outcome I talk it through with
+    a friend from the unit before I leave, so that it doesn't come home with me. And I garden, which is the
+    one thing that makes my mind go completely quiet. If those weren't enough, I'd use the employee assistance
+    program. I want to be doing this in twenty years, so I treat recovery as part of the job.
 sharper: >-
   I use a rule, because I'm a poor judge of myself when I'm tired. Three bad nights of replaying a shift means
   I talk to someone. Two weeks means I book a counselor. My brother knows the rule and holds me to it. I made

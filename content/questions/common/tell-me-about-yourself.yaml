@@ -133,3 +133,8 @@ rubric:
       - point: Name the kind of patients or nursing work that interests you
         ask: Which patients or work do you enjoy most?
     zero: Never says why you are applying here
+    adds:
+      residency:
+        ten:
+          - point: Say what learning or support you are looking for as a new nurse
+            ask: What do you hope a residency will give you?

@@ -101,7 +101,7 @@ rubric:
     label: Speaks to this job
     weight: 0.3
     ten:
-      - point: Say how this unit or its patients would benefit from having you
+      - point: Name a specific way this unit or its patients would benefit from having you
         ask: What would this team gain with you on it?
       - point: Show that you want this particular job
         ask: Why is this the job you want?
@@ -110,7 +110,7 @@ rubric:
     label: Makes a case with proof
     weight: 0.4
     ten:
-      - point: Name a strength or experience that sets you apart
+      - point: Name a particular strength or experience that sets you apart
         ask: What do you have that others may not?
       - point: Back a strength with a specific fact or example
         ask: What proves it?
@@ -121,12 +121,16 @@ rubric:
     label: Shows what you would be like
     weight: 0.3
     ten:
-      - point: Name a skill you would bring to patient care
+      - point: Name a concrete skill you would bring to patient care
         ask: What are you good at with patients?
-      - point: Say what you are like to work with, such as dependable, teachable or supportive
-        ask: What are you like as a teammate?
+      - point: Say what you are like as a teammate, such as dependable or supportive
+        ask: What are you like to work with?
     zero: Says nothing of how you work with patients or colleagues
     adds:
+      residency:
+        ten:
+          - point: Show that you are ready to learn, such as by asking questions or using feedback
+            ask: What shows that you will make the most of a residency?
       experienced:
         ten:
           - point: Point to your nursing record, such as years, certification or leadership

@@ -22,6 +22,15 @@ models:
     and took my time over it. Afterward she asked for her glasses and called her daughter for the first time
     that week. Helping someone feel like herself again is what keeps me going through the exams, and it's the
     kind of nurse I want to be.
+  experienced: >-
+    I was in a bad car accident at eighteen and spent three weeks in the hospital. I barely remember the
+    surgeons, but I remember the night nurse who explained every tube to me and got me standing when I was
+    sure I couldn't. She was the one who was there, hour after hour, and she knew exactly how far to push. I
+    wanted to be that for someone. I've now been a nurse for ten years, mostly in trauma, and the work keeps
+    confirming it. Last month I had a young man who'd lost a leg and wouldn't open the blinds. I asked him for
+    one thing each shift, starting with sitting on the edge of the bed. The day he left for rehab, he wheeled
+    himself to the desk to say goodbye. Helping people find out that they can do more than they think is still
+    what gets me here in the morning.
 sharper: >-
   I chose nursing because of an hour in my family's kitchen. My grandfather was just home from a stroke, and a
   visiting nurse taught us to feed him safely. We went from terrified to capable, and I wanted to be able to

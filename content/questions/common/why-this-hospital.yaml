@@ -17,11 +17,11 @@ model: >-
   how much weight a nurse's word carries. On rounds one morning, a bedside nurse said she didn't think her
   patient could manage the stairs at home, and the team stopped and changed the discharge plan. I've been on
   floors where she wouldn't have been asked. Afterward I read your nursing report and saw that your unit
-  councils have real authority, so it wasn't just one good team. That matters to me because I'm forming my
-  habits now, and I want to form them where speaking up is normal. The other reason is your patients. You're
-  the safety-net hospital for the side of town I grew up on, and I've volunteered at a free clinic there for
-  two years. I'd like to start my career caring for my own neighbors, and stay long enough to sit on one of
-  those councils.
+  councils have real authority, so it wasn't just one good team. You also give new nurses a mentor for a full
+  year. That matters because I'm forming my habits now, and I want to form them where speaking up is normal.
+  The other reason is your patients. You're the safety-net hospital for the side of town I grew up on, and
+  I've volunteered at a free clinic there for two years. I'd like to start my career caring for my own
+  neighbors, and stay long enough to sit on one of those councils.
 models:
   student: >-
     My aunt spent nine days here after her heart surgery, and I visited every afternoon. I was taking
@@ -131,6 +131,10 @@ rubric:
         ask: What would you like to give or build here?
     zero: Treats the hospital as a stepping stone
     adds:
+      residency:
+        ten:
+          - point: Mention how this hospital trains or supports new nurses
+            ask: Why is this the place to start your career?
       experienced:
         ten:
           - point: Connect your nursing background to what this hospital does

@@ -24,13 +24,14 @@ model: >-
 models:
   student: >-
     I rely on habits, so that being busy doesn't change anything. I log off whenever I step away, I open only
-    the charts of people I'm assigned to, and my worksheet goes in the shredder before I leave. I keep talk
-    about patients out of hallways and elevators, and I lower my voice in shared rooms. In my last rotation I
-    was walking a woman back from the bathroom when a man from her office arrived with flowers. While she was
-    getting settled, he asked me in the doorway whether her tests had come back okay. I didn't know what she
-    wanted him to hear, so I said, "I can't discuss anyone's care, but I'm sure she'll be glad to see you."
-    Then I let her nurse know. The patient thanked me later, because she hadn't told anyone at work why she
-    was there. It's her information, and she chooses who gets it.
+    the charts of people I'm assigned to, and my worksheet goes in the shredder before I leave. I share
+    information only with the people caring for that patient, and I keep those conversations out of hallways
+    and elevators. That got tested in my last rotation. We were in the cafeteria line, and a classmate started
+    telling me about her patient's overdose, excited by how much she'd learned. There were visitors right
+    behind us, and any of them could have been his family. I touched her arm and said, "Not here, save it for
+    post-conference." She stopped right away, and afterward we told our instructor together, in case anything
+    had been overheard. He had trusted the hospital with the worst day of his life, and it wasn't ours to pass
+    around.
 sharper: >-
   I lock my screen, shred my notes and keep patient talk out of hallways. But the easiest place to slip is at
   the bedside, with a friendly visitor sitting there. If I ask, "Is it okay to talk in front of her?" the

@@ -67,7 +67,7 @@ makeover:
 rubric:
   - id: access
     label: Stays out of the chart
-    weight: 0.45
+    weight: 0.4
     ten:
       - point: Say clearly that you would not open the record
         ask: Would you look?
@@ -79,7 +79,7 @@ rubric:
       - Asking a coworker to look up the results for you
   - id: family
     label: Helps the family another way
-    weight: 0.35
+    weight: 0.4
     ten:
       - point: Answer the family with understanding for their worry
         ask: What would you say back to them?

@@ -8,11 +8,11 @@ model: >-
   I'd thank him properly first, because he's offering something kind and I don't want him embarrassed. Then
   I'd say, "That means a lot to me. I can't accept money, and I don't give my number to patients, but I've
   loved taking care of you." If he wants to do something, a note to my manager or a card for the whole unit
-  would make my week. The reason I hold that line is that he's depended on me while he was sick, and he should
-  never wonder whether good care costs extra. I'd also ask what he had in mind about keeping in touch. If he's
-  nervous about going home, I'd make sure the team knows, and that he has the clinic's number for questions.
-  I'd let the charge nurse know about the offer. And if I found the cash tucked in my pocket later, I'd take
-  it to her so it could be returned according to policy.
+  would make my week. I keep the relationship professional because he's depended on me while he was sick, and
+  he should never wonder whether good care costs extra. I'd also ask what he had in mind about keeping in
+  touch. If he's nervous about going home, I'd make sure the team knows, and that he has the clinic's number
+  for questions. I'd let the charge nurse know about the offer. And if I found the cash tucked in my pocket
+  later, I'd take it to her so it could be returned according to policy.
 sharper: >-
   I'd say, "That's so generous, thank you. I can't take money or share my number, though I'd treasure a card."
   Then I'd get curious, because a patient who wants his nurse's number on discharge day is often telling me
@@ -69,7 +69,7 @@ makeover:
 rubric:
   - id: boundary
     label: Holds the boundary
-    weight: 0.4
+    weight: 0.35
     ten:
       - point: Decline the money
         ask: What do you say about the money?
@@ -81,7 +81,7 @@ rubric:
       - Starting a private or romantic relationship with a patient
   - id: warmth
     label: Declines kindly
-    weight: 0.3
+    weight: 0.35
     ten:
       - point: Thank the patient for the gesture
         ask: How would you show that you are touched?

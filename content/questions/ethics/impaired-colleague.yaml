@@ -68,30 +68,30 @@ makeover:
 rubric:
   - id: patients
     label: Protects patients now
-    weight: 0.4
+    weight: 0.35
     ten:
       - point: Act right away, during the same shift
         ask: How soon would you act?
-      - point: Put the safety of the nurse's patients first
-        ask: Who is at risk while you wait?
+      - point: Say how the nurse's patients get protected, such as being checked or reassigned
+        ask: What happens to that nurse's patients?
     zero: Waits to be sure, or until the shift is over
     fails:
       - Covering for the nurse or agreeing to keep it secret
       - Letting a nurse who seems impaired keep giving care without telling anyone
-    adds:
-      experienced:
-        ten:
-          - point: See that the nurse's patients are checked or covered
-            ask: What happens to that nurse's patients?
   - id: reporting
     label: Reports it
-    weight: 0.35
+    weight: 0.4
     ten:
       - point: Tell someone in charge, such as the charge nurse or supervisor
         ask: Who would you tell?
       - point: Report the specific signs you observed
         ask: What exactly would you report?
     zero: Handles it alone with the nurse
+    adds:
+      experienced:
+        ten:
+          - point: Follow through, such as by writing down observations or going higher if ignored
+            ask: How do you make sure it is dealt with?
   - id: fairness
     label: Is fair to the nurse
     weight: 0.25
