@@ -1,8 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { isSent, isUnfinished, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
-import type { Attempt, ById } from '@nursing/shared/records';
-import type { CriterionScore } from '@nursing/shared/rubric';
+import type { Attempt, ById, SelfRated } from '@nursing/shared/records';
 import { cleanText } from '@nursing/shared/text';
 import { KINDS } from '@/storage/kinds';
 import { creditDaily, sourceFor } from './daily';
@@ -31,29 +30,44 @@ export async function updateAttempt(id: string, changes: Partial<Attempt>): Prom
   return attempt !== undefined && attempts.keep(id, { ...attempt, ...changes });
 }
 
-/** Stores typed text under `fresh`'s id. An emptied draft is removed, and an attempt that has been sent is left alone. */
+/**
+ * Stores typed text under `fresh`'s id. An attempt that has been sent is left alone. An emptied draft is removed,
+ * unless it has a rating or a flag to lose.
+ */
 export async function saveDraft(fresh: Attempt, typed: string): Promise<boolean> {
   const stored = attempts.all()[fresh.id];
-  if (stored && isSent(stored)) return true;
   const text = cleanText(typed);
+  if (stored && (isSent(stored) || (text === '' && (stored.selfRating || stored.flagged)))) return true;
   return attempts.keep(fresh.id, text === '' ? null : withText(stored ?? fresh, text, fresh, new Date()));
 }
 
-/** Begins a draft at the same question with this text, unless one is waiting, and returns its id. It costs nothing. */
-export function draftFrom(earlier: Attempt, text: string): string {
-  const waiting = Object.values(attempts.all()).find(
-    (attempt) => attempt.questionId === earlier.questionId && attempt.text === text && isUnfinished(attempt),
-  );
-  if (waiting) return waiting.id;
+function beginDraft(earlier: Attempt, start: Pick<Attempt, 'text' | 'rewriteOf'>): string {
   const id = randomUUID();
   const question = { id: earlier.questionId, prompt: earlier.prompt, rubric: earlier.rubric };
-  void attempts.keep(id, { ...newAttempt(id, question, sourceFor(question.id), new Date()), text });
+  void attempts.keep(id, { ...newAttempt(id, question, sourceFor(question.id), new Date()), ...start });
   return id;
 }
 
-export async function rateAttempt(attempt: Attempt, selfRating: CriterionScore[]): Promise<boolean> {
-  const now = new Date();
-  const stored = await updateAttempt(attempt.id, { selfRating, updatedAt: now.toISOString() });
+const findAttempt = (matches: (attempt: Attempt) => boolean): Attempt | undefined =>
+  Object.values(attempts.all()).find(matches);
+
+/** The id of a draft with this attempt's text, which is begun unless one is waiting. */
+export function draftForRetry(graded: Attempt): string {
+  const { questionId, text } = graded;
+  const waiting = findAttempt((other) => other.questionId === questionId && other.text === text && isUnfinished(other));
+  return waiting?.id ?? beginDraft(graded, { text, rewriteOf: null });
+}
+
+/** The id of the draft of this attempt's rewrite. Until that is sent, it is the same one, with her edits. */
+export function draftOfRewrite(graded: Attempt, rewrite: string): string {
+  const waiting = findAttempt((other) => other.rewriteOf === graded.id && !isSent(other));
+  return waiting?.id ?? beginDraft(graded, { text: rewrite, rewriteOf: graded.id });
+}
+
+/** A sent attempt keeps its place in time, since its score is compared with the one before it. */
+export async function rateAttempt(attempt: Attempt, selfRating: SelfRated[]): Promise<boolean> {
+  const updatedAt = isSent(attempt) ? attempt.updatedAt : new Date().toISOString();
+  const stored = await updateAttempt(attempt.id, { selfRating, updatedAt });
   await creditDaily(attempt.questionId);
   return stored;
 }

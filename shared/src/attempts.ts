@@ -32,7 +32,7 @@ export function newAttempt(
 
 /**
  * An attempt after an edit. A failed one whose text is unchanged stays as it was, so that Retry repeats the very
- * request that the server may have counted. Any other takes the current prompt and rubric.
+ * request that the server may have counted. A self-rated one keeps its rating, with the rubric that was ticked.
  */
 export function withText(
   attempt: Attempt,
@@ -41,17 +41,8 @@ export function withText(
   now: Date,
 ): Attempt {
   if (attempt.text === text && (attempt.status === 'failed' || attempt.selfRating)) return attempt;
-  const { prompt, rubric } = current;
-  return {
-    ...attempt,
-    text,
-    prompt,
-    rubric,
-    status: 'draft',
-    failure: null,
-    selfRating: null,
-    updatedAt: now.toISOString(),
-  };
+  const { prompt, rubric } = attempt.selfRating ? attempt : current;
+  return { ...attempt, text, prompt, rubric, status: 'draft', failure: null, updatedAt: now.toISOString() };
 }
 
 /** A draft that is still being written: neither sent nor rated. */
@@ -64,8 +55,19 @@ export function isSent({ status }: Attempt): boolean {
   return status === 'submitted' || status === 'graded';
 }
 
+/** Her own score out of 100. If the rubric has since gained a criterion, those that she rated count alike. */
 export function selfScore({ rubric, selfRating }: Attempt): number | null {
-  return selfRating && overallScore(rubric, selfRating);
+  if (!selfRating?.length) return null;
+  const isWhole = rubric.every(({ id }) => selfRating.some(({ criterionId }) => criterionId === id));
+  if (isWhole) return overallScore(rubric, selfRating);
+  return Math.round((10 * selfRating.reduce((sum, { score }) => sum + score, 0)) / selfRating.length);
+}
+
+/** Scores can be compared only where the same points were asked for, at the same weights. */
+export function shareRubric(a: Attempt, b: Attempt): boolean {
+  const demands = ({ rubric }: Attempt): string =>
+    JSON.stringify(rubric.map(({ description, weight }) => [description, weight]));
+  return demands(a) === demands(b);
 }
 
 export function newestFirst(a: { updatedAt: string }, b: { updatedAt: string }): number {

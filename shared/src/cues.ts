@@ -1,4 +1,5 @@
 import { capitalized } from './compose';
+import type { KeptAnswer } from './records';
 import { splitSentences } from './sentences';
 import { countWords } from './text';
 
@@ -43,11 +44,10 @@ export function cuesFrom(text: string): string[] {
 
 /** Cues that she wrote herself outlast a change that leaves most of the answer's sentences as they were. */
 export function cuesAfterChange(
-  earlier: { text: string; cues: string[] } | undefined,
+  earlier: Pick<KeptAnswer, 'text' | 'cues'>,
   text: string,
-): string[] {
-  if (!earlier || earlier.cues.join('\n') === cuesFrom(earlier.text).join('\n')) return cuesFrom(text);
+): KeptAnswer['cues'] {
   const sentences = splitSentences(earlier.text);
   const unchanged = sentences.filter((sentence) => text.includes(sentence));
-  return unchanged.length * 2 >= sentences.length ? earlier.cues : cuesFrom(text);
+  return unchanged.length * 2 >= sentences.length ? earlier.cues : null;
 }

@@ -1,46 +1,62 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { previousGraded } from '@nursing/shared/attempts';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import type { Attempt } from '@nursing/shared/records';
-import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
 import { Button, TextButton } from '@/components/Button';
-import { ScoreRing } from '@/components/Ring';
+import { Icon } from '@/components/Icon';
 import { Screen, TopBar } from '@/components/Screen';
 import { Bullets, Section } from '@/components/Section';
-import { Column } from '@/components/Stack';
+import { Column, Line } from '@/components/Stack';
+import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { plural } from '@/constants/labels';
-import { bandOf } from '@/constants/theme';
-import { draftFrom, useAttemptsAt } from '@/queries/attempts';
+import { space } from '@/constants/theme';
+import { draftForRetry, draftOfRewrite } from '@/queries/attempts';
 import { askForRatingOnce } from '@/queries/profile';
 import { Criteria } from '../common/Criteria';
 import { editorHref } from '../common/navigation';
-import { ReviewsLeft } from '../common/ReviewsLeft';
-import { DailyCredit, FlagButton } from './parts';
+import { FlagButton } from './FlagButton';
+import { Headline } from './Headline';
 import { ReportSheet } from './ReportSheet';
 import { Rewrite } from './Rewrite';
 
 const GOOD_RESULT = 80;
 const READ_BEFORE_RATING_MS = 4000;
+/** How much of its section shows by the time that the rewrite's first lines do. */
+const REWRITE_IN_VIEW = 260;
 
-function ChangeSinceLast({ attempt, score }: { attempt: Attempt; score: number }): ReactElement | null {
-  const before = previousGraded(useAttemptsAt(attempt.questionId), attempt)?.score ?? null;
-  if (before === null) return null;
-  if (score === before) return <Badge label="Same as your last attempt" icon="remove" />;
-  const since = `${plural(Math.abs(score - before), 'point')} since your last attempt`;
-  return score > before ? (
-    <Badge label={`Up ${since}`} icon="trending-up" tone="green" />
-  ) : (
-    <Badge label={`Down ${since}`} icon="trending-down" tone="orange" />
+function Details({
+  attempt: { rubric, criterionScores, worked, improve },
+}: {
+  attempt: Attempt;
+}): ReactElement {
+  return (
+    <>
+      <Section title="How it scored">
+        <Criteria rubric={rubric} scores={criterionScores} />
+      </Section>
+      <Section title="What worked" icon="checkmark-circle" tone="green">
+        {worked.length > 0 ? (
+          <Bullets items={worked} tone="green" />
+        ) : (
+          <Text tone="soft">Nothing here earned credit yet. Start with the fix above.</Text>
+        )}
+      </Section>
+      {improve.length > 1 && (
+        <Section title="What else to improve" icon="trending-up">
+          <Bullets items={improve.slice(1)} />
+        </Section>
+      )}
+    </>
   );
 }
 
 export function Feedback({ attempt, score }: { attempt: Attempt; score: number }): ReactElement {
-  const { prompt, text, safetyConcern, worked, improve, rewrite } = attempt;
+  const { questionId, text, rewrite } = attempt;
   const [isReporting, setIsReporting] = useState(false);
-  const editAsNew = (start: string): void =>
-    router.navigate(editorHref(attempt.questionId, draftFrom(attempt, start)));
+  const [isAtRewrite, setIsAtRewrite] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const rewriteTop = useRef(0);
+  const edit = (draftId: string): void => router.navigate(editorHref(questionId, draftId));
 
   useEffect(() => {
     if (score < GOOD_RESULT) return;
@@ -48,52 +64,54 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
     return () => clearTimeout(timer);
   }, [score]);
 
+  function showRewrite(): void {
+    scroller.current?.scrollTo({ y: rewriteTop.current + space.section, animated: false });
+    setIsAtRewrite(true);
+  }
+
   return (
     <Screen
+      scrollRef={scroller}
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+        setIsAtRewrite(contentOffset.y + layoutMeasurement.height >= rewriteTop.current + REWRITE_IN_VIEW)
+      }
       header={
         <TopBar title="Feedback">
           <FlagButton attempt={attempt} />
         </TopBar>
       }
-      footer={<Button main label="Retry" icon="refresh" onPress={() => editAsNew(text)} />}
+      footer={
+        <Line gap="xs">
+          <Tap haptic="light" onPress={() => edit(draftForRetry(attempt))} style={styles.retry}>
+            <Icon name="refresh" tone="lilac" size={22} />
+            <Text face="caption" tone="lilac">
+              Retry
+            </Text>
+          </Tap>
+          {rewrite && (
+            <Button
+              main
+              grow
+              label={isAtRewrite ? 'Save rewrite as new attempt' : 'See stronger version'}
+              icon={isAtRewrite ? 'arrow-forward' : 'arrow-down'}
+              onPress={isAtRewrite ? () => edit(draftOfRewrite(attempt, rewrite)) : showRewrite}
+            />
+          )}
+        </Line>
+      }
     >
-      {safetyConcern && <Banner tone="red" icon="warning" title="Safety concern" message={safetyConcern} />}
-      <Column centered>
-        <Text face="small" tone="soft" centered>
-          {prompt}
-        </Text>
-        <ScoreRing label="Score" score={score} {...bandOf(score)} />
-        <Column gap="xs" centered>
-          <ChangeSinceLast attempt={attempt} score={score} />
-          <DailyCredit questionId={attempt.questionId} />
-          <ReviewsLeft centered />
-        </Column>
+      <Column
+        gap="gutter"
+        onLayout={({ nativeEvent }) => {
+          rewriteTop.current = nativeEvent.layout.height;
+        }}
+      >
+        <Headline attempt={attempt} score={score} />
+        <Details attempt={attempt} />
       </Column>
-      <Section title="How it scored">
-        <Criteria rubric={attempt.rubric} scores={attempt.criterionScores} />
-      </Section>
-      <Section title="What worked" icon="checkmark-circle" tone="green">
-        {worked.length > 0 ? (
-          <Bullets items={worked} tone="green" />
-        ) : (
-          <Text tone="soft">Nothing here earned credit yet. Start with the first step below.</Text>
-        )}
-      </Section>
-      <Section title="What to improve" icon="trending-up">
-        {improve.length > 0 ? (
-          <Bullets items={improve} />
-        ) : (
-          <Text tone="soft">The coach found no gap against this rubric.</Text>
-        )}
-      </Section>
       {rewrite && (
         <Section title="A stronger version" icon="sparkles">
           <Rewrite answer={text} rewrite={rewrite} />
-          <Button
-            label="Save rewrite as new attempt"
-            icon="duplicate-outline"
-            onPress={() => editAsNew(rewrite)}
-          />
         </Section>
       )}
       <Column gap="xs" centered>
@@ -107,3 +125,7 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { alignItems: 'center', marginLeft: -space.sm, paddingHorizontal: space.sm },
+});

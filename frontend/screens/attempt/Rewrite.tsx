@@ -7,6 +7,7 @@ import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
 import { plural } from '@/constants/labels';
 import { color } from '@/constants/theme';
+import { BlankText } from '../common/BlankText';
 
 const VIEWS = [
   { name: 'Rewrite', icon: 'sparkles-outline' },
@@ -18,13 +19,7 @@ function WithBlanks({ text }: { text: string }): ReactElement {
   return (
     <Text selectable testID="rewrite">
       {splitAtBlanks(text).map((span, index) =>
-        span.isBlank ? (
-          <Text key={index} tone="gold" style={styles.blank}>
-            {span.text}
-          </Text>
-        ) : (
-          span.text
-        ),
+        span.isBlank ? <BlankText key={index}>{span.text}</BlankText> : span.text,
       )}
     </Text>
   );
@@ -50,27 +45,26 @@ export function Rewrite({ answer, rewrite }: { answer: string; rewrite: string }
   const [view, setView] = useState<(typeof VIEWS)[number]['name']>('Rewrite');
   const blanks = findBlanks(rewrite).length;
   const notes = {
-    Rewrite: `${blanks > 0 ? `Fill the ${plural(blanks, 'blank')} in [brackets] with what is true for you. ` : ''}Check every line before you say it to a panel.`,
+    Rewrite: `${blanks > 0 ? `Save it to fill the ${plural(blanks, 'blank')} with what is true for you. ` : ''}Check every line before you say it to a panel.`,
     Changes: 'Underlined words were added. Struck-out words were removed.',
     Yours: 'Your answer as it was graded.',
   };
   return (
     <>
       <Tabs tabs={VIEWS} current={view} onChoose={setView} />
+      <Text face="small" tone="soft">
+        {notes[view]}
+      </Text>
       <Card>
         {view === 'Rewrite' && <WithBlanks text={rewrite} />}
         {view === 'Changes' && <Changes from={answer} to={rewrite} />}
         {view === 'Yours' && <Text selectable>{answer}</Text>}
       </Card>
-      <Text face="small" tone="soft">
-        {notes[view]}
-      </Text>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  blank: { backgroundColor: color.goldWash },
   added: { backgroundColor: color.greenWash, textDecorationLine: 'underline' },
   removed: { backgroundColor: color.redWash, textDecorationLine: 'line-through' },
 });

@@ -10,12 +10,15 @@ import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { bandOf } from '@/constants/theme';
 import { useLooksOffline } from '@/device/network';
+import { CardTools } from '../common/CardTools';
 import { Criteria } from '../common/Criteria';
-import { editorHref } from '../common/navigation';
+import { DailyBadge } from '../common/DailyBadge';
+import { KeepButton } from '../common/KeepButton';
+import { editorHref, openSelfCheck } from '../common/navigation';
 import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 import { FailureNotice } from './FailureNotice';
-import { DailyCredit, FlagButton } from './parts';
+import { FlagButton } from './FlagButton';
 
 /** A failed, self-rated or returned attempt. Each keeps its text and can be sent. */
 export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
@@ -53,20 +56,26 @@ export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
       }
     >
       {failure && <FailureNotice attemptId={attempt.id} failure={failure} />}
-      {!failure && ownScore !== null && (
+      {ownScore !== null && (
         <Column centered>
-          <ScoreRing label="Self-rated" score={ownScore} {...bandOf(ownScore)} />
+          <ScoreRing small label="Self-rated" score={ownScore} {...bandOf(ownScore)} />
           <Text face="small" tone="soft">
             Your own rating, not the coach&apos;s
           </Text>
-          <DailyCredit questionId={attempt.questionId} />
+          <DailyBadge questionId={attempt.questionId} />
         </Column>
       )}
       <Card compact>
         <Text face="label">{attempt.prompt}</Text>
         <Text selectable>{attempt.text}</Text>
+        <CardTools>
+          <KeepButton answer={attempt} label="Keep as my answer" />
+          {ownScore !== null && (
+            <TextButton icon="checkbox-outline" label="Rate again" onPress={() => openSelfCheck(attempt)} />
+          )}
+        </CardTools>
       </Card>
-      {!failure && attempt.selfRating && <Criteria rubric={attempt.rubric} scores={attempt.selfRating} />}
+      {attempt.selfRating && <Criteria rubric={attempt.rubric} scores={attempt.selfRating} />}
     </Screen>
   );
 }

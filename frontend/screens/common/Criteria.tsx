@@ -1,39 +1,25 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Criterion } from '@nursing/shared/bank';
-import { type CriterionScore, readAnchors } from '@nursing/shared/rubric';
+import type { GradedCriterion, GradedPoint } from '@nursing/shared/review';
+import { type CriterionScore, readAnchors, type Verdict } from '@nursing/shared/rubric';
 import { LabeledBar } from '@/components/Bar';
+import { Icon } from '@/components/Icon';
 import { Bullets } from '@/components/Section';
-import { Column } from '@/components/Stack';
+import { Column, Line } from '@/components/Stack';
+import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { bandOf, color, space } from '@/constants/theme';
+import type { IconName } from '@/constants/labels';
+import { bandOf, color, space, type Tone } from '@/constants/theme';
 
-export function WhatEarnsTen({ criterion }: { criterion: Criterion }): ReactElement {
-  const { ten, fails } = readAnchors(criterion.description);
+const VERDICT_LOOKS: Record<Verdict, { word: string; icon: IconName; tone: Tone }> = {
+  made: { word: 'Made', icon: 'checkmark-circle', tone: 'green' },
+  partly: { word: 'Partly', icon: 'contrast', tone: 'gold' },
+  missing: { word: 'Missing', icon: 'ellipse-outline', tone: 'soft' },
+};
+
+function Quote({ words }: { words: string }): ReactElement {
   return (
-    <Column gap="xs">
-      <Text face="caption" tone="soft">
-        {Math.round(criterion.weight * 100)}% of the score. For a 10:
-      </Text>
-      <Bullets small tone="faint" items={ten} />
-      {fails.length > 0 && (
-        <Text face="small" tone="soft">
-          <Text face="label" tone="red">
-            Fails outright:{' '}
-          </Text>
-          {fails.join('. ')}.
-        </Text>
-      )}
-    </Column>
-  );
-}
-
-function Evidence({ words }: { words: string | null }): ReactElement {
-  return words === null ? (
-    <Text face="small" tone="soft">
-      The coach could not point to any of your words for this.
-    </Text>
-  ) : (
     <Column gap="xs" style={styles.quote}>
       <Text face="caption" tone="lilac">
         You said
@@ -43,33 +29,80 @@ function Evidence({ words }: { words: string | null }): ReactElement {
   );
 }
 
-interface Props {
-  rubric: readonly Criterion[];
-  /** The coach's scores carry evidence; a self-rating has none. */
-  scores: readonly (CriterionScore & { evidence?: string | null })[] | null;
+/** A point that has evidence opens to her own words. */
+function Point({ point: { text, verdict, evidence } }: { point: GradedPoint }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { word, icon, tone } = VERDICT_LOOKS[verdict];
+  const row = (
+    <Line top style={styles.point}>
+      <Icon name={icon} tone={tone} />
+      <Text face="small" style={styles.words}>
+        <Text face="label" tone={tone}>
+          {word}
+        </Text>
+        {` · ${text}`}
+      </Text>
+      {evidence && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="faint" size={18} />}
+    </Line>
+  );
+  if (!evidence) return row;
+  return (
+    <View>
+      <Tap aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+        {row}
+      </Tap>
+      {isOpen && <Quote words={evidence} />}
+    </View>
+  );
 }
 
-export function Criteria({ rubric, scores }: Props): ReactElement {
+type Scored = CriterionScore & Partial<GradedCriterion>;
+
+/** A score that has no verdicts lists what the criterion asked for. */
+function Points({ criterion, scored }: { criterion: Criterion; scored: Scored }): ReactElement {
+  if (scored.points?.length)
+    return (
+      <View>
+        {scored.points.map((point, index) => (
+          <Point key={index} point={point} />
+        ))}
+      </View>
+    );
   return (
-    <Column gap="gutter">
+    <>
+      <Text face="caption" tone="soft">
+        For a 10:
+      </Text>
+      <Bullets small tone="faint" items={readAnchors(criterion.description).ten} />
+      {scored.evidence && <Quote words={scored.evidence} />}
+    </>
+  );
+}
+
+export function Criteria({
+  rubric,
+  scores,
+}: {
+  rubric: readonly Criterion[];
+  scores: readonly Scored[] | null;
+}): ReactElement {
+  return (
+    <Column gap="md">
       {rubric.map((criterion) => {
-        const entry = scores?.find(({ criterionId }) => criterionId === criterion.id);
+        const scored = scores?.find(({ criterionId }) => criterionId === criterion.id);
         return (
-          <Column key={criterion.id} gap="sm">
-            {entry ? (
+          scored && (
+            <Column key={criterion.id} gap="sm">
               <LabeledBar
                 label={criterion.label}
-                figure={`${entry.score}/10`}
-                value={entry.score}
+                figure={`${scored.score}/10`}
+                value={scored.score}
                 max={10}
-                tone={bandOf(entry.score * 10).tone}
+                tone={bandOf(scored.score * 10).tone}
               />
-            ) : (
-              <Text face="row">{criterion.label}</Text>
-            )}
-            <WhatEarnsTen criterion={criterion} />
-            {entry?.evidence !== undefined && <Evidence words={entry.evidence} />}
-          </Column>
+              <Points criterion={criterion} scored={scored} />
+            </Column>
+          )
         );
       })}
     </Column>
@@ -77,5 +110,13 @@ export function Criteria({ rubric, scores }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  quote: { borderLeftWidth: 2, borderLeftColor: color.purple, paddingLeft: space.row },
+  point: { paddingVertical: 6 },
+  words: { flex: 1 },
+  quote: {
+    marginLeft: 9,
+    marginBottom: space.xs,
+    paddingLeft: 17,
+    borderLeftWidth: 2,
+    borderLeftColor: color.purple,
+  },
 });

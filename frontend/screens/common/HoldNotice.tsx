@@ -1,31 +1,40 @@
-import type { ReactElement } from 'react';
-import { findIdentifiers } from '@nursing/shared/privacy';
-import { ANSWER_FAULTS, type AnswerFault, checkAnswer } from '@nursing/shared/review';
-import { findBlanks } from '@nursing/shared/text';
+import { type ReactElement, useState } from 'react';
+import type { Range } from '@nursing/shared/compose';
+import { ANSWER_FAULTS, type AnswerFault } from '@nursing/shared/review';
+import { countWords, findBlanks } from '@nursing/shared/text';
 import { Banner } from '@/components/Banner';
 import { TextButton } from '@/components/Button';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Line } from '@/components/Stack';
 import { plural } from '@/constants/labels';
+import { useLooksOffline } from '@/device/network';
 import { attempts } from '@/queries/attempts';
 import { restorePro } from '@/queries/purchases';
-import type { Hold } from '@/queries/reviews';
+import { answerFault, type Hold } from '@/queries/reviews';
+import { PrivacyNotice } from './PrivacyNotice';
 import { useSavedNote } from './useSavedNote';
 
-const MOST_WORDS_SHOWN = 5;
+export function FaultNotice({
+  fault,
+  ...privacy
+}: {
+  fault: AnswerFault;
+  text: string;
+  onSelect?: (range: Range) => void;
+}): ReactElement {
+  if (fault === 'privacy') return <PrivacyNotice {...privacy} />;
+  return <Banner tone="gold" icon="create-outline" message={ANSWER_FAULTS[fault]} />;
+}
 
-export function FaultNotice({ fault, text }: { fault: AnswerFault; text: string }): ReactElement | null {
-  if (fault !== 'privacy') return <Banner tone="gold" icon="create-outline" message={ANSWER_FAULTS[fault]} />;
-  const words = findIdentifiers(text).map((identifier) => `“${identifier.words.slice(0, 60)}”`);
-  if (words.length === 0) return null;
-  const more = words.length - MOST_WORDS_SHOWN;
+/** It goes once the connection is seen to return. */
+function OfflineNotice({ attemptId }: { attemptId: string }): ReactElement | null {
+  const savedNote = useSavedNote(attemptId);
+  const looksOffline = useLooksOffline();
+  const [lookedOffline, setLookedOffline] = useState(false);
+  if (looksOffline && !lookedOffline) setLookedOffline(true);
+  if (lookedOffline && !looksOffline) return null;
   return (
-    <Banner
-      tone="red"
-      icon="shield-outline"
-      title="Remove identifying details"
-      message={`Nothing was sent. Change ${words.slice(0, MOST_WORDS_SHOWN).join(', ')}${more > 0 ? ` and ${more} more` : ''}.`}
-    />
+    <Banner tone="gold" icon="cloud-offline-outline" title="Connect to get feedback" message={savedNote} />
   );
 }
 
@@ -39,21 +48,13 @@ interface Props {
 /** Says why nothing was sent. A fault in the text shows for as long as the text has it. */
 export function HoldNotice({ attemptId, hold, onClear, onSendAnyway }: Props): ReactElement | null {
   const text = attempts.useOne(attemptId)?.text ?? '';
-  const savedNote = useSavedNote(attemptId);
   switch (hold) {
     case 'privacy':
     case 'too_short':
     case 'too_long':
-      return checkAnswer(text)?.code === hold ? <FaultNotice fault={hold} text={text} /> : null;
+      return answerFault(text) === hold ? <FaultNotice fault={hold} text={text} /> : null;
     case 'offline':
-      return (
-        <Banner
-          tone="gold"
-          icon="cloud-offline-outline"
-          title="Connect to get feedback"
-          message={savedNote}
-        />
-      );
+      return <OfflineNotice attemptId={attemptId} />;
     case 'receipt':
       return (
         <Banner
@@ -73,6 +74,17 @@ export function HoldNotice({ attemptId, hold, onClear, onSendAnyway }: Props): R
           message={`Your answer still has ${plural(findBlanks(text).length, 'blank')} in [square brackets]. Blanks earn no points, and this will use a review.`}
           confirm="Send anyway"
           cancel="Fill them in first"
+          onConfirm={onSendAnyway}
+          onClose={onClear}
+        />
+      );
+    case 'brief':
+      return (
+        <ConfirmSheet
+          title="Send a short answer?"
+          message={`This is ${plural(countWords(text), 'word')}, and a panel listens for a minute or two. The coach builds on what you give it, and this will use a review.`}
+          confirm="Send anyway"
+          cancel="Keep writing"
           onConfirm={onSendAnyway}
           onClose={onClear}
         />

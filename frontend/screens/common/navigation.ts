@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import { isUnfinished } from '@nursing/shared/attempts';
 import type { Attempt } from '@nursing/shared/records';
 import { ANSWER_FAULTS, isLongEnough } from '@nursing/shared/review';
@@ -11,14 +11,28 @@ export function openQuestion(id: string): void {
 }
 
 /** The attempt's id is in the address from the start, so that a reload finds the same draft. */
-export function editorHref(questionId: string, attemptId: string = randomUUID()): Href {
+export function editorHref(questionId: string, attemptId: string = randomUUID()): string {
   return `/answer/${questionId}/${attemptId}`;
 }
 
+/** A flagged draft opens where its flag is. */
 export function openAttempt(attempt: Attempt): void {
-  router.navigate(
-    isUnfinished(attempt) ? editorHref(attempt.questionId, attempt.id) : `/attempt/${attempt.id}`,
-  );
+  const { id, questionId, flagged } = attempt;
+  router.navigate(isUnfinished(attempt) && !flagged ? editorHref(questionId, id) : `/attempt/${id}`);
+}
+
+export function openMyAnswers(): void {
+  router.navigate('/answers');
+}
+
+/** Opens the editor on a copy. The kept answer changes only when she keeps that. */
+export function editKept(questionId: string): void {
+  router.navigate(`${editorHref(questionId)}?from=kept`);
+}
+
+/** Without a question, it rehearses every kept answer. */
+export function openRehearsal(questionId?: string): void {
+  router.navigate(questionId ? `/rehearse?question=${questionId}` : '/rehearse');
 }
 
 export function openSelfCheck({ id, text }: Attempt, params: { from?: 'editor' } = {}): void {
@@ -28,6 +42,7 @@ export function openSelfCheck({ id, text }: Attempt, params: { from?: 'editor' }
 
 export type PaywallReason = 'locked' | 'quota';
 
-export function openPaywall(reason: PaywallReason = 'locked'): void {
-  router.navigate({ pathname: '/paywall', params: { reason } });
+/** `next` is the screen that a purchase leads to, in place of going back. */
+export function openPaywall(reason: PaywallReason = 'locked', next?: string): void {
+  router.navigate({ pathname: '/paywall', params: { reason, ...(next && { next }) } });
 }

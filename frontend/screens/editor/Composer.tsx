@@ -1,30 +1,26 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { insertPassage, type Range } from '@nursing/shared/compose';
 import { TextButton } from '@/components/Button';
 import { Input } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { size, space } from '@/constants/theme';
+import { size } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
+import { Pinned } from '../common/Pinned';
 import { Counts } from './Counts';
 import { StoryPicker } from './StoryPicker';
+import { useKeyboardIsUp } from './useKeyboardIsUp';
 
 const SHORT_SCREEN = 700;
 
-function useKeyboardIsUp(): boolean {
-  const [isUp, setIsUp] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsUp(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsUp(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isUp;
+export interface ComposerHandle {
+  select(range: Range): void;
 }
 
 interface Props {
+  ref?: Ref<ComposerHandle>;
   text: string;
   onChangeText: (text: string) => void;
   readOnly?: boolean;
@@ -34,12 +30,22 @@ interface Props {
   tools?: ReactNode;
   /** Under the tools. */
   guidance?: ReactNode;
+  /** Stands in for the guidance when that is out of sight. */
+  cue?: ReactNode;
   notice?: ReactNode;
   actions: ReactNode;
 }
 
-/** The writing surface of the editor and the mock. With the keyboard up, only the prompt and the text share the room. */
+interface FieldStart {
+  key: number;
+  text: string;
+  fontScale: number;
+  selection?: Range;
+}
+
+/** The writing surface of the editor and the mock. With the keyboard up, only the prompt, the text and a cue share the room. */
 export function Composer({
+  ref,
   text,
   onChangeText,
   readOnly,
@@ -47,6 +53,7 @@ export function Composer({
   topBar,
   tools,
   guidance,
+  cue,
   notice,
   actions,
 }: Props): ReactElement {
@@ -54,17 +61,23 @@ export function Composer({
   const keyboardIsUp = useKeyboardIsUp();
   const { height, fontScale } = useWindowDimensions();
   const isTight = keyboardIsUp || height < SHORT_SCREEN;
+  const cursor = useRef(Infinity);
 
-  // The field holds its own text, so that a keystroke does not render it. It starts afresh when a story is
-  // inserted, and when the text size changes, at which iOS would go back to the text that it started with.
-  const [field, setField] = useState({ key: 0, text, fontScale });
-  const restart = (from: string): void => setField({ key: field.key + 1, text: from, fontScale });
+  // The field holds its own text, so that a keystroke does not render it. It starts afresh to take a story or a
+  // selection, and when the text size changes, at which iOS would go back to the text that it started with.
+  const [field, setField] = useState<FieldStart>({ key: 0, text, fontScale });
+  const restart = (from: string, selection?: Range): void =>
+    setField({ key: field.key + 1, text: from, fontScale, selection });
+  const releaseSelection = (): void =>
+    setField((held) => (held.selection ? { ...held, selection: undefined } : held));
   if (field.fontScale !== fontScale) restart(text);
+  useImperativeHandle(ref, () => ({ select: (range) => restart(text, range) }));
 
   function insert(story: string): void {
-    const joined = [text.trimEnd(), story].filter(Boolean).join('\n\n');
-    restart(joined);
-    onChangeText(joined);
+    const inserted = insertPassage(text, cursor.current, story);
+    cursor.current = inserted.end;
+    restart(inserted.text);
+    onChangeText(inserted.text);
   }
 
   const body = (
@@ -77,8 +90,18 @@ export function Composer({
         label="Your answer"
         placeholder="Type your answer, or tap the microphone on your keyboard and say it."
         defaultValue={field.text}
-        onChangeText={onChangeText}
-        style={{ flexGrow: 1, flexBasis: keyboardIsUp ? size.touch : 140 }}
+        autoFocus={field.selection !== undefined}
+        selection={field.selection}
+        onSelectionChange={({ nativeEvent }) => {
+          cursor.current = nativeEvent.selection.end;
+          releaseSelection();
+        }}
+        onChangeText={(typed) => {
+          releaseSelection();
+          onChangeText(typed);
+        }}
+        // In a ScrollView a phone ignores `flexBasis`, and a field with no height grows with its text.
+        style={{ flexGrow: 1, height: keyboardIsUp ? size.touch : height * (isTight ? 0.25 : 0.32) }}
       />
       {!keyboardIsUp && (
         <Column gap="xs">
@@ -101,17 +124,14 @@ export function Composer({
         header={
           <>
             {topBar}
-            <ScrollView
-              tabIndex={0}
-              style={[styles.prompt, { maxHeight: height * (keyboardIsUp ? 0.11 : 0.22) }]}
-            >
+            <Pinned share={keyboardIsUp ? 0.08 : 0.22}>
               <Text face={isTight ? 'label' : 'row'}>{prompt}</Text>
-            </ScrollView>
+            </Pinned>
           </>
         }
         footer={
           <>
-            {notice}
+            {notice || (isTight && cue)}
             <Counts text={text} />
             {actions}
           </>
@@ -123,7 +143,3 @@ export function Composer({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexGrow: 0, marginHorizontal: space.gutter, marginBottom: space.xs },
-});

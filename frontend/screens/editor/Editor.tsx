@@ -1,22 +1,25 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
-import { cleanText } from '@nursing/shared/text';
-import { Button, TextButton } from '@/components/Button';
+import { cleanText, findBlanks } from '@nursing/shared/text';
+import { TextButton } from '@/components/Button';
 import { TopBar } from '@/components/Screen';
-import { Column, Line } from '@/components/Stack';
-import { useLooksOffline } from '@/device/network';
 import { sourceFor, useCanSelfRate } from '@/queries/daily';
+import { keepAnswer, keptAnswers } from '@/queries/kept';
 import { showToast } from '@/queries/toast';
 import { Expectations } from '../common/Expectations';
 import { FaultNotice } from '../common/HoldNotice';
+import { KeepButton } from '../common/KeepButton';
 import { openPaywall, openSelfCheck } from '../common/navigation';
-import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 import { WithQuestion } from '../common/WithBank';
-import { Composer } from './Composer';
+import { Actions } from './Actions';
+import { Blanks } from './Blanks';
+import { Composer, type ComposerHandle } from './Composer';
+import { Cue } from './Cue';
+import { Guide } from './Guide';
 import { useAnswerForm } from './useAnswerForm';
 import { type Draft, useDraft } from './useDraft';
 
@@ -39,21 +42,31 @@ function RateButton({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-function SubmitButton({ onPress }: { onPress: () => void }): ReactElement {
-  return (
-    <Line gap="row" spread>
-      <ReviewsLeft />
-      <Column fill style={styles.submit}>
-        <Button main label="Submit" dimmed={useLooksOffline()} onPress={onPress} />
-      </Column>
-    </Line>
-  );
+type Stage = 'guide' | 'blanks' | 'text';
+
+interface Props {
+  question: Question;
+  attemptId: string;
+  /** Starts from her kept answer. */
+  fromKept: boolean;
 }
 
-function AnswerEditor({ question, attemptId }: { question: Question; attemptId: string }): ReactElement {
-  const draft = useDraft(attemptId, question, sourceFor(question.id));
+function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
+  const { id: questionId, prompt } = question;
+  const startText = fromKept ? keptAnswers.all()[questionId]?.text : undefined;
+  const draft = useDraft(attemptId, question, sourceFor(questionId), undefined, startText);
   const { submit, notice } = useSubmit(attemptId, () => router.replace(`/attempt/${attemptId}`));
   const { text, fault, setText, submit: submitForm } = useAnswerForm(draft.opened.text, submit);
+  const composer = useRef<ComposerHandle>(null);
+  const isRewrite = draft.opened.rewriteOf !== null;
+  const hasBlanks = findBlanks(text).length > 0;
+  const isEmpty = text.trim() === '';
+  const [stage, setStage] = useState<Stage>(isRewrite && hasBlanks ? 'blanks' : 'text');
+
+  const write = (typed: string): void => {
+    setText(typed);
+    draft.changed(typed);
+  };
 
   const saveDraft = async (): Promise<void> => {
     const saved = await draft.save();
@@ -67,35 +80,74 @@ function AnswerEditor({ question, attemptId }: { question: Question; attemptId: 
     await submitForm();
   };
 
+  const keepAndLeave = async (): Promise<void> => {
+    const saved = await draft.save();
+    if (await keepAnswer({ questionId, prompt, text: saved.text })) router.dismissTo('/answers');
+  };
+
   if (isSent(draft.opened)) return <Redirect href={`/attempt/${attemptId}`} />;
+  if (stage === 'guide')
+    return <Guide question={question} onChangeText={write} onDone={() => setStage('text')} />;
+  if (stage === 'blanks') return <Blanks text={text} onChangeText={write} onDone={() => setStage('text')} />;
+  const lead = isEmpty ? 'start' : isRewrite || fromKept ? 'keep' : 'submit';
   return (
     <Composer
+      ref={composer}
       text={text}
-      onChangeText={(typed) => {
-        setText(typed);
-        draft.changed(typed);
-      }}
-      prompt={question.prompt}
+      onChangeText={write}
+      prompt={prompt}
       topBar={
         <TopBar title="Your answer">
           <TextButton label="Save draft" onPress={() => void saveDraft()} />
         </TopBar>
       }
-      tools={<RateButton draft={draft} />}
+      tools={
+        <>
+          <RateButton draft={draft} />
+          {hasBlanks ? (
+            <TextButton
+              icon="create-outline"
+              tone="gold"
+              label="Fill blanks"
+              onPress={() => setStage('blanks')}
+            />
+          ) : (
+            lead === 'submit' && <KeepButton answer={{ questionId, prompt, text }} />
+          )}
+        </>
+      }
       guidance={<Expectations question={question} />}
-      notice={fault ? <FaultNotice fault={fault} text={text} /> : notice}
-      actions={<SubmitButton onPress={() => void send()} />}
+      cue={lead !== 'keep' && <Cue question={question} />}
+      notice={
+        fault ? (
+          <FaultNotice fault={fault} text={text} onSelect={(range) => composer.current?.select(range)} />
+        ) : (
+          notice
+        )
+      }
+      actions={
+        <Actions
+          lead={lead}
+          onStart={() => setStage('guide')}
+          onSubmit={() => void send()}
+          onKeep={() => void keepAndLeave()}
+        />
+      }
     />
   );
 }
 
 export function Editor(): ReactElement {
-  const { questionId, attemptId } = useLocalSearchParams<{ questionId: string; attemptId: string }>();
+  const { questionId, attemptId, from } = useLocalSearchParams<{
+    questionId: string;
+    attemptId: string;
+    from?: string;
+  }>();
   return (
     <WithQuestion id={questionId}>
-      {(question) => <AnswerEditor key={attemptId} question={question} attemptId={attemptId} />}
+      {(question) => (
+        <AnswerEditor key={attemptId} question={question} attemptId={attemptId} fromKept={from === 'kept'} />
+      )}
     </WithQuestion>
   );
 }
-
-const styles = StyleSheet.create({ submit: { minWidth: '50%' } });

@@ -1,5 +1,6 @@
 import { type FormikErrors, useFormik } from 'formik';
-import { type AnswerFault, checkAnswer } from '@nursing/shared/review';
+import type { AnswerFault } from '@nursing/shared/review';
+import { answerFault } from '@/queries/reviews';
 
 interface Fields {
   text: string;
@@ -14,8 +15,8 @@ export interface AnswerForm extends Fields {
 }
 
 function validate({ text }: Fields): FormikErrors<Fields> {
-  const fault = checkAnswer(text);
-  return fault ? { text: fault.code } : {};
+  const fault = answerFault(text);
+  return fault ? { text: fault } : {};
 }
 
 export function useAnswerForm(initialText: string, onValid: () => Promise<void>): AnswerForm {

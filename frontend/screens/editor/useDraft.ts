@@ -16,18 +16,19 @@ export interface Draft {
   save(): Promise<{ text: string; isStored: boolean }>;
 }
 
-/** Saves one attempt's text as it is typed. */
+/** Saves one attempt's text as it is typed. A new attempt begins with `startText`, and is stored at its first change. */
 export function useDraft(
   attemptId: string,
   question: Question,
   source: Attempt['source'],
   onSave?: () => void,
+  startText = '',
 ): Draft {
   const { track } = useProfile();
   const [fresh] = useState(() =>
     newAttempt(attemptId, { ...question, rubric: rubricFor(question, track) }, source, new Date()),
   );
-  const [opened] = useState(() => attempts.all()[attemptId] ?? fresh);
+  const [opened] = useState(() => attempts.all()[attemptId] ?? { ...fresh, text: startText });
   const latest = useRef(opened.text);
 
   function store(text: string): Promise<boolean> {

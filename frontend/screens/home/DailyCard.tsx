@@ -14,12 +14,17 @@ export function DailyCard(): ReactElement | null {
   const question = daily && findSummary(daily.questionId);
   if (!question) return null;
   return (
-    <Card accented onPress={() => openQuestion(question.id)} testID="daily-card">
+    <Card
+      accented={!daily.completed}
+      compact={daily.completed}
+      onPress={() => openQuestion(question.id)}
+      testID="daily-card"
+    >
       <Line spread wrap>
         <Badge label="Today's question" icon="sunny" tone="lilac" />
         {streak > 0 && <Badge label={`${streak}-day streak`} icon="flame" tone="gold" />}
       </Line>
-      <Text face="row" testID="daily-prompt">
+      <Text face={daily.completed ? 'body' : 'row'} tone="ink" testID="daily-prompt">
         {question.prompt}
       </Text>
       <Line spread>

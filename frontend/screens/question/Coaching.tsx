@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { PANEL_HEARS, type Question, roleVersion } from '@nursing/shared/bank';
+import { modelFor, PANEL_HEARS, type Question, roleVersion } from '@nursing/shared/bank';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -39,7 +39,7 @@ function TabContent({ tab, question }: { tab: Tab; question: Question }): ReactE
   const { track } = useProfile();
   switch (tab) {
     case 'Model':
-      return <Text selectable>{question.model}</Text>;
+      return <Text selectable>{modelFor(question, track)}</Text>;
     case 'Sharper':
       return (
         <>

@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { isUnfinished } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
 import type { Attempt } from '@nursing/shared/records';
 import { Badge } from '@/components/Badge';
@@ -9,19 +8,21 @@ import { Later } from '@/components/Later';
 import { Screen, TopBar } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column, Line } from '@/components/Stack';
-import { Heading } from '@/components/Text';
 import { useAttemptsAt } from '@/queries/attempts';
 import { groupName } from '@/queries/bank';
-import { useDaily } from '@/queries/daily';
+import { keptAnswers } from '@/queries/kept';
 import { savedQuestions, setSaved } from '@/queries/saved';
 import { AttemptCard } from '../common/AttemptCard';
+import { DailyBadge } from '../common/DailyBadge';
 import { Expectations } from '../common/Expectations';
-import { editorHref } from '../common/navigation';
+import { openRehearsal } from '../common/navigation';
+import { Prompt } from '../common/Prompt';
 import { WithQuestion } from '../common/WithBank';
 import { Coaching } from './Coaching';
+import { KeptAnswerCard } from './KeptAnswerCard';
+import { PracticeButton } from './PracticeButton';
 
 const ATTEMPTS_AT_FIRST = 5;
-const LONG_PROMPT = 110;
 
 function Attempts({ attempts }: { attempts: Attempt[] }): ReactElement | null {
   const [showsAll, setShowsAll] = useState(false);
@@ -40,9 +41,8 @@ function Attempts({ attempts }: { attempts: Attempt[] }): ReactElement | null {
 
 function Detail({ question }: { question: Question }): ReactElement {
   const isSaved = savedQuestions.useOne(question.id) !== undefined;
-  const isDaily = useDaily()?.questionId === question.id;
   const attempts = useAttemptsAt(question.id);
-  const draft = attempts.find((attempt) => isUnfinished(attempt) && attempt.source !== 'mock');
+  const kept = keptAnswers.useOne(question.id);
 
   return (
     <Screen
@@ -58,18 +58,22 @@ function Detail({ question }: { question: Question }): ReactElement {
         </TopBar>
       }
       footer={
-        <Button main label="Practice" onPress={() => router.navigate(editorHref(question.id, draft?.id))} />
+        <Line wrap>
+          {kept && (
+            <Button label="Rehearse" icon="play-circle-outline" onPress={() => openRehearsal(question.id)} />
+          )}
+          <PracticeButton questionId={question.id} />
+        </Line>
       }
     >
       <Column gap="sm">
         <Line gap="row" wrap>
-          {isDaily && <Badge label="Today's question" icon="sunny" tone="lilac" />}
+          <DailyBadge questionId={question.id} />
           <Badge label={groupName(question)} />
         </Line>
-        <Heading level={1} face={question.prompt.length > LONG_PROMPT ? 'row' : 'section'}>
-          {question.prompt}
-        </Heading>
+        <Prompt text={question.prompt} />
       </Column>
+      {kept && <KeptAnswerCard kept={kept} />}
       <Expectations question={question} />
       <Coaching question={question} />
       <Later>

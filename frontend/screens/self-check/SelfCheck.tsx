@@ -1,56 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import type { Criterion } from '@nursing/shared/bank';
 import type { Attempt } from '@nursing/shared/records';
-import { overallScore, readAnchors } from '@nursing/shared/rubric';
+import { ticksOf } from '@nursing/shared/ticks';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { goBack, Screen, TopBar } from '@/components/Screen';
-import { Column, Line } from '@/components/Stack';
-import { Heading, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { attempts, rateAttempt } from '@/queries/attempts';
 import { useCanSelfRate } from '@/queries/daily';
-import { WhatEarnsTen } from '../common/Criteria';
+import { KeepButton } from '../common/KeepButton';
 import { Missing } from '../common/Missing';
+import { Pinned } from '../common/Pinned';
+import { TickList, TickScore } from '../common/PointTicks';
 import { ProOnly } from '../common/ProOnly';
 
-const SCALE = Array.from({ length: 11 }, (_, score) => score);
-
-function Rating({
-  criterion,
-  score,
-  onRate,
-}: {
-  criterion: Criterion;
-  score: number | undefined;
-  onRate: (score: number) => void;
-}): ReactElement {
-  const { zero } = readAnchors(criterion.description);
-  return (
-    <Column gap="sm">
-      <Heading face="row">{criterion.label}</Heading>
-      <WhatEarnsTen criterion={criterion} />
-      <Text face="small" tone="soft">
-        {zero && `For a 0: ${zero}.`}
-      </Text>
-      <Line role="radiogroup" aria-label={criterion.label} wrap gap="xs">
-        {SCALE.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={String(value)}
-            on={value === score}
-            onPress={() => onRate(value)}
-          />
-        ))}
-      </Line>
-    </Column>
-  );
-}
-
 function Form({ attempt, fromEditor }: { attempt: Attempt; fromEditor: boolean }): ReactElement {
-  const [scores, setScores] = useState(attempt.selfRating ?? []);
+  const [ticks, setTicks] = useState(() => ticksOf(attempt));
   const canSelfRate = useCanSelfRate(attempt);
   if (!canSelfRate)
     return (
@@ -59,51 +24,40 @@ function Form({ attempt, fromEditor }: { attempt: Attempt; fromEditor: boolean }
         message="Self-rating is free on today's question and the samples. Pro opens it on every question."
       />
     );
-  const isComplete = scores.length === attempt.rubric.length;
 
   async function save(): Promise<void> {
-    if (!(await rateAttempt(attempt, scores))) return;
+    if (!(await rateAttempt(attempt, ticks))) return;
     goBack();
     if (fromEditor) router.replace(`/attempt/${attempt.id}`);
   }
 
   return (
     <Screen
-      header={<TopBar title="Self-check" />}
+      gap="row"
+      header={
+        <>
+          <TopBar title="Self-check">
+            <KeepButton answer={attempt} />
+          </TopBar>
+          <Pinned share={0.22}>
+            <Card compact>
+              <Text face="label">{attempt.prompt}</Text>
+              <Text face="small">{attempt.text}</Text>
+            </Card>
+          </Pinned>
+        </>
+      }
       footer={
         <>
-          <Text face="small" tone="soft" centered>
-            {isComplete
-              ? `Your rating: ${overallScore(attempt.rubric, scores)} out of 100`
-              : `${scores.length} of ${attempt.rubric.length} rated. This uses no review.`}
-          </Text>
-          <Button
-            main
-            label="Save rating"
-            icon="checkmark"
-            disabled={!isComplete}
-            onPress={() => void save()}
-          />
+          <TickScore rubric={attempt.rubric} ticks={ticks} />
+          <Button main label="Save rating" icon="checkmark" onPress={() => void save()} />
         </>
       }
     >
-      <Card compact>
-        <Text face="label">{attempt.prompt}</Text>
-        <Text face="small">{attempt.text}</Text>
-      </Card>
-      {attempt.rubric.map((criterion) => (
-        <Rating
-          key={criterion.id}
-          criterion={criterion}
-          score={scores.find(({ criterionId }) => criterionId === criterion.id)?.score}
-          onRate={(score) =>
-            setScores([
-              ...scores.filter(({ criterionId }) => criterionId !== criterion.id),
-              { criterionId: criterion.id, score },
-            ])
-          }
-        />
-      ))}
+      <Text face="small" tone="soft">
+        Tick each point that you made. This uses no review.
+      </Text>
+      <TickList rubric={attempt.rubric} ticks={ticks} onChange={setTicks} />
     </Screen>
   );
 }

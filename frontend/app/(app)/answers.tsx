@@ -1,0 +1,1 @@
+export { MyAnswers as default } from '@/screens/answers/MyAnswers';

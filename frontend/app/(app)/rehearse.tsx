@@ -1,0 +1,1 @@
+export { Rehearse as default } from '@/screens/rehearse/Rehearse';
