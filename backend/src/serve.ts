@@ -9,7 +9,7 @@ export async function serve(setUp: Setup, env = process.env): Promise<void> {
   try {
     const settings = readSettings(env);
     const parts = setUp(settings);
-    const server = await startServer({ ...parts, settings, log: console.log });
+    const server = await startServer({ ...parts, settings });
 
     // npm passes on the Ctrl-C that the terminal has already sent, so a signal often comes twice.
     const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -1,13 +1,15 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@nursing/shared/review';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { openDatabase } from './ledger/database';
+import { dropForwardedPorts, gracefulClose } from './connections';
 import { Ledger } from './ledger/ledger';
-import type { Log } from './log';
-import { failureOf, sendFailure } from './routers/errors';
+import { openDatabase } from './ledger/open';
+import { logOptions, type LogStream } from './log';
+import { handleError } from './routers/errors';
 import { policyRoutes } from './routers/policies';
 import { reportRoutes } from './routers/reports';
 import { reviewRoutes } from './routers/reviews';
@@ -31,8 +33,10 @@ export interface ServerOptions {
   coach: Coach;
   /** Lets the stand-in script its coach for each request. */
   coachFor?: (headers: IncomingHttpHeaders) => Coach;
-  log: Log;
+  /** Standard output by default. */
+  logStream?: LogStream;
   deadlineMs?: number;
+  uploadTimeoutMs?: number;
   webRoot?: string;
 }
 
@@ -43,15 +47,22 @@ export interface Server {
 }
 
 function createApp(options: ServerOptions, ledger: Ledger): FastifyInstance {
-  const { settings, preview, coach, coachFor = () => coach, log } = options;
+  const { settings, preview, coach, coachFor = () => coach, uploadTimeoutMs = UPLOAD_TIMEOUT_MS } = options;
   const checkReceipt = createReceiptCheck(settings.stores, preview);
   const app = Fastify({
+    ...logOptions(options.logStream),
     bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: UPLOAD_TIMEOUT_MS,
+    requestTimeout: uploadTimeoutMs,
+    // Node goes by the longer of its two timeouts, and by default looks at them only every 30 s.
+    http: { headersTimeout: uploadTimeoutMs, connectionsCheckingInterval: 500 },
+    routerOptions: { ignoreTrailingSlash: true },
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
-    frameworkErrors: (error, _request, reply) => sendFailure(reply, failureOf(error, log)),
+    frameworkErrors: handleError,
   });
-  app.setErrorHandler((error, _request, reply) => sendFailure(reply, failureOf(error, log)));
+  app.setErrorHandler(handleError);
+  app.addHook('onRequest', dropForwardedPorts);
+  // A preview is opened over plain http from other devices, where upgraded requests would fail.
+  app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   app.register(rateLimit, {
     global: false,
     max: settings.rateLimitPerMinute,
@@ -61,11 +72,10 @@ function createApp(options: ServerOptions, ledger: Ledger): FastifyInstance {
   app.register(reviewRoutes, {
     servicesFor: (headers) => ({ coach: coachFor(headers), ledger, checkReceipt }),
     deadlineMs: options.deadlineMs ?? DEADLINE_MS,
-    log,
   });
-  app.register(reportRoutes, { log });
+  app.register(reportRoutes);
   app.register(statusRoutes, { coach, ledger, preview });
-  app.register(policyRoutes);
+  app.register(policyRoutes, { settings });
   app.register(webRoutes, { root: options.webRoot ?? WEB_ROOT });
   return app;
 }
@@ -73,23 +83,21 @@ function createApp(options: ServerOptions, ledger: Ledger): FastifyInstance {
 export async function startServer(options: ServerOptions): Promise<Server> {
   const { host, port, freeReviewsPerDay } = options.settings;
   const db = await openDatabase(options.settings);
-  const ledger = new Ledger(db, freeReviewsPerDay, options.log);
-  await ledger.sweep();
+  const ledger = new Ledger(db, freeReviewsPerDay);
   const app = createApp(options, ledger);
+  const closeApp = gracefulClose(app);
   await app.ready();
 
   async function close(): Promise<void> {
-    // A kept-alive connection falls idle only once its review is sent, and would then hold the server open.
-    const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
-    const cutOff = setTimeout(() => app.server.closeAllConnections(), DEADLINE_MS + 1000);
-    await app.close();
-    clearInterval(reaper);
-    clearTimeout(cutOff);
-    await db.destroy();
+    await closeApp();
+    await db.close();
   }
 
   try {
+    // The caller announces the address, in words.
+    app.log.level = 'warn';
     await app.listen({ host, port });
+    app.log.level = 'info';
   } catch (error) {
     await close();
     const { code } = error as NodeJS.ErrnoException;

@@ -12,7 +12,9 @@ export interface Settings {
   dataDir: string;
   databaseUrl: string | undefined;
   model: Record<'model' | 'modelUrl' | 'modelName' | 'modelKey', string | undefined>;
+  /** The third party whose model is at `modelUrl`, as users are told it. */
   modelProvider: string | undefined;
+  reportEmail: string | undefined;
   rateLimitPerMinute: number;
   freeReviewsPerDay: number;
   trustedProxies: string[];
@@ -48,7 +50,12 @@ const schema = object({
   MODEL_URL: url(['http:', 'https:'], 'http://127.0.0.1:8000/v1'),
   MODEL_NAME: string(),
   MODEL_KEY: string(),
-  MODEL_PROVIDER: string(),
+  MODEL_PROVIDER: string().test(
+    'used',
+    '${path} must be unset unless MODEL_URL is set, since it tells users that their answers go there.',
+    (value, { parent }) => value === undefined || parent.MODEL_URL !== undefined,
+  ),
+  REPORT_EMAIL: string().email('${path} must be an e-mail address.'),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(60),
   FREE_REVIEWS_PER_DAY: wholeNumber(0, 1e9).default(5000),
   TRUST_PROXY: string().test(
@@ -128,6 +135,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       modelKey: values.MODEL_KEY,
     },
     modelProvider: values.MODEL_PROVIDER,
+    reportEmail: values.REPORT_EMAIL,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
     freeReviewsPerDay: values.FREE_REVIEWS_PER_DAY,
     trustedProxies: splitList(values.TRUST_PROXY),

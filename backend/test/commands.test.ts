@@ -70,7 +70,7 @@ it.each(['main', 'stand-in/main'] as const)('%s puts no user text in any log or 
 
   const files = readdirSync(folder, { recursive: true, withFileTypes: true }).filter((file) => file.isFile());
   expect(files.map(({ name }) => name)).toContain('ledger.sqlite-wal');
-  expect(server.output().match(/ review \d{3} /g)).toHaveLength(4);
+  expect(server.output().match(/"msg":"review"/g)).toHaveLength(4);
   const written = files.map(({ parentPath, name }) => readFileSync(path.join(parentPath, name), 'latin1'));
   for (const secret of [MARKER, request.installId])
     expect([server.output(), ...written].filter((content) => content.includes(secret))).toEqual([]);

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { NOTICES } from '@nursing/shared/notices';
+import { noticesFor } from '@nursing/shared/notices';
 import { Ajv2020 } from 'ajv/dist/2020';
 import { describe, expect, it } from 'vitest';
 import { compressFolder } from '../../scripts/compress';
@@ -48,6 +48,16 @@ describe('the web build', () => {
     expect([response.status, (await response.json()).error.code]).toEqual([404, 'not_found']);
   });
 
+  it.each(['/library', BUNDLE, '/privacy', '/v1/unknown'])(
+    'sends security headers with %s',
+    async (route) => {
+      const { headers } = await fetch((await serveBuild()) + route);
+      expect(headers.get('x-content-type-options')).toBe('nosniff');
+      expect(headers.get('content-security-policy')).toContain("script-src 'self'");
+      expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
+    },
+  );
+
   it('serves nothing from outside its folder', async () => {
     expect((await fetch(`${await serveBuild()}/..%2foutside.txt`)).ok).toBe(false);
   });
@@ -55,16 +65,37 @@ describe('the web build', () => {
 
 it.each(['/privacy', '/terms', '/disclaimer'])('publishes %s with no outside resource', async (route) => {
   const page = await (await fetch((await testServer()).url + route)).text();
-  expect(page).toContain(NOTICES.find(({ id }) => id === 'privacy')!.body);
+  expect(page).toContain(noticesFor().find(({ id }) => id === 'privacy')!.body);
   expect(page).not.toMatch(/src=|href=|url\(/);
+});
+
+it.each([
+  [{}, 'runs on this server', 'third party'],
+  [
+    { MODEL_URL: 'https://me:secret@api.example.com/v1' },
+    'at api.example.com, which may be a third',
+    'secret',
+  ],
+  [{ MODEL_URL: 'http://127.0.0.1:9/v1' }, 'a separate AI service, which may be a third', '127.0.0.1'],
+  [{ MODEL_URL: 'http://127.0.0.1:9/v1', MODEL_PROVIDER: 'A&B <One>' }, '(A&amp;B &lt;One>)', 'runs on this'],
+  [{ REPORT_EMAIL: 'help@example.com' }, 'to help@example.com', 'no contact address'],
+])('with %j, the privacy policy says "%s"', async (env, said, unsaid) => {
+  const page = await (await fetch(`${(await testServer({ env })).url}/privacy`)).text();
+  expect(page).toContain(said);
+  expect(page).not.toContain(unsaid);
 });
 
 it('is unhealthy, with the cause, until the coach is ready', async () => {
   let ready = false;
-  const health = async () => (ready ? { ready } : { ready, cause: 'The model is loading.' });
+  const details = { reason: 'preparing', progress: 40 } as const;
+  const health = async () => (ready ? { ready } : { ready, cause: 'The model is loading.', details });
   const { url } = await testServer({ coach: { ...standIn().coach, health } });
   const response = await fetch(`${url}/healthz`);
-  expect([response.status, (await response.json()).error.message]).toEqual([503, 'The model is loading.']);
+  expect([response.status, (await response.json()).error]).toEqual([
+    503,
+    { code: 'model_unavailable', message: 'The model is loading.', ...details },
+  ]);
+  expect((await fetch(`${url}/healthz/`)).status).toBe(503);
   ready = true;
   expect((await fetch(`${url}/healthz`)).status).toBe(200);
 });

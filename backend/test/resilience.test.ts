@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { openDatabase } from '../src/ledger/database';
+import { openDatabase } from '../src/ledger/open';
 import { readSettings } from '../src/settings';
 import { tempFolder } from './support/folders';
 import { noPostgres, useCluster } from './support/postgres';
@@ -11,9 +11,9 @@ const cluster = useCluster();
 
 async function untilHeld(env: Record<string, string>, count: number) {
   const db = await openDatabase(readSettings(env));
-  onTestFinished(() => db.destroy());
+  onTestFinished(() => db.close());
   await eventually(async () =>
-    expect(await db.selectFrom('holds').selectAll().execute()).toHaveLength(count),
+    expect(await db.transact((trx) => trx.selectFrom('holds').selectAll().execute())).toHaveLength(count),
   );
 }
 

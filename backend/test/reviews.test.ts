@@ -33,6 +33,8 @@ describe('refuses, before the coach and without quoting the body,', () => {
     ['a short answer', aRequest({ answer: MARKER }), '400 too_short'],
     ['a long answer', aRequest({ answer: `${MARKER} `.repeat(400) }), '400 invalid_request'],
     ['a wrong type', { ...aRequest(), rubric: MARKER }, '400 invalid_request'],
+    ['too many lost keys', aRequest({ undelivered: Array(11).fill(MARKER) }), '400 invalid_request'],
+    ['a lost key that is not text', { ...aRequest(), undelivered: [{ MARKER }] }, '400 invalid_request'],
     ['broken JSON', `{"answer": ${MARKER}}`, '400 invalid_request'],
     ['no body', '', '400 invalid_request'],
     ['null', 'null', '400 invalid_request'],
@@ -128,6 +130,18 @@ it('serves a Retry free while the first try runs and after it, but charges for o
   expect((await edited).reply.remaining).toBe(1);
 });
 
+it('charges nothing for lost replies when she edits her answer and sends it again', async () => {
+  const { url } = await testServer();
+  const request = aRequest({ undelivered: ['attempt'] });
+  for (const word of ['', ' One.', ' Two.', ' Three.'])
+    expect((await post(url, { ...request, answer: request.answer + word }, KEY)).reply.remaining).toBe(2);
+});
+
+it('says that it is the daily cap that makes it busy', async () => {
+  const { url } = await testServer({ env: { FREE_REVIEWS_PER_DAY: '0' } });
+  expect((await post(url, aRequest())).reply.error).toMatchObject({ code: 'busy', reason: 'daily_cap' });
+});
+
 it('gives a waiting request the place of a review that fails, not a 402', async () => {
   const { coach, arrived, reviews } = heldCoach();
   const { url } = await testServer({ coach });
@@ -158,6 +172,18 @@ describe('the rate limit', () => {
 
   it.each([{}, { TRUST_PROXY: '10.0.0.0/8' }])('ignores what a stranger forwards, with %j', async (env) => {
     expect(await outcomes(env, ['192.0.2.1', '192.0.2.2'])).toEqual(['200', '429 rate_limited']);
+  });
+
+  it.each([
+    [['192.0.2.1:50001', '192.0.2.1:50002', '192.0.2.2:50001']],
+    [['[2001:db8::1]:50001', '2001:db8::2', '[2001:db8:1::1]:50001']],
+    [['192.0.2.1:1, 127.0.0.1:2', '192.0.2.1', '192.0.2.2:1, 127.0.0.1:2']],
+  ])('ignores the ports in %j', async (forwardedFor) => {
+    expect(await outcomes({ TRUST_PROXY: 'loopback' }, forwardedFor)).toEqual([
+      '200',
+      '429 rate_limited',
+      '200',
+    ]);
   });
 
   it('counts each client behind a trusted proxy, whatever address it claims', async () => {

@@ -22,6 +22,8 @@ it.each([
   ['FREE_REVIEWS_PER_DAY', '1.5'],
   ['DATABASE_URL', 'mysql://me:secret@localhost/db'],
   ['MODEL_URL', 'localhost:9000'],
+  ['MODEL_PROVIDER', 'Acme'],
+  ['REPORT_EMAIL', 'nobody'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '10.0.0.0/33'],
   ['APPLE_ROOT_CERT', 'missing.cer'],

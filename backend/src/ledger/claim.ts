@@ -14,6 +14,10 @@ export interface Claim {
   day: string;
   /** Recognises the same request under the same key; null without a key. */
   digest: string | null;
+  /** Recognises the key whatever was sent under it; null without a key. */
+  keyHash: string | null;
+  /** The `keyHash` of each earlier request whose reply never came. */
+  undelivered: string[];
 }
 
 const HOUR_MS = 3_600_000;
@@ -25,23 +29,25 @@ export function currentMonths(now: number): string[] {
 }
 
 export function claimFor(
-  { installId, prompt, rubric, answer }: Omit<ReviewRequest, 'receipt'>,
+  { installId, prompt, rubric, answer, undelivered = [] }: Omit<ReviewRequest, 'receipt'>,
   { purchaseId, key, now }: { purchaseId: string | null; key: string | undefined; now: number },
 ): Claim {
   const owner = purchaseId ?? `install:${installId}`;
   const isPro = purchaseId !== null;
   // Neither the key nor the owner is stored, so a copy of the ledger cannot confirm a guess at an answer.
-  const digest =
-    key &&
-    createHmac('sha256', key)
-      .update(JSON.stringify([owner, prompt, rubric, answer]))
-      .digest('base64url');
+  const sign = (secret: string, ...content: unknown[]): string =>
+    createHmac('sha256', secret)
+      .update(JSON.stringify([owner, ...content]))
+      .digest('base64url')
+      .slice(0, HASH_CHARACTERS);
   return {
     account: createHash('sha256').update(owner).digest('base64url').slice(0, HASH_CHARACTERS),
     isPro,
     periods: isPro ? currentMonths(now) : ['free'],
     limit: isPro ? PRO_REVIEWS_PER_MONTH : FREE_REVIEWS,
     day: new Date(now).toISOString().slice(0, 10),
-    digest: digest ? digest.slice(0, HASH_CHARACTERS) : null,
+    digest: key ? sign(key, prompt, rubric, answer) : null,
+    keyHash: key ? sign(key) : null,
+    undelivered: undelivered.map((lostKey) => sign(lostKey)),
   };
 }

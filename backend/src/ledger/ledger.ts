@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Balance } from '@nursing/shared/review';
-import type { Log } from '../log';
 import { ReviewError } from '../services/review-error';
 import type { Claim } from './claim';
-import { type Database, describeDatabaseError } from './database';
+import { addToCount, lockCounts, readUsed } from './counts';
+import { type Database, describeDatabaseError, type LedgerTransaction } from './database';
+import { giveBack, giveBackUndelivered } from './give-back';
 import type { Tables } from './migrations';
-import * as queries from './queries';
 
 /** How often a counted request is served again free. */
 export const REPLAYS = 3;
@@ -14,6 +14,9 @@ export const HOLD_MS = 5000;
 
 /** The account in which all free users' reviews are counted by day. No hash is this short. */
 const ALL_FREE = 'all-free';
+/** More than a review writes, so that a disk too full for a review is too full for the health check. */
+const PROBE_BYTES = 32 * 1024;
+const PROBE_EVERY_MS = 1000;
 
 /** A place kept for one review while the coach works on it. */
 export interface Reservation {
@@ -23,6 +26,13 @@ export interface Reservation {
   settle(): Promise<Balance>;
 }
 
+/** The database failed. `fault` says how, for the log. */
+export class LedgerError extends ReviewError {
+  constructor(readonly fault: string) {
+    super('busy', 'The ledger of reviews cannot be written. Try again shortly.');
+  }
+}
+
 const quotaSpent = (): ReviewError => new ReviewError('quota_spent', 'No reviews are left.');
 // Not a 402: this user's own reviews are still theirs, and the app would record them as spent.
 const dayIsFull = (): ReviewError =>
@@ -30,124 +40,142 @@ const dayIsFull = (): ReviewError =>
     reason: 'daily_cap',
   });
 
-const balance = (claim: Claim, period: string, used: number): Balance => ({
-  remaining: claim.limit - used,
-  month: claim.isPro ? period : null,
-});
-
-const usedIn = ([row]: { used: number }[]): number => row?.used ?? 0;
-
-/** Comes first in a transaction: it makes every other on this account wait, on SQLite and PostgreSQL alike. */
-async function lockOpenPeriods(trx: Database, claim: Claim): Promise<{ period: string; left: number }[]> {
-  const open = [];
-  for (const period of claim.periods) {
-    const used = usedIn(await queries.addToCount(trx, { account: claim.account, period, add: 0 }));
-    if (used < claim.limit) open.push({ period, left: claim.limit - used });
-  }
-  return open;
+async function findReplay(
+  trx: LedgerTransaction,
+  { account, digest }: Claim,
+): Promise<Tables['replays'] | undefined> {
+  if (digest === null) return undefined;
+  return trx
+    .selectFrom('replays')
+    .selectAll()
+    .where((row) => row.and({ account, digest }))
+    .executeTakeFirst();
 }
 
-async function findReplay(trx: Database, { account, digest }: Claim): Promise<Tables['replays'] | undefined> {
-  return digest === null ? undefined : (await queries.readReplay(trx, { account, digest }))[0];
+function dropHold(
+  trx: LedgerTransaction,
+  key: { account: string; id: string },
+): Promise<{ undelivered: number } | undefined> {
+  return trx
+    .deleteFrom('holds')
+    .where((row) => row.and(key))
+    .returning('undelivered')
+    .executeTakeFirst();
 }
 
-/** Counts reviews. Every method rejects with a `ReviewError`: `busy` when the database cannot be reached. */
+/** Counts reviews. Every method rejects with a `ReviewError`, which is a `LedgerError` when the database fails. */
 export class Ledger {
+  private provenUntil = 0;
+
   constructor(
     private readonly db: Database,
     private readonly freeReviewsPerDay: number,
-    private readonly log: Log,
     private readonly now: () => number = Date.now,
   ) {}
 
   /** Null when all that the account has left is held by reviews under way, which may yet fail: ask again. */
   async reserve(claim: Claim): Promise<Reservation | null> {
-    const { account } = claim;
-    const id = randomUUID();
-    if (!(await this.transact((trx) => this.hold(trx, claim, id)))) return null;
+    const key = { account: claim.account, id: randomUUID() };
+    if (!(await this.transact((trx) => this.hold(trx, claim, key.id)))) return null;
     return {
-      renew: () => this.guard(queries.extendHold(this.db, { account, id, expires_at: this.now() + HOLD_MS })),
-      release: () => this.guard(queries.dropHold(this.db, { account, id })),
-      settle: () => this.transact((trx) => this.count(trx, claim, id)),
+      renew: () =>
+        this.transact((trx) =>
+          trx
+            .updateTable('holds')
+            .set({ expires_at: this.now() + HOLD_MS })
+            .where((row) => row.and(key))
+            .execute(),
+        ),
+      release: () => this.transact((trx) => dropHold(trx, key)),
+      settle: () => this.transact((trx) => this.settle(trx, claim, key.id)),
     };
   }
 
-  /** Clears what killed servers left behind. */
-  async sweep(): Promise<void> {
-    await this.guard(queries.dropExpiredHolds(this.db, { now: this.now() }));
-  }
-
+  /** Proves by writing that a review could be counted. */
   async check(): Promise<void> {
-    await this.guard(queries.readCount(this.db, { account: ALL_FREE, period: '' }));
+    if (this.now() < this.provenUntil) return;
+    const key = { account: 'health', id: randomUUID() };
+    const probe = { ...key, digest: ' '.repeat(PROBE_BYTES), replay: 0, expires_at: 0 };
+    await this.transact((trx) => trx.insertInto('holds').values(probe).execute());
+    await this.transact((trx) => dropHold(trx, key));
+    this.provenUntil = this.now() + PROBE_EVERY_MS;
   }
 
-  private async hold(trx: Database, claim: Claim, id: string): Promise<boolean> {
-    const { account, digest } = claim;
-    const open = await lockOpenPeriods(trx, claim);
-    const holds = await queries.readLiveHolds(trx, { account, now: this.now() });
+  private async hold(trx: LedgerTransaction, claim: Claim, id: string): Promise<boolean> {
+    const { account, digest, keyHash } = claim;
+    await giveBackUndelivered(trx, claim);
+    const left = (await lockCounts(trx, claim)).reduce((sum, { used }) => sum + claim.limit - used, 0);
+    const holds = await trx
+      .selectFrom('holds')
+      .select(['digest', 'replay'])
+      .where('account', '=', account)
+      .where('expires_at', '>', this.now())
+      .execute();
 
     // A Retry may overtake its first try. They share one charge, which falls on whichever ends first.
     const replaysLeft = holds
       .filter((hold) => digest !== null && hold.digest === digest)
       .reduce(
-        (left, hold) => left + (hold.replay ? -1 : REPLAYS),
+        (sum, hold) => sum + (hold.replay ? -1 : REPLAYS),
         (await findReplay(trx, claim))?.times_left ?? 0,
       );
     const isReplay = replaysLeft > 0;
 
     if (!isReplay) {
-      if (open.length === 0) throw quotaSpent();
+      if (left <= 0) throw quotaSpent();
       if (!claim.isPro) {
-        const today = usedIn(await queries.readCount(trx, { account: ALL_FREE, period: claim.day }));
+        const today = await readUsed(trx, { account: ALL_FREE, period: claim.day });
         if (today >= this.freeReviewsPerDay) throw dayIsFull();
       }
-      const left = open.reduce((sum, period) => sum + period.left, 0);
       if (holds.filter((hold) => !hold.replay).length >= left) return false;
     }
-    await queries.addHold(trx, {
-      id,
-      account,
-      digest,
-      replay: Number(isReplay),
-      expires_at: this.now() + HOLD_MS,
-    });
+    const expires_at = this.now() + HOLD_MS;
+    await trx
+      .insertInto('holds')
+      .values({ id, account, digest, key_hash: keyHash, replay: Number(isReplay), expires_at })
+      .execute();
     return true;
   }
 
-  private async count(trx: Database, claim: Claim, id: string): Promise<Balance> {
+  private async settle(trx: LedgerTransaction, claim: Claim, id: string): Promise<Balance> {
     const { account, digest } = claim;
-    const open = await lockOpenPeriods(trx, claim);
-    await queries.dropHold(trx, { account, id });
+    const open = (await lockCounts(trx, claim)).find(({ used }) => used < claim.limit);
+    const hold = await dropHold(trx, { account, id });
 
     const replay = await findReplay(trx, claim);
-    if (replay && replay.times_left > 0) {
-      await queries.saveReplay(trx, { ...replay, times_left: replay.times_left - 1 });
-      return balance(claim, replay.period, usedIn(await queries.readCount(trx, replay)));
+    const { period, times_left } = replay?.times_left
+      ? { period: replay.period, times_left: replay.times_left - 1 }
+      : { period: await this.charge(trx, claim, open?.period), times_left: REPLAYS };
+    if (digest !== null) {
+      const changes = { period, times_left, key_hash: claim.keyHash };
+      await trx
+        .insertInto('replays')
+        .values({ account, digest, ...changes })
+        .onConflict((conflict) => conflict.columns(['account', 'digest']).doUpdateSet(changes))
+        .execute();
+      if (hold?.undelivered) await giveBack(trx, claim, { digest, period });
     }
+    const used = await readUsed(trx, { account, period });
+    return { remaining: claim.limit - used, month: claim.isPro ? period : null };
+  }
 
-    const period = open[0]?.period;
+  private async charge(trx: LedgerTransaction, claim: Claim, period: string | undefined): Promise<string> {
     if (period === undefined) throw quotaSpent();
-    const used = usedIn(await queries.addToCount(trx, { account, period, add: 1 }));
-    if (digest !== null) await queries.saveReplay(trx, { account, digest, period, times_left: REPLAYS });
-    // Last, since every free review waits on this one row.
+    await addToCount(trx, { account: claim.account, period, used: 1 });
     if (!claim.isPro) {
-      const today = usedIn(await queries.addToCount(trx, { account: ALL_FREE, period: claim.day, add: 1 }));
-      if (today > this.freeReviewsPerDay) throw dayIsFull();
+      const today = await addToCount(trx, { account: ALL_FREE, period: claim.day, used: 1 });
+      if (today.used > this.freeReviewsPerDay) throw dayIsFull();
     }
-    return balance(claim, period, used);
+    return period;
   }
 
-  private transact<T>(work: (trx: Database) => Promise<T>): Promise<T> {
-    return this.guard(this.db.transaction().execute(work));
-  }
-
-  private async guard<T>(work: Promise<T>): Promise<T> {
+  private async transact<T>(work: (trx: LedgerTransaction) => Promise<T>): Promise<T> {
     try {
-      return await work;
+      return await this.db.transact(work);
     } catch (error) {
       if (error instanceof ReviewError) throw error;
-      this.log(`The ledger failed: ${describeDatabaseError(error)}`);
-      throw new ReviewError('busy', 'The ledger of reviews cannot be reached. Try again shortly.');
+      this.provenUntil = 0;
+      throw new LedgerError(describeDatabaseError(error));
     }
   }
 }

@@ -1,13 +1,24 @@
-import { type Kysely, type Migration, Migrator, sql, SqliteAdapter } from 'kysely';
+import { type Generated, type Kysely, type Migration, Migrator, sql, SqliteAdapter } from 'kysely';
 import { StartupError } from '../startup-error';
 
 export interface Tables {
   /** Reviews counted. `period` is "free", a month, or a day for the count over all free users. */
-  counts: { account: string; period: string; used: number };
-  /** Reviews under way. `replay` is 1 for one that expects no charge; `expires_at` is in epoch milliseconds. */
-  holds: { id: string; account: string; digest: string | null; replay: number; expires_at: number };
-  /** Counted requests, and how many more times each may be served free. */
-  replays: { account: string; digest: string; period: string; times_left: number };
+  counts: { account: string; period: string; used: number; given_back: number };
+  /** Reviews under way. */
+  holds: {
+    id: string;
+    account: string;
+    digest: string | null;
+    key_hash: string | null;
+    /** 1 for a review that expects no charge. */
+    replay: number;
+    /** 1 once the client has said that it no longer waits for the reply. */
+    undelivered: Generated<number>;
+    /** In epoch milliseconds. */
+    expires_at: number;
+  };
+  /** Counted requests, and how many more times each may be served free. Those of format 1 have no `key_hash`. */
+  replays: { account: string; digest: string; key_hash: string | null; period: string; times_left: number };
 }
 
 /** One entry for each format version. A released entry never changes. */
@@ -43,6 +54,17 @@ const MIGRATIONS: Record<string, Migration> = {
         .addPrimaryKeyConstraint('replays_key', ['account', 'digest'])
         .modifyEnd(layout)
         .execute();
+    },
+  },
+  'format-002': {
+    async up(db) {
+      for (const table of ['holds', 'replays'])
+        await db.schema.alterTable(table).addColumn('key_hash', 'text').execute();
+      for (const [table, name] of Object.entries({ counts: 'given_back', holds: 'undelivered' }))
+        await db.schema
+          .alterTable(table)
+          .addColumn(name, 'integer', (column) => column.notNull().defaultTo(0))
+          .execute();
     },
   },
 };

@@ -1,7 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { parseReviewRequest } from '@nursing/shared/review-request';
 import type { FastifyInstance } from 'fastify';
-import type { Log } from '../log';
 import { ReviewError } from '../services/review-error';
 import { review, type ReviewServices } from '../services/reviews';
 import { sendFailure } from './errors';
@@ -9,16 +8,15 @@ import { sendFailure } from './errors';
 interface Options {
   servicesFor: (headers: IncomingHttpHeaders) => ReviewServices;
   deadlineMs: number;
-  log: Log;
 }
 
 export async function reviewRoutes(
   app: FastifyInstance,
-  { servicesFor, deadlineMs, log }: Options,
+  { servicesFor, deadlineMs }: Options,
 ): Promise<void> {
   app.addHook('onRequest', app.rateLimit());
-  app.addHook('onResponse', async (_request, reply) => {
-    log(`${new Date().toISOString()} review ${reply.statusCode} in ${Math.round(reply.elapsedTime)} ms`);
+  app.addHook('onResponse', async (request, reply) => {
+    request.log.info({ status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'review');
   });
 
   app.post('/v1/reviews', async (request, reply) => {

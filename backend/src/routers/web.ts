@@ -21,7 +21,6 @@ export async function webRoutes(app: FastifyInstance, { root }: { root: string }
       const hashed = HASHED.test(path.basename(file));
       response.setHeader('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       response.setHeader('vary', 'accept-encoding');
-      response.setHeader('x-content-type-options', 'nosniff');
     },
   });
   app.setNotFoundHandler((request, reply) =>

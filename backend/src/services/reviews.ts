@@ -35,7 +35,7 @@ async function reserve(ledger: Ledger, claim: Claim, { signal, deadline }: Occas
   }
 }
 
-/** The ledger has logged the failure, and the hold lapses by itself. */
+/** A hold that cannot be renewed or released lapses by itself. */
 const letLapse = (): void => undefined;
 
 /** One review from receipt to charge. Only feedback that can still be delivered is counted. */

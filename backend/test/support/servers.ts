@@ -19,7 +19,7 @@ export async function testServer({ env, ...options }: Partial<ServerOptions> & {
   const server = await startServer({
     settings,
     preview: true,
-    log: (line) => lines.push(line),
+    logStream: { write: (line) => lines.push(line) },
     webRoot: tempFolder(),
     ...(options.coach ? { coach: options.coach } : standIn()),
     ...options,
