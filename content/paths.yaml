@@ -14,16 +14,21 @@ student:
   - coworker-conflict
   - patient-advocacy
   - extern-scope
+  - why-this-hospital
+  - clinical-experience
   - balancing-school-and-work
   - patient-fall
   - critical-feedback
   - favorite-rotation
   - confidentiality
   - asking-for-help
+  - how-others-describe-you
   - asked-to-exceed-scope
   - unfamiliar-task
+  - patient-centered-care
   - struggled-in-clinical
   - friends-chart
+  - proudest-accomplishment
   - everyday-safety
   - social-media
   - nights-and-weekends
@@ -42,17 +47,22 @@ newGrad:
   - sudden-deterioration
   - teamwork
   - patient-advocacy
+  - why-this-hospital
+  - clinical-experience
   - nclex-and-license
   - treatment-refusal
   - orientation-support
   - unfamiliar-task
   - student-to-nurse
   - medication-error-now
+  - how-others-describe-you
   - capstone-lesson
   - calling-provider-at-night
+  - patient-centered-care
   - first-solo-assignment
   - critical-feedback
   - unsafe-order
+  - caught-patient-worsening
   - first-year-worry
   - what-to-delegate
   - friends-chart
@@ -74,18 +84,23 @@ residency:
   - patient-advocacy
   - critical-feedback
   - sudden-deterioration
+  - why-this-hospital
+  - clinical-experience
   - first-year-learning-goals
   - treatment-refusal
   - mission-and-values
   - learning-with-a-cohort
+  - patient-centered-care
   - asking-for-help
   - residency-project
   - unfamiliar-task
   - preceptor-mismatch
   - medication-error-now
+  - caught-patient-worsening
   - residency-commitment
   - new-chest-pain
   - cultural-difference
+  - proudest-accomplishment
   - colleague-skips-protocol
   - five-year-plan
   - overwhelmed-by-workload
@@ -106,18 +121,25 @@ experienced:
   - teamwork
   - why-nursing
   - disagreeing-with-provider
+  - why-this-hospital
+  - clinical-experience
   - who-first
+  - caught-patient-worsening
   - precepting
   - chain-of-command
+  - proudest-accomplishment
   - charge-nurse-shift
   - unsafe-assignment
+  - what-you-want-from-a-manager
   - improving-the-unit
   - delegated-task-not-done
   - upset-family
+  - how-others-describe-you
   - impaired-colleague
   - giving-peer-feedback
   - staying-current
   - suspected-sepsis
+  - most-and-least-rewarding
   - ethical-dilemma
   - changing-specialty
   - floating

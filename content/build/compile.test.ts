@@ -4,10 +4,11 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { parse, stringify } from 'yaml';
-import { TRACKS } from '@nursing/shared/bank';
+import { modelFor, roleVersion, TRACKS } from '@nursing/shared/bank';
 import { parseReviewRequest } from '@nursing/shared/review-request';
-import { rubricFor } from '@nursing/shared/rubric';
+import { asksFor, readAnchors, rubricFor } from '@nursing/shared/rubric';
 import { compileBank } from './compile';
+import { toQuestion } from './question';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const { bank, mistakes } = compileBank(ROOT);
@@ -35,7 +36,7 @@ describe('the shipped bank', () => {
           receipt: null,
           prompt: question.prompt,
           rubric: rubricFor(question, track),
-          answer: question.model,
+          answer: modelFor(question, track),
         };
         return 'refusal' in parseReviewRequest(body);
       });
@@ -43,12 +44,26 @@ describe('the shipped bank', () => {
     },
   );
 
-  it('words every rubric differently for each track', () => {
-    const alike = bank.questions.filter(
-      (question) => new Set(TRACKS.map((track) => JSON.stringify(rubricFor(question, track)))).size < 4,
-    );
-    expect(alike.map(({ id }) => id)).toEqual([]);
+  it("asks the higher levels for all of a new grad's points, and fails them on the same acts", () => {
+    const lines = (question, track) =>
+      rubricFor(question, track).flatMap(({ description }) => Object.values(readAnchors(description)).flat());
+    for (const question of bank.questions) {
+      for (const track of ['residency', 'experienced'])
+        expect(lines(question, track)).toEqual(expect.arrayContaining(lines(question, 'newGrad')));
+    }
   });
+
+  it.each(TRACKS)(
+    'has a plain question for each %s point, and a Model that is not the premium version',
+    (track) => {
+      for (const question of bank.questions) {
+        expect(asksFor(question, track).map(({ id, asks }) => [id, asks.length])).toEqual(
+          rubricFor(question, track).map(({ id, description }) => [id, readAnchors(description).ten.length]),
+        );
+        expect(modelFor(question, track)).not.toBe(roleVersion(question, track));
+      }
+    },
+  );
 });
 
 function copyOfSources() {
@@ -64,6 +79,38 @@ function copyOfSources() {
   };
   return { root, file, edit };
 }
+
+it('gives each track the common points and what its levels add, and its own Model if it has one', () => {
+  const source = parse(readFileSync(path.join(ROOT, 'questions/clinical/patient-fall.yaml'), 'utf8'));
+  const ten = (point) => [{ point, ask: `${point}?` }];
+  source.models = { student: 'Her own.' };
+  source.rubric = [
+    {
+      id: 'acts',
+      label: 'Acts',
+      weight: 1,
+      ten: ten('Get help'),
+      zero: 'Leaves',
+      fails: ['Hiding it'],
+      adds: {
+        student: { fails: ['Moving her'] },
+        licensed: { ten: ten('Assess') },
+        experienced: { ten: ten('Lead') },
+      },
+    },
+  ];
+  const question = toQuestion('patient-fall', 'clinical', source);
+  expect(TRACKS.map((track) => rubricFor(question, track)[0].description)).toEqual([
+    '10: Get help. 0: Leaves. Fails outright: Hiding it; Moving her.',
+    '10: Get help; Assess. 0: Leaves. Fails outright: Hiding it.',
+    '10: Get help; Assess. 0: Leaves. Fails outright: Hiding it.',
+    '10: Get help; Assess; Lead. 0: Leaves. Fails outright: Hiding it.',
+  ]);
+  expect(asksFor(question, 'experienced')).toEqual([
+    { id: 'acts', label: 'Acts', asks: ['Get help?', 'Assess?', 'Lead?'] },
+  ]);
+  expect([modelFor(question, 'student'), modelFor(question, 'newGrad')]).toEqual(['Her own.', source.model]);
+});
 
 it('names the file and field of a mistake within a question', () => {
   const { root, file, edit } = copyOfSources();

@@ -66,11 +66,6 @@ export function asksFor(
   }));
 }
 
-/** What a panel expects of this track. */
-export function levelExpectations(question: Pick<Question, 'rubric'>, track: Track): string[] {
-  return rubricFor(question, track).flatMap(({ description }) => readAnchors(description).ten);
-}
-
 export function weightsSumToOne(rubric: readonly { weight: number }[]): boolean {
   // Three thirds written as 0.333 still sum to 1.
   return Math.abs(rubric.reduce((sum, { weight }) => sum + weight, 0) - 1) < 0.002;
