@@ -1,6 +1,8 @@
+import { selfScore } from './attempts';
 import { isAskedOf } from './audience';
 import { type Catalog, CLOSING_ID, OPENING_ID, WHY_SPECIALTY_ID } from './bank';
-import type { Audience, MockSession } from './records';
+import { meanOf } from './readiness';
+import type { Attempt, Audience, ById, MockSession } from './records';
 
 export const MOCK_LENGTHS = [5, 10] as const;
 export const MOCK_SECONDS = 120;
@@ -79,4 +81,36 @@ export function movedTo(session: MockSession, position: number, now: Date): Mock
 
 export function isLeftTooLong({ status, lastActiveAt }: MockSession, now: Date): boolean {
   return status === 'active' && now.getTime() - Date.parse(lastActiveAt) > ABANDON_AFTER_MS;
+}
+
+export interface MockAnswer {
+  questionId: string;
+  attemptId: string;
+  /** None until she writes something. */
+  attempt: Attempt | undefined;
+  wasReached: boolean;
+}
+
+export function answersOf(
+  { questionIds, attemptIds, position }: MockSession,
+  attempts: ById<Attempt>,
+): MockAnswer[] {
+  return questionIds.map((questionId, index) => {
+    const attemptId = attemptIds[index] ?? '';
+    return { questionId, attemptId, attempt: attempts[attemptId], wasReached: index < position };
+  });
+}
+
+/** Her own scores and the coach's are averaged apart, each over the answers that have one. */
+export function overviewOf(answers: readonly MockAnswer[]): {
+  answered: number;
+  selfMean: number | null;
+  coachMean: number | null;
+} {
+  const written = answers.flatMap(({ attempt }) => attempt ?? []);
+  const average = (scoreOf: (attempt: Attempt) => number | null): number | null => {
+    const mean = meanOf(written.flatMap((attempt) => scoreOf(attempt) ?? []));
+    return mean && Math.round(mean);
+  };
+  return { answered: written.length, selfMean: average(selfScore), coachMean: average(({ score }) => score) };
 }

@@ -22,7 +22,7 @@ export interface Readiness {
   categories: CategoryStanding[];
 }
 
-const meanOf = (values: number[]): number | null =>
+export const meanOf = (values: number[]): number | null =>
   values.length === 0 ? null : values.reduce((sum, value) => sum + value) / values.length;
 
 /** 40% categories covered, 40% mean best score, 20% streak. Only AI-graded attempts count towards the first two. */
