@@ -1,11 +1,4 @@
-const TRANSFORMED = [
-  '@?react-native',
-  '@?expo',
-  '@gluestack',
-  '@legendapp',
-  'standard-navigation',
-  'stemmer',
-];
+const TRANSFORMED = ['@?react-native', '@?expo', '@gluestack', '@legendapp', 'standard-navigation'];
 
 module.exports = {
   testTimeout: 120_000,

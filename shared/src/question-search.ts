@@ -7,6 +7,8 @@ export function questionFields(packs: readonly Pack[]): SearchField<Question>[] 
     { text: ({ id }) => id, boost: 3 },
     { text: ({ keywords }) => keywords.join('\n'), boost: 2 },
     { text: ({ prompt }) => prompt },
-    { text: ({ packId, category }) => packs.find(({ id }) => id === packId)?.title ?? category },
+    { text: ({ packId, category }) => packs.find(({ id }) => id === packId)?.title ?? category, boost: 3 },
+    // "ICU nurse" should find all that "ICU" does.
+    { text: () => 'nurse' },
   ];
 }

@@ -1,13 +1,12 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
-import { stemmer } from 'stemmer';
+import MiniSearch, { type Query, type SearchResult } from 'minisearch';
 import { foldForSearch } from './text';
 
 /** Words that frame a question and say nothing of its subject. */
 const STOP_WORDS = new Set(
-  `a about am an and answer any are as at be been by can could deal dealing dealt describe did do does example
+  `a about am an and answer any are as at be become been by can could deal dealing dealt describe did do does example
   for from give had handle handled handling has have he her him his how i if im in interview is it its me my of on
-  or our question she should so tell that the their them they this to us was we were what whats when where which
-  will with would you your youre youve`.split(/\s+/),
+  or our question questions she should so tell that the their them they this to us want was we were what whats when where which
+  will with work would you your youre youve`.split(/\s+/),
 );
 
 /** Phrases that splitting into words would lose or mistake. */
@@ -17,11 +16,17 @@ const PHRASES: [RegExp, string][] = [
   [/\bmedsurg\b/g, 'med surg'],
   [/\b(pre|post) op\b/g, '$1op'],
   [/\bco work/g, 'cowork'],
+  [/\bbehaviou?ral health\b/g, 'mental health'],
+  [/\bstar\b(?: method)?/g, 'behavioral'],
   [/\ba time\b(?! out)/g, 'a'],
 ];
 
-/** The fewest letters at which a word also finds longer ones, and at which it may hold one typo or two. */
-const LETTERS_FOR = { prefix: 4, oneTypo: 4, twoTypos: 7 };
+/** A full stemmer would go too far: it takes "diversity" for "diversion", and "weekness" for "week". */
+const ENDING = /(?<=.{3})(?:ies|es|ed|ing|(?<=at)ions?|[esy])$/;
+const ENDINGS = ['', 'e', 's', 'y', 'es', 'ed', 'ies', 'ing'];
+
+/** The fewest letters at which a word or its root also finds longer words, and at which it may hold one typo or two. */
+const LETTERS_FOR = { prefix: 4, rootPrefix: 5, typos: [4, 7] };
 /** When nothing has every word, the share of the query that a result must have. Rare words weigh more. */
 const ENOUGH_OF_QUERY = 0.4;
 
@@ -33,17 +38,28 @@ function wordsOf(text: string): string[] {
   });
 }
 
+function formsOf(word: string): Query {
+  const root = word.replace(ENDING, '');
+  if (word.length < LETTERS_FOR.prefix) return { queries: [word, `${word}s`] };
+  if (root.length >= LETTERS_FOR.rootPrefix) return { queries: [word, { queries: [root], prefix: true }] };
+  return { queries: [{ queries: [word], prefix: true }, ...ENDINGS.map((ending) => root + ending)] };
+}
+
 /** Each looser reading is tried only if the last found nothing, so "ER" is not "error" and "fall" is not "call". */
 function lookUp(index: MiniSearch, word: string): SearchResult[] {
-  const asTyped = { queries: [word], prefix: word.length >= LETTERS_FOR.prefix };
+  const corrected = (fuzzy: number): Query => {
+    const terms = index.search(word, { fuzzy }).flatMap((hit) => hit.terms);
+    return { queries: [...new Set(terms)].map(formsOf) };
+  };
   const readings = [
-    { queries: [asTyped, stemmer(word)] },
-    { queries: [word], prefix: true },
-    ...(word.length >= LETTERS_FOR.oneTypo ? [{ queries: [word], fuzzy: 1 }] : []),
-    ...(word.length >= LETTERS_FOR.twoTypos ? [{ queries: [word], fuzzy: 2 }] : []),
+    () => formsOf(word),
+    () => ({ queries: [word], prefix: true }),
+    ...LETTERS_FOR.typos
+      .filter((letters) => word.length >= letters)
+      .map((_, extra) => () => corrected(1 + extra)),
   ];
-  for (const reading of readings) {
-    const hits = index.search(reading);
+  for (const read of readings) {
+    const hits = index.search(read());
     if (hits.length > 0) return hits;
   }
   return [];
@@ -62,7 +78,7 @@ function rank(index: MiniSearch, words: string[]): number[] {
       matches.set(id, { words: sum.words + 1, weight: sum.weight + weight, score: sum.score + score });
     }
   }
-  const ranked = [...matches].sort(([, a], [, b]) => b.score - a.score);
+  const ranked = [...matches].sort(([, a], [, b]) => b.words - a.words || b.score - a.score);
   const whole = ranked.filter(([, match]) => match.words === words.length);
   const near = ranked.filter(([, match]) => match.weight >= ENOUGH_OF_QUERY * wholeWeight);
   return (whole.length > 0 ? whole : near).map(([position]) => position);
@@ -85,10 +101,8 @@ function buildIndex<Item>(items: readonly Item[], fields: readonly SearchField<I
   const index = new MiniSearch({
     fields: Object.keys(fields),
     tokenize: wordsOf,
-    processTerm: (word) => [...new Set([word, stemmer(word)])],
     searchOptions: {
       tokenize: (word) => [word],
-      processTerm: (word) => word,
       boost: Object.fromEntries(fields.map(({ boost = 1 }, name) => [name, boost])),
     },
   });

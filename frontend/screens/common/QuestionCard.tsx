@@ -1,29 +1,29 @@
 import { memo, type ReactElement } from 'react';
+import type { Unlock } from '@nursing/shared/access';
 import type { QuestionSummary } from '@nursing/shared/bank';
-import { Badge, ProBadge, ScoreBadge } from '@/components/Badge';
+import { Badge, ScoreBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TRACK_LABELS } from '@/constants/labels';
 import { findPack } from '@/queries/bank';
+import { DailyBadge } from './DailyBadge';
 import { openQuestion } from './navigation';
-
-/** How a free user finds a question: as a free sample, as today's or in a locked pack. */
-export type Access = 'sample' | 'daily' | 'locked';
 
 interface Props {
   question: QuestionSummary;
   best?: number;
   saved?: boolean;
-  access?: Access;
+  /** What opens its premium tabs. No row looks locked, since every Model is free. */
+  unlock?: Unlock | null;
 }
 
 export const QuestionCard = memo(function QuestionCard({
   question,
   best,
   saved,
-  access,
+  unlock,
 }: Props): ReactElement {
   const [onlyTrack] = question.tracks.length === 1 ? question.tracks : [];
   const note =
@@ -33,13 +33,12 @@ export const QuestionCard = memo(function QuestionCard({
       <Line>
         <Column gap="sm" fill>
           <Text tone="ink">{question.prompt}</Text>
-          {(note || access || saved || best !== undefined) && (
+          {(note || (unlock && unlock !== 'pro') || saved || best !== undefined) && (
             <Line gap="row" wrap>
               {best !== undefined && <ScoreBadge score={best} />}
               {note && <Badge label={note} />}
-              {access === 'locked' && <ProBadge />}
-              {access === 'sample' && <Badge label="Free sample" tone="green" />}
-              {access === 'daily' && <Badge label="Today's question" tone="lilac" />}
+              {unlock === 'sample' && <Badge label="Free sample" tone="green" />}
+              {unlock === 'daily' && <DailyBadge questionId={question.id} />}
               {saved && <Badge label="Saved" icon="bookmark" tone="lilac" />}
             </Line>
           )}

@@ -7,21 +7,27 @@ import { color } from '@/constants/theme';
 import { useBank } from '@/queries/bank';
 import { Missing } from './Missing';
 
+/** Stands in for whatever needs the bank, until that has loaded. */
+export function BankPending(): ReactElement {
+  const { isError, refetch } = useBank();
+  return isError ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="The questions didn't load"
+      message="Check your connection, then try again."
+      action={{ label: 'Try again', onPress: () => void refetch() }}
+    />
+  ) : (
+    <Spinner aria-label="Loading" size="large" color={color.purple} />
+  );
+}
+
 export function WithBank({ children }: { children: (bank: Bank) => ReactElement }): ReactElement {
-  const { data, isError, refetch } = useBank();
+  const { data } = useBank();
   if (data) return children(data);
   return (
     <Screen header={<TopBar />}>
-      {isError ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="The questions didn't load"
-          message="Check your connection, then try again."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
-      ) : (
-        <Spinner aria-label="Loading" size="large" color={color.purple} />
-      )}
+      <BankPending />
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import { Column, Line } from '@/components/Stack';
 import { CATEGORY_LABELS, packIcon } from '@/constants/labels';
 import { catalog, findPack } from '@/queries/bank';
 import { useIsPro } from '@/queries/entitlement';
-import { openPaywall } from '../common/navigation';
 import type { Filters } from './filter';
 
 export function FilterBar({
@@ -26,8 +25,7 @@ export function FilterBar({
 
   function choose(changes: Partial<Filters>): void {
     close();
-    if (changes.packId && !isPro) openPaywall();
-    else onChange(changes);
+    onChange(changes);
   }
 
   return (

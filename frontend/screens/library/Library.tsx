@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { bestScores } from '@nursing/shared/attempts';
 import { CATEGORIES, type Category, type QuestionSummary } from '@nursing/shared/bank';
 import { inOrderFor } from '@nursing/shared/path';
+import { questionFields } from '@nursing/shared/question-search';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen, TabTitle } from '@/components/Screen';
@@ -11,15 +12,19 @@ import { Heading } from '@/components/Text';
 import { CATEGORY_LABELS, plural } from '@/constants/labels';
 import { space } from '@/constants/theme';
 import { useAttempts } from '@/queries/attempts';
-import { catalog } from '@/queries/bank';
-import { useDaily } from '@/queries/daily';
+import { catalog, useBank } from '@/queries/bank';
+import { useUnlocks } from '@/queries/daily';
 import { useIsPro } from '@/queries/entitlement';
 import { useProfile } from '@/queries/profile';
 import { savedQuestions } from '@/queries/saved';
-import { openPaywall } from '../common/navigation';
-import { type Access, QuestionCard } from '../common/QuestionCard';
+import { useSearch } from '@/queries/search';
+import { QuestionCard } from '../common/QuestionCard';
+import { BankPending } from '../common/WithBank';
 import { filterQuestions, NO_FILTERS } from './filter';
 import { FilterBar } from './FilterBar';
+import { useFilters } from './useFilters';
+
+const FIELDS = questionFields(catalog.packs);
 
 type Item = Category | QuestionSummary;
 
@@ -29,40 +34,21 @@ const underHeadings = (questions: QuestionSummary[]): Item[] =>
     return own.length > 0 ? [category, ...own] : [];
   });
 
-function accessTo(
-  { id, isSample, packId }: QuestionSummary,
-  dailyId: string | undefined,
-  isPro: boolean,
-): Access | undefined {
-  if (id === dailyId) return 'daily';
-  if (isPro) return undefined;
-  if (isSample) return 'sample';
-  return packId ? 'locked' : undefined;
-}
-
 function Packs({ onChoose }: { onChoose: (packId: string) => void }): ReactElement {
   const isPro = useIsPro();
   return (
     <Line wrap gap="xs">
       {catalog.packs.map(({ id, title }) => (
-        <Chip
-          key={id}
-          role="button"
-          label={title}
-          on={false}
-          locked={!isPro}
-          onPress={() => (isPro ? onChoose(id) : openPaywall())}
-        />
+        <Chip key={id} role="button" label={title} on={false} locked={!isPro} onPress={() => onChoose(id)} />
       ))}
     </Line>
   );
 }
 
 export function Library(): ReactElement {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, changeFilters] = useFilters();
   const profile = useProfile();
-  const isPro = useIsPro();
-  const dailyId = useDaily()?.questionId;
+  const unlockOf = useUnlocks();
   const attempts = useAttempts();
   const saved = savedQuestions.useAll();
 
@@ -75,16 +61,18 @@ export function Library(): ReactElement {
     [saved, attempts],
   );
   const ordered = useMemo(() => inOrderFor(catalog, profile), [profile]);
-  const questions = filterQuestions(ordered, filters, marks);
-  const isBrowsing =
-    filters.search.trim() === '' && !filters.saved && !filters.flagged && filters.packId === null;
+  const found = useSearch(useBank().data?.questions, FIELDS, filters.search);
+  const isSearching = filters.search.trim() !== '';
+  const listed = isSearching ? found : ordered;
+  const questions = filterQuestions(listed ?? [], filters, marks);
+  const isBrowsing = !filters.saved && !filters.flagged && filters.packId === null;
 
   const renderItem = ({ item }: { item: Item }): ReactElement =>
     typeof item === 'string' ? (
       <Column style={styles.heading}>
         <Heading>{CATEGORY_LABELS[item].full}</Heading>
         {item === 'specialty' && isBrowsing && (
-          <Packs onChoose={(packId) => setFilters({ ...NO_FILTERS, packId })} />
+          <Packs onChoose={(packId) => changeFilters({ ...NO_FILTERS, packId })} />
         )}
       </Column>
     ) : (
@@ -92,29 +80,33 @@ export function Library(): ReactElement {
         question={item}
         best={best.get(item.id)}
         saved={marks.saved.has(item.id)}
-        access={accessTo(item, dailyId, isPro)}
+        unlock={unlockOf(item.id)}
       />
     );
 
   return (
     <ListScreen
       inTab
-      data={underHeadings(questions)}
+      data={isSearching ? questions : underHeadings(questions)}
       keyExtractor={(item) => (typeof item === 'string' ? `#${item}` : item.id)}
       renderItem={renderItem}
       ListHeaderComponent={
         <Column>
-          <TabTitle title="Library" subtitle={plural(questions.length, 'question')} />
-          <FilterBar filters={filters} onChange={(changes) => setFilters({ ...filters, ...changes })} />
+          <TabTitle title="Library" subtitle={listed ? plural(questions.length, 'question') : 'Searching'} />
+          <FilterBar filters={filters} onChange={changeFilters} />
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title="No questions match"
-          message="Try fewer words or another filter."
-          action={{ label: 'Show all questions', onPress: () => setFilters(NO_FILTERS) }}
-        />
+        listed ? (
+          <EmptyState
+            icon="search"
+            title="No questions match"
+            message="Try fewer words or another filter."
+            action={{ label: 'Show all questions', onPress: () => changeFilters(NO_FILTERS) }}
+          />
+        ) : (
+          <BankPending />
+        )
       }
     />
   );
