@@ -5,6 +5,7 @@ import { color, radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column, Line } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const WASH = { lilac: color.purpleWash, gold: color.goldWash, red: color.redWash };
 
@@ -18,13 +19,11 @@ interface Props {
 }
 
 export function Banner({ icon, title, message, tone = 'lilac', children }: Props): ReactElement {
+  const announced = useAnnouncement(
+    tone === 'lilac' ? undefined : [title, message].filter(Boolean).join('. '),
+  );
   return (
-    <Line
-      top
-      role={tone === 'lilac' ? undefined : 'alert'}
-      aria-live={tone === 'lilac' ? undefined : 'polite'}
-      style={[styles.banner, { backgroundColor: WASH[tone] }]}
-    >
+    <Line top {...announced} style={[styles.banner, { backgroundColor: WASH[tone] }]}>
       <Icon name={icon} tone={tone} />
       <Column gap="xs" fill>
         {title && (

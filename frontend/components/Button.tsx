@@ -38,7 +38,7 @@ export function Button({
   return (
     <GluestackButton
       isDisabled={disabled}
-      onPress={usePress(onPress, main ? 'medium' : 'light')}
+      {...usePress(onPress, main ? 'medium' : 'light')}
       style={StyleSheet.flatten([main && styles.tall, main && !dimmed && styles.main, grow && styles.grow])}
     >
       {icon && !main && <Icon name={icon} tone={tone} size={18} />}
@@ -69,9 +69,15 @@ export function TextButton({
   );
 }
 
-export function IconButton({ label, onPress, icon, tone = 'ink' }: Props & { icon: IconName }): ReactElement {
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  tone = 'ink',
+  repeats,
+}: Props & { icon: IconName; repeats?: boolean }): ReactElement {
   return (
-    <Tap aria-label={label} onPress={onPress} haptic="light" style={styles.icon}>
+    <Tap aria-label={label} onPress={onPress} haptic="light" repeats={repeats} style={styles.icon}>
       <Icon name={icon} tone={tone} size={24} />
     </Tap>
   );

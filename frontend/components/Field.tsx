@@ -4,6 +4,7 @@ import { StyleSheet, type TextInputProps, type ViewStyle } from 'react-native';
 import { color, size, space, typeface } from '@/constants/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface InputProps extends Pick<
   TextInputProps,
@@ -53,12 +54,13 @@ export function Input({
 }
 
 export function Field({ error, ...input }: Omit<InputProps, 'invalid'> & { error?: string }): ReactElement {
+  const announced = useAnnouncement(error);
   return (
     <Column gap="sm">
       <Text face="label">{input.label}</Text>
       <Input {...input} invalid={Boolean(error)} />
       {error && (
-        <Text face="small" tone="red" role="alert">
+        <Text face="small" tone="red" {...announced}>
           {error}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -16,6 +16,7 @@ import { IconButton } from './Button';
 import { Column, Line } from './Stack';
 import { Heading, Text } from './Text';
 import { Toast } from './Toast';
+import { useFieldInView } from './useFieldInView';
 
 /** A screen that was opened by a link has nothing behind it. */
 export function goBack(): void {
@@ -117,11 +118,17 @@ export function Screen({
   ...frame
 }: ScreenProps): ReactElement {
   const content = useContentStyle(gap, frame.inTab);
+  const ownRef = useRef<ScrollView>(null);
+  const fieldInView = useFieldInView(scrollRef ?? ownRef);
   return (
     <Frame {...frame}>
       <ScrollView
-        ref={scrollRef}
-        onScroll={onScroll}
+        ref={scrollRef ?? ownRef}
+        {...fieldInView}
+        onScroll={(event) => {
+          fieldInView.onScroll(event);
+          onScroll?.(event);
+        }}
         scrollEventThrottle={100}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -1,20 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, size, space } from '@/constants/theme';
 import { Button, IconButton } from './Button';
 import { Line } from './Stack';
 import { Heading, Text } from './Text';
+import { usePress } from './usePress';
 
 interface Props {
   title: string;
   onClose: () => void;
+  /** Pinned under what scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const pressOutside = usePress(onClose, 'light');
+  const foot = { paddingBottom: bottom + space.gutter };
   return (
     <Modal
       transparent
@@ -24,22 +29,21 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <View style={styles.scrim}>
-        <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <Pressable accessible={false} aria-hidden tabIndex={-1} style={styles.outside} {...pressOutside} />
         <View style={styles.sheet}>
           <Line spread style={styles.head}>
             <Heading>{title}</Heading>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Line>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}>
-            {children}
-          </ScrollView>
+          <ScrollView contentContainerStyle={[styles.content, !footer && foot]}>{children}</ScrollView>
+          {footer && <View style={[styles.content, styles.footer, foot]}>{footer}</View>}
         </View>
       </View>
     </Modal>
   );
 }
 
-interface ConfirmProps extends Omit<Props, 'children'> {
+interface ConfirmProps extends Omit<Props, 'children' | 'footer'> {
   message: string;
   confirm: string;
   cancel?: string;
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.raised,
   },
   head: { paddingVertical: space.row, paddingLeft: space.gutter, paddingRight: space.sm },
+  footer: { paddingTop: space.row },
   content: { gap: space.row, paddingHorizontal: space.gutter },
 });

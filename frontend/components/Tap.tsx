@@ -4,9 +4,11 @@ import { size } from '@/constants/theme';
 import type { Haptic } from '@/device/haptics';
 import { usePress } from './usePress';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   onPress: () => void;
   haptic?: Haptic;
+  /** Each tap of a quick series counts, as on a stepper. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -14,6 +16,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Tap({
   onPress,
   haptic = 'selection',
+  repeats,
   style,
   role = 'button',
   ...props
@@ -21,7 +24,7 @@ export function Tap({
   return (
     <Pressable
       role={role}
-      onPress={usePress(onPress, haptic)}
+      {...usePress(onPress, haptic, repeats)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

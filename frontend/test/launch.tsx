@@ -4,7 +4,7 @@ import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createSearch } from '@nursing/shared/search';
 import { client } from '@/api/client';
 import bank from '@/assets/question-bank.json';
@@ -14,13 +14,27 @@ import { dismissToast } from '@/queries/toast';
 export const ANSWER =
   'I stayed with the patient, took a set of vital signs and called the charge nurse. She came at once, we turned the oxygen up together, and I charted what I had seen.';
 export const post = jest.spyOn(client(), 'post');
+export const get = jest.spyOn(client(), 'get');
+export const refusal = (status, error) => ({
+  isAxiosError: true,
+  response: { status, data: { error: { message: 'Refused.', ...error } } },
+});
+
+export const secret = (key) => JSON.parse(SecureStore.items.get(key)).data;
+export async function stored(kind) {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${kind}/`));
+  return (await AsyncStorage.multiGet(keys)).map(([, record]) => JSON.parse(record).data);
+}
 
 export const inZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
-export const allowNotifications = (status) => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status });
-  Notifications.requestPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+export const allowNotifications = (answer, canAskAgain = answer !== 'denied') => {
+  // Android 13 reports a permission that was never asked for as denied.
+  const status = answer === 'undetermined' && Platform.OS === 'android' ? 'denied' : answer;
+  const permission = { status, granted: answer === 'granted', canAskAgain };
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+  Notifications.requestPermissionsAsync.mockResolvedValue(permission);
 };
-export const replyWith = (score) =>
+export const replyWith = (score, changes = {}) =>
   post.mockImplementation(async (_, { rubric, answer }) => ({
     data: {
       score: 0,
@@ -30,6 +44,7 @@ export const replyWith = (score) =>
       rewrite: answer,
       remaining: 2,
       month: null,
+      ...changes,
     },
   }));
 
@@ -41,6 +56,7 @@ beforeEach(async () => {
   inZone('America/New_York');
   allowNotifications('undetermined');
   replyWith(7);
+  get.mockResolvedValue({ data: { ready: true } });
   Network.useNetworkState.mockReturnValue({ isConnected: true });
   Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
 });
