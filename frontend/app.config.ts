@@ -92,6 +92,7 @@ const config: ExpoConfig = {
     // Native changes run in reverse order, so ours come first and have the last word.
     './plugins/private-data.ts',
     './plugins/local-notifications.ts',
+    './plugins/purchase-safe-launch.ts',
     ['./plugins/home-screen-label.ts', 'Nurse Prep'],
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: `${IMAGES}/splash.png`, imageWidth: 180, backgroundColor: BLACK }],
@@ -103,6 +104,7 @@ const config: ExpoConfig = {
     // Only development is ever told of a plain http address.
     apiUrl: isHttps || isDevelopment ? apiUrl : undefined,
     reportEmail,
+    modelProvider: setting('MODEL_PROVIDER'),
     preview: setting('APP_PREVIEW') === '1',
     productId: setting('PRO_PRODUCT_ID') ?? 'pro_lifetime',
   },

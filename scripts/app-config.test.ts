@@ -45,6 +45,7 @@ describe('a release', () => {
       GOOGLE_PACKAGE_NAME: 'org.example.google',
       PRO_PRODUCT_ID: 'lifetime',
       APP_BUILD_NUMBER: '7',
+      MODEL_PROVIDER: 'Example AI',
     });
   }, 60_000);
 
@@ -56,6 +57,7 @@ describe('a release', () => {
       extra: {
         apiUrl: RELEASE.EXPO_PUBLIC_API_URL,
         reportEmail: RELEASE.REPORT_EMAIL,
+        modelProvider: 'Example AI',
         productId: 'lifetime',
         preview: false,
       },
@@ -71,6 +73,10 @@ describe('a release', () => {
       'android:screenOrientation': 'portrait',
       'android:label': 'Nurse Prep',
     });
+  });
+
+  test('keeps Google Play’s purchase sheet open while she visits her bank’s app', () => {
+    expect(application().activity[0].$['android:launchMode']).toBe('singleTop');
   });
 
   test('has every image that it names', () => {

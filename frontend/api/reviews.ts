@@ -2,9 +2,10 @@ import { isAxiosError } from 'axios';
 import type { Failure } from '@nursing/shared/records';
 import { ERROR_STATUS, type ErrorCode, REVIEW_TIMEOUT_MS, type ReviewRequest } from '@nursing/shared/review';
 import { type ParsedReply, parseReviewReply } from '@nursing/shared/review-reply';
-import { client } from './client';
+import { client, refusalIn } from './client';
 
-export type ReviewResult = { reply: ParsedReply } | { failure: Failure | 'quota' };
+/** The server counts nothing that it refuses. Any other failure `mayBeCounted`. */
+export type ReviewResult = { reply: ParsedReply } | { failure: Failure | 'quota'; mayBeCounted: boolean };
 
 const FAILURE_BY_CODE = new Map<unknown, Failure>([
   ['receipt_invalid', 'receipt'],
@@ -17,10 +18,11 @@ const FAILURE_BY_CODE = new Map<unknown, Failure>([
 
 function failureOf(error: unknown, timedOut: boolean): Failure | 'quota' {
   if (timedOut) return 'timeout';
-  if (!isAxiosError<{ error?: { code?: string } } | null>(error)) return 'server';
+  if (!isAxiosError(error)) return 'server';
   if (!error.response) return error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable';
   if (error.response.status === ERROR_STATUS.quota_spent) return 'quota';
-  return FAILURE_BY_CODE.get(error.response.data?.error?.code) ?? 'server';
+  const refusal = refusalIn(error);
+  return refusal?.reason ?? FAILURE_BY_CODE.get(refusal?.code) ?? 'server';
 }
 
 /** Asks for one review. It never rejects, and returns a reply only if that scores the rubric that was sent. */
@@ -34,9 +36,9 @@ export async function requestReview(request: ReviewRequest, attemptId: string): 
       signal: deadline.signal,
     });
     const reply = parseReviewReply(data, request.rubric);
-    return reply ? { reply } : { failure: 'unusable' };
+    return reply ? { reply } : { failure: 'unusable', mayBeCounted: true };
   } catch (error) {
-    return { failure: failureOf(error, deadline.signal.aborted) };
+    return { failure: failureOf(error, deadline.signal.aborted), mayBeCounted: refusalIn(error) === null };
   } finally {
     clearTimeout(timer);
   }

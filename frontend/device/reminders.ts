@@ -6,7 +6,9 @@ export type ReminderAccess = 'granted' | 'denied' | 'undetermined' | 'unsupporte
 const ID = 'daily-question';
 
 export async function reminderAccess(): Promise<ReminderAccess> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From Android 13, the status is `denied` before she has ever been asked.
+  return !granted && canAskAgain ? 'undetermined' : status;
 }
 
 /** Asks for permission if need be, and schedules only when it is granted. `time` is "HH:mm". */

@@ -26,8 +26,9 @@ const bankQuery = queryOptions({
   queryFn: async () => (await import('@/assets/question-bank.json')).default as Bank,
 });
 
-export function preloadBank(): void {
-  void queryClient.prefetchQuery(bankQuery);
+/** Resolves to nothing if a browser cannot fetch it. */
+export function loadBank(): Promise<Bank | undefined> {
+  return queryClient.fetchQuery(bankQuery).catch(() => undefined);
 }
 
 export function useBank(): UseQueryResult<Bank> {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { monthOf } from '@nursing/shared/calendar';
-import { FREE_REVIEWS, newEntitlement, PRO_REVIEWS_PER_MONTH, reviewsLeft } from '@nursing/shared/quota';
+import {
+  FREE_REVIEWS,
+  isCountKnown,
+  newEntitlement,
+  PRO_REVIEWS_PER_MONTH,
+  reviewsLeft,
+} from '@nursing/shared/quota';
 import type { Entitlement } from '@nursing/shared/records';
 import { today } from '@/device/clock';
 import { ONLY } from '@/storage/collection';
@@ -11,6 +17,14 @@ import { useToday } from './today';
 export const entitlements = recordQueries(KINDS.entitlement);
 export const receipts = recordQueries(KINDS.receipt);
 export const installIds = recordQueries(KINDS.installId);
+
+/**
+ * Reads whatever the secure store has not given yet. The app goes on if it fails, since the store knows of Pro
+ * and the server keeps the count.
+ */
+export async function loadSecureRecords(): Promise<void> {
+  await Promise.allSettled([entitlements.load(), installIds.load()]);
+}
 
 export const currentEntitlement = (): Entitlement =>
   entitlements.all()[ONLY] ?? newEntitlement(monthOf(today()));
@@ -36,6 +50,8 @@ export function useIsPro(): boolean {
 
 export interface Allowance {
   isPro: boolean;
+  /** False after a Restore, until the server has given a count. `left` must not be shown meanwhile. */
+  isKnown: boolean;
   left: number;
   limit: number;
 }
@@ -46,6 +62,7 @@ export function useAllowance(): Allowance {
   const { isPro } = entitlement;
   return {
     isPro,
+    isKnown: isCountKnown(entitlement, month),
     left: reviewsLeft(entitlement, month),
     limit: isPro ? PRO_REVIEWS_PER_MONTH : FREE_REVIEWS,
   };

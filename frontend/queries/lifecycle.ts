@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { runWhenIdle } from '@/device/idle';
-import { preloadBank } from './bank';
+import { loadBank } from './bank';
 import { catchUpWithClock } from './device-data';
 import { syncPurchase, watchPurchases } from './purchases';
 
@@ -21,7 +21,7 @@ export function useLifecycle(): void {
     tickEachMinute();
 
     let watching: ReturnType<typeof watchPurchases> | undefined;
-    const background = setTimeout(preloadBank, AFTER_FIRST_SCREEN_MS);
+    const background = setTimeout(loadBank, AFTER_FIRST_SCREEN_MS);
     const stopOpening = runWhenIdle([() => (watching = watchPurchases()), syncPurchase]);
 
     const appState = AppState.addEventListener('change', (state) => {

@@ -1,14 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { cancelReminder, type ReminderAccess, reminderAccess, scheduleReminder } from '@/device/reminders';
 import { queryClient } from './client';
 import { updateProfile } from './profile';
 import { showToast } from './toast';
 
-const KEY = ['reminder-access'];
-
 /** Asked again on each return to the app, which may be from the system's settings. */
+const accessQuery = queryOptions({
+  queryKey: ['reminder-access'],
+  async queryFn({ queryKey }): Promise<ReminderAccess> {
+    const access = await reminderAccess();
+    // Android lets the app ask once more after a refusal, which is still a refusal.
+    return access === 'undetermined' && queryClient.getQueryData(queryKey) === 'denied' ? 'denied' : access;
+  },
+  staleTime: 0,
+});
+
 export function useReminderAccess(): ReminderAccess | undefined {
-  return useQuery({ queryKey: KEY, queryFn: reminderAccess, staleTime: 0 }).data;
+  return useQuery(accessQuery).data;
 }
 
 /** Null turns the reminder off. */
@@ -17,7 +25,7 @@ export async function setReminder(time: string | null): Promise<void> {
     if (time === null) await cancelReminder();
     else {
       const access = await scheduleReminder(time);
-      queryClient.setQueryData(KEY, access);
+      queryClient.setQueryData(accessQuery.queryKey, access);
       if (access !== 'granted') return;
     }
     await updateProfile({ reminderTime: time });

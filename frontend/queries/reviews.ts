@@ -1,15 +1,21 @@
 import { isSent } from '@nursing/shared/attempts';
+import type { Bank } from '@nursing/shared/bank';
 import { monthOf } from '@nursing/shared/calendar';
-import { countReview, markSpent, reviewsLeft } from '@nursing/shared/quota';
+import { reviewsLeft } from '@nursing/shared/quota';
 import type { Attempt } from '@nursing/shared/records';
 import { type AnswerFault, checkAnswer } from '@nursing/shared/review';
+import { rubricFor } from '@nursing/shared/rubric';
 import { countWords, findBlanks } from '@nursing/shared/text';
-import { requestReview, type ReviewResult } from '@/api/reviews';
+import type { ReviewResult } from '@/api/reviews';
 import { today } from '@/device/clock';
 import { isOnline } from '@/device/network';
 import { attempts, updateAttempt } from './attempts';
+import { loadBank } from './bank';
+import { noteCoachPreparing } from './coach';
 import { creditDaily, holdDailyOpen } from './daily';
-import { currentEntitlement, currentReceipt, installId, updateEntitlement } from './entitlement';
+import { deliver } from './delivery';
+import { currentEntitlement, currentReceipt, loadSecureRecords } from './entitlement';
+import { storedProfile } from './profile';
 
 /** She is asked before a review is spent on fewer words than this. */
 export const BRIEF_WORDS = 30;
@@ -40,48 +46,57 @@ function doubtAbout({ status, text }: Attempt): Hold | null {
   return countWords(text) < BRIEF_WORDS ? 'brief' : null;
 }
 
-async function settle(attempt: Attempt, result: ReviewResult, asPro: boolean): Promise<Outcome> {
+async function settle({ id, questionId }: Attempt, result: ReviewResult): Promise<Outcome> {
+  // She may have deleted her data while she waited.
+  if (!attempts.all()[id]) return 'failed';
   if ('reply' in result) {
-    const { remaining, month, ...feedback } = result.reply;
+    const { score, criterionScores, worked, improve, rewrite, safetyConcern } = result.reply;
     await Promise.all([
-      updateAttempt(attempt.id, { ...feedback, status: 'graded' }),
-      updateEntitlement((entitlement, deviceMonth) =>
-        countReview(entitlement, deviceMonth, { asPro, remaining, month }),
-      ),
-      creditDaily(attempt.questionId),
+      updateAttempt(id, {
+        status: 'graded',
+        score,
+        criterionScores,
+        worked,
+        improve,
+        rewrite,
+        safetyConcern,
+      }),
+      creditDaily(questionId),
     ]);
     return 'graded';
   }
-  if (result.failure === 'quota') {
-    await Promise.all([
-      updateAttempt(attempt.id, { status: 'draft' }),
-      updateEntitlement((entitlement, deviceMonth) => markSpent(entitlement, deviceMonth, asPro)),
-    ]);
+  const { failure } = result;
+  if (failure === 'quota') {
+    await updateAttempt(id, { status: 'draft' });
     return 'quota';
   }
-  await updateAttempt(attempt.id, { status: 'failed', failure: result.failure });
+  if (failure === 'preparing') noteCoachPreparing();
+  await updateAttempt(id, { status: 'failed', failure });
   return 'failed';
 }
 
 async function review(attempt: Attempt): Promise<Outcome> {
-  const { id, prompt, rubric, text: answer } = attempt;
   void holdDailyOpen(attempt.questionId);
-  const asPro = currentEntitlement().isPro;
-  await updateAttempt(id, { status: 'submitted', failure: null, updatedAt: new Date().toISOString() });
-  const result = await requestReview(
-    { installId: installId(), receipt: asPro ? currentReceipt() : null, prompt, rubric, answer },
-    id,
-  );
-  return settle(attempt, result, asPro);
+  const updatedAt = new Date().toISOString();
+  await attempts.keep(attempt.id, { ...attempt, status: 'submitted', failure: null, updatedAt });
+  return settle(attempt, await deliver(attempt, (id) => attempts.all()[id]?.status === 'submitted'));
+}
+
+/** A draft is graded for the track that she is on now. Retry repeats the request that the server may have counted. */
+function asSent(attempt: Attempt, bank: Bank | undefined): Attempt {
+  const question = bank?.questions.find(({ id }) => id === attempt.questionId);
+  const track = storedProfile()?.track;
+  if (attempt.status === 'failed' || !question || !track) return attempt;
+  return { ...attempt, prompt: question.prompt, rubric: rubricFor(question, track) };
 }
 
 /** The one way to a review: privacy, length, quota and connection are checked in that order, then it is sent. */
 export async function submitAttempt(id: string, { confirmed }: { confirmed: boolean }): Promise<Submission> {
-  const online = await isOnline();
+  const [online, bank] = await Promise.all([isOnline(), loadBank(), loadSecureRecords()]);
   // Nothing is awaited from here until the attempt is marked, so a double tap sends once.
   const attempt = attempts.all()[id];
   if (!attempt) return { hold: 'too_short' };
   if (isSent(attempt)) return { hold: 'duplicate' };
   const hold = holdFor(attempt) ?? (online ? null : 'offline') ?? (confirmed ? null : doubtAbout(attempt));
-  return hold ? { hold } : { outcome: review(attempt) };
+  return hold ? { hold } : { outcome: review(asSent(attempt, bank)) };
 }

@@ -8,7 +8,7 @@ import {
   isSavedQuestion,
   isStarStory,
 } from '@nursing/shared/records';
-import { text } from '@nursing/shared/shape';
+import { text, time } from '@nursing/shared/shape';
 import { deviceCollection, secureCollection } from './collection';
 
 /** Every kind of record on the device. */
@@ -22,6 +22,7 @@ export const KINDS = {
   saved: deviceCollection('saved', isSavedQuestion),
   day: deviceCollection('day', isDailyState),
   mock: deviceCollection('mock', isMockSession),
+  undelivered: deviceCollection('undelivered', time),
   /** A receipt is about 5 KB, more than the secure store may take. */
   receipt: deviceCollection('receipt', text),
   installId: secureCollection('install-id', text),

@@ -15,6 +15,7 @@ import {
   press,
   replyWith,
   returnToApp,
+  secret,
   settle,
   submitAnswer,
 } from './launch';
@@ -22,8 +23,6 @@ import {
 jest.mock('expo-constants', () => ({
   expoConfig: { scheme: 'app', version: '1.0.0', extra: { reportEmail: 'reports@example.com' } },
 }));
-
-const secret = (key) => JSON.parse(SecureStore.items.get(key)).data;
 
 test('a newcomer reaches feedback, with the install id and the count in the secure store', async () => {
   await launch('/library');
@@ -116,11 +115,19 @@ test.each([
   expect(StoreReview.requestReview).toHaveBeenCalledTimes(times);
 });
 
-test('a report is shown before its mail draft opens', async () => {
+test('a report is sent from inside the app with none of her words, and a mail draft is shown before it opens', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await launchOnboarded('/question/teamwork');
   await submitAnswer();
   await press('Report this feedback');
+  await press('The score is unfair', 'radio');
+  post.mockRejectedValueOnce(new Error('Network Error')).mockResolvedValueOnce({ status: 204 });
+  await press('Send report');
+  expect(screen.getByText(/wasn't sent/)).toBeOnTheScreen();
+  await press('Send report');
+  expect(screen.getByText('Report sent')).toBeOnTheScreen();
+  expect(post).toHaveBeenLastCalledWith('/v1/reports', { questionId: 'teamwork', reason: 'unfair' });
+
   const shown = screen.getByText(/^What was wrong/).props.children;
   expect(openURL).not.toHaveBeenCalled();
   await press('Open mail draft');
@@ -161,8 +168,10 @@ describe('the daily reminder', () => {
 
   test('says "Enable in system settings" until permission is given there', async () => {
     await launchOnboarded('/settings');
-    allowNotifications('denied');
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+    allowNotifications('denied', Platform.OS === 'android');
     await press(/Daily reminder/, 'switch');
+    await returnToApp();
     expect(screen.getByText('Enable in system settings')).toBeOnTheScreen();
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
     allowNotifications('granted');

@@ -6,6 +6,8 @@ import { KINDS } from '@/storage/kinds';
 import fixture from './device-format-1.json';
 import { launch, press } from './launch';
 
+const LATER_KINDS = ['kept', 'undelivered'];
+
 describe('the records of format 1', () => {
   beforeEach(async () => {
     await AsyncStorage.multiSet(
@@ -15,7 +17,7 @@ describe('the records of format 1', () => {
       SecureStore.items.set(key, JSON.stringify(record));
   });
 
-  test.each(Object.values(KINDS).filter(({ kind }) => kind !== 'kept'))(
+  test.each(Object.values(KINDS).filter(({ kind }) => !LATER_KINDS.includes(kind)))(
     'open whole: $kind',
     async (store) => {
       const expected = Object.entries({ ...fixture.storage, ...fixture.secure }).filter(

@@ -140,7 +140,7 @@ describe.each(['getEntitlement', 'restore'] as const)('%s', (method) => {
     ['nothing', [], { status: 'notOwned' }],
     ['a purchase', [transaction()], { status: 'owned', ...PURCHASE }],
     ['a pending purchase', [transaction({ state: 'pending' })], { status: 'pending' }],
-    ['a refund', [transaction({ state: 'revoked' })], { status: 'notOwned' }],
+    ['a refund', [transaction({ state: 'revoked' })], { status: 'refunded' }],
     [
       'a refund, then a purchase',
       [transaction({ state: 'revoked' }), transaction()],
@@ -179,22 +179,23 @@ describe('updates', () => {
   test('an approved purchase is reported and finished, until the listener stops', () => {
     const { native, emit, billing } = open();
     const listener = jest.fn();
-    const stop = billing.onPurchase(listener);
+    const stop = billing.onChange(listener);
     emit(transaction());
     stop();
     emit(transaction({ id: 'second' }));
-    expect(listener.mock.calls).toEqual([[PURCHASE]]);
+    expect(listener.mock.calls).toEqual([[{ status: 'owned', ...PURCHASE }]]);
     expect(native.finish.mock.calls).toEqual([['first']]);
   });
 
-  test('nothing else is reported, and of the rest only a refund is finished', () => {
+  test('of the rest, only a refund is reported and finished', async () => {
     const { native, emit, billing } = open();
     const listener = jest.fn();
-    billing.onPurchase(listener);
+    billing.onChange(listener);
     for (const state of ['pending', 'unverified', 'revoked'] as const)
       emit(transaction({ id: state, state }));
     emit(transaction({ productIds: ['x'] }));
-    expect(listener).not.toHaveBeenCalled();
+    await new Promise((resolve) => setTimeout(resolve));
+    expect(listener.mock.calls).toEqual([[{ status: 'refunded' }]]);
     expect(native.finish.mock.calls).toEqual([['revoked']]);
   });
 });

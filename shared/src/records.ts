@@ -25,7 +25,9 @@ const isFailure = oneOf([
   'server',
   'unusable',
   'busy',
+  'daily_cap',
   'unavailable',
+  'preparing',
   'receipt',
   'interrupted',
 ]);
@@ -132,6 +134,8 @@ export const isEntitlement = shape({
   /** "YYYY-MM" in the device's time. */
   monthKey: text,
   monthlyReviewsUsed: number,
+  /** Pro was restored this month, and the server has yet to say how much of it is used. */
+  isMonthUncounted: optional(flag),
 });
 export type Entitlement = Infer<typeof isEntitlement>;
 

@@ -8,7 +8,8 @@ export type PurchaseResult =
   ({ status: 'success' } & Purchase) | { status: 'cancel' | 'failure' | 'pending' };
 
 /** `unknown` means that the store could not be asked. */
-export type Ownership = ({ status: 'owned' } & Purchase) | { status: 'notOwned' | 'pending' | 'unknown' };
+export type Ownership =
+  ({ status: 'owned' } & Purchase) | { status: 'notOwned' | 'refunded' | 'pending' | 'unknown' };
 
 /** The one lifetime purchase. No method rejects. */
 export interface Billing {
@@ -19,6 +20,6 @@ export interface Billing {
   restore(): Promise<Ownership>;
   /** Silent. It runs at launch and on each return to the app. */
   getEntitlement(): Promise<Ownership>;
-  /** Reports a purchase that completes later, such as an approved pending one. Returns the way to stop. */
-  onPurchase(listener: (purchase: Purchase) => void): () => void;
+  /** Reports a refund, or a purchase that completes later. Returns the way to stop. */
+  onChange(listener: (ownership: Ownership) => void): () => void;
 }

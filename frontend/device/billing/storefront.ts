@@ -16,9 +16,12 @@ function toPurchase({ signedData, signature, purchasedAt }: StoreTransaction): P
 function ownershipOf(transactions: StoreTransaction[]): Ownership {
   const bought = transactions.find(({ state }) => state === 'purchased');
   if (bought) return { status: 'owned', ...toPurchase(bought) };
-  if (transactions.some(({ state }) => state === 'pending')) return { status: 'pending' };
+  const holds = (wanted: StoreTransaction['state']): boolean =>
+    transactions.some(({ state }) => state === wanted);
+  if (holds('pending')) return { status: 'pending' };
   // An unverified transaction proves nothing either way, so it must not cost a buyer Pro.
-  return { status: transactions.some(({ state }) => state === 'unverified') ? 'unknown' : 'notOwned' };
+  if (holds('unverified')) return { status: 'unknown' };
+  return { status: holds('revoked') ? 'refunded' : 'notOwned' };
 }
 
 function needsFinishing({ state, isFinished }: StoreTransaction): boolean {
@@ -73,12 +76,13 @@ function createStoreBilling(store: StoreBillingModule, productId: string): Billi
       // Offline or signed out, the phone's own records can show a purchase but cannot rule one out.
       return ownership.status === 'notOwned' && !isSynced ? { status: 'unknown' } : ownership;
     },
-    onPurchase(listener) {
+    onChange(listener) {
       const subscription = store.addListener('onTransactions', ({ transactions }) => {
         const ownership = accept(transactions);
-        if (ownership.status === 'owned') {
-          listener({ receipt: ownership.receipt, purchasedAt: ownership.purchasedAt });
-        }
+        if (ownership.status === 'owned') listener(ownership);
+        // She may have bought again since the purchase that was refunded.
+        if (ownership.status === 'refunded')
+          void getEntitlement().then((now) => listener(now.status === 'owned' ? now : ownership));
       });
       return () => subscription.remove();
     },

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { type Notice, NOTICES } from '@nursing/shared/notices';
+import { type Notice, noticesFor } from '@nursing/shared/notices';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { Column, Line } from '@/components/Stack';
 import { Heading, Text } from '@/components/Text';
 import type { IconName } from '@/constants/labels';
+import { MODEL_PROVIDER } from '@/device/config';
 
 const ICONS: Record<Notice['id'], IconName> = {
   disclaimer: 'school-outline',
@@ -15,7 +16,7 @@ const ICONS: Record<Notice['id'], IconName> = {
 export function Notices(): ReactElement {
   return (
     <Column gap="gutter">
-      {NOTICES.map(({ id, title, body }) => (
+      {noticesFor(MODEL_PROVIDER).map(({ id, title, body }) => (
         <Line key={id} gap="row" top>
           <Icon name={ICONS[id]} tone="lilac" size={24} />
           <Column gap="xs" fill>

@@ -4,10 +4,11 @@ import { plural } from '@/constants/labels';
 import { useAllowance } from '@/queries/entitlement';
 
 export function ReviewsLeft({ centered }: { centered?: boolean }): ReactElement {
-  const { isPro, left } = useAllowance();
+  const { isPro, isKnown, left } = useAllowance();
+  const count = isPro ? `${plural(left, 'review')} left this month` : `${plural(left, 'free review')} left`;
   return (
     <Text face="small" tone={left === 0 ? 'gold' : 'soft'} centered={centered}>
-      {isPro ? `${plural(left, 'review')} left this month` : `${plural(left, 'free review')} left`}
+      {isKnown ? count : 'Pro restored'}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { firstOfNextMonth } from '@nursing/shared/calendar';
@@ -21,6 +21,9 @@ import type { PaywallReason } from '../common/navigation';
 import { openPage } from '../common/pages';
 import { PlanCard, PreviewOutcome, Unlocks } from './Plan';
 
+/** A link can set `next`, so it may name only one of the app's own screens. */
+const IN_APP = /^(\/[\w-]+)+(\?[\w=&%-]*)?$/;
+
 const RESULTS: Record<string, ComponentProps<typeof Banner>> = {
   cancel: { icon: 'close-circle-outline', tone: 'gold', message: 'Purchase canceled. You were not charged.' },
   failure: {
@@ -36,7 +39,7 @@ const RESULTS: Record<string, ComponentProps<typeof Banner>> = {
 };
 
 function pitch(
-  { isPro, left, limit }: Allowance,
+  { isPro, isKnown, left, limit }: Allowance,
   reason: PaywallReason | undefined,
   today: string,
   isAllSaved: boolean,
@@ -45,7 +48,7 @@ function pitch(
     const renewal = `Your ${limit} reviews renew on ${formatDay(firstOfNextMonth(today))}.`;
     return left === 0
       ? ['No reviews left this month', `${renewal} Until then, you can rate any answer yourself.`]
-      : ['You have Pro', `${plural(left, 'review')} left. ${renewal}`];
+      : ['You have Pro', isKnown ? `${plural(left, 'review')} left. ${renewal}` : renewal];
   }
   return [
     'Unlock Pro',
@@ -56,13 +59,18 @@ function pitch(
 }
 
 export function Paywall(): ReactElement {
-  const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();
+  const { reason, next } = useLocalSearchParams<{ reason?: PaywallReason; next?: string }>();
   const navigation = useNavigation();
   const allowance = useAllowance();
   const isAllSaved = attempts.useUnstored().length === 0;
   const [title, line] = pitch(allowance, reason, useToday(), isAllSaved);
   const { data: billing } = useBilling();
-  const leave = (): void => (navigation.isFocused() ? goBack() : undefined);
+
+  function leave(): void {
+    if (!navigation.isFocused()) return;
+    if (typeof next === 'string' && IN_APP.test(next)) router.replace(next);
+    else goBack();
+  }
 
   const purchase = useMutation({
     mutationFn: buyPro,

@@ -21,7 +21,7 @@ export function Reminder(): ReactElement {
   if (access === 'unsupported')
     return <Text tone="soft">The daily reminder works in the phone app. A browser can&apos;t send it.</Text>;
 
-  const time = access === 'denied' ? null : reminderTime;
+  const time = access === 'denied' || access === 'undetermined' ? null : reminderTime;
   const detail =
     access === 'denied' ? 'Enable in system settings' : time ? `Every day at ${formatTime(time)}` : 'Off';
   return (
@@ -44,11 +44,13 @@ export function Reminder(): ReactElement {
               <Text tone="soft">{name}</Text>
             </Column>
             <IconButton
+              repeats
               icon="remove-circle-outline"
               label={`${spoken} earlier`}
               onPress={() => void setReminder(shiftTime(time, -minutes))}
             />
             <IconButton
+              repeats
               icon="add-circle-outline"
               label={`${spoken} later`}
               onPress={() => void setReminder(shiftTime(time, minutes))}
