@@ -42,7 +42,8 @@ const brokenWords = (page) =>
           const range = new Range();
           range.setStart(node, index);
           range.setEnd(node, index + word.length);
-          return range.getClientRects().length > 1 ? [`broken word: ${word}`] : [];
+          const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+          return lines.size > 1 ? [`broken word: ${word}`] : [];
         }),
       ),
   );

@@ -1,4 +1,5 @@
 import { ANSWER, type App, expect } from './app';
+import { LONG_FEEDBACK, replyWith } from './long-feedback';
 
 const LONG_TITLE = 'The night I noticed a wrong order and had to call the covering provider twice';
 
@@ -45,6 +46,9 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await app.role('textbox', 'Search questions').fill('zzz');
   await at('library-empty', app.heading('No questions match'));
   await app.tab('Home');
+  await app.tap(/^My answers/);
+  await at('my-answers-empty', app.heading('Still to answer'));
+  await app.tap('Back');
   await app.tap('Saved');
   await at('saved-empty', app.heading('Nothing saved'));
 
@@ -58,6 +62,15 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await app.tap('Insert story');
   await at('story-picker', dialog);
   await closeSheet();
+  await app.tap('Help me start');
+  await at('guide', app.heading(/^Step 1 of/));
+  while (await app.button('Next').isVisible()) await app.tap('Skip');
+  await app.role('textbox', 'Your words').fill('He walked to the door and back.');
+  await at('guide-last', app.button('Put it together'));
+  await app.tap('Put it together');
+  await app.tap('Submit');
+  await at('brief', dialog);
+  await app.tap('Keep writing');
   await app.field().fill(`${ANSWER} He was Mr. Okafor in room 12.`);
   await app.tap('Submit');
   await at('editor-privacy', app.text('Remove identifying details'));
@@ -71,9 +84,17 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await at('waiting', app.heading('Reading your answer'));
   await page.reload();
   await at('interrupted', app.heading('The app closed during the review'));
-  app.script = 'unsafe';
+  await replyWith(page, LONG_FEEDBACK);
   await app.tap('Retry');
   await at('feedback', app.score());
+  await app
+    .button(/^Partly/)
+    .first()
+    .click();
+  await app.heading('How it scored').evaluate((heading) => heading.scrollIntoView());
+  await at('feedback-points', app.text('You said'));
+  await app.tap('See stronger version');
+  await at('feedback-rewrite', app.id('rewrite'));
   await app.role('tab', 'Changes').click();
   await at('feedback-changes', app.id('changes'));
   await app.tap('Report this feedback');
@@ -81,14 +102,44 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await closeSheet();
   await app.tap('Flag as needs work');
   await app.tap('Save rewrite as new attempt');
-  await app.tap('Submit');
-  await at('blanks', dialog);
+  await at('blank', app.heading('Blank 1 of 3'));
+  await app.tap('Whole text');
+  await app.tap('Review again (uses 1)');
+  await at('blanks-left', dialog);
   await app.tap('Fill them in first');
+  await app.tap('Fill blanks');
+  await app.tap('Leave this out');
+  await app.role('textbox', /^What happened/).fill('he walked to the door and back');
+  await app.tap('Next');
+  await app.role('textbox', /^What you do differently/).fill('ask what is behind it first');
+  await at('blank-filled', app.heading('Blank 3 of 3'));
+  await app.tap('Next');
+  await at('whole-text', app.button('Keep as my answer'));
   await app.tap('Rate it myself');
+  await page.getByRole('checkbox').first().click();
   await at('self-check', app.heading('Self-check'));
-  await app.tap('Back');
-  await app.selfRate();
+  await app.tap('Save rating');
   await at('self-rated', app.heading('Your self-check'));
+  await app.tap('Keep as my answer');
+  await app.tap('Kept');
+  await at('my-answers', app.id('kept'));
+  await app.tap('Rehearse all');
+  await app.tap('Time me');
+  await at('rehearse', app.role('timer'));
+  await app.tap('Edit cues');
+  await at('rehearse-cues', app.role('textbox', 'Cue 1'));
+  await app.tap('Done');
+  await app.tap('Show my answer');
+  await at('rehearse-answer', app.button('Got it'));
+  await app.write('difficult-patient', 'Another try at this one');
+  await app.tap('Back');
+  await at('question-kept', app.id('my-answer'));
+  await app.tap('Practice');
+  await at('continue-draft', dialog);
+  await page.goto('/');
+  await at('home-later', app.button(/^My answers 1 kept/));
+  await app.tap(/^See all/);
+  await at('history', app.heading('History'));
 
   await page.goto('/saved');
   await app.role('tab', 'Flagged answers').click();
