@@ -7,6 +7,7 @@ import { ANSWER, expect, test } from './app';
 const PORT = '8392';
 const baseURL = `http://127.0.0.1:${PORT}`;
 const DOWNLOAD_MS = 30 * 60_000;
+const PREPARING = '"reason":"preparing"';
 
 test.use({ baseURL });
 
@@ -15,7 +16,8 @@ let dataDir;
 
 test.beforeAll(() => {
   dataDir = mkdtempSync(path.join(tmpdir(), 'model-test-'));
-  const env = { ...process.env, PORT, HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: '' };
+  const defaults = { DATABASE_URL: '', MODEL: '', MODEL_URL: '', MODEL_PROVIDER: '' };
+  const env = { ...process.env, ...defaults, PORT, HOST: '127.0.0.1', DATA_DIR: dataDir };
   server = spawn(process.execPath, ['dist/server/preview.js'], { env, stdio: 'inherit' });
 });
 
@@ -24,22 +26,15 @@ test.afterAll(() => {
   rmSync(dataDir, { recursive: true, force: true });
 });
 
-test('a newcomer gets a true review from a real model', async ({ app }) => {
+test('a newcomer gets a true review from the default model', async ({ app }) => {
   test.setTimeout(DOWNLOAD_MS + 120_000);
   const health = () =>
     fetch(`${baseURL}/healthz`).then(
       (response) => (response.ok ? 'ready' : response.text()),
-      () => 'Loading',
+      () => ((server.exitCode ?? server.signalCode) === null ? PREPARING : 'The server stopped.'),
     );
-  await expect.poll(health, { timeout: DOWNLOAD_MS }).not.toMatch(/Loading|Downloading/);
-  const state = await health();
-  if (state.includes('The model hub refused')) {
-    console.warn(
-      `\n*** SKIPPED: NO REAL MODEL WAS TESTED. ***\n${state}\nSet MODEL to a GGUF file to run this test.\n`,
-    );
-    test.skip();
-  }
-  expect(state).toBe('ready');
+  await expect.poll(health, { timeout: DOWNLOAD_MS }).not.toContain(PREPARING);
+  expect(await health()).toBe('ready');
 
   await app.onboard();
   await app.write('difficult-patient');

@@ -1,4 +1,4 @@
-import { ModelSetupError } from '../models/engine';
+import { ModelSetupError } from '../model-file/setup-error';
 import { createQueue, type Queue } from '../models/queue';
 import { ReviewError } from '../review-error';
 import type { Coach, Submission } from './coach';

@@ -1,9 +1,8 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import envPaths from 'env-paths';
-import { defaultModel } from './default-model';
-import { fetchModel } from './download';
-import { type Engine, ModelSetupError } from './engine';
+import { obtainModel } from '../model-file/obtain';
+import { ModelSetupError } from '../model-file/setup-error';
+import type { Engine } from './engine';
 import { startEngine } from './llama-engine';
 
 export interface LoadOptions {
@@ -12,7 +11,7 @@ export interface LoadOptions {
   onStatus: (status: string) => void;
 }
 
-export const CACHE_DIRECTORY = envPaths('nursing-interview-practice').cache;
+export { CACHE_DIRECTORY } from '../model-file/obtain';
 /** Past this, more threads only contend for memory. */
 const MAX_THREADS = 12;
 /** Words that one core reads in about half the deadline, with a model of 1 GB. No limit cuts into 90 seconds of speech. */
@@ -23,7 +22,7 @@ export async function loadEmbedded(
   name: string | undefined,
   options: LoadOptions,
 ): Promise<Engine & { modelId: string }> {
-  const { signal, report, onStatus } = options;
+  const { signal, onStatus } = options;
   const threads = Math.min(availableParallelism(), MAX_THREADS);
   const llama = await import('node-llama-cpp')
     .then(({ getLlama, LlamaLogLevel }) =>
@@ -35,15 +34,9 @@ export async function loadEmbedded(
   const cores = Math.min(threads, llama.cpuMathCores);
   const hasFastGpu = llama.gpu === 'metal' || llama.gpu === 'cuda';
   try {
-    if (!name) {
-      const choice = defaultModel({ cores, gpuBytes: hasFastGpu ? (await llama.getVramState()).total : 0 });
-      report(choice.notice);
-      name = choice.uri;
-    }
-    const modelPath = await fetchModel(name, {
-      directory: path.join(CACHE_DIRECTORY, 'models'),
+    const modelPath = await obtainModel(name, {
       signal,
-      onProgress: (percent) => onStatus(`Downloading the model: ${percent}%.`),
+      onProgress: ({ step, percent }) => onStatus(`${step}: ${percent}%.`),
     });
     onStatus('Loading the model.');
     const model = await llama.loadModel({ modelPath, loadSignal: signal }).catch(() => {

@@ -48,5 +48,4 @@ export interface Engine {
   close(): Promise<void>;
 }
 
-/** A reason that a model cannot be had, worded for the operator. */
-export class ModelSetupError extends Error {}
+export { ModelSetupError } from '../model-file/setup-error';
