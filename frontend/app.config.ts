@@ -94,6 +94,8 @@ const config: ExpoConfig = {
     './plugins/local-notifications.ts',
     './plugins/purchase-safe-launch.ts',
     ['./plugins/home-screen-label.ts', 'Nurse Prep'],
+    // An app that is built with the iOS 27 SDK must use scenes, or it stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: `${IMAGES}/splash.png`, imageWidth: 180, backgroundColor: BLACK }],
     ['expo-notifications', { icon: `${IMAGES}/notification-icon.png`, color: '#A855F7' }],

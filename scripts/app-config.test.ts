@@ -79,6 +79,12 @@ describe('a release', () => {
     expect(application().activity[0].$['android:launchMode']).toBe('singleTop');
   });
 
+  test('starts in a scene, as the iOS 27 SDK demands', () => {
+    expect(ios().infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   test('has every image that it names', () => {
     const images = new Set(JSON.stringify(config).match(/\.\/assets\/images\/[\w-]+\.png/g));
     expect(images.size).toBe(5);
