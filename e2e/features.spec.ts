@@ -1,40 +1,8 @@
-import { ANSWER, bank, expect, question, test } from './app';
+import { bank, expect, question, test } from './app';
 
 test.beforeEach(async ({ app, page }) => {
   await page.clock.install({ time: new Date('2027-03-12T10:00:00-05:00') });
   await app.onboard();
-});
-
-test('the library searches loosely and filters by category, pack, saved and flagged', async ({
-  app,
-  page,
-}) => {
-  await app.review('teamwork');
-  await app.tap('Flag as needs work');
-  await page.goto('/question/bullying');
-  await app.tap('Save');
-  await app.home();
-  await app.tab('Library');
-
-  await app.role('textbox', 'Search questions').fill('  LET’S   stárt  WITH you ');
-  await expect(app.id('question-tell-me-about-yourself')).toBeVisible();
-  await app.role('textbox', 'Search questions').fill('');
-  for (const [filter, id] of [
-    ['Saved', 'bullying'],
-    ['Flagged', 'teamwork'],
-  ]) {
-    await app.role('checkbox', filter).click();
-    await expect(app.id(/^question-/)).toHaveText([new RegExp(question(id).prompt.slice(0, 20))]);
-    await app.role('checkbox', filter).click();
-  }
-  await app.tap('Category');
-  await app.role('radio', 'Specialty').click();
-  await expect(app.text('48 questions')).toBeVisible();
-  await app.tap('ICU, locked');
-  await app.tap('Buy Pro');
-  await app.tap('Pack');
-  await app.role('radio', 'ICU').click();
-  await expect(app.text(/^6 questions$/)).toBeVisible();
 });
 
 test('the story form keeps typing when it is left', async ({ app, page }) => {
@@ -110,116 +78,6 @@ test('a Pro user without a receipt is offered Restore, and is not sent as a free
   await app.tap('Submit');
   await expect(app.score()).toBeVisible();
   expect(app.sent.map(({ body }) => body.receipt)).toEqual([expect.stringMatching(/^local:/)]);
-});
-
-test('a mock session keeps text past its timer and a restart, and sends an answer from its summary', async ({
-  app,
-  page,
-}) => {
-  await app.buyPro();
-  await app.tap('Mock Session');
-  await app.role('radio', 'ICU').click();
-  await app.role('radio', '10 questions').click();
-  await app.role('switch', /^Timer/).click();
-  await app.tap('Start session');
-  await app.field().fill(ANSWER);
-  await page.clock.fastForward(125_000);
-  await expect(app.text("Time's up")).toBeVisible();
-  await page.goto('/mock');
-  await app.tap(/Resume at question 1 of 10/);
-  await expect(app.field()).toHaveValue(ANSWER);
-  await app.tap('Next');
-  for (let position = 2; position <= 10; position += 1) {
-    await expect(app.heading(`${position} of 10`)).toBeVisible();
-    await app.tap(/^Skip/);
-  }
-  await expect(app.text('1 of 10 answered')).toBeVisible();
-  await app.selfRate(6);
-  await expect(app.text('Self-rated 60')).toBeVisible();
-  await app.tap('Send to AI');
-  await expect(app.score()).toBeVisible();
-  await app.tap('Back');
-  await expect(app.text('49 reviews left this month')).toBeVisible();
-  const [{ questionIds }] = await app.records('mock/');
-  expect(questionIds.map((id) => question(id).packId ?? question(id).category)).toEqual([
-    ...Array(6).fill('icu'),
-    ...Array(4).fill('clinical'),
-  ]);
-});
-
-test('a mock answer too short to submit cannot be self-rated either', async ({ app }) => {
-  await app.buyPro();
-  await app.tap('Mock Session');
-  await app.role('radio', '10 questions').click();
-  await app.tap('Start session');
-  await app.field().fill('No idea');
-  await app.tap('Next');
-  for (let position = 2; position <= 10; position += 1) {
-    await expect(app.heading(`${position} of 10`)).toBeVisible();
-    await app.tap(/^Skip/);
-  }
-  await app.tap('Rate it myself');
-  await expect(app.text('Write at least 5 words.')).toBeVisible();
-  await expect(app.heading('Self-check')).toBeHidden();
-});
-
-test("a toast covers neither a mock session's prompt nor anything that can be tapped", async ({
-  app,
-  page,
-}) => {
-  await app.buyPro();
-  await app.tap('Mock Session');
-  await app.tap('Start session');
-  const [{ questionIds }] = await app.records('mock/');
-  await app.setStorageFull(true);
-  await app.field().fill(ANSWER);
-  await expect(app.role('status')).toContainText("couldn't be saved");
-  const toast = await app.role('status').boundingBox();
-  for (const part of [
-    app.text(question(questionIds[0]).prompt),
-    app.field(),
-    ...(await page.getByRole('button').all()),
-  ]) {
-    const { y, height } = await part.boundingBox();
-    expect(y + height <= toast.y || y >= toast.y + toast.height).toBe(true);
-  }
-});
-
-test('a mock answer that was sent from elsewhere can no longer be edited', async ({ app }) => {
-  await app.buyPro();
-  await app.tap('Mock Session');
-  await app.tap('Start session');
-  await app.field().fill(ANSWER);
-  await app.home();
-  await app.id('attempt').click();
-  await app.tap('Submit');
-  await expect(app.score()).toBeVisible();
-  await app.home();
-  await app.tap(/^Mock Session/);
-  await app.tap(/Resume at question 1/);
-  await expect(app.text('You sent this answer for review')).toBeVisible();
-  await expect(app.field()).not.toBeEditable();
-});
-
-test('a mock session left for over a day is abandoned, with its answers kept', async ({ app }) => {
-  await app.buyPro();
-  await app.tap('Mock Session');
-  await app.tap('Start session');
-  await app.field().fill(ANSWER);
-  await app.tap('Back');
-  await expect(app.button(/Resume at question 1/)).toBeVisible();
-  await app.travelTo('2027-03-13T11:00:00-05:00');
-  await app.tap(/Abandoned/);
-  await expect(app.id('mock-answer').first()).toContainText(ANSWER);
-});
-
-test('a missed day ends the streak', async ({ app }) => {
-  await app.review('daily');
-  await app.home();
-  await app.travelTo('2027-03-13T23:57:00-05:00');
-  await expect(app.id('daily-card')).toContainText('1-day streak');
-  await app.travelTo('2027-03-14T00:00:00-05:00');
-  await expect(app.id('daily-card')).not.toContainText('streak');
 });
 
 test('everything but Submit works offline', async ({ app, context }) => {

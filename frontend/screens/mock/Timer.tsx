@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState, useSyncExternalStore } from 're
 import { MOCK_SECONDS, secondsUsed } from '@nursing/shared/mock';
 import type { MockSession } from '@nursing/shared/records';
 import { Badge } from '@/components/Badge';
+import { Line } from '@/components/Stack';
 import { minutesAndSeconds } from '@/constants/labels';
 import { runMockTimer } from '@/queries/mocks';
 import { useSecondsSince } from '../common/useSecondsSince';
@@ -18,9 +19,13 @@ export function Timer({ session }: { session: MockSession }): ReactElement {
   const [shownAt] = useState(() => Date.now());
   const now = new Date(shownAt + 1000 * useSecondsSince(shownAt));
   const left = MOCK_SECONDS - Math.round(secondsUsed(session, now));
-  return left > 0 ? (
-    <Badge icon="timer-outline" label={minutesAndSeconds(left)} />
-  ) : (
-    <Badge icon="timer-outline" tone="gold" label="Time's up" />
+  return (
+    <Line role="timer">
+      <Badge
+        icon="timer-outline"
+        tone={left > 0 ? 'soft' : 'gold'}
+        label={left > 0 ? minutesAndSeconds(left) : "Time's up"}
+      />
+    </Line>
   );
 }
