@@ -51,7 +51,7 @@ const brokenWords = (page) =>
 /** What a phone's text-size setting does: every size but the icons' and the tab bar's is doubled. */
 const doubleText = (page) =>
   page.$$eval(
-    '[dir=auto]:not([data-testid=icon]):not([data-doubled]),textarea:not([data-doubled])',
+    '[dir=auto]:not([data-testid=icon]):not([data-doubled]),[dir=auto]>span:not([data-doubled]),textarea:not([data-doubled])',
     (texts) => {
       for (const text of texts.filter((candidate) => !candidate.closest('nav,[role=img]'))) {
         const { fontSize, lineHeight } = getComputedStyle(text);

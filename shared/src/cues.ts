@@ -5,7 +5,7 @@ import { countWords } from './text';
 
 export const CUES = { least: 3, most: 5 } as const;
 
-const CUE_WORDS = { least: 3, most: 8 };
+const CUE_WORDS = { least: 3, most: 10, whole: 12 };
 const FILLER = /^(?:(?:[-*•–]|\d{1,2}[.)]|(?:so|and|but|then|well|um|uh|okay|honestly|basically),?)\s+)+/i;
 /** A cue does not stop on one of these. */
 const DANGLING =
@@ -13,10 +13,10 @@ const DANGLING =
 
 const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
 
-/** A sentence's first few words, up to a pause where there is one. */
+/** A short sentence, or a longer one's first words, up to a pause where there is one. */
 function cueFor(sentence: string): string {
   const words = wordsOf(sentence.replace(FILLER, ''));
-  const kept = words.slice(0, CUE_WORDS.most);
+  const kept = words.slice(0, words.length > CUE_WORDS.whole ? CUE_WORDS.most : undefined);
   if (words.length > kept.length) {
     const pause = kept.findLastIndex((word) => /[,;:]$/.test(word));
     if (pause > CUE_WORDS.least) kept.length = pause + 1;

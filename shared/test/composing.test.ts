@@ -100,14 +100,14 @@ describe('putting an answer together', () => {
 describe('cues', () => {
   const answer =
     'On my medical rotation a man kept refusing to walk. So I sat down and asked what was worrying him. ' +
-    'He was afraid of falling. I told his nurse, and we planned a short walk.';
+    'He was afraid of falling. I told his nurse, and we planned a short walk with two of us beside him.';
 
   it('are the first words of her sentences', () =>
     expect(cuesFrom(answer)).toEqual([
-      'On my medical rotation a man kept refusing…',
-      'I sat down and asked what was worrying…',
+      'On my medical rotation a man kept refusing to walk',
+      'I sat down and asked what was worrying him',
       'He was afraid of falling',
-      'I told his nurse, and we planned…',
+      'I told his nurse, and we planned a short walk…',
     ]));
 
   it('are three to five, in her own words, with or without punctuation', () => {

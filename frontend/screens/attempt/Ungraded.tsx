@@ -10,7 +10,6 @@ import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { bandOf } from '@/constants/theme';
 import { useLooksOffline } from '@/device/network';
-import { CardTools } from '../common/CardTools';
 import { Criteria } from '../common/Criteria';
 import { DailyBadge } from '../common/DailyBadge';
 import { KeepButton } from '../common/KeepButton';
@@ -19,6 +18,11 @@ import { ReviewsLeft } from '../common/ReviewsLeft';
 import { useSubmit } from '../common/useSubmit';
 import { FailureNotice } from './FailureNotice';
 import { FlagButton } from './FlagButton';
+
+function titleOf({ failure, selfRating }: Attempt): string {
+  if (failure) return failure === 'preparing' ? 'Your answer' : 'Review failed';
+  return selfRating ? 'Your self-check' : 'Draft';
+}
 
 /** A failed, self-rated or returned attempt. Each keeps its text and can be sent. */
 export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
@@ -29,8 +33,9 @@ export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
 
   return (
     <Screen
+      gap="gutter"
       header={
-        <TopBar title={failure ? 'Review failed' : ownScore === null ? 'Draft' : 'Your self-check'}>
+        <TopBar title={titleOf(attempt)}>
           <FlagButton attempt={attempt} />
         </TopBar>
       }
@@ -65,17 +70,17 @@ export function Ungraded({ attempt }: { attempt: Attempt }): ReactElement {
           <DailyBadge questionId={attempt.questionId} />
         </Column>
       )}
+      <Line wrap>
+        <KeepButton pill answer={attempt} label="Keep as my answer" />
+        {ownScore !== null && (
+          <Button grow icon="checkbox-outline" label="Rate again" onPress={() => openSelfCheck(attempt)} />
+        )}
+      </Line>
+      {attempt.selfRating && <Criteria rubric={attempt.rubric} scores={attempt.selfRating} />}
       <Card compact>
         <Text face="label">{attempt.prompt}</Text>
         <Text selectable>{attempt.text}</Text>
-        <CardTools>
-          <KeepButton answer={attempt} label="Keep as my answer" />
-          {ownScore !== null && (
-            <TextButton icon="checkbox-outline" label="Rate again" onPress={() => openSelfCheck(attempt)} />
-          )}
-        </CardTools>
       </Card>
-      {attempt.selfRating && <Criteria rubric={attempt.rubric} scores={attempt.selfRating} />}
     </Screen>
   );
 }

@@ -1,16 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { space } from '@/constants/theme';
+import { color, radius, space } from '@/constants/theme';
 
 /** What stays in view over a form. It scrolls rather than take more than `share` of the screen's height. */
-export function Pinned({ share, children }: { share: number; children: ReactNode }): ReactElement {
+export function Pinned({
+  share,
+  boxed,
+  children,
+}: {
+  share: number;
+  boxed?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      style={[styles.pinned, { maxHeight: height * share }]}
-      contentContainerStyle={styles.content}
+      style={[styles.pinned, boxed && styles.box, { maxHeight: height * share }]}
+      contentContainerStyle={[styles.content, boxed && styles.padded]}
     >
       {children}
     </ScrollView>
@@ -19,5 +27,7 @@ export function Pinned({ share, children }: { share: number; children: ReactNode
 
 const styles = StyleSheet.create({
   pinned: { flexGrow: 0, marginHorizontal: space.gutter, marginBottom: space.xs },
+  box: { borderRadius: radius.card, borderWidth: 1, borderColor: color.line },
+  padded: { padding: space.row },
   content: { gap: space.row },
 });

@@ -57,7 +57,8 @@ export function TickScore({ rubric, ticks }: Props): ReactElement {
   const made = points.filter(({ verdict }) => verdict === 'made');
   return (
     <Text face="label" centered testID="tick-score">
-      {`${made.length} of ${points.length} points made · ${overallScore(rubric, ticks)} out of 100`}
+      {`${made.length} of ${points.length} points made`}
+      {made.length > 0 && ` · ${overallScore(rubric, ticks)} out of 100`}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { findIdentifiers, type Identifier } from '@nursing/shared/privacy';
 import { Banner } from '@/components/Banner';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useKeyboardIsUp } from './useKeyboardIsUp';
 
 export const PRIVACY_TITLE = 'Remove identifying details';
 const MOST_SHOWN = 3;
@@ -27,8 +28,11 @@ interface Props {
 export function PrivacyNotice({ text, onSelect }: Props): ReactElement | null {
   const identifiers = findIdentifiers(text);
   const [first] = identifiers;
+  const keyboardIsUp = useKeyboardIsUp();
   if (!first) return null;
-  const banner = (
+  const banner = keyboardIsUp ? (
+    <Banner tone="red" icon="shield-outline" message={`Change ${quoted(first)}.`} />
+  ) : (
     <Banner
       tone="red"
       icon="shield-outline"

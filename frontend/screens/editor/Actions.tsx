@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Button, TextButton } from '@/components/Button';
 import { Column, Line } from '@/components/Stack';
 import { useLooksOffline } from '@/device/network';
+import { ButtonPair } from '../common/ButtonPair';
 import { ReviewsLeft } from '../common/ReviewsLeft';
+import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
 
 interface Props {
   /** What she most likely wants next. */
@@ -16,13 +18,14 @@ interface Props {
 /** The foot of the editor. */
 export function Actions({ lead, onStart, onSubmit, onKeep }: Props): ReactElement {
   const looksOffline = useLooksOffline();
+  const keyboardIsUp = useKeyboardIsUp();
   switch (lead) {
     case 'start':
       return (
-        <Line wrap>
+        <ButtonPair>
           <Button label="Submit" dimmed onPress={onSubmit} />
-          <Button main grow label="Help me start" onPress={onStart} />
-        </Line>
+          <Button main label="Help me start" onPress={onStart} />
+        </ButtonPair>
       );
     case 'submit':
       return (
@@ -37,14 +40,16 @@ export function Actions({ lead, onStart, onSubmit, onKeep }: Props): ReactElemen
       return (
         <Column gap="xs">
           <Button main label="Keep as my answer" icon="checkmark" onPress={onKeep} />
-          <Line spread wrap gap="xs">
-            <ReviewsLeft />
-            <TextButton
-              label="Review again (uses 1)"
-              tone={looksOffline ? 'faint' : 'lilac'}
-              onPress={onSubmit}
-            />
-          </Line>
+          {!keyboardIsUp && (
+            <Line spread wrap gap="xs">
+              <ReviewsLeft />
+              <TextButton
+                label="Review again (uses 1)"
+                tone={looksOffline ? 'faint' : 'lilac'}
+                onPress={onSubmit}
+              />
+            </Line>
+          )}
         </Column>
       );
   }

@@ -6,8 +6,9 @@ import { cleanText } from '@nursing/shared/text';
 import { Button, TextButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { BlankText } from '../common/BlankText';
+import { ButtonPair } from '../common/ButtonPair';
+import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
 import { Step } from './Step';
-import { useKeyboardIsUp } from './useKeyboardIsUp';
 
 interface Props {
   /** Read once. */
@@ -54,7 +55,7 @@ export function Blanks({ text, onChangeText, onDone }: Props): ReactElement | nu
         onChangeText: put,
       }}
       actions={
-        <>
+        <ButtonPair>
           <Button
             label="Leave this out"
             onPress={() => {
@@ -62,12 +63,12 @@ export function Blanks({ text, onChangeText, onDone }: Props): ReactElement | nu
               next();
             }}
           />
-          <Button main grow label="Next" disabled={cleanText(words) === ''} onPress={next} />
-        </>
+          <Button main label="Next" disabled={cleanText(words) === ''} onPress={next} />
+        </ButtonPair>
       }
     >
       {previous && !keyboardIsUp && (
-        <Text face="small" tone="soft" numberOfLines={3}>
+        <Text face="small" tone="soft" numberOfLines={2}>
           {previous}
         </Text>
       )}

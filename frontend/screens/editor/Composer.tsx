@@ -9,11 +9,13 @@ import { Text } from '@/components/Text';
 import { size } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
 import { Pinned } from '../common/Pinned';
+import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
 import { Counts } from './Counts';
 import { StoryPicker } from './StoryPicker';
-import { useKeyboardIsUp } from './useKeyboardIsUp';
 
 const SHORT_SCREEN = 700;
+/** From this many characters, the field takes the room of what is around it. */
+const LONG_TEXT = 300;
 
 export interface ComposerHandle {
   select(range: Range): void;
@@ -26,6 +28,8 @@ interface Props {
   readOnly?: boolean;
   prompt: string;
   topBar: ReactNode;
+  /** Over the field. */
+  status?: ReactNode;
   /** Beside "Insert story". */
   tools?: ReactNode;
   /** Under the tools. */
@@ -51,6 +55,7 @@ export function Composer({
   readOnly,
   prompt,
   topBar,
+  status,
   tools,
   guidance,
   cue,
@@ -60,7 +65,10 @@ export function Composer({
   const [isPicking, setIsPicking] = useState(false);
   const keyboardIsUp = useKeyboardIsUp();
   const { height, fontScale } = useWindowDimensions();
-  const isTight = keyboardIsUp || height < SHORT_SCREEN;
+  const isShort = height < SHORT_SCREEN;
+  const isLong = text.length >= LONG_TEXT;
+  const aside = notice || ((keyboardIsUp || isShort) && cue);
+  const fieldShare = (isLong ? 0.54 : 0.32) * (isShort ? 0.8 : 1);
   const cursor = useRef(Infinity);
 
   // The field holds its own text, so that a keystroke does not render it. It starts afresh to take a story or a
@@ -82,7 +90,8 @@ export function Composer({
 
   const body = (
     <>
-      {!keyboardIsUp && <PrivacyReminder />}
+      {!keyboardIsUp && status}
+      {!keyboardIsUp && !isLong && <PrivacyReminder />}
       <Input
         key={field.key}
         multiline
@@ -101,16 +110,17 @@ export function Composer({
           onChangeText(typed);
         }}
         // In a ScrollView a phone ignores `flexBasis`, and a field with no height grows with its text.
-        style={{ flexGrow: 1, height: keyboardIsUp ? size.touch : height * (isTight ? 0.25 : 0.32) }}
+        style={{ flexGrow: 1, height: keyboardIsUp ? size.touch : height * fieldShare }}
       />
       {!keyboardIsUp && (
-        <Column gap="xs">
+        <Column gap="sm">
           <Line spread wrap gap="xs">
             {!readOnly && (
               <TextButton icon="star-outline" label="Insert story" onPress={() => setIsPicking(true)} />
             )}
             {tools}
           </Line>
+          {isLong && <PrivacyReminder />}
           {guidance}
         </Column>
       )}
@@ -124,14 +134,16 @@ export function Composer({
         header={
           <>
             {topBar}
-            <Pinned share={keyboardIsUp ? 0.08 : 0.22}>
-              <Text face={isTight ? 'label' : 'row'}>{prompt}</Text>
-            </Pinned>
+            {!(keyboardIsUp && isShort && aside) && (
+              <Pinned share={keyboardIsUp || notice ? 0.11 : 0.22}>
+                <Text face={keyboardIsUp || isShort || isLong ? 'label' : 'row'}>{prompt}</Text>
+              </Pinned>
+            )}
           </>
         }
         footer={
           <>
-            {notice || (isTight && cue)}
+            {aside}
             <Counts text={text} />
             {actions}
           </>

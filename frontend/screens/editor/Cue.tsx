@@ -14,6 +14,7 @@ export function Cue({ question }: { question: Question }): ReactElement {
   const [index, setIndex] = useState(0);
   return (
     <Tap
+      repeats
       testID="cue"
       accessibilityHint="Shows the next cue"
       onPress={() => setIndex((index + 1) % asks.length)}

@@ -3,12 +3,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
-import { cleanText, findBlanks } from '@nursing/shared/text';
+import { findBlanks } from '@nursing/shared/text';
 import { TextButton } from '@/components/Button';
-import { TopBar } from '@/components/Screen';
 import { sourceFor, useCanSelfRate } from '@/queries/daily';
 import { keepAnswer, keptAnswers } from '@/queries/kept';
-import { showToast } from '@/queries/toast';
+import { CoachStatus } from '../common/CoachStatus';
 import { Expectations } from '../common/Expectations';
 import { FaultNotice } from '../common/HoldNotice';
 import { KeepButton } from '../common/KeepButton';
@@ -19,6 +18,7 @@ import { Actions } from './Actions';
 import { Blanks } from './Blanks';
 import { Composer, type ComposerHandle } from './Composer';
 import { Cue } from './Cue';
+import { EditorBar } from './EditorBar';
 import { Guide } from './Guide';
 import { useAnswerForm } from './useAnswerForm';
 import { type Draft, useDraft } from './useDraft';
@@ -68,12 +68,6 @@ function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
     draft.changed(typed);
   };
 
-  const saveDraft = async (): Promise<void> => {
-    const saved = await draft.save();
-    if (cleanText(saved.text) === '') showToast('There is nothing to save yet.', 'info');
-    else if (saved.isStored) showToast('Draft saved on this device.');
-  };
-
   const send = async (): Promise<void> => {
     Keyboard.dismiss();
     await draft.save();
@@ -96,11 +90,8 @@ function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
       text={text}
       onChangeText={write}
       prompt={prompt}
-      topBar={
-        <TopBar title="Your answer">
-          <TextButton label="Save draft" onPress={() => void saveDraft()} />
-        </TopBar>
-      }
+      topBar={<EditorBar draft={draft} />}
+      status={<CoachStatus />}
       tools={
         <>
           <RateButton draft={draft} />

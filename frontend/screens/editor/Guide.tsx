@@ -5,10 +5,11 @@ import { asksFor } from '@nursing/shared/rubric';
 import { cleanText } from '@nursing/shared/text';
 import { Button } from '@/components/Button';
 import { Bullets } from '@/components/Section';
-import { Heading, Text } from '@/components/Text';
+import { Heading } from '@/components/Text';
 import { useProfile } from '@/queries/profile';
+import { ButtonPair } from '../common/ButtonPair';
+import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
 import { Step } from './Step';
-import { useKeyboardIsUp } from './useKeyboardIsUp';
 
 interface Props {
   question: Question;
@@ -44,30 +45,24 @@ export function Guide({ question, onChangeText, onDone }: Props): ReactElement {
       field={{
         label: 'Your words',
         placeholder: 'A sentence or two for each, the way you would say it.',
+        autoFocus: position > 0,
         value: reply,
         onChangeText: write,
       }}
+      note={`The question: ${question.prompt}`}
       actions={
-        <>
+        <ButtonPair>
           <Button label="Skip" disabled={hasReply} onPress={next} />
           <Button
             main
-            grow
             label={isLast ? 'Put it together' : 'Next'}
             disabled={isLast ? joinReplies(replies) === '' : !hasReply}
             onPress={next}
           />
-        </>
+        </ButtonPair>
       }
     >
-      {!keyboardIsUp && (
-        <>
-          <Text face="small" tone="soft">
-            {question.prompt}
-          </Text>
-          <Heading>{label}</Heading>
-        </>
-      )}
+      {!keyboardIsUp && <Heading>{label}</Heading>}
       <Bullets items={asks} />
     </Step>
   );

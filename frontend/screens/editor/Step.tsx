@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Bar } from '@/components/Bar';
 import { Input } from '@/components/Field';
 import { Screen, TopBar } from '@/components/Screen';
-import { Line } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { size, space } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
 import { Pinned } from '../common/Pinned';
-import { useKeyboardIsUp } from './useKeyboardIsUp';
+import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
 
 interface Props {
   /** "Blank", for "Blank 1 of 3". */
@@ -18,13 +18,25 @@ interface Props {
   /** In the top bar. */
   exit?: ReactNode;
   field: Omit<ComponentProps<typeof Input>, 'style'>;
+  /** Under the field, while there is room. */
+  note?: string;
   actions: ReactNode;
   /** What the field asks for. It stays in view above the keyboard. */
   children: ReactNode;
 }
 
 /** One of several small questions, with one field. */
-export function Step({ noun, position, count, onBack, exit, field, actions, children }: Props): ReactElement {
+export function Step({
+  noun,
+  position,
+  count,
+  onBack,
+  exit,
+  field,
+  note,
+  actions,
+  children,
+}: Props): ReactElement {
   const keyboardIsUp = useKeyboardIsUp();
   return (
     <Screen
@@ -42,9 +54,20 @@ export function Step({ noun, position, count, onBack, exit, field, actions, chil
           </Pinned>
         </>
       }
-      footer={<Line wrap>{actions}</Line>}
+      footer={actions}
     >
-      <Input key={position} multiline autoFocus style={styles.field} {...field} />
+      <Input
+        key={position}
+        multiline
+        autoFocus
+        style={keyboardIsUp ? styles.squeezed : styles.field}
+        {...field}
+      />
+      {!keyboardIsUp && note && (
+        <Text face="small" tone="soft">
+          {note}
+        </Text>
+      )}
       {!keyboardIsUp && <PrivacyReminder />}
     </Screen>
   );
@@ -53,5 +76,6 @@ export function Step({ noun, position, count, onBack, exit, field, actions, chil
 const styles = StyleSheet.create({
   progress: { marginHorizontal: space.gutter, marginBottom: space.sm },
   roomy: { marginBottom: space.gutter },
-  field: { flexGrow: 1, height: size.button + space.md, maxHeight: 240 },
+  field: { height: 152 },
+  squeezed: { flexGrow: 1, height: size.touch },
 });

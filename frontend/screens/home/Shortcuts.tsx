@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FIRST_QUESTIONS } from '@nursing/shared/kept';
 import { ProBadge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
@@ -84,12 +83,12 @@ export function Shortcuts(): ReactElement {
 export function MyAnswersRow(): ReactElement {
   const kept = useKeptAnswers().length;
   const left = useUnanswered().length;
-  const progress = left > 0 ? `${left} of your first ${FIRST_QUESTIONS} to go` : 'ready to rehearse';
+  const progress = left > 0 ? `${left} to go` : 'ready to rehearse';
   return (
     <Row
       title="My answers"
       icon="albums-outline"
-      subtitle={kept > 0 ? `${kept} kept · ${progress}` : 'Keep your ten best and rehearse'}
+      subtitle={kept > 0 ? `${kept} kept · ${progress}` : 'Your best, to rehearse'}
       onPress={openMyAnswers}
     />
   );

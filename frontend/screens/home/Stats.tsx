@@ -17,7 +17,7 @@ function Stat({
   ...card
 }: {
   label: string;
-  value: number;
+  value: number | string;
   note: string;
   onPress: () => void;
   testID: string;
@@ -40,7 +40,7 @@ function Stat({
 
 export function Stats(): ReactElement {
   const { score } = useReadiness();
-  const { isPro, left, limit } = useAllowance();
+  const { isPro, isKnown, left, limit } = useAllowance();
   return (
     <Line gap="row" wrap style={styles.stats}>
       <Stat
@@ -52,8 +52,12 @@ export function Stats(): ReactElement {
       />
       <Stat
         label="AI reviews left"
-        value={left}
-        note={`${limit - left} of ${limit} ${isPro ? 'used this month' : 'free used'}`}
+        value={isKnown ? left : 'Pro'}
+        note={
+          isKnown
+            ? `${limit - left} of ${limit} ${isPro ? 'used this month' : 'free used'}`
+            : 'Count shows after your next review'
+        }
         onPress={() => openPaywall(left === 0 ? 'quota' : 'locked')}
         testID="reviews"
       />

@@ -19,7 +19,7 @@ export function PracticeButton({ questionId }: { questionId: string }): ReactEle
 
   return (
     <>
-      <Button main grow label="Practice" onPress={() => (draft ? setIsAsking(true) : open())} />
+      <Button main label="Practice" onPress={() => (draft ? setIsAsking(true) : open())} />
       {isAsking && draft && (
         <Sheet title="You have a draft" onClose={() => setIsAsking(false)}>
           <Card compact>

@@ -8,21 +8,23 @@ import { Later } from '@/components/Later';
 import { Screen, TopBar } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column, Line } from '@/components/Stack';
+import { Heading } from '@/components/Text';
 import { useAttemptsAt } from '@/queries/attempts';
 import { groupName } from '@/queries/bank';
 import { keptAnswers } from '@/queries/kept';
 import { savedQuestions, setSaved } from '@/queries/saved';
 import { AttemptCard } from '../common/AttemptCard';
+import { ButtonPair } from '../common/ButtonPair';
 import { DailyBadge } from '../common/DailyBadge';
 import { Expectations } from '../common/Expectations';
 import { openRehearsal } from '../common/navigation';
-import { Prompt } from '../common/Prompt';
 import { WithQuestion } from '../common/WithBank';
 import { Coaching } from './Coaching';
 import { KeptAnswerCard } from './KeptAnswerCard';
 import { PracticeButton } from './PracticeButton';
 
 const ATTEMPTS_AT_FIRST = 5;
+const LONG_PROMPT = 110;
 
 function Attempts({ attempts }: { attempts: Attempt[] }): ReactElement | null {
   const [showsAll, setShowsAll] = useState(false);
@@ -58,12 +60,12 @@ function Detail({ question }: { question: Question }): ReactElement {
         </TopBar>
       }
       footer={
-        <Line wrap>
+        <ButtonPair>
           {kept && (
             <Button label="Rehearse" icon="play-circle-outline" onPress={() => openRehearsal(question.id)} />
           )}
           <PracticeButton questionId={question.id} />
-        </Line>
+        </ButtonPair>
       }
     >
       <Column gap="sm">
@@ -71,7 +73,9 @@ function Detail({ question }: { question: Question }): ReactElement {
           <DailyBadge questionId={question.id} />
           <Badge label={groupName(question)} />
         </Line>
-        <Prompt text={question.prompt} />
+        <Heading level={1} face={question.prompt.length > LONG_PROMPT ? 'row' : 'section'}>
+          {question.prompt}
+        </Heading>
       </Column>
       {kept && <KeptAnswerCard kept={kept} />}
       <Expectations question={question} />

@@ -6,16 +6,16 @@ import { Button, TextButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen, TopBar } from '@/components/Screen';
 import { Column, Line } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { Heading, Text } from '@/components/Text';
 import { minutesAndSeconds } from '@/constants/labels';
-import { Prompt } from '../common/Prompt';
+import { ButtonPair } from '../common/ButtonPair';
 import { useSecondsSince } from '../common/useSecondsSince';
 import { CueForm } from './CueForm';
 import { CueList } from './CueList';
 
 function Clock({ start }: { start: number }): ReactElement {
   return (
-    <Text role="timer" face="title" tone="lilac" centered>
+    <Text role="timer" face="section" tone="lilac" centered>
       {minutesAndSeconds(useSecondsSince(start))}
     </Text>
   );
@@ -35,7 +35,8 @@ export function Turn({ kept, title, isTimed, onTimed, onGotIt }: Props): ReactEl
   const [secondsTaken, setSecondsTaken] = useState<number | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const cues = kept.cues ?? cuesFrom(kept.text);
-  const length = `about ${minutesAndSeconds(speakingSeconds(kept.text))} at an easy pace`;
+  const length = minutesAndSeconds(speakingSeconds(kept.text));
+  const prompt = <Heading face="row">{kept.prompt}</Heading>;
 
   function begin(): void {
     setStart(Date.now());
@@ -48,23 +49,23 @@ export function Turn({ kept, title, isTimed, onTimed, onGotIt }: Props): ReactEl
     return (
       <Screen
         key="answer"
-        gap="gutter"
+        gap="row"
         header={<TopBar title={title} />}
         footer={
           <>
             {isTimed && (
               <Text face="small" tone="soft" centered>
-                You took {minutesAndSeconds(secondsTaken)}. It runs {length}.
+                You took {minutesAndSeconds(secondsTaken)}. An easy pace is {length}.
               </Text>
             )}
-            <Line wrap>
+            <ButtonPair>
               <Button label="Again" icon="refresh" onPress={begin} />
-              <Button main grow label="Got it" icon="checkmark" onPress={onGotIt} />
-            </Line>
+              <Button main label="Got it" icon="checkmark" onPress={onGotIt} />
+            </ButtonPair>
           </>
         }
       >
-        <Prompt text={kept.prompt} />
+        {prompt}
         <Card>
           <Text selectable>{kept.text}</Text>
         </Card>
@@ -72,7 +73,7 @@ export function Turn({ kept, title, isTimed, onTimed, onGotIt }: Props): ReactEl
     );
   return (
     <Screen
-      gap="gutter"
+      gap="row"
       header={
         <TopBar title={title}>
           <TextButton
@@ -88,9 +89,6 @@ export function Turn({ kept, title, isTimed, onTimed, onGotIt }: Props): ReactEl
       footer={
         <>
           {isTimed && <Clock start={start} />}
-          <Text face="small" tone="soft" centered>
-            Your answer runs {length}.
-          </Text>
           <Button
             main
             label="Show my answer"
@@ -100,10 +98,12 @@ export function Turn({ kept, title, isTimed, onTimed, onGotIt }: Props): ReactEl
         </>
       }
     >
-      <Prompt text={kept.prompt} />
+      {prompt}
       <Column gap="xs">
         <Line spread wrap>
-          <Text tone="soft">Say it aloud</Text>
+          <Text face="small" tone="soft">
+            Say it aloud, in about {length}
+          </Text>
           <TextButton label="Edit cues" icon="create-outline" onPress={() => setIsEditing(true)} />
         </Line>
         <CueList cues={cues} />

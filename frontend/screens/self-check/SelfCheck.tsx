@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import type { Attempt } from '@nursing/shared/records';
 import { ticksOf } from '@nursing/shared/ticks';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { goBack, Screen, TopBar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { attempts, rateAttempt } from '@/queries/attempts';
@@ -39,11 +38,8 @@ function Form({ attempt, fromEditor }: { attempt: Attempt; fromEditor: boolean }
           <TopBar title="Self-check">
             <KeepButton answer={attempt} />
           </TopBar>
-          <Pinned share={0.22}>
-            <Card compact>
-              <Text face="label">{attempt.prompt}</Text>
-              <Text face="small">{attempt.text}</Text>
-            </Card>
+          <Pinned boxed share={0.22}>
+            <Text face="small">{attempt.text}</Text>
           </Pinned>
         </>
       }
