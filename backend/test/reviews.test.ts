@@ -3,6 +3,7 @@ import { LIMITS } from '@nursing/shared/review';
 import { parseReviewReply } from '@nursing/shared/review-reply';
 import { describe, expect, it } from 'vitest';
 import { ReviewError } from '../src/services/review-error';
+import { sampleFeedback } from '../src/stand-in/sample';
 import { aRequest, localReceipt, MARKER, post } from './support/requests';
 import { eventually, heldCoach, testServer } from './support/servers';
 
@@ -13,7 +14,7 @@ it('returns feedback that the app accepts, and counts down to 402', async () => 
   const request = aRequest();
   for (const remaining of [2, 1, 0])
     expect(parseReviewReply((await post(url, request)).reply, request.rubric)).toMatchObject({
-      score: 70,
+      ...sampleFeedback(request),
       remaining,
       month: null,
     });

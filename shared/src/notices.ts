@@ -27,5 +27,3 @@ export const noticesFor = (modelProvider?: string): Notice[] => [
     body: `An answer that you submit goes to ${nameGrader(modelProvider)} for grading, and the AI can be wrong. Everything else that you write stays on this device unless you share it.`,
   },
 ];
-
-export const NOTICES: Notice[] = noticesFor();

@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { type InferType, string, type StringSchema, ValidationError } from 'yup';
 import { findIdentifiers } from './privacy';
 import type * as contract from './review-schema';
 import { charactersOver, cleanText, countWords, withCommas } from './text';
@@ -63,10 +63,21 @@ export interface Refusal<Code extends string> {
   message: string;
 }
 
+/** Built on first use, since the app's first screen reads this file. */
+let answerSchema: StringSchema<string> | undefined;
+
 /** The first rule that an answer breaks, privacy before length, or null. */
 export function checkAnswer(answer: string): Refusal<AnswerFault> | null {
-  const refuse = (code: AnswerFault): Refusal<AnswerFault> => ({ code, message: ANSWER_FAULTS[code] });
-  if (findIdentifiers(answer).length > 0) return refuse('privacy');
-  if (!isLongEnough(answer)) return refuse('too_short');
-  return charactersOver(answer, LIMITS.answerCharacters) > 0 ? refuse('too_long') : null;
+  answerSchema ??= string()
+    .defined()
+    .test('privacy', ANSWER_FAULTS.privacy, (value) => findIdentifiers(value).length === 0)
+    .test('too_short', ANSWER_FAULTS.too_short, isLongEnough)
+    .test('too_long', ANSWER_FAULTS.too_long, (value) => charactersOver(value, LIMITS.answerCharacters) <= 0);
+  try {
+    answerSchema.validateSync(answer, { strict: true });
+    return null;
+  } catch (error) {
+    if (error instanceof ValidationError) return { code: error.type as AnswerFault, message: error.message };
+    throw error;
+  }
 }

@@ -14,10 +14,11 @@ describe('the privacy check', () => {
     expect(blocks(text)).toBe(block);
   });
 
-  it.each(cases)('gives the same result however it is typed: $text', ({ text, block }) => {
+  it.each(cases)('gives the same result however it is typed: $text', ({ text, block, needsCapitals }) => {
     const forms = [
-      text.toLowerCase(),
-      text.toUpperCase(),
+      ...(needsCapitals ? [] : [text.toLowerCase(), text.toUpperCase()]),
+      `**${text}**`,
+      `It was a long night. ${text}\n`,
       text.replaceAll(' ', '\u00A0'),
       text.replaceAll(' ', '  '),
       text.replaceAll('-', '\u2013').replaceAll("'", '\u2019'),
@@ -74,6 +75,18 @@ describe('the privacy check', () => {
           );
         },
       ),
+    );
+  });
+
+  it('passes any date as her own graduation, and not the same date in a patient’s story beside it', () => {
+    const dates = fc.date({ min: new Date('1990-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
+    fc.assert(
+      fc.property(dates, fc.constantFrom('short', 'medium', 'long', 'full'), (day, dateStyle) => {
+        const date = day.toLocaleDateString('en-US', { dateStyle });
+        expect(blocks(`I graduated on ${date}.`)).toBe(false);
+        expect(blocks(`I graduated on ${date}, and he was admitted on ${date}.`)).toBe(true);
+        expect(blocks(`I had just graduated. It was on ${date}.`)).toBe(true);
+      }),
     );
   });
 

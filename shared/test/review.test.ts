@@ -73,7 +73,29 @@ describe('a reply', () => {
     expect(parseReviewReply(reply, rubric)).toMatchObject({ score: 50, safetyConcern: null });
   });
 
+  it('keeps each criterion’s points, and nothing that it does not know', () => {
+    const points = [{ text: 'Say why', verdict: 'partly', evidence: 'Because.' }];
+    const criterionScores = reply.criterionScores.map((entry) => ({ ...entry, points, extra: 1 }));
+    const parsed = parseReviewReply({ ...reply, criterionScores, status: 'draft' }, rubric);
+    expect(parsed.criterionScores[0]).toEqual({ criterionId: 'c0', score: 4, evidence: null, points });
+    expect(parsed).not.toHaveProperty('status');
+  });
+
   it.each([
+    [undefined],
+    [[]],
+    [{ ...reply, worked: [5] }],
+    [{ ...reply, safetyConcern: {} }],
+    [{ ...reply, criterionScores: [null, null] }],
+    [
+      {
+        ...reply,
+        criterionScores: scoresOf(4, 6).map((entry) => ({
+          ...entry,
+          points: [{ text: 'A', verdict: 'yes' }],
+        })),
+      },
+    ],
     [null],
     ['<html>'],
     [{ ...reply, criterionScores: scoresOf(4) }],
