@@ -71,7 +71,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Describe one particular patient's situation
-        ask: Who was the patient, and what were they going through?
+        ask: What kind of patient was it, and what were they going through?
       - point: Say what that patient personally needed or cared about
         ask: What did you find out mattered to them?
     zero: Claims to always go the extra mile with no example

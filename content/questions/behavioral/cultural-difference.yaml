@@ -103,7 +103,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Describe one patient whose culture, language or beliefs differed from yours
-        ask: Who was the patient, and what was different?
+        ask: What kind of patient was it, and what was different?
       - point: Learn their needs from the patient or family, through an interpreter if needed
         ask: How did you find out what mattered to them?
     zero: Stereotypes the patient or claims to treat everyone identically

@@ -93,7 +93,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Describe what one particular patient said or did that was hard
-        ask: Who was the patient, and what made it hard?
+        ask: What kind of patient was it, and what made it hard?
       - point: Say what was behind the patient's behavior
         ask: What was really going on for them?
     zero: Labels or blames the patient and never asks why

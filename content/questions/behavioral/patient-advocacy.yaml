@@ -93,7 +93,7 @@ rubric:
     weight: 0.3
     ten:
       - point: Say what one particular patient wanted or needed and was not getting
-        ask: Who was the patient, and what did they need?
+        ask: What kind of patient was it, and what did they need?
       - point: Say what you heard or saw that showed you the need
         ask: How did you find out?
     zero: Pushes a personal opinion or gives no particular patient

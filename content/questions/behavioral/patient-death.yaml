@@ -89,7 +89,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Describe one particular patient's death, or the closest you have come to one
-        ask: Who was the patient, and what happened?
+        ask: What kind of patient was it, and what happened?
       - point: Describe something you did for the patient's care, comfort or dignity
         ask: What did you do for the patient?
     zero: Treats the death as a task and leaves out the people
