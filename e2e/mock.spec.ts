@@ -110,7 +110,7 @@ test('the summary of five answers fits a screen, and an answer can be sent, then
 
   const [sent] = (await app.records('attempt/')).filter(({ status }) => status === 'graded');
   await expect(app.role('group', `AI average: ${sent.score}`)).toBeVisible();
-  await expect(app.role('group', 'Self-check average: 100')).toBeVisible();
+  await expect(app.role('group', 'Your average: 100')).toBeVisible();
   expect(await app.records('kept/')).toMatchObject([{ questionId: sent.questionId, text: ANSWER }]);
 });
 

@@ -77,6 +77,6 @@ describe('a mock session', () => {
       fireEvent.press(tick);
       await settle();
     }
-    expect(screen.getByLabelText('Self-check average: 100')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your average: 100')).toBeOnTheScreen();
   });
 });

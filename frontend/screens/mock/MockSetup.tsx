@@ -21,6 +21,8 @@ import { openSession, placeIn, SessionRow } from './SessionRow';
 interface Group {
   id: string;
   title: string;
+  /** Its chip's, where that is not the title. */
+  label?: string;
 }
 
 /** The categories, in which "Specialty" is her own pack, then the other packs. */
@@ -30,7 +32,7 @@ function groupsFor(specialty: string | null): Group[] {
     ...CATEGORIES.flatMap((id): Group | Group[] => {
       const { name } = CATEGORY_LABELS[id];
       if (id !== 'specialty') return { id, title: name };
-      return own ? { id, title: `${name}: ${own.title}` } : [];
+      return own ? { id, title: own.title, label: `${name}: ${own.title}` } : [];
     }),
     ...catalog.packs.filter((pack) => pack !== own),
   ];
@@ -52,8 +54,7 @@ function ResumeOrReplace({
   return (
     <Sheet title="Resume or replace?" onClose={onClose}>
       <Text>
-        You're at {placeIn(session)} in a session ({session.title}). If you replace it, the answers that you
-        wrote are kept.
+        Your {session.title} session is at {placeIn(session)}. If you replace it, its answers are kept.
       </Text>
       <Button main label="Resume session" onPress={closeAnd(() => openSession(session.id))} />
       <Button label="Replace with a new one" onPress={closeAnd(onReplace)} />
@@ -101,7 +102,7 @@ function Setup(): ReactElement {
               <Chip
                 key={choice.id}
                 role="radio"
-                label={choice.title}
+                label={choice.label ?? choice.title}
                 on={choice.id === group.id}
                 onPress={() => setGroup(choice)}
               />

@@ -41,7 +41,7 @@ export function MockSummary({ session }: { session: MockSession }): ReactElement
         </Text>
         <Line wrap top gap="row">
           <Figure label="Answered" value={`${answered} of ${answers.length}`} />
-          <Figure label="Self-check average" value={selfMean} />
+          <Figure label="Your average" value={selfMean} />
           <Figure label="AI average" value={coachMean} />
         </Line>
       </Card>

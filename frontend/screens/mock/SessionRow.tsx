@@ -11,16 +11,17 @@ export const placeIn = ({ position, questionIds }: MockSession): string =>
 
 export function SessionRow({ session }: { session: MockSession }): ReactElement {
   const { id, title, status, startedAt } = session;
+  const day = formatDayOf(startedAt);
   const state = {
     active: `Resume at ${placeIn(session)}`,
-    finished: 'Finished',
-    abandoned: 'Abandoned, answers kept',
+    finished: `${day} · Finished`,
+    abandoned: `${day} · Abandoned, answers kept`,
   }[status];
   return (
     <Row
       icon={status === 'active' ? 'play-outline' : 'reader-outline'}
       title={title}
-      subtitle={`${formatDayOf(startedAt)} · ${state}`}
+      subtitle={state}
       onPress={() => openSession(id)}
     />
   );

@@ -22,7 +22,7 @@ const WEAKEST_SHOWN = 2;
 
 function Part({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Line spread>
+    <Line spread wrap>
       <Text tone="soft">{label}</Text>
       <Text face="strong">{value}</Text>
     </Line>
