@@ -34,13 +34,13 @@ models:
     ahead.
 sharper: >-
   I have a set routine of clean hands, two identifiers, scanning at the bedside, and bed low with the call
-  light in reach. But I know when I'm likeliest to drop it, which is right after an interruption. In my
-  practicum, I was pulling meds when a family member asked for a blanket, and I came back and picked up the
-  wrong patient's insulin pen. The scanner caught it. I told my preceptor and we reported the near miss. Since
-  then, if I'm interrupted, I start that check over from the patient's name. If it isn't urgent, I say, "Give
-  me two minutes to finish these medications, and then I'm all yours." And when the scanner or the patient
-  tells me something's off, I assume they're right until I've checked the order or called pharmacy. That costs
-  me perhaps five minutes a shift.
+  light in reach. But I know when I'm likeliest to drop it, which is right after an interruption. One day I
+  was pulling meds when a family member asked for a blanket, and I came back and picked up the wrong patient's
+  insulin pen. The scanner caught it. I told the charge nurse and we reported the near miss. Since then, if
+  I'm interrupted, I start that check over from the patient's name. If it isn't urgent, I say, "Give me two
+  minutes to finish these medications, and then I'm all yours." And when the scanner or the patient tells me
+  something's off, I assume they're right until I've checked the order or called pharmacy. That costs me
+  perhaps five minutes a shift.
 sharperMove: Admits the moment when your routine is most likely to fail and shows the habit you built for it.
 avoid:
   - trap: Saying safety is your top priority and naming no habit

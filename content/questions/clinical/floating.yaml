@@ -16,7 +16,7 @@ model: >-
   I'd go, and I'd show up in a good mood, because they're short and those patients need a nurse. The first
   thing I'd do is find the charge nurse and be specific about my skills. I'd say, "I come from a medical
   floor. I'm solid with antibiotics, wounds and diabetes care, but I haven't been trained on titrated drips or
-  chest tubes." I'd ask for patients who fit that, and for one nurse I can take questions to. Before report
+  ventilators." I'd ask for patients who fit that, and for one nurse I can take questions to. Before report
   I'd get a five-minute tour, so I know where the crash cart is, how to call for help and whether my badge
   opens the med room. If the assignment included something I'm not competent in, I'd say so before accepting
   it and offer a swap, like taking an extra medical patient so one of their nurses can take the drip. If we

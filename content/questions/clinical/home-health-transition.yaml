@@ -31,10 +31,10 @@ sharper: >-
   I'd rely on my own assessment, go through the actual pill bottles, and teach whoever lives there, since
   they're the staff once I leave. If the patient looked worse, I'd get vitals and compare with the last visit.
   Emergencies get 911, and anything else gets a call to the provider from the house. The test I'd use before
-  picking up my bag is, "If nobody sees this person for three days, what happens?" On my community rotation,
-  we visited a man with heart failure whose vitals were fine, but he had one water pill left and no ride to
-  the pharmacy. Nothing was wrong yet, and by Monday it would have been. We arranged delivery before we left.
-  While I'm new, I'd want joint visits first, and any time I couldn't answer that question comfortably, I'd
+  picking up my bag is, "If nobody sees this person for three days, what happens?" I once joined a visit to a
+  man with heart failure whose vitals were fine, but he had one water pill left and no ride to the pharmacy.
+  Nothing was wrong yet, and by Monday it would have been. We arranged delivery before we left. While I'm new
+  to home health, I'd want joint visits first, and any time I couldn't answer that question comfortably, I'd
   call my supervisor before starting the car.
 sharperMove: Offers one concrete test for leaving a home safely and shows it catching a problem that vitals missed.
 avoid:

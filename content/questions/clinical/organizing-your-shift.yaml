@@ -37,8 +37,8 @@ sharper: >-
   I keep an hourly grid, circle the time-critical meds, see my sickest patient first and chart as I go. The
   trouble is that when I'm falling behind, I don't feel it until it's bad. So I set checkpoints. By ten,
   everyone should be assessed and morning meds given. By two, my charting should be current. If I miss a
-  checkpoint by more than half an hour, I tell the charge nurse, whether or not I think I can catch up. In my
-  practicum I missed the ten o'clock mark because a patient had become short of breath, and he had to come
+  checkpoint by more than half an hour, I tell the charge nurse, whether or not I think I can catch up. One
+  morning I missed the ten o'clock mark because a patient had become short of breath, and he had to come
   first. I said, "I'm forty minutes behind. Can someone hang this antibiotic? The dressing can wait until
   afternoon." At that hour it was a five-minute favor. If I'd waited until five, it would've been a late dose
   and a mess for night shift.

@@ -38,8 +38,8 @@ sharper: >-
   to anything unfinished. The part I care about most is the last thirty seconds, because I can say everything
   correctly and still not be heard. I end with an if-then, like, "If his heart rate goes over 110 or the
   incision starts draining, call the surgeon tonight." Then I ask, "Just so I know I was clear, what are you
-  going to watch first?" In my practicum, a night nurse answered, "His pain," and I realized I'd spent three
-  minutes on pain and five seconds on the fever. We fixed that at the door, and she called the surgeon at ten.
+  going to watch first?" A night nurse once answered, "His pain," and I realized I'd spent three minutes on
+  pain and five seconds on the fever. We fixed that at the door, and she called the surgeon at ten.
 sharperMove: Has the oncoming nurse say the main risk back, which tests whether the report was actually received.
 avoid:
   - trap: Narrating your whole shift hour by hour

@@ -25,7 +25,8 @@ model: >-
   sliding or nobody answered, I'd call a rapid response. I'd expect orders for a lactate, blood cultures,
   antibiotics and fluids, all to start within the hour, so I'd make sure she has a good IV. Cultures go first
   as long as they don't hold up the antibiotic. Then I'd recheck her pressure, lungs and alertness every few
-  minutes while the fluid runs, and keep her daughter informed.
+  minutes while the fluid runs, because if she doesn't respond she's heading into shock and needs the ICU. I'd
+  keep her daughter informed throughout.
 models:
   student: >-
     I'm worried about sepsis. She already has an infection, and now her pulse and breathing are fast, her

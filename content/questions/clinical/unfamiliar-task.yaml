@@ -30,16 +30,16 @@ models:
     allowed and there's time, I'd read the hospital's procedure, gather the supplies and do it with her right
     beside me. That happened in clinical with removing a urinary catheter. I'd only practiced in the lab, and
     the nurse was rushing. It wasn't urgent, so I read the steps and waited ten minutes for my instructor, who
-    watched me do it. A busy unit doesn't make it safe for me to guess, because the patient is the one who'd
-    pay for it.
+    watched me do it. However busy the unit is, I wouldn't guess or try it alone, because the patient is the
+    one who'd pay for it.
 sharper: >-
   I'd be upfront that it's new to me, and I'd make it easy for someone to help. On a busy unit, "Can you teach
   me this?" sounds like half an hour that nobody has. So I'd first ask whether the patient can wait. If they
   can't, a competent nurse does it now. If they can, I'd read the policy, set up, and go to my charge nurse
-  with an offer. In my practicum it was, "I've never placed a nasogastric tube in a patient. I've reviewed the
-  procedure and everything's at the bedside. I need ten minutes of you watching, and I'll do your next two
-  blood sugars in exchange." She came right then. The patient got the tube on time with an expert at my elbow,
-  and I got my first supervised attempt toward being signed off.
+  with an offer. Last time it was, "I've never placed this type of feeding tube. I've reviewed the procedure
+  and everything's at the bedside. I need ten minutes of you watching, and I'll do your next two blood sugars
+  in exchange." She came right then. The patient got the tube on time with an expert at my elbow, and I got my
+  first supervised attempt toward being signed off.
 sharperMove: Turns the request for help into a small, prepared offer that a busy colleague can accept.
 avoid:
   - trap: Saying you'd watch a quick video and give it a try
@@ -101,8 +101,8 @@ rubric:
     label: Puts the patient first
     weight: 0.3
     ten:
-      - point: Put the patient's safety ahead of speed or looking capable
-        ask: Why not just try it, when everyone's busy?
+      - point: Make clear that you would not guess or try it alone
+        ask: Would you just try it, since everyone's busy?
       - point: Keep care moving, such as trading tasks or having a trained nurse do it
         ask: How does the patient still get care on time?
     zero: Declines and leaves the patient's need unmet

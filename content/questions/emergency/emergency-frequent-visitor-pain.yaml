@@ -10,9 +10,9 @@ model: >-
   Five visits could mean we've missed something, and knowing which drug works doesn't tell me he's misusing
   it. I'd check for a care plan and give the provider my findings without any labels. While he waits I'd offer
   heat and help him find a better position. I'd be honest that I can't promise a particular medication, but
-  I'll give what's ordered and come back to see if it worked. To my coworker I'd say privately, "Maybe, but he
-  can still be sick, and I'd like to look with fresh eyes." And I'd ask him what happens between visits. If he
-  has no regular doctor, or he's worried about his own use, we can connect him with help.
+  I'll give what's ordered and come back to see if it worked. To my coworker I'd say privately, "We don't know
+  that, and he could be really sick. I'd like to look with fresh eyes." And I'd ask him what happens between
+  visits. If he has no regular doctor, or he's worried about his own use, we can connect him with help.
 models:
   student: >-
     He gets the same care as someone I've never met. I'd take his pain seriously and ask what's different
@@ -21,9 +21,9 @@ models:
     it. I'd take what he told me straight to his nurse, without any labels, so she and the provider can assess
     and treat him. With her okay I'd offer heat and help him find a better position. I'd be honest that I
     can't promise a particular medication, but I'll come back to see how he's doing and let the nurse know. To
-    my coworker I'd say privately, "Maybe, but he can still be sick, and I'd like to look with fresh eyes."
-    And I'd ask him what happens between visits. If he has no regular doctor, or he's worried about his own
-    use, I'd pass that on so the team can connect him with help.
+    my coworker I'd say privately, "We don't know that, and he could be really sick. I'd like to look with
+    fresh eyes." And I'd ask him what happens between visits. If he has no regular doctor, or he's worried
+    about his own use, I'd pass that on so the team can connect him with help.
 sharper: >-
   I'd tell him I believe he's hurting, and assess him from scratch, including fever, leg strength, numbness
   and bladder control. Then I'd read his last four visits side by side, which nobody on those shifts could do.

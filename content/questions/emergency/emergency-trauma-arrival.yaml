@@ -87,7 +87,7 @@ rubric:
     ten:
       - point: See that the trauma team is called or assembled
         ask: Who needs to be there?
-      - point: Get equipment or supplies ready before she arrives
+      - point: Name equipment you get ready, such as oxygen, suction, IV supplies or warm blankets
         ask: What do you set up?
     zero: Does nothing until the patient arrives
   - id: threats

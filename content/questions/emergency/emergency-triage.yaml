@@ -22,7 +22,7 @@ sharper: >-
   chemotherapy or sickle cell. With the cut, it's a finger he can't bend, or learning that he did it on
   purpose. Each check takes under a minute, and any one of them sends me back to charge for a second space. If
   they're all clear, the wrist goes next, with a splint and pain relief under our protocol. I'd recheck
-  everyone while they wait and ask a senior nurse to look at any I doubt.
+  everyone while they wait and ask a second nurse to look at any I doubt.
 sharperMove: For each person left waiting, it names the finding that would overturn the decision.
 avoid:
   - trap: Choosing the wrist because he is in the most pain

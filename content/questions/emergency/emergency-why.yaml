@@ -7,9 +7,10 @@ model: >-
   preceptor, she called a stroke alert, and he was in the scanner ten minutes later. That was one hour out of
   twelve shifts, though. An ordinary day was belly pain, falls, someone in a mental health crisis, and
   admitted patients waiting all day for a bed upstairs. I liked those patients too, and I like that we take
-  whoever comes. I kept up by stopping every half hour to ask myself who was sickest and who I hadn't seen.
-  Years of bartending made me quick to earn a stranger's trust. They didn't teach me IVs, and I'm still slow,
-  so during orientation I want to be called for every stick in the department.
+  whoever comes. With several at once the priorities kept changing, so I stopped every half hour to ask myself
+  who was sickest and who I hadn't seen. Years of bartending made me quick to earn a stranger's trust. They
+  didn't teach me IVs, and I'm still slow, so during orientation I want to be called for every stick in the
+  department.
 models:
   student: >-
     I like meeting someone before there's a diagnosis. On my emergency rotation, a man came in because he felt
@@ -17,9 +18,10 @@ models:
     got the nurse, she called a stroke alert, and he was in the scanner ten minutes later. That was one hour
     out of four shifts, though. An ordinary day was belly pain, falls, someone in a mental health crisis, and
     admitted patients waiting all day for a bed upstairs. I liked those patients too, and I like that we take
-    whoever comes. My nurse kept up by stopping every half hour to ask who was sickest and who she hadn't
-    seen. Years of bartending made me quick to earn a stranger's trust. I'd bring that to vitals, transport
-    and keeping people informed, while I learn how nurses tell who's really sick.
+    whoever comes. My nurse had four at once and her priorities kept changing, so she stopped every half hour
+    to ask who was sickest and who she hadn't seen. Years of bartending made me quick to earn a stranger's
+    trust. I'd bring that to vitals, transport and keeping people informed, while I learn how nurses tell
+    who's really sick.
   experienced: >-
     I like meeting someone before there's a diagnosis. I've been a surgical nurse for four years, and for the
     last one I've floated to the emergency department whenever I could. One night a man came in because he
@@ -27,17 +29,18 @@ models:
     I did a quick neuro check and called a stroke alert, and he was in the scanner ten minutes later. Hours
     like that are rare, though. An ordinary day is belly pain, falls, someone in a mental health crisis, and
     admitted patients waiting all day for a bed upstairs. I like those patients too, and I like that we take
-    whoever comes. I keep up by stopping every half hour to ask myself who's sickest and who I haven't seen.
-    I'd bring quick assessment and good IV skills, and I know what the floor needs to hear in report.
+    whoever comes. With several at once the priorities keep changing, so I stop every half hour to ask myself
+    who's sickest and who I haven't seen. I'd bring quick assessment and good IV skills, and I know what the
+    floor needs to hear in report.
 sharper: >-
-  I'll tell you about my least exciting practicum shift, because it's the one that decided me. We had two
+  I'll tell you about my least exciting emergency shift, because it's the one that decided me. We had two
   admitted patients boarding in the hall, a man sleeping off alcohol, and a woman with a toothache who had no
   dentist. No traumas. I kept them straight with a list that I re-sorted by urgency every half hour. On one of
-  those rounds the sleeping man was harder to wake, so I got my preceptor, and his sugar was low. We fixed it,
-  and I spent the next twenty minutes finding a dental clinic with a sliding scale. I drove home happy. I like
-  that anybody can walk in and that I have to keep looking, even when the story seems obvious. Rechecking is
-  what I'm good at. IVs aren't yet, so I'll volunteer for every start while I'm orienting. Give me that same
-  shift again and I'd be glad to come in.
+  those rounds the sleeping man was harder to wake, so I got help, and his sugar was low. We fixed it, and I
+  spent the next twenty minutes finding a dental clinic with a sliding scale. I drove home happy. I like that
+  anybody can walk in and that I have to keep looking, even when the story seems obvious. Rechecking is what
+  I'm good at. Children's IVs aren't yet, so I'll volunteer for every start while I'm orienting. Give me that
+  same shift again and I'd be glad to come in.
 sharperMove: It proves the fit with a dull shift the candidate loved, which answers both halves of the question at once.
 avoid:
   - trap: Calling yourself an adrenaline junkie

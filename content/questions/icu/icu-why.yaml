@@ -18,9 +18,10 @@ models:
     fast. I told his nurse, and within the hour I was helping push his bed to the ICU. The nurse who received
     him took in the monitor, his skin and his frightened wife all at once, and then she explained to me what
     each number meant. I've wanted to work beside nurses like that ever since. I know the patients are very
-    sick and some won't go home. I'm still in school, so being ready means being ready for a student's job. My
-    vitals and intake and output are accurate, and I speak up early when something changes. I've got a lot to
-    learn about monitors and ventilators, and I'd do it by working under the nurse and asking questions.
+    sick and some won't go home. I'm still in school, so being ready means being ready for a student's job.
+    After two hospital rotations, my vitals and intake and output are accurate, and I speak up early when
+    something changes. I've got a lot to learn about monitors and ventilators, and I'd do it by working under
+    the nurse and asking questions.
   experienced: >-
     I want to follow the sickest patients all the way through, and to know one or two of them in real depth.
     I've spent five years on a telemetry floor, the last two as a charge nurse. This winter I had a man with
@@ -32,15 +33,15 @@ models:
     titrating pressors will be new to me. I've started a critical care course, and I'm comfortable being the
     one who asks questions again.
 sharper: >-
-  I like following small changes until they mean something. In practicum I had the same septic patient for
-  three shifts, and on the third I noticed his drain had turned cloudy. I told my preceptor, and the surgeon
-  was there within the hour. I also helped care for a woman who died after a month with us, and learned that I
-  need to talk those days through before I drive home. For whether I'm ready, I'd rather give you my
-  preceptor's view than mine, because I asked her directly. She said my assessments were thorough and I never
-  sat on a concern, but I fell behind whenever two things changed at once. So for my last four shifts I wrote
-  an hourly plan and had her check it, and by the end I was finishing on time. Drips and ventilators are what
-  I'll need your orientation for.
-sharperMove: It backs the claim of readiness with a preceptor's frank verdict and what changed because of it.
+  I like following small changes until they mean something. I once had the same septic patient for three
+  shifts, and on the third I noticed his drain had turned cloudy. I spoke up, and the surgeon was there within
+  the hour. I also helped care for a woman who died after a month with us, and learned that I need to talk
+  those days through before I drive home. For whether I'm ready, I'd rather give you a charge nurse's view
+  than mine, because I asked her directly. She said my assessments were thorough and I never sat on a concern,
+  but I fell behind whenever two things changed at once. So for my next four shifts I wrote an hourly plan and
+  had her check it, and by the end I was finishing on time. Drips and ventilators are what I'll need your
+  orientation for.
+sharperMove: It backs the claim of readiness with a charge nurse's frank verdict and what changed because of it.
 avoid:
   - trap: Leading with your plan for anesthesia school
     panelHears: You see our unit as a requirement to get through.

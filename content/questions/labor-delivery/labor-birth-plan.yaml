@@ -21,11 +21,12 @@ model: >-
   Between contractions I'd tell her, "You aren't failing. You've worked incredibly hard, and a slow labor
   isn't something you did wrong." Then I'd ask what matters most to her in the plan, and what scares her about
   oxytocin. I'd check her vitals and the baby's heart rate, and as long as both look good, we have time to
-  talk. I'd ask the provider to come back and go over the benefits, risks and alternatives, including waiting
-  a while. Meanwhile we could try emptying her bladder and changing position. It's her decision, and nothing
-  gets started until she agrees. If she says yes, I'd show her what she can keep, like moving around as the
-  monitors allow, low lights and skin to skin, and an epidural's still her choice. If she says no, I'd tell
-  the provider and my charge nurse, document it and keep watching them both just as closely.
+  talk. I'd ask the provider to come back and go over the benefits, risks and alternatives, and if she wants
+  more time first, I'd speak up for that. Meanwhile we could try emptying her bladder and changing position.
+  It's her decision, and nothing gets started until she agrees. If she says yes, I'd show her what she can
+  keep, like moving around as the monitors allow, low lights and skin to skin, and an epidural's still her
+  choice. If she says no, I'd tell the provider and my charge nurse, document it and keep watching them both
+  just as closely.
 models:
   student: >-
     I'd sit down at her level and tell her, "You're not failing. You've been working so hard, and how fast

@@ -24,13 +24,12 @@ models:
     to come, and take that to the nurse, along with any questions about what happens next.
 sharper: >-
   I'd tell them how sorry I am, ask their baby's name and then let it be quiet. I'd manage her pain and watch
-  for bleeding and infection, and ask an experienced nurse and our bereavement team to help me. When I offer
-  time with the baby, I wouldn't open with "Do you want to see her?" Frightened people say no to that, often
-  because of what they're imagining. I'd prepare them first. "She'll be warm, and she'll look like your baby.
-  Her lips may be dark and her skin may be peeling in places. I can wrap her and tell you about her first, if
-  that's easier." Then they can choose knowing what to expect, and any choice is all right. I'd offer
-  photographs and footprints as well, and with their permission we'd keep them safe, in case they aren't ready
-  now and want them in a year.
+  for bleeding and infection, and bring in our bereavement team early. When I offer time with the baby, I
+  wouldn't open with "Do you want to see her?" Frightened people say no to that, often because of what they're
+  imagining. I'd prepare them first. "She'll be warm, and she'll look like your baby. Her lips may be dark and
+  her skin may be peeling in places. I can wrap her and tell you about her first, if that's easier." Then they
+  can choose knowing what to expect, and any choice is all right. I'd offer photographs and footprints as
+  well, and with their permission we'd keep them safe, in case they aren't ready now and want them in a year.
 sharperMove: It prepares the parents for how their baby will look before asking them to choose.
 avoid:
   - trap: Offering comfort like "you can have another" or "everything happens for a reason"

@@ -41,13 +41,13 @@ models:
     bring is fast assessment, a level head in a hemorrhage, and no hesitation about calling a physician to the
     bedside. Fetal monitoring is the part I'd be building, and I've already finished the introductory course.
 sharper: >-
-  I thought it was my dream job too, so I tested that. I asked for my capstone on a high-risk unit, and asked
-  my preceptor not to steer me away from the bad days. I was there for an emergency cesarean, a hemorrhage and
-  a baby born too early to survive. I talked that one through with the unit chaplain, and found I wanted to be
+  I thought it was my dream job too, so I tested that. I asked for shifts on a high-risk unit, and asked the
+  nurses not to steer me away from the bad days. I was there for an emergency cesarean, a hemorrhage and a
+  baby born too early to survive. I talked that one through with the unit chaplain, and found I wanted to be
   back the next morning, because that mother would still be there and I knew how she liked her pillows. That's
   how I know. What I love is standing by a woman through the most exposed hours of her life and making sure
   she's heard, however it ends. Patients have told me my voice steadies them. I can't yet read a tracing with
-  confidence, so I'm starting a monitoring course and I'd want my preceptor to challenge my reads.
+  confidence, so I'm starting a monitoring course and I'd want your nurses to challenge my reads.
 sharperMove: It shows that the candidate deliberately tested the dream against the unit's worst days.
 avoid:
   - trap: Saying that you love babies

@@ -38,10 +38,10 @@ sharper: >-
   I'd stay, keep my voice low, and treat it as delirium. That means vitals, oxygen, sugar, a stroke check and
   a call to the provider about a sudden change, with my charge nurse in the loop. Before anyone got
   restraints, which are a last resort, I'd ask her, "Where are you trying to go?" People who climb out of bed
-  usually have a reason. In my practicum, a woman kept telling us she had to let the dog out. My preceptor
-  wondered if someone else needed to go, and we scanned her bladder. It was very full, and she'd been given an
-  antihistamine for itching at noon. Once the bladder was drained and the provider stopped that drug, she
-  slept. So I'd ask, then try the toilet, her glasses, a sleeve over the IV and somebody to sit with her.
+  usually have a reason. One woman kept telling us she had to let the dog out. We wondered if someone else
+  needed to go, and scanned her bladder. It was very full, and she'd been given an antihistamine for itching
+  at noon. Once the bladder was drained and the provider stopped that drug, she slept. So I'd ask, then try
+  the toilet, her glasses, a sleeve over the IV and somebody to sit with her.
 sharperMove: Reads the climbing as an unmet need and shows how one question led to the cause.
 avoid:
   - trap: Calling it sundowning or assuming she has dementia

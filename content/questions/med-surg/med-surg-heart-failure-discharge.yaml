@@ -35,14 +35,14 @@ models:
     pounds overnight or more short of breath. I'd ask him to tell me in his own words what he'd do if that
     happened, and let her know how it went.
 sharper: >-
-  I'd agree with him, and ask which part is hardest to live with. I tried that in my practicum with a man who
-  could recite the whole booklet. He told me he skipped his water pill on workdays, because he drove a
-  delivery route and couldn't get to a bathroom. Three rounds of teaching had never touched that. My preceptor
-  and I called the provider, who moved the dose to when he gets home, and the case manager booked his
-  follow-up for his day off. Then I asked him to pick one more thing he'd really do, and he chose weighing
-  himself while the coffee brewed. We wrote his discharge weight on a card, along with the number that means
-  call the clinic. I had him explain it to me, including when breathlessness means 911. It took fifteen
-  minutes, and he did most of the talking.
+  I'd agree with him, and ask which part is hardest to live with. I tried that once with a man who could
+  recite the whole booklet. He told me he skipped his water pill on workdays, because he drove a delivery
+  route and couldn't get to a bathroom. Three rounds of teaching had never touched that. We took it to the
+  provider, who moved the dose to when he gets home, and the case manager booked his follow-up for his day
+  off. Then I asked him to pick one more thing he'd really do, and he chose weighing himself while the coffee
+  brewed. We wrote his discharge weight on a card, along with the number that means call the clinic. I had him
+  explain it to me, including when breathlessness means 911. It took fifteen minutes, and he did most of the
+  talking.
 sharperMove: Uncovers the one practical reason the plan keeps failing and gets the plan changed to fit.
 avoid:
   - trap: Calling him noncompliant or a frequent flyer
@@ -106,7 +106,7 @@ rubric:
     label: Teaches what keeps him home
     weight: 0.35
     ten:
-      - point: Cover a key habit, such as daily weights or when to call for help
+      - point: Reinforce a key habit, such as daily weights or when to call for help
         ask: What matters most for him to do at home?
       - point: Have him explain the plan back to you
         ask: How do you know he can use it?

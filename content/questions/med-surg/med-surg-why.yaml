@@ -21,10 +21,10 @@ model: >-
   and I liked having to think differently behind each door. I also liked having people long enough to see them
   change. I had that man three days running. On the first he wouldn't look at the pen, and on the third he was
   showing his wife how to prime it. I know it's hard work, with five patients, constant admissions and
-  discharges, and someone who can get very sick while you're next door. That's the skill I want, though,
-  noticing early which one of the five is changing. In my first year I want to get solid at that and at
-  reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd like to earn my med-surg
-  certification here.
+  discharges, and someone who can get very sick while you're next door. To me that makes it a specialty of its
+  own, and the skill I want is noticing early which one of the five is changing. In my first year I want to
+  get solid at that and at reading rhythms, and I'll lean on your senior nurses to check me. After that, I'd
+  like to earn my med-surg certification here.
 models:
   student: >-
     I like the variety, and I like that the patients are awake and there long enough to get to know. In one
@@ -45,13 +45,13 @@ models:
     running charge. Your unit adds more cardiac patients than I see now, so I'd get to go deeper on rhythms
     without leaving the work I love. I'm looking for a floor to stay on.
 sharper: >-
-  I can tell you the moment I chose it. In my practicum, my preceptor walked out of a room and said, "He's
+  I can tell you the moment I chose it. A nurse I was working beside walked out of a room and said, "He's
   getting sick." His vitals were normal. He'd just stopped complaining about the food and didn't want the game
   on. She called the provider, and by evening he was being treated for an infection nobody had suspected. She
   had four other patients that day, and she caught it because she'd known him for three shifts. I think that's
   a specialty, and it's the one I want to be good at. I know the price is a heavy assignment and a lot of
-  turnover in the beds. So my first year is about assessment and rhythms, and asking nurses like her what they
-  saw that I didn't. I'd like to certify, and eventually be the one on this floor who says it first.
+  turnover in the beds. So I keep working on assessment and rhythms, and asking nurses like her what they saw
+  that I didn't. I'd like to stay, and be the one on this floor who says it first.
 sharperMove: Uses one witnessed moment to show med-surg as a specialty worth staying in, which answers the
   stepping-stone doubt.
 avoid:

@@ -15,24 +15,26 @@ keywords:
     behavioral health,
   ]
 model: >-
-  It'd be nice to hear, and that's my cue to slow down. Say she wants her phone after hours. I'd tell her,
-  "I'm glad you feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team,
-  because we all work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she
-  feels most alone, and I can help with that. We could sit for ten minutes, use a skill from her plan, or
-  write down what she wants to say on tomorrow's call. If she got angry and said I'm just like the others, I'd
-  stay friendly, check that she's feeling safe, and still come back when I said I would. I'd tell the team,
-  chart it and put it in report in neutral words, so she gets the same answer from everybody. I don't think of
-  it as manipulation. It's probably how she's had to get her needs met.
+  It'd be nice to hear, and that's my cue to slow down. A secret exception would split the team, and steady
+  limits are part of what keeps her safe. Say she wants her phone after hours. I'd tell her, "I'm glad you
+  feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team, because we all
+  work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she feels most alone,
+  and I can help with that. We could sit for ten minutes, use a skill from her plan, or write down what she
+  wants to say on tomorrow's call. If she got angry and said I'm just like the others, I'd stay friendly,
+  check that she's feeling safe, and still come back when I said I would. I'd tell the team, chart it and put
+  it in report in neutral words, so she gets the same answer from everybody. I don't think of it as
+  manipulation. It's probably how she's had to get her needs met.
 models:
   student: >-
-    It'd be nice to hear, and that's my cue to slow down. Say she wants her phone after hours. I'd tell her,
-    "I'm glad you feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team,
-    because we all work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she
-    feels most alone, and I can help with that. We could sit in the dayroom for ten minutes, or write down
-    what she wants to say on tomorrow's call. If she got angry and said I'm just like the others, I'd stay
-    friendly, check that she's feeling safe, and still come back when I said I would. I'd tell her nurse right
-    afterward, in neutral words, so she gets the same answer from everybody, and I'd talk it over with my
-    instructor. I don't think of it as manipulation. It's probably how she's had to get her needs met.
+    It'd be nice to hear, and that's my cue to slow down. A secret exception would split the team, and steady
+    limits are part of what keeps her safe. Say she wants her phone after hours. I'd tell her, "I'm glad you
+    feel you can talk to me. I can't give you the phone, and I don't keep secrets from the team, because we
+    all work with you together." Then I'd ask what's going on tonight. Maybe evenings are when she feels most
+    alone, and I can help with that. We could sit in the dayroom for ten minutes, or write down what she wants
+    to say on tomorrow's call. If she got angry and said I'm just like the others, I'd stay friendly, check
+    that she's feeling safe, and still come back when I said I would. I'd tell her nurse right afterward, in
+    neutral words, so she gets the same answer from everybody, and I'd talk it over with my instructor. I
+    don't think of it as manipulation. It's probably how she's had to get her needs met.
 sharper: >-
   I'd say, "I'm glad talking helps. The phone stays put until morning, and I share things with the team.
   What's making tonight hard?" Then I'd make an appointment, something like, "I'll be back at nine for ten

@@ -37,13 +37,13 @@ models:
     team. Afterward I'd tell her what I saw just before it started.
 sharper: >-
   I look for something I can honestly agree with. First I get a coworker in view, have the other patients
-  moved, and stay well out of reach with a clear way out. Then I ask quietly what happened. Once, with my
-  preceptor beside me, a man shouted, "Two hours I've been waiting for the phone, and nobody here cares!" I
-  couldn't agree that nobody cared, so I said, "Two hours is too long. I'd be angry too." He stopped pacing,
-  because there was nobody to fight. Then he could hear a choice, and I asked whether he wanted to wait in the
-  quiet room or walk with me while his nurse sorted out the phone. We asked about pain and restlessness from
-  his medication as well. If agreeing hadn't brought him down, or he'd threatened anyone, I'd have stepped
-  back and called the charge nurse and the team.
+  moved, and stay well out of reach with a clear way out. Then I ask quietly what happened. A man once
+  shouted, "Two hours I've been waiting for the phone, and nobody here cares!" I couldn't agree that nobody
+  cared, so I said, "Two hours is too long. I'd be angry too." He stopped pacing, because there was nobody to
+  fight. Then he could hear a choice, and I asked whether he wanted to wait in the quiet room or walk with me
+  while a coworker sorted out the phone. We asked about pain and restlessness from his medication as well. If
+  agreeing hadn't brought him down, or he'd threatened anyone, I'd have stepped back and called the charge
+  nurse and the team.
 sharperMove: It finds the true part of the patient's complaint and agrees with it out loud, showing the moment
   the anger turned.
 avoid:

@@ -37,8 +37,8 @@ models:
 sharper: >-
   "No, I don't hear them. I can see they're scaring you, though, and I'll stay." Then I'd treat him as the
   expert, since he may have lived with these voices for years. I'd ask what they're saying, whether they're
-  ordering him to hurt himself or someone else, and then, "How is today different from a usual day?" A man on
-  my rotation heard insults all the time and coped. What had changed that day was that the voice had started
+  ordering him to hurt himself or someone else, and then, "How is today different from a usual day?" One man I
+  cared for heard insults all the time and coped. What had changed that day was that the voice had started
   giving instructions, and he wasn't sure he could keep refusing. A checkbox for hallucinations would've
   looked the same both days. That kind of change goes straight to the charge nurse and provider, with a look
   at his vitals and medications for a cause. Then I'd ask what usually turns the volume down, and we'd do that

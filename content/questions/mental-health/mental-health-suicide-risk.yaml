@@ -16,24 +16,24 @@ keywords:
     behavioral health,
   ]
 model: >-
-  That worries me a lot, because sudden calm and giving things away can mean she's made a decision. I'd sit
-  down with her right then and ask, "Are you thinking about killing yourself?" Asking won't put the idea in
-  her head. If she says yes, I'd thank her for telling me, and ask whether she has a plan, when, and whether
-  she has anything she could use. I'd listen without arguing about all she has to live for. I wouldn't leave
-  her alone, so I'd have a coworker get the charge nurse, and I'd notify the provider right away and ask about
-  one-to-one observation. We'd check her room and belongings per policy, and I'd explain to her why. Even if
-  she denied it, I'd report what I saw and keep her in sight until she'd been evaluated. I'd complete our risk
-  assessment, chart her exact words, and make sure the next shift hears them too.
+  That worries me a lot, because sudden calm, giving things away and words like those are warning signs of
+  suicide. I'd sit down with her right then and ask, "Are you thinking about killing yourself?" Asking won't
+  put the idea in her head. If she says yes, I'd thank her for telling me, and ask whether she has a plan,
+  when, and whether she has anything she could use. I'd listen without arguing about all she has to live for.
+  I wouldn't leave her alone, so I'd have a coworker get the charge nurse, and I'd notify the provider right
+  away and ask about one-to-one observation. We'd check her room and belongings per policy, and I'd explain to
+  her why. Even if she denied it, I'd report what I saw and keep her in sight until she'd been evaluated. I'd
+  complete our risk assessment, chart her exact words, and make sure the next shift hears them too.
 models:
   student: >-
-    That worries me a lot, because sudden calm and giving things away can mean she's made a decision. I'd sit
-    down with her right then and ask, "Are you thinking about killing yourself?" Asking won't put the idea in
-    her head. If she says yes, I'd thank her for telling me and ask whether she has a plan. I'd listen without
-    arguing about all she has to live for, and I wouldn't promise to keep it secret. I wouldn't leave her
-    alone, so I'd use the call light or send someone for her nurse right away. I'd give the nurse her exact
-    words and tell her about the books and the change in mood, even if she'd denied everything. The nurse does
-    the full risk assessment and calls the provider. I'd expect one-to-one observation, and I'd help check the
-    room for anything she could use, as the nurse directs.
+    That worries me a lot, because sudden calm, giving things away and words like those are warning signs of
+    suicide. I'd sit down with her right then and ask, "Are you thinking about killing yourself?" Asking won't
+    put the idea in her head. If she says yes, I'd thank her for telling me and ask whether she has a plan.
+    I'd listen without arguing about all she has to live for, and I wouldn't promise to keep it secret. I
+    wouldn't leave her alone, so I'd use the call light or send someone for her nurse right away. I'd give the
+    nurse her exact words and tell her about the books and the change in mood, even if she'd denied
+    everything. The nurse does the full risk assessment and calls the provider. I'd expect one-to-one
+    observation, and I'd help check the room for anything she could use, as the nurse directs.
 sharper: >-
   I'd ask her straight out, and I'd plan for her saying no, because someone who's decided may not want to be
   stopped. I'd sit down and say, "Are you planning to kill yourself?" If she smiles and says she's fine, I'd

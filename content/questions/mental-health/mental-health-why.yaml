@@ -23,10 +23,10 @@ models:
     since I'm used to problems that resolve. I talk those cases through with a colleague, and I swim after
     work.
 sharper: >-
-  A woman in my psych rotation was too depressed to speak, and I sat with her every clinical day. When she was
+  A woman I once cared for was too depressed to speak, and I sat with her every day I was there. When she was
   well enough to plan her return to work, she told me she'd counted on those visits. I want to get good at
   that kind of help. What I'll find hardest is that the same nurse who sits with her also holds the keys. I
-  watched my preceptor take a man's shoelaces and tell him he couldn't leave, and I hated it. But she
+  watched a psych nurse take a man's shoelaces and tell him he couldn't leave, and I hated it. But she
   explained why, told him how to ask for a hearing, and came back after lunch to see how he was. By evening he
   was talking to her. So I'll handle it by explaining every restriction, leaving people each choice I safely
   can, and taking my discomfort to supervision. I'm already a patient listener, and when safety's in question

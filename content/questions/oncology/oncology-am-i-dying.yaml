@@ -38,11 +38,10 @@ sharper: >-
   I'd sit down and ask, "What's your body telling you?" and then let it be quiet. If he says he thinks he is,
   and that fits what he's been told, I'd say, "I'm worried about that too." I'd admit I don't know when. Then
   I'd ask, "If time is short, what's most on your mind?" because there's usually a second question behind the
-  first. A man in my practicum didn't want a prognosis at all. He wanted to know if he'd suffocate, and
-  whether his daughter should fly in now or wait for her break. Those were things we could act on. My
-  preceptor and I checked his breathing, told him how we treat breathlessness, and with his permission asked
-  the provider to talk with him first thing and bring in palliative care. I passed his exact words to days.
-  His daughter came that week.
+  first. One man I cared for didn't want a prognosis at all. He wanted to know if he'd suffocate, and whether
+  his daughter should fly in now or wait for her break. Those were things we could act on. We checked his
+  breathing, told him how we treat breathlessness, and with his permission asked the provider to talk with him
+  first thing and bring in palliative care. I passed his exact words to days. His daughter came that week.
 sharperMove: It asks what lies behind the question and finds something that the team can act on.
 avoid:
   - trap: Saying, "Don't talk like that, you have to stay positive"

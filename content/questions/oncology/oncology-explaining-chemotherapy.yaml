@@ -101,8 +101,8 @@ rubric:
     label: Explains it plainly
     weight: 0.35
     ten:
-      - point: Put what chemotherapy does, or a likely side effect, in everyday words
-        ask: How would you put it simply?
+      - point: See that she hears in everyday words what chemotherapy does or a likely side effect
+        ask: What does she need to hear, in simple words?
     zero: Gives no clear picture of what to expect
     adds:
       student:

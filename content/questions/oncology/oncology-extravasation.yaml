@@ -19,11 +19,11 @@ models:
     damage. The infusion has to be stopped immediately, so I'd press the call button and call out for the
     nearest nurse without leaving the bedside. I'd say, "Her chemo site is burning and swollen, and it just
     started." As a student I don't handle chemotherapy or the line. I'd ask the patient to keep her arm still,
-    and tell her she was right to speak up and that help's coming. I know the line mustn't be flushed, and
-    that the catheter stays in at first so the nurse can draw back what she can. She'll notify the provider
-    and follow the protocol for that drug, which decides the antidote and whether the compress is warm or
-    cold. I could fetch the extravasation kit, and give her the time it began for when she marks and documents
-    the site.
+    and tell her that some medicine may be leaking under her skin, that she was right to speak up and that
+    help's coming. I know the line mustn't be flushed, and that the catheter stays in at first so the nurse
+    can draw back what she can. She'll notify the provider and follow the protocol for that drug, which
+    decides the antidote and whether the compress is warm or cold. I could fetch the extravasation kit, and
+    give her the time it began for when she marks and documents the site.
 sharper: >-
   Pump off, no flush, and the catheter stays in while I glove and gown and aspirate what I can. I'd get a
   chemo-trained nurse and the kit, call the provider and pharmacy, and follow that drug's protocol for the

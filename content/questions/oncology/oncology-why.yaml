@@ -27,11 +27,11 @@ models:
     I like knowing my patients. On my medical rotation I was assigned the same man with leukemia four weeks
     running, long enough to know he hid his nausea when his kids visited. One morning he didn't want the
     sports page, so I took his temperature and got his nurse, and she caught an infection early. Noticing
-    small changes is my best skill, and I love that oncology runs on it. He died a few weeks after I finished,
-    and it hit me harder than I expected. I talked with my instructor, went to the unit's remembrance and
-    signed the card for his wife. So I know I'll grieve, and I know that talking and an afternoon in my garden
-    help. If I noticed I was dreading work or going numb, I'd use the counseling program. Knowing I made some
-    of his days easier is what makes me want to come back.
+    small changes is my best skill, and I love that oncology runs on it. He died a few weeks after that
+    rotation ended, and it hit me harder than I expected. I talked with my instructor, went to the unit's
+    remembrance and signed the card for his wife. So I know I'll grieve, and I know that talking and an
+    afternoon in my garden help. If I noticed I was dreading work or going numb, I'd use the counseling
+    program. Knowing I made some of his days easier is what makes me want to come back.
   experienced: >-
     I like knowing my patients. In six years of med-surg, the cancer patients are the ones I've asked for. I
     looked after one man with leukemia for most of a month, long enough to know he hid his nausea when his
@@ -43,14 +43,14 @@ models:
     was dreading work or going numb, I'd use the counseling program. Knowing he got three more months with
     those kids is what keeps me coming back.
 sharper: >-
-  I chose it because of a man with leukemia I cared for through my preceptorship. I knew him well enough that
-  when he skipped the sports page, I took his temperature and got my preceptor, and it was early sepsis. I
-  want work where knowing someone is a clinical skill, and I'll keep asking questions while I learn the drugs.
-  He died later that spring, and I found out what grief does to me. I don't fall apart. I get efficient. I
-  stop sitting down in rooms, and I pick up extra shifts so I won't have to think. My roommate spotted it
-  before I did. Now she has permission to tell me, and I'd give a coworker here the same. When it shows up, I
-  turn down overtime, go to the debrief and book a counselor. Within a couple of weeks that spring, I was
-  pulling up a chair again.
+  I chose it because of a man with leukemia I cared for over several weeks. I knew him well enough that when
+  he skipped the sports page, I took his temperature and raised the alarm, and it was early sepsis. I want
+  work where knowing someone is a clinical skill, and I'll keep asking questions while I learn the drugs. He
+  died later that spring, and I found out what grief does to me. I don't fall apart. I get efficient. I stop
+  sitting down in rooms, and I pick up extra shifts so I won't have to think. My roommate spotted it before I
+  did. Now she has permission to tell me, and I'd give a coworker here the same. When it shows up, I turn down
+  overtime, go to the debrief and book a counselor. Within a couple of weeks that spring, I was pulling up a
+  chair again.
 sharperMove: It names the candidate's own early warning sign of grief and who is allowed to point it out.
 avoid:
   - trap: Saying you leave work at work and do not get attached

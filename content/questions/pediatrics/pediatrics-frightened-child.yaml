@@ -109,7 +109,7 @@ rubric:
     ten:
       - point: Distract her with play or bring in child life
         ask: How do you take her mind off it?
-      - point: Ask for or use something to numb her skin
+      - point: See that her skin is numbed first, such as with a cream or spray
         ask: What can make it hurt less?
     zero: Relies on speed and force
     adds:

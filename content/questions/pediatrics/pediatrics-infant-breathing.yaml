@@ -33,10 +33,10 @@ models:
     emergency button, shout for her nurse and stay at the crib. I'd try to rouse her, look at her color and
     chest movement, and read her saturation and heart rate off the monitor. I'd keep her head positioned so
     her airway's open. She needs oxygen fast, so I'd have it ready to hand the nurse, along with the suction
-    and the bag and mask. If she stopped responding and breathing, I'd start CPR. She gets nothing by mouth.
-    I'd tell her dad, "I know it looks like rest, but I think she's too tired to breathe well, so I'm bringing
-    the team in. You can stay." When the nurse arrives, I'd tell her how the baby looked earlier and what's
-    changed.
+    and the bag and mask. If she stopped breathing, I'd check a pulse and start rescue breaths or CPR. She
+    gets nothing by mouth. I'd tell her dad, "I know it looks like rest, but I think she's too tired to
+    breathe well, so I'm bringing the team in. You can stay." When the nurse arrives, I'd tell her how the
+    baby looked earlier and what's changed.
 sharper: >-
   I think she's tiring toward respiratory failure. I'd call a rapid response, check her color, air movement
   and heart rate, open her airway, suction and give oxygen, and bag her if her breaths are too weak. I'd tell

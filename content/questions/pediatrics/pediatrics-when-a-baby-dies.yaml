@@ -27,7 +27,7 @@ model: >-
   dreading work.
 sharper: >-
   I'd ask what they want for her, offer holding and keepsakes, and prepare them for the changes in her
-  breathing and color. I'd keep her comfortable with what's ordered, with a senior nurse and the chaplain
+  breathing and color. I'd keep her comfortable with what's ordered, with a second nurse and the chaplain
   backing me up. These parents have spent weeks asking permission to touch their own child, so I'd hand them
   every job I could. "Would you like to change her? Do you want to pick what she wears?" And I'd tell them
   what only her nurses know, that she always worked one foot out of the swaddle, and that her heart rate

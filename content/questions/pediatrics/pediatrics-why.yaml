@@ -43,14 +43,14 @@ models:
     talking it out with our social worker. I bring a practiced eye for early changes and years of discharge
     teaching, and here I'd get to use it on three people at a time.
 sharper: >-
-  Children don't get a vote in being here, so I have to earn everything, and I enjoy that. In practicum I
-  needed to listen to three sets of lungs in one morning. I did the baby asleep on her mother's shoulder
-  before I touched anything else. The three-year-old blew out my penlight like a candle. The fifteen-year-old
-  wanted his mom to step out, and then told me he'd been vaping. It was the same assessment three different
-  ways, and each parent needed something different from me as well. I've never been so interested in my work.
-  I find it hard to cause pain to someone who can't understand why, and I get through that by doing it as well
-  as it can be done and talking to my coworkers after. Adapting is my strength. Spotting early decline in
-  infants is my gap, and I'd ask to assess them alongside my preceptor.
+  Children don't get a vote in being here, so I have to earn everything, and I enjoy that. I once needed to
+  listen to three sets of lungs in one morning. I did the baby asleep on her mother's shoulder before I
+  touched anything else. The three-year-old blew out my penlight like a candle. The fifteen-year-old wanted
+  his mom to step out, and then told me he'd been vaping. It was the same assessment three different ways, and
+  each parent needed something different from me as well. I've never been so interested in my work. I find it
+  hard to cause pain to someone who can't understand why, and I get through that by doing it as well as it can
+  be done and talking to my coworkers after. Adapting is my strength. Spotting early decline in infants is my
+  gap, and I'd ask to assess them alongside your nurses.
 sharperMove: It shows one task done three ways for three ages, proving a grasp of development without claiming it.
 avoid:
   - trap: Saying that children are more fun or easier than adults

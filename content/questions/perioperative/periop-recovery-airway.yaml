@@ -32,7 +32,7 @@ models:
     his chest rises smoothly and the saturation starts to climb. As soon as the nurse is there, I'd tell her
     what I saw and how low he went. He'll need more oxygen, so I'd have the mask, the suction and the bag
     where she can reach them. Placing an airway or giving a reversal drug is up to her and anesthesia, and I'd
-    go get them if she asked.
+    run for more help if she asked.
 sharper: >-
   He's obstructed, so I'd stimulate him, do a jaw thrust, turn up the oxygen and have someone call anesthesia,
   with an airway and the bag in reach. Then I'd be careful about what I count as success. If the snoring

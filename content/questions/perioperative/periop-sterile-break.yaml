@@ -17,24 +17,24 @@ keywords:
     infection control,
   ]
 model: >-
-  I say it right away, before that hand goes back in the wound. "Doctor, your right glove touched the light.
-  I'm getting you a new one." I'd keep my voice level and already be opening the right size, so the fix takes
-  half a minute. I'd ask the scrub whether that hand touched anything afterward, and we'd replace those things
-  too, including the light handle cover if there's any doubt. If the surgeon said it didn't happen, I'd say,
-  "I saw it touch, and we need to change it." If I still got a no, I'd call my charge nurse in, and I'd
-  document the break under our policy. Nobody enjoys being snapped at. But the patient's asleep and can't see
-  what I saw, and an infection could mean another surgery and months of antibiotics. I can put up with an
-  uncomfortable minute for that.
+  I say it right away, before that hand goes back in the wound. "Doctor, your right glove touched the light,
+  so it's contaminated. I'm getting you a new one." I'd keep my voice level and already be opening the right
+  size, so the fix takes half a minute. I'd ask the scrub whether that hand touched anything afterward, and
+  we'd replace those things too, including the light handle cover if there's any doubt. If the surgeon said it
+  didn't happen, I'd say, "I saw it touch, and we need to change it." If I still got a no, I'd call my charge
+  nurse in, and I'd document the break under our policy. Nobody enjoys being snapped at. But the patient's
+  asleep and can't see what I saw, and an infection could mean another surgery and months of antibiotics. I
+  can put up with an uncomfortable minute for that.
 models:
   student: >-
     I'd speak up right then, before that hand goes back to the patient. I'd keep it short and polite, like,
-    "Excuse me, Doctor, your left glove just brushed the light." I'd make sure the circulating nurse heard me
-    too, because she's the one who can get the glove changed and decide whether anything it touched has to
-    come off the field. I'd stay where I am and keep my own hands away from everything sterile. If the surgeon
-    snapped at me or said it never happened, I wouldn't argue, but I wouldn't take it back. I'd tell the
-    circulator exactly what I saw and let her carry it from there. I'd be nervous, as the student in the room.
-    But the patient is asleep and trusting all of us, and a surgical infection is much worse than my being
-    yelled at.
+    "Excuse me, Doctor, your left glove just brushed the light, and it's contaminated." I'd make sure the
+    circulating nurse heard me too, because she's the one who can get the glove changed and decide whether
+    anything it touched has to come off the field. I'd stay where I am and keep my own hands away from
+    everything sterile. If the surgeon snapped at me or said it never happened, I wouldn't argue, but I
+    wouldn't take it back. I'd tell the circulator exactly what I saw and let her carry it from there. I'd be
+    nervous, as the student in the room. But the patient is asleep and trusting all of us, and a surgical
+    infection is much worse than my being yelled at.
 sharper: >-
   I speak at once, because the patient's the one who'd get the infection. "Doctor, right glove's contaminated,
   it touched the light. New one's coming." Then I keep my eyes on that hand. The usual mistake is to turn
@@ -121,7 +121,7 @@ rubric:
     ten:
       - point: Hold your ground if the surgeon pushes back, such as repeating it or getting backup
         ask: What if the surgeon snaps or denies it?
-      - point: Explain that the patient's safety, such as from infection, comes first
+      - point: Name the risk to the patient, such as a surgical infection
         ask: Why is it worth the surgeon's temper?
     zero: Backs down when challenged
     adds:

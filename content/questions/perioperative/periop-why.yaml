@@ -15,14 +15,15 @@ keywords:
     motivation,
   ]
 model: >-
-  I think being asleep is when a person needs a nurse most. In my practicum I followed a circulator who had
-  five minutes with a woman before her mastectomy. In that time she learned about a bad shoulder and that the
-  woman was afraid of being left uncovered. For the next three hours she guarded both, positioning that arm
-  herself and keeping a blanket on until the last moment. The patient will never know, and I found that I
-  liked that. I also like giving one patient my full attention with a team around me. I know it means taking
-  call, long hours on my feet and some very direct people. I played college softball, so I'm used to blunt
-  correction and early mornings, and I'm careful with routines. School taught me almost nothing about
-  instruments, so I've begun learning the basic trays, and I'd keep notes on every case during orientation.
+  I think being asleep is when a person needs a nurse most, because they can't speak up or protect themselves.
+  In my practicum I followed a circulator who had five minutes with a woman before her mastectomy. In that
+  time she learned about a bad shoulder and that the woman was afraid of being left uncovered. For the next
+  three hours she guarded both, positioning that arm herself and keeping a blanket on until the last moment.
+  The patient will never know, and I found that I liked that. I also like giving one patient my full attention
+  with a team around me. I know it means taking call, long hours on my feet and some very direct people. I
+  played college softball, so I'm used to blunt correction and early mornings, and I'm careful with routines.
+  School taught me almost nothing about instruments, so I've begun learning the basic trays, and I'd keep
+  notes on every case during orientation.
 models:
   student: >-
     I think it's nursing at its most basic, because the patient can't speak or move and someone has to do that
@@ -44,14 +45,14 @@ models:
     that sterile technique and counts leave no room for almost right. I'm ready to learn the room from the
     people who run it.
 sharper: >-
-  I'd answer that with one case from my practicum. A thin older man was having a long spine surgery, face
-  down. The circulator assessed his skin and saw he was at risk for pressure injury. She planned extra
-  padding, put it in place with the team, checked his face and arms throughout, and looked over every inch of
-  him at the end. That's assessment, planning, intervention and evaluation, the same thing I was taught on the
-  floor, for a patient who couldn't shift his weight or say that something hurt. He woke up without a mark,
-  and I knew I wanted her job. I understand it comes with call and strong personalities, and I've arranged my
-  life to live close by and learned not to take a sharp tone home. I bring an eye for detail. I'll be starting
-  from zero on equipment, so I'd study each next day's cases the night before.
+  I'd answer that with one case I got to follow. A thin older man was having a long spine surgery, face down.
+  The circulator assessed his skin and saw he was at risk for pressure injury. She planned extra padding, put
+  it in place with the team, checked his face and arms throughout, and looked over every inch of him at the
+  end. That's assessment, planning, intervention and evaluation, the same thing nurses do on the floor, for a
+  patient who couldn't shift his weight or say that something hurt. He woke up without a mark, and I knew I
+  wanted her job. I understand it comes with call and strong personalities, and I've arranged my life to live
+  close by and learned not to take a sharp tone home. I bring an eye for detail. I'll be starting from zero on
+  equipment, so I'd study each next day's cases the night before.
 sharperMove: It answers the challenge by walking through the whole nursing process in a single surgical case.
 avoid:
   - trap: Saying you prefer patients who cannot talk and no families
@@ -126,7 +127,7 @@ rubric:
     label: Shows fit
     weight: 0.3
     ten:
-      - point: Say what you personally enjoy or value about this work
+      - point: Name a particular part of the nurse's work that you enjoy or value
         ask: What about it appeals to you?
       - point: Name a strength that suits the operating room
         ask: What about you suits the OR?
