@@ -9,17 +9,17 @@ model: >-
   time-sensitive would slip, finished the rest of my assignment first, and asked physical therapy if they
   could come earlier. Then I borrowed the unit's tablet, helped him shave, and got him up in the chair in a
   real shirt. When they called her name he hollered so loudly that the aide came running. He talked to her
-  afterward, and he ate his whole dinner. It took maybe twenty minutes of my day, and he worked harder in
-  therapy the next morning than he had all week.
+  afterward, and he ate his whole dinner. It took maybe twenty minutes of my day, and it mattered to his
+  recovery. He worked harder in therapy the next morning than he had all week.
 sharper: >-
-  The best thing I've done for a patient took twenty minutes, and it came from a question I ask everyone
-  during my morning assessment. I ask, "What are you missing by being here?" A man with a foot infection,
-  who'd stopped eating, told me he was missing his granddaughter's graduation that afternoon. I found the
-  school's stream, cleared the plan with my preceptor, and got my other patients' care done first. Therapy
-  agreed to come early. He watched on the unit's tablet, shaved and sitting up in his own shirt, and he
-  cheered when she crossed the stage. That night he finished his dinner. Most days the answer to my question
-  is smaller, like decent coffee or a call to whoever's feeding the cat. I can usually do something about it,
-  even with a full assignment.
+  The best thing I've done for a patient took twenty minutes, and it came from a question I ask everyone first
+  thing in the morning. I ask, "What are you missing by being here?" A man with a foot infection, who'd
+  stopped eating, told me he was missing his granddaughter's graduation that afternoon. I found the school's
+  stream, cleared the plan with the charge nurse, and got my other patients' care done first. Therapy agreed
+  to come early. He watched on the unit's tablet, shaved and sitting up in his own shirt, and he cheered when
+  she crossed the stage. That night he finished his dinner. Most days the answer to my question is smaller,
+  like decent coffee or a call to whoever's feeding the cat. I can usually do something about it, even with a
+  full assignment.
 sharperMove: It traces the kind act to a question asked of every patient, so the panel sees a habit they can count on.
 avoid:
   - trap: Describing giving a patient money, a ride home or your phone number

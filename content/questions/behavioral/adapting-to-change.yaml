@@ -30,13 +30,13 @@ models:
     one night I caught a new arm drift early enough for treatment. I learned that I get through a change
     faster when I'm willing to be a beginner for a while.
 sharper: >-
-  My practicum was switched at the last minute from surgical days to neuro nights. I was disappointed, so to
-  get moving I made two lists, what would carry over and what wouldn't. Medication safety, report and basic
+  I was once switched at the last minute from surgical days to neuro nights. I was disappointed, so to get
+  moving I made two lists, what would carry over and what wouldn't. Medication safety, report and basic
   assessment all came with me. What was really new came down to neuro exams, swallow and seizure precautions,
   and staying sharp at four in the morning. That was a much smaller problem than the one I'd been dreading. I
-  practiced the exams in the lab, moved my sleep, and asked my preceptor to check my findings until they
-  reliably matched hers. That took about a month, and soon afterward I picked up a new arm drift and got her
-  right away. I'd make the same two lists the first time you float me or change the charting system.
+  practiced the exams, moved my sleep, and asked a neuro nurse to check my findings until they reliably
+  matched hers. That took about a month, and soon afterward I picked up a new arm drift and got her right
+  away. I'd make the same two lists the first time you float me or change the charting system.
 sharperMove: It gives a reusable method, separating what carries over from what is new, and applies it to this job.
 avoid:
   - trap: Saying you just go with the flow

@@ -21,14 +21,14 @@ models:
     me how to keep the unit upright and below his chest. We did a full lap together, and he did well. She
     thanked me for asking. Now I tell my nurse right after report which parts of the day are new to me.
 sharper: >-
-  I had my first real chest tube in my practicum, and I saw constant bubbling that I didn't know how to
-  interpret. I hated to ask, but I made sure the patient's breathing and oxygen were fine and called my
-  preceptor immediately. When she came in, she reached for the tubing, and I said, "If he's safe, could I keep
-  my hands on it while you talk me through?" So I was the one who traced it from the dressing down and found
-  the loose connection. We secured it and updated the provider. Then I said the steps back to her, and she
-  added one I'd missed. It took perhaps two minutes longer than watching would have. The next week I had
-  another chest tube and did the full check myself, and all she had to do was confirm it. I try to ask in a
-  way that leaves me able to do it next time.
+  I had my first real chest tube in clinical, and I saw constant bubbling that I didn't know how to interpret.
+  I hated to ask, but I made sure the patient's breathing and oxygen were fine and called the nurse
+  immediately. When she came in, she reached for the tubing, and I said, "If he's safe, could I keep my hands
+  on it while you talk me through?" So I was the one who traced it from the dressing down and found the loose
+  connection. We secured it and updated the provider. Then I said the steps back to her, and she added one I'd
+  missed. It took perhaps two minutes longer than watching would have. The next week I had another chest tube
+  and did the full check myself, and all she had to do was confirm it. I try to ask in a way that leaves me
+  able to do it next time.
 sharperMove: It asks to be talked through the task, turning a rescue into a skill you keep.
 avoid:
   - trap: Saying you prefer to figure things out on your own

@@ -22,6 +22,15 @@ model: >-
   arrived. That evening she told me she felt less like she was falling. I made sure the night nurse knew what
   she'd been told.
 models:
+  student: >-
+    In clinical, I was in the room when a physician told my patient that the mass in her pancreas was cancer.
+    She thanked him politely, and when he left she just stared at her lunch. I closed the door and sat down. I
+    said, "That was a lot to hear," and then I stayed quiet. After a few minutes she cried. When she was
+    ready, I asked what she needed, and she asked me how long she had. I told her honestly that I didn't know,
+    and that I'd get her nurse, because it was an important question for her doctor. I passed it on word for
+    word. The nurse came in, went over what she'd understood and arranged for the physician to come back. My
+    patient wanted her sister there, so I helped her make the call and write her questions down. Before I
+    left, she told me she felt less like she was falling.
   experienced: >-
     I was in the room when a physician told my patient that the mass in her pancreas was cancer. She thanked
     him politely, and when he left she just stared at her lunch. I asked a colleague to cover my other
@@ -33,14 +42,14 @@ models:
     arrived. I stayed for that talk and went over the next steps in plain words afterward. That evening she
     told me she felt less like she was falling. I made sure the night nurse knew what she'd been told.
 sharper: >-
-  My practicum patient had just been told she had pancreatic cancer. I got my other patients covered, sat down
-  beside her and let it be quiet. I asked what she'd understood, and she said only the one word. Then she
-  asked how long she had. I said I honestly didn't know and that I'd get her doctor back to talk about it. And
-  I asked, "When you think about time, is there something in particular on your mind?" There was. She was the
-  only caregiver for her husband, who had dementia, and she was terrified about who'd look after him. I'd
-  never have guessed that, and it was something we could start on that day. With her permission I called her
-  sister and our social worker, and the physician returned at four. By evening someone was staying with her
-  husband, and she was able to listen to the plan.
+  My patient had just been told she had pancreatic cancer. I got my other patients covered, sat down beside
+  her and let it be quiet. I asked what she'd understood, and she said only the one word. Then she asked how
+  long she had. I said I honestly didn't know and that I'd get her doctor back to talk about it. And I asked,
+  "When you think about time, is there something in particular on your mind?" There was. She was the only
+  caregiver for her husband, who had dementia, and she was terrified about who'd look after him. I'd never
+  have guessed that, and it was something we could start on that day. With her permission I called her sister
+  and our social worker, and the physician returned at four. By evening someone was staying with her husband,
+  and she was able to listen to the plan.
 sharperMove: It asks what lies behind the hardest question and finds a fear the team can act on.
 avoid:
   - trap: Telling the patient that everything will be okay
@@ -92,7 +101,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Say what news one particular patient or family had received
-        ask: Who was it, and what had they just heard?
+        ask: What kind of patient was it, and what was the news?
       - point: Stay with the person and give them time to react
         ask: What did you do in the first few minutes?
     zero: Leaves quickly or offers only upbeat phrases

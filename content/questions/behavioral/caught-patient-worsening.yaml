@@ -43,13 +43,13 @@ models:
     ordered the scan. It showed clots in both lungs. He was on a blood thinner within the hour and went home
     five days later. It's why I look at trends, and why I take an uneasy patient seriously.
 sharper: >-
-  At eight, my practicum patient was doing the crossword in pen, with a pulse of 82 and a pressure of 128 over
-  70. At eleven she asked me twice what day it was, so I rechecked. Her pulse was 116, her pressure was 104
-  over 58, and she'd barely made any urine. She had a kidney infection, and I thought it was turning into
-  sepsis. I stayed, called my preceptor in, and gave the provider those two pictures side by side, just as
-  I've given them to you. He came straight up. We had cultures drawn and fluids and a new antibiotic running
-  inside the hour, and I repeated her vitals until she moved to step-down. She went home that week. Now I get
-  to know each patient's normal first thing, because it's the only way I'll see it change.
+  At eight, my patient was doing the crossword in pen, with a pulse of 82 and a pressure of 128 over 70. At
+  eleven she asked me twice what day it was, so I rechecked. Her pulse was 116, her pressure was 104 over 58,
+  and she'd barely made any urine. She had a kidney infection, and I thought it was turning into sepsis. I
+  stayed, called the charge nurse in, and gave the provider those two pictures side by side, just as I've
+  given them to you. He came straight up. We had cultures drawn and fluids and a new antibiotic running inside
+  the hour, and I repeated her vitals until she moved to step-down. She went home that week. Now I get to know
+  each patient's normal first thing, because it's the only way I'll see it change.
 sharperMove: It sets the patient's baseline beside the change, so the panel hears the trend just as the provider did.
 avoid:
   - trap: Saying you had a gut feeling and naming no findings

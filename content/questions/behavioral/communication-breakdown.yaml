@@ -32,14 +32,14 @@ models:
     a time or a number to report. Now I say exactly what I need, by when, and what reading should bring
     someone to find me. I ask to hear it back, and I set my own reminder too.
 sharper: >-
-  Here's what I said to an aide in my preceptorship: "Can you keep an eye on his pressure?" I meant a recheck
-  in thirty minutes after a new medication. She heard routine vitals at noon. When I realized, I took it
-  myself, found it low, and kept him in bed while my preceptor and I called the provider. His medications were
-  adjusted and he was fine. I told the aide it was my wording that failed. And here's what I said to her the
-  very next day about another patient: "Please take her pressure at ten, and come get me right away if the top
-  number's under a hundred or she's dizzy. What have you got written down?" She read it back, and a few
-  minutes after ten she came and found me. That second version takes about six seconds longer, and it's the
-  only way I delegate now.
+  Here's what I once said to an aide: "Can you keep an eye on his pressure?" I meant a recheck in thirty
+  minutes after a new medication. She heard routine vitals at noon. When I realized, I took it myself, found
+  it low, and kept him in bed while the charge nurse and I called the provider. His medications were adjusted
+  and he was fine. I told the aide it was my wording that failed. And here's what I said to her the very next
+  day about another patient: "Please take her pressure at ten, and come get me right away if the top number's
+  under a hundred or she's dizzy. What have you got written down?" She read it back, and a few minutes after
+  ten she came and found me. That second version takes about six seconds longer, and it's the only way I
+  delegate now.
 sharperMove: It sets the vague words beside the precise ones, so the panel hears the improvement.
 avoid:
   - trap: Telling a story in which the other shift simply forgot to tell you

@@ -31,13 +31,13 @@ models:
     first and hand me any routine ones, and we took the phlebotomy gap to our manager together. The levels
     came back on time after that, and she's now one of my favorite people to follow.
 sharper: >-
-  An aide in my practicum once told me, in the hallway, to get my own blood sugars. I did, since insulin was
-  due, and later I asked her for five minutes in private. I'd thought about my first sentence, and it was, "I
-  think I'm making your mornings harder, and I'd like to know how." Her shoulders came down right away. She
-  said, "You've stopped me four times today, and I've got twelve people to get up." She was right, so I
-  apologized. Then I said, "What I need is the readings just before trays. What would make that doable?" She
-  suggested splitting the list after report. I checked that with my preceptor, and we started the next day. We
-  didn't have another late insulin, and by my last week she was saving me a seat at lunch.
+  An aide once told me, in the hallway, to get my own blood sugars. I did, since insulin was due, and later I
+  asked her for five minutes in private. I'd thought about my first sentence, and it was, "I think I'm making
+  your mornings harder, and I'd like to know how." Her shoulders came down right away. She said, "You've
+  stopped me four times today, and I've got twelve people to get up." She was right, so I apologized. Then I
+  said, "What I need is the readings just before trays. What would make that doable?" She suggested splitting
+  the list after report. I checked that with the charge nurse, and we started the next day. We didn't have
+  another late insulin, and within a month the aide was saving me a seat at lunch.
 sharperMove: It quotes the actual words of the private talk, so the panel can hear how you would sound with their staff.
 avoid:
   - trap: Claiming you get along with everyone and have never had a conflict

@@ -32,13 +32,14 @@ models:
     hand. Two months later I asked my manager and two aides whether they saw a difference. They did, and I was
     leaving on time. The next year she asked me to take charge.
 sharper: >-
-  My practicum preceptor told me I gathered good data and then waited for her to think about it. It stung, and
-  on the drive home I worked out why. I'd always been a good student, and if I never offered an opinion, I
-  could never be wrong in front of her. So the next morning I thanked her, told her that, and asked for an
-  example. She had one ready, a low blood pressure I'd reported without connecting it to the medications due.
-  We made a deal that every finding would come with my interpretation and a plan, and I'd expect to miss some.
-  I missed plenty. When I asked two weeks later how I was doing, she said she was mostly just agreeing with
-  me. My final evaluation named judgment as a strength, and I'm much less afraid of being corrected.
+  A nurse I respect once told me I gathered good data and then waited for her to think about it. It stung, and
+  on the drive home I worked out why. I'd always liked getting things right, and if I never offered an
+  opinion, I could never be wrong in front of her. So the next morning I thanked her, told her that, and asked
+  for an example. She had one ready, a low blood pressure I'd reported without connecting it to the
+  medications due. We made a deal that every finding would come with my interpretation and a plan, and I'd
+  expect to miss some. I missed plenty. When I asked two weeks later how I was doing, she said she was mostly
+  just agreeing with me. My next evaluation named judgment as a strength, and I'm much less afraid of being
+  corrected.
 sharperMove: It names the fear underneath the habit, which shows real self-knowledge.
 avoid:
   - trap: Choosing a compliment in disguise, like being told you care too much

@@ -42,9 +42,9 @@ models:
     care plan, so she wouldn't have to explain them every shift. By evening she was drinking plenty, and I've
     learned to ask before I write down that someone refused.
 sharper: >-
-  A new mother in my practicum was charted as refusing fluids. Through a medical interpreter, I asked what
+  A new mother I cared for was charted as refusing fluids. Through a medical interpreter, I asked what
   mattered to her after a birth, and she said her family avoids anything cold. We'd only offered ice water. I
-  brought it hot, cleared food from home with my preceptor and updated the care plan, and she drank all
+  brought it hot, cleared food from home with the charge nurse and updated the care plan, and she drank all
   evening. The part I think about most came two weeks later. I had another Mandarin-speaking mother, and I
   proudly walked in with hot water. She laughed and asked for ice, and said that was her grandmother's thing.
   I'd taken one woman's wishes and turned them into a rule about a billion people. So what I kept from that

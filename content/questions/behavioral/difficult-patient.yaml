@@ -37,10 +37,10 @@ sharper: >-
   twice, and he threw me out for mentioning it. I'll admit I wanted to chart the refusal and stay away. I took
   a breath, went back, sat down and calmly asked what that pill was like for him. It kept him up all night,
   and once he'd wet the bed. I assessed him, explained my worry about the fluid, and said the decision was
-  his. My preceptor and I called the provider, who moved it to the afternoon. He took it and slept through.
-  That evening I left the word noncompliant out of my handoff. I told the night nurse that he was private
-  about toileting and would take the pill if it came early. When I got back in the morning, she said he'd been
-  her easiest patient.
+  his. We called the provider, who moved it to the afternoon. He took it and slept through. That evening I
+  left the word noncompliant out of my handoff. I told the night nurse that he was private about toileting and
+  would take the pill if it came early. When I got back in the morning, she said he'd been her easiest
+  patient.
 sharperMove: It carries the discovery into handoff, so the patient loses the label and the next nurse benefits too.
 avoid:
   - trap: Calling the patient crazy, drug-seeking or a frequent flyer

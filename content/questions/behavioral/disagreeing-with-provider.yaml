@@ -23,14 +23,14 @@ models:
     home with oxygen. I documented the call and thanked him. He'd only ever seen her lying down, so I had
     information he didn't.
 sharper: >-
-  A resident wanted to discharge my practicum patient after pneumonia, and I didn't think she was ready. She'd
-  dropped to 86 percent walking to the bathroom, and she lived alone up a flight of stairs. I confirmed it
-  with my preceptor, and we agreed to go to the attending if we had to. When I called, he said her numbers
-  looked good. I realized we could trade numbers all day, so I said, "I'm concerned, and I think you'd want to
-  see this. Do you have three minutes to watch her walk?" He came up. With her okay, oxygen at hand and a
-  chair right behind her, she got about twenty feet before she needed to sit. He canceled the discharge
-  himself and ordered a home oxygen evaluation. I charted it and thanked him for coming, and later that week
-  he stopped to ask me how another patient was walking.
+  A resident wanted to discharge my patient after pneumonia, and I didn't think she was ready. She'd dropped
+  to 86 percent walking to the bathroom, and she lived alone up a flight of stairs. I confirmed it with my
+  charge nurse, and we agreed to go to the attending if we had to. When I called, he said her numbers looked
+  good. I realized we could trade numbers all day, so I said, "I'm concerned, and I think you'd want to see
+  this. Do you have three minutes to watch her walk?" He came up. With her okay, oxygen at hand and a chair
+  right behind her, she got about twenty feet before she needed to sit. He canceled the discharge himself and
+  ordered a home oxygen evaluation. I charted it and thanked him for coming, and later that week he stopped to
+  ask me how another patient was walking.
 sharperMove: It invites the provider to the bedside, turning two opinions into one finding they both saw.
 avoid:
   - trap: Saying the doctor knows best, so you do what's ordered

@@ -44,7 +44,7 @@ sharper: >-
   A man I'd been joking with at seven was in severe alcohol withdrawal by two, hallucinating and trying to
   climb out of bed. The hardest part lasted about five seconds. I was in the doorway, scared, and I caught
   myself thinking I could wait and rescore him later, so I wouldn't look like I was overreacting. I pressed
-  the staff call button. When my preceptor came, I gave her his heart rate and score and said I thought he
+  the staff call button. When the charge nurse came, I gave her his heart rate and score and said I thought he
   needed a higher level of care. We followed the protocol and called the provider, and I kept reorienting him
   until he moved to intensive care, where he recovered. She and I debriefed that morning, and I told her about
   those five seconds. She said every nurse has them. These days, when I notice I'm worried about looking

@@ -31,14 +31,14 @@ models:
     interruption doesn't excuse it. Since then I trace the line from bag to patient and watch the right
     chamber drip before I leave the bedside.
 sharper: >-
-  I made a patient's antibiotic an hour late. I hung it after my preceptor checked it, got called away, and
-  never opened the secondary clamp. When I saw the full bag, I checked her vital signs and told my preceptor
+  I made a patient's antibiotic an hour late. I hung it after the usual checks, got called away, and never
+  opened the secondary clamp. When I saw the full bag, I checked her vital signs and told the charge nurse
   immediately. We started the dose, notified the provider, and asked pharmacy to retime the next. I apologized
   to the patient, charted the real time and filed a safety report. She was all right. I decided I'd never
-  again leave an infusion until I'd watched the correct chamber drip, and I asked my preceptor to spot-check
-  me. About three weeks later, someone called my name from the door just as I hung a bag. I said I needed ten
-  seconds, looked up, and nothing was dripping. It was the clamp again, and this time that patient got his
-  dose on schedule.
+  again leave an infusion until I'd watched the correct chamber drip, and I asked a nurse I trust to
+  spot-check me. About three weeks later, someone called my name from the door just as I hung a bag. I said I
+  needed ten seconds, looked up, and nothing was dripping. It was the clamp again, and this time that patient
+  got his dose on schedule.
 sharperMove: It proves the new habit works by showing a later moment when it stopped the same error.
 avoid:
   - trap: Saying you can't think of any mistakes

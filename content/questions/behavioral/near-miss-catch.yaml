@@ -32,21 +32,21 @@ models:
     report, since the same timing could catch anyone. It showed me why we do that check on every tray, even
     when the cart is full and the food's getting cold.
   experienced: >-
-    I was pulling morning medications for five patients, and the order was for hydroxyzine. I read each
-    package against the record before I leave the medication room, and the one in my hand said hydralazine. It
-    had come out of the correct pocket. That patient's blood pressure already ran low, so it could have put
-    her on the floor. I stopped, set it aside and checked the order again. I warned the charge nurse so nobody
-    else would pull from that drawer, then called pharmacy, and they found several more mixed into the same
-    pocket. They cleared it and sent the right drug, and she got it about fifteen minutes late. I filed a
-    near-miss report even though nothing had reached her, because the next nurse would have opened that same
-    drawer. The two packages looked almost identical, and anybody restocking could have done it. I took it to
-    our safety huddle, and pharmacy changed how those two are stored. It's why I still read every label after
-    all these years.
+    I was pulling one patient's morning medications, and the order was for hydroxyzine. I read each package
+    against the record before I leave the medication room, and the one in my hand said hydralazine. It had
+    come out of the correct pocket. That patient's blood pressure already ran low, so it could have put her on
+    the floor. I stopped, set it aside and checked the order again. I warned the charge nurse so nobody else
+    would pull from that drawer, then called pharmacy, and they found several more mixed into the same pocket.
+    They cleared it and sent the right drug, and she got it about fifteen minutes late. I filed a near-miss
+    report even though nothing had reached her, because the next nurse would have opened that same drawer. The
+    two packages looked almost identical, and anybody restocking could have done it. I took it to our safety
+    huddle, and pharmacy changed how those two are stored. It's why I still read every label after all these
+    years.
 sharper: >-
   I once pulled hydroxyzine from the right pocket of the cabinet and found I was holding hydralazine. I only
   saw it because I read every label against the record. My patient's pressure was already low, so I stopped
-  and had my preceptor verify it against the order. Then I asked her, "Who else has had something out of this
-  pocket?" We called pharmacy, and while they cleared the drawer, they ran the list. One other nurse had
+  and had the charge nurse verify it against the order. Then I asked her, "Who else has had something out of
+  this pocket?" We called pharmacy, and while they cleared the drawer, they ran the list. One other nurse had
   pulled from it ten minutes earlier. I found her in the hall with the package still unopened, and it was the
   wrong drug too. Both patients got the correct medication. I wrote the near-miss report about the look-alike
   packaging, since anyone could have mixed them up, and pharmacy changed how they're stored. Whenever I catch

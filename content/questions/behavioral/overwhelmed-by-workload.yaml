@@ -41,14 +41,14 @@ models:
     and the discharge went out a little late with all her teaching done. On days like that I look over my list
     every two hours, so I can speak up while I'm only slightly behind.
 sharper: >-
-  In my preceptorship I once had a fresh post-op, a mealtime insulin, a discharge and a bathroom call all in
-  the same five minutes. I went to the post-op first, since she was the one who might be unstable. On the way
-  I told my preceptor I was behind and asked her to take the insulin, and the aide took the bathroom. The
-  discharge waited, with an apology, and everyone was safe. Afterward I traced the morning backward, and the
-  pileup had really started at eight. I'd known then that surgery would send someone around noon, and I could
-  have done the discharge teaching early. So I set myself a trigger. After report I mark the busiest hour
-  ahead and move one task out of it, and if I'm ever thirty minutes behind, I say so. I carried four patients
-  for three more weeks without another jam like that.
+  I once had a fresh post-op, a mealtime insulin, a discharge and a bathroom call all in the same five
+  minutes. I went to the post-op first, since she was the one who might be unstable. On the way I told the
+  charge nurse I was behind and asked her to take the insulin, and the aide took the bathroom. The discharge
+  waited, with an apology, and everyone was safe. Afterward I traced the morning backward, and the pileup had
+  really started at eight. I'd known then that surgery would send someone around noon, and I could have done
+  the discharge teaching early. So I set myself a trigger. After report I mark the busiest hour ahead and move
+  one task out of it, and if I'm ever thirty minutes behind, I say so. I haven't had another jam like that
+  since.
 sharperMove: It traces the pileup to its start and sets a definite trigger for speaking up next time.
 avoid:
   - trap: Saying you never get overwhelmed

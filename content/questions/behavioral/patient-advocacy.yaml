@@ -10,8 +10,8 @@ model: >-
   preceptor, and with her on the line I told the physician, "My patient says she doesn't want this, and I'm
   asking you to talk with her before it goes ahead." He was reluctant, since the consent was signed, so I read
   him the patient's exact words. He came that afternoon, and I stayed while she asked her questions. She chose
-  to wait and keep working with speech therapy. I'd have been just as satisfied if she'd chosen the tube, as
-  long as she was the one choosing.
+  to wait and keep working with speech therapy. I'd have been just as satisfied if she'd chosen the tube.
+  Speaking up mattered because it let her be the one choosing.
 models:
   student: >-
     A patient I had in clinical was scheduled for a feeding tube the next morning. While I was doing her mouth
@@ -22,7 +22,8 @@ models:
     before it goes ahead?" I was nervous, since the consent was signed and I'm a student, so I gave the
     patient's exact words and told my instructor too. The nurse called the physician. He came that afternoon,
     and I stayed while she asked her questions. She chose to wait and keep working with speech therapy. I'd
-    have been just as satisfied if she'd chosen the tube, as long as she was the one choosing.
+    have been just as satisfied if she'd chosen the tube. Speaking up mattered because it let her be the one
+    choosing.
   experienced: >-
     One of my stroke patients was scheduled for a feeding tube the next morning. While I was doing her mouth
     care she said, "I suppose I have to." I sat down and asked what she meant. She'd signed the consent
@@ -32,10 +33,10 @@ models:
     before it goes ahead." He was reluctant, since the consent was signed, so I read him the patient's exact
     words and said I couldn't send her down until that was settled. He came that afternoon, and I stayed while
     she asked her questions. She chose to wait and keep working with speech therapy. I'd have been just as
-    satisfied if she'd chosen the tube, as long as she was the one choosing.
+    satisfied if she'd chosen the tube. Speaking up mattered because it let her be the one choosing.
 sharper: >-
-  A patient in my preceptorship told me she'd only agreed to a feeding tube to please her sons. She was fully
-  alert and didn't know she could refuse. With her permission I told my preceptor, then asked the physician to
+  A patient once told me she'd only agreed to a feeding tube to please her sons. She was fully alert and
+  didn't know she could refuse. With her permission I told the charge nurse, then asked the physician to
   revisit the consent before morning, and he agreed to come. I was ready to make her case for her. But I'd be
   gone at seven, and she'd have those sons for the rest of her life. So I asked if she'd like to say it
   herself, with me beside her. We wrote three sentences on the back of her menu and she practiced them twice.

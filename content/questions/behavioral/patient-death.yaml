@@ -24,21 +24,21 @@ models:
   experienced: >-
     The one who stays with me is a man who was due to go home the next morning. We'd been talking about his
     tomatoes at midnight, and at three he arrested. I started compressions, and we worked for forty minutes
-    without getting him back. Before his wife arrived, I cleared away the clutter, washed his face and put a
-    clean blanket over him. I sat beside her while the physician explained, told her what she'd see, and gave
-    her all the time she wanted. She asked about his last evening, and I could tell her it had been a happy
-    one. Then a colleague covered my patients for five minutes, and I cried. For days I went back over what I
-    might have missed. Our debrief helped, and so did long walks and talking with a nurse who'd been there.
-    I've learned that letting myself feel it is what keeps me able to do this well.
+    without getting him back. Before his wife arrived, I checked what had to stay in place, then washed his
+    face and put a clean blanket over him. I sat beside her while the physician explained, told her what she'd
+    see, and gave her all the time she wanted. She asked about his last evening, and I could tell her it had
+    been a happy one. Then a colleague covered my patients for five minutes, and I cried. For days I went back
+    over what I might have missed. Our debrief helped, and so did long walks and talking with a nurse who'd
+    been there. I've learned that letting myself feel it is what keeps me able to do this well.
 sharper: >-
-  The first patient I lost was on comfort care, and I'd had him three shifts. When his breathing changed, my
-  preceptor and I treated his air hunger as ordered, and I explained to his wife what she was seeing. She was
-  standing against the wall with her purse on. I remembered her saying that she'd rubbed lotion on his hands
-  every night since his stroke, so I brought her a chair and the lotion. She was doing that when he died. She
-  told me afterward that she'd been afraid she would only get to watch. We gave her time, made the calls and
-  washed him. I cried in the break room while my preceptor covered, then went back to my other patients, and I
-  talked with my instructor that week. Now I ask families early what they usually do for the person, so I can
-  offer it back to them at the end.
+  The first patient I lost was on comfort care, and I'd had him three shifts. When his breathing changed, we
+  treated his air hunger as ordered, and I explained to his wife what she was seeing. She was standing against
+  the wall with her purse on. I remembered her saying that she'd rubbed lotion on his hands every night since
+  his stroke, so I brought her a chair and the lotion. She was doing that when he died. She told me afterward
+  that she'd been afraid she would only get to watch. We gave her time, made the calls and washed him. I cried
+  in the break room while a colleague covered, then went back to my other patients, and I talked with someone
+  I trust that week. Now I ask families early what they usually do for the person, so I can offer it back to
+  them at the end.
 sharperMove: It uses one remembered detail to give the family a part in the goodbye.
 avoid:
   - trap: Saying death is part of the job and doesn't affect you

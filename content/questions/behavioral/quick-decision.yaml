@@ -42,14 +42,13 @@ models:
     recovered under close monitoring. We added the allergy to her record. Even if it had turned out to be
     nothing, I'd be comfortable with that decision.
 sharper: >-
-  Five minutes into a new antibiotic, my practicum patient said her lips felt funny. She had no known
-  allergies, no rash yet, and my preceptor wasn't in the room. I stopped the infusion, called for help and
-  checked her airway and vitals, because a short pause was harmless and waiting might not be. Hives and a
-  wheeze followed, she got epinephrine under the protocol, and she recovered. It looked like a snap decision,
-  but I'd really made it before we hung the bag. With any first dose, I ask myself what the worst reaction
-  would look like and what I'd do in the first ten seconds. That's why I was still in the room, and why I'd
-  asked her to tell me about anything odd, however small. She said later that she wouldn't have mentioned her
-  lips otherwise.
+  Five minutes into a new antibiotic, my patient said her lips felt funny. She had no known allergies and no
+  rash yet, and nobody else was in the room. I stopped the infusion, called for help and checked her airway
+  and vitals, because a short pause was harmless and waiting might not be. Hives and a wheeze followed, she
+  got epinephrine under the protocol, and she recovered. It looked like a snap decision, but I'd really made
+  it before we hung the bag. With any first dose, I ask myself what the worst reaction would look like and
+  what I'd do in the first ten seconds. That's why I was still in the room, and why I'd asked her to tell me
+  about anything odd, however small. She said later that she wouldn't have mentioned her lips otherwise.
 sharperMove: It shows the preparation behind the speed, so the good call looks repeatable.
 avoid:
   - trap: Saying you just went with your gut

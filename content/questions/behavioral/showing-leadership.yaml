@@ -23,13 +23,13 @@ models:
     months, calls home to the off-going nurse had nearly stopped, and report was ten minutes shorter. I found
     that people will join in if you make it easy and take the first risk.
 sharper: >-
-  Our clinical group's handoffs were bad enough that an allergy got left out, and nobody was tackling it. I
-  asked the others what they could manage, cleared it with our instructor, and started a ten-minute practice
-  before each clinical. I gave the first report and let them pick it apart. By the third week I noticed
-  everyone looked at me before they spoke, and I thought, if I get the flu, this ends. So I asked our quietest
-  classmate, who wrote the best notes, to run the next one, and after that we rotated. She turned out to be
-  better at it than I was. All eight of us passed the handoff evaluation, and the unit's nurses said they
-  trusted our reports. The result I'm proudest of is that I did miss a week, and they practiced without me.
+  Our group's handoffs were bad enough that an allergy got left out, and nobody was tackling it. I asked the
+  others what they could manage, got it approved, and started a ten-minute practice before each shift. I gave
+  the first report and let them pick it apart. By the third week I noticed everyone looked at me before they
+  spoke, and I thought, if I get the flu, this ends. So I asked our quietest member, who wrote the best notes,
+  to run the next one, and after that we rotated. She turned out to be better at it than I was. All eight of
+  us passed the next handoff review, and the oncoming nurses said they trusted our reports. The result I'm
+  proudest of is that I did miss a week, and they practiced without me.
 sharperMove: It shows you handing the lead to others, so the improvement no longer depends on you.
 avoid:
   - trap: Listing titles, like class officer or shift lead

@@ -39,14 +39,14 @@ models:
     dinner while I watched. Then I asked what he'd do if he got shaky and sweaty, and he told me every step. I
     set up an outpatient class and a follow-up call, and he went home managing his insulin himself.
 sharper: >-
-  A truck driver in my preceptorship had been taught about his new insulin twice, and none of it had stuck.
-  When I asked why, he said he was too worried about his job to listen, so I brought in the diabetes educator
-  for that. He learned by doing, so we practiced with a pen in short sessions until he could inject himself
-  while my preceptor watched. Then I moved the test out of the hospital. I said, "You're on the highway, it's
-  been hours since lunch, and you start sweating. Walk me through it." He said he'd push on to the next truck
-  stop. He'd gotten every question right until then, and that answer could have killed him. We went over it
-  again. Before he left, he told me he'd pull over immediately, treat it and stay parked until he'd fully
-  recovered, and he'd already asked his wife to put glucose tablets in the cab.
+  A truck driver I cared for had been taught about his new insulin twice, and none of it had stuck. When I
+  asked why, he said he was too worried about his job to listen, so I brought in the diabetes educator for
+  that. He learned by doing, so we practiced with a pen in short sessions until he could inject himself while
+  we watched. Then I moved the test out of the hospital. I said, "You're on the highway, it's been hours since
+  lunch, and you start sweating. Walk me through it." He said he'd push on to the next truck stop. He'd gotten
+  every question right until then, and that answer could have killed him. We went over it again. Before he
+  left, he told me he'd pull over immediately, treat it and stay parked until he'd fully recovered, and he'd
+  already asked his wife to put glucose tablets in the cab.
 sharperMove: It tests understanding with a scene from the patient's own life, which exposes a dangerous gap.
 avoid:
   - trap: Treating the handout as the teaching
@@ -97,7 +97,7 @@ rubric:
     weight: 0.35
     ten:
       - point: Say what one particular person was struggling to understand
-        ask: Who were you teaching, and about what?
+        ask: What kind of patient was it, and what were you teaching?
       - point: Say what was getting in the way of their understanding
         ask: Why wasn't it making sense to them?
     zero: Never finds out why the person is struggling

@@ -42,11 +42,10 @@ sharper: >-
   Three of us each knew one thing about a stroke patient who couldn't get out of bed. The aide knew his bath
   wore him out. The physical therapist knew he had the strength if he wasn't guarding his shoulder. I knew
   when his pain medicine worked best, because I'd been reassessing him. For three days none of us had compared
-  notes. With my preceptor's okay, I asked the two of them for five minutes outside his door, and we built the
-  morning around what we'd pooled. I premedicated him with my preceptor and tracked his pressure, the
-  therapist led the transfer, and the aide saved the bath for later. He stood on the first try and was
-  accepted to rehab that week. I updated the night shift and put the schedule on his whiteboard, so it kept
-  working after the three of us went home.
+  notes. I asked the two of them for five minutes outside his door, and we built the morning around what we'd
+  pooled. I saw that he was premedicated and tracked his pressure, the therapist led the transfer, and the
+  aide saved the bath for later. He stood on the first try and was accepted to rehab that week. I updated the
+  night shift and put the schedule on his whiteboard, so it kept working after the three of us went home.
 sharperMove: It shows what each person alone knew, making clear why the result needed a team.
 avoid:
   - trap: Saying "we" from start to finish

@@ -44,12 +44,12 @@ models:
 sharper: >-
   A daughter once shouted at me that we'd starved her mother all day for a procedure that never came. I took
   her somewhere quieter and listened to all of it. Then I told her, "You're right. We should have checked on
-  this hours ago, and I'm sorry." I could have blamed the procedure schedule, but I'd been her mother's
-  student nurse since seven and hadn't called once. She stopped shouting as soon as I said it. I checked on
-  her mother, told my preceptor, and promised an answer in fifteen minutes. The case had been moved, so we got
-  a diet order and I came back with dinner. She thanked me before she left, and I thanked her for speaking up.
-  Since then, when a patient of mine is fasting, I call for an update every couple of hours and pass it on
-  before anyone has to ask.
+  this hours ago, and I'm sorry." I could have blamed the procedure schedule, but I'd been caring for her
+  mother since seven and hadn't called once. She stopped shouting as soon as I said it. I checked on her
+  mother, told the charge nurse, and promised an answer in fifteen minutes. The case had been moved, so we got
+  a diet order and I came back with dinner. The daughter thanked me before she left, and I thanked her for
+  speaking up. Since then, when a patient of mine is fasting, I call for an update every couple of hours and
+  pass it on before anyone has to ask.
 sharperMove: It admits the family was right and fixes the habit that caused the complaint.
 avoid:
   - trap: Telling the relative to calm down

@@ -24,12 +24,12 @@ models:
     for the exam the following spring. I track my continuing education as I go, so nothing has ever lapsed.
 sharper: >-
   Today I hold BLS and a stroke scale certificate, both current, along with my license. The stroke training
-  was my own idea after a practicum shift when all I could tell a provider was that my patient seemed weaker.
-  I never want to make that call again, and now I can describe exactly what's changed. I choose each course
-  that way, by the moment I want to be ready for. The next such moment is a monitor alarm on your unit, so I'm
-  working through practice strips daily and would take ACLS by month four, inside your six-month requirement.
-  Then comes being the nurse that others ask, which is why I'd sit for the progressive care exam once I've
-  earned the bedside hours, around the end of year two.
+  was my own idea after a shift when all I could tell a provider was that my patient seemed weaker. I never
+  want to make that call again, and now I can describe exactly what's changed. I choose each course that way,
+  by the moment I want to be ready for. The next such moment is a monitor alarm on your unit, so I'm working
+  through practice strips daily and would take ACLS by month four, inside your six-month requirement. Then
+  comes being the nurse that others ask, which is why I'd sit for the progressive care exam once I've earned
+  the bedside hours, around the end of year two.
 sharperMove: >-
   It ties each credential to a bedside moment it prepares the candidate for.
 avoid:

@@ -34,12 +34,12 @@ models:
     patients, and that's a large part of why I applied.
 sharper: >-
   I'd like to be the nurse on this floor people come get when a wound doesn't look right. Wounds are what I
-  read about in school for fun. To get there, year one is just for becoming safe with a full assignment. In
-  year two I'd join your skin care committee and help with the audits. I'd take the med-surg certification
-  once I have the hours, and by year five I'd hope to be precepting and teaching skin assessment to your new
-  hires. I've checked that against your clinical ladder, and the steps line up. If I'm on course, you'll be
-  able to tell at my first annual review, because I'll be finishing my shifts on time and I'll have asked to
-  spend a day with your wound nurse.
+  read about for fun. To get there, year one is just for getting steady with this floor's patients. In year
+  two I'd join your skin care committee and help with the audits. I'd take the med-surg certification once I
+  have the hours, and by year five I'd hope to be precepting and teaching skin assessment to your new hires.
+  I've checked that against your clinical ladder, and the steps line up. If I'm on course, you'll be able to
+  tell at my first annual review, because I'll be finishing my shifts on time and I'll have asked to spend a
+  day with your wound nurse.
 sharperMove: >-
   It offers a first-year checkpoint that the manager could really hold the candidate to.
 avoid:

@@ -25,8 +25,8 @@ models:
     will take me years, but I can give people my attention now.
 sharper: >-
   I'd judge it by what a nurse does when she's unsure and nobody would find out. Skill and kindness both
-  count, but patients depend on us most in that private moment when we could either check or guess. My
-  preceptor, twenty years in, would phone the pharmacist in front of a patient without any embarrassment. I
+  count, but patients depend on us most in that private moment when we could either check or guess. The best
+  nurse I know, twenty years in, would phone the pharmacist in front of a patient without any embarrassment. I
   had my own turn with a foot pulse I couldn't find after a bypass graft. Everyone before me had charted it, I
   was behind, and it would have been easy to blame my fingers. I told her I couldn't feel it and needed her
   right then. The graft had clotted, and the surgeon reopened it in time to save the leg. I still doubt myself

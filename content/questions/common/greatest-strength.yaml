@@ -22,15 +22,14 @@ models:
     discharge. An extern is handed dozens of small jobs in a shift. Your nurses could give me one and trust
     that it would get done, and that I'd come back and tell them.
 sharper: >-
-  My preceptor wrote in my final evaluation, "I never had to ask whether it got done." So I'd say
-  follow-through. Anything I'm waiting on gets an empty box on my report sheet, and I check the boxes hourly.
-  One day a noon potassium still hadn't resulted by one, and when I phoned, the lab had no sample. I told her,
-  we redrew it, and the level had dropped further. I called the provider with her beside me, and the patient
-  was treated that afternoon. I'm still slower than an experienced nurse at plenty of things. But on a
-  telemetry floor, where nearly everyone has something pending, whoever takes report from me will know exactly
-  what's finished and what's still open.
+  My last evaluation says, "I never had to ask whether it got done." So I'd say follow-through. Anything I'm
+  waiting on gets an empty box on my report sheet, and I check the boxes hourly. One day a noon potassium
+  still hadn't resulted by one, and when I phoned, the lab had no sample. We got it redrawn, and the level had
+  dropped further. We called the provider, and the patient was treated that afternoon. On a telemetry floor,
+  where nearly everyone has something pending, whoever takes report from me will know exactly what's finished
+  and what's still open.
 sharperMove: >-
-  It lets a preceptor's own words make the claim, which is easier to believe than self-praise.
+  It lets an evaluator's own words make the claim, which is easier to believe than self-praise.
 avoid:
   - trap: Listing five or six adjectives
     panelHears: You can describe yourself, but you can't prove any of it.

@@ -23,14 +23,14 @@ models:
     nurse early if I'm falling behind.
 sharper: >-
   I'm slow to delegate, and I can tell you what it looks like so you'll recognize it. I start saying "I'll
-  just do it" and walking faster. It comes from three years as an aide and not wanting to dump on anyone. In
-  my practicum it made me twenty minutes late on a pain reassessment, because I was finishing a bath. I owned
-  that with my preceptor, and we set up a two-minute plan with the aide after every report. She went from
+  just do it" and walking faster. It comes from three years as an aide and not wanting to dump on anyone. Last
+  spring it made me twenty minutes late on a pain reassessment, because I was finishing a bath. I owned that
+  with a nurse I trust, and I set up a two-minute plan with the aide after every report. That nurse went from
   reminding me each shift to once in three weeks, and my reassessments stayed on time. It's most likely to
   come back on a day when the aides look swamped. So if anyone here catches me saying that phrase, I'd like
   them to ask what's waiting that needs a nurse.
 sharperMove: >-
-  It gives the panel the early warning sign, which shows self-knowledge a preceptor can use.
+  It gives the panel the early warning sign, which shows self-knowledge a team can use.
 avoid:
   - trap: Claiming to be a perfectionist or to care too much
     panelHears: That's a rehearsed dodge, and you may dodge feedback too.
@@ -107,7 +107,7 @@ rubric:
     ten:
       - point: Show why it matters, such as its cost to patients, coworkers or you
         ask: Who is affected when it happens?
-      - point: Show that you keep working on it
+      - point: Say how you keep at it, such as an ongoing habit or asking for feedback
         ask: How do you keep at it?
     zero: Treats it as harmless or as someone else's problem
     adds:

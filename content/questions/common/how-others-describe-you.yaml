@@ -19,8 +19,8 @@ model: >-
   hand and talked her through what she was seeing, and within a few minutes she was sitting down and holding
   his other hand. As for noticing, a nurse I worked beside once told me, "You always show up right before I
   was going to ask." When I'm caught up, I walk the hall and look for whoever hasn't sat down, and I take a
-  call light or a turn off their list. I'm glad to be known for those two things, because patients are safer
-  when the team is calm and nobody's struggling alone.
+  call light or a turn off their list. The nurses around me count on those two things, and I'm glad, because
+  patients are safer when the team is calm and nobody's struggling alone.
 models:
   student: >-
     My clinical group would say I'm prepared, and that I'm the one who stays to help. My instructor wrote on

@@ -27,19 +27,18 @@ models:
     publicly, including the quarters that didn't go well. That matters to me, because in seven years as a
     nurse I've seen that care only improves where people can admit what went wrong. I try to work that way
     myself. Last year I realized that I'd missed a dose of a patient's antibiotic during a hectic admission.
-    Nobody would have spotted it until morning. I checked on her, called the provider, told her what had
-    happened and filed the report. The dose was retimed that hour, and she said she trusted us more for
+    Nobody would have spotted it until morning. I checked on her, called the provider, told the patient what
+    had happened and filed the report. The dose was retimed that hour, and she said she trusted us more for
     hearing it from me. The report also showed that those first doses were easy to miss on our screen, and
     pharmacy fixed the display. I'd bring the same openness here, and I'd be glad to work where it's expected.
 sharper: >-
   Your mission promises dignity for everyone, whatever their circumstances, and you pay for a mobile clinic,
   so I believe you mean it. I care because I grew up uninsured. I also know that value is hardest to keep at
-  two in the afternoon, when the emergency department needs the bed. In my practicum, a man who lived in his
-  car was about to leave with instructions to wash and elevate a foot wound. I asked what he could really
-  manage, then told my preceptor I thought we should wait for the social worker. It delayed the discharge
-  three hours, and the charge nurse wasn't thrilled. He went to a respite program and had somewhere clean to
-  heal. Here, I'd ask about home on the day of admission, so doing right by someone doesn't have to cost the
-  unit an afternoon.
+  two in the afternoon, when the emergency department needs the bed. Last year, a man who lived in his car was
+  about to leave with instructions to wash and elevate a foot wound. I asked what he could really manage, then
+  told the team I thought we should wait for the social worker. It delayed the discharge three hours, and the
+  charge nurse wasn't thrilled. He went to a respite program and had somewhere clean to heal. Here, I'd ask
+  about home on the day of admission, so doing right by someone doesn't have to cost the unit an afternoon.
 sharperMove: >-
   It shows the value holding at a moment when it cost something.
 avoid:

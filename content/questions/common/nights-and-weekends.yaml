@@ -29,13 +29,13 @@ models:
     where senior staff were excused from them, and it wore down everyone else, so I don't expect my years to
     buy me out. All I'd ask is to see the schedule a few weeks ahead, so I can line things up at home.
 sharper: >-
-  Yes to all three, and I've tested it. I requested nights for my practicum and worked twelve, including a
-  holiday weekend. My low point is four in the morning, so I've planned around that hour. I eat something
-  beforehand, walk a lap, and slow down deliberately on any medication that's due. If I still felt foggy, I'd
-  tell the charge nurse. At home I sleep from nine to four in a dark room, and my sister has agreed to take
-  the dog on work days. Since there are fewer people to ask at night, I write down my charge nurse and the
-  covering provider before I see my first patient, and I call when I'm worried. My only conflict this year is
-  one weekend for a wedding, which I can give you today.
+  Yes to all three, and I've tested it. I've worked a long stretch of nights, including a holiday weekend. My
+  low point is four in the morning, so I've planned around that hour. I eat something beforehand, walk a lap,
+  and slow down deliberately on any medication that's due. If I still felt foggy, I'd tell the charge nurse.
+  At home I sleep from nine to four in a dark room, and my sister has agreed to take the dog on work days.
+  Since there are fewer people to ask at night, I write down my charge nurse and the covering provider before
+  I see my first patient, and I call when I'm worried. My only conflict this year is one weekend for a
+  wedding, which I can give you today.
 sharperMove: >-
   It names the hour when fatigue really hits and shows a safety plan for it.
 avoid:

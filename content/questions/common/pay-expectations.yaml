@@ -23,12 +23,11 @@ models:
     you pay extra for certification and charge shifts, and how does someone move up your clinical ladder?
 sharper: >-
   Based on your posting and three nearby hospitals, I'd expect thirty-six to forty dollars an hour as a base.
-  Before I get more exact, can I ask whether new graduates all start on one step? If they do, I'm happy with a
+  Before I get more exact, can I ask whether you place everyone on a fixed step? If you do, I'm happy with a
   published scale, and I'd just like to understand the differentials and when the first review comes. If
-  there's discretion, I'd ask for thirty-nine, because I have a BSN and two years as a tech on the same
-  charting system, which should save some orientation time. Either way, I'll be looking at the whole offer,
-  especially the training, and this is the unit I'd most like to join. Which of those two situations are we
-  in?
+  there's discretion, I'd ask for thirty-nine, because I have a BSN and two years on the same charting system,
+  which should save some orientation time. Either way, I'll be looking at the whole offer, especially the
+  training, and this is the unit I'd most like to join. Which of those two situations are we in?
 sharperMove: >-
   It finds out whether the rate can move at all and has a clear request ready for either case.
 avoid:

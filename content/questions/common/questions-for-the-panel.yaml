@@ -44,10 +44,10 @@ sharper: >-
   Earlier, one of you said your best new hire last year was the one who asked the most questions. I wrote that
   down, because I'd like to hear more. What was she doing by her third month that told you she'd be fine? I'm
   asking so I know what to aim for. You also mentioned that patients have been getting sicker. When a new
-  nurse's patient starts going downhill on a night when everyone's busy, who comes, and who watches her other
-  patients? And does the twelve-week orientation ever stretch to fit the person? Those are the things that
-  would matter most to how safely I start. This conversation has made me want the job more, so my last
-  question is when I might hear from you.
+  hire's patient starts going downhill on a night when everyone's busy, who comes, and who watches her other
+  patients? And does the orientation ever stretch to fit the person? Those are the things that would matter
+  most to how safely I start. This conversation has made me want the job more, so my last question is when I
+  might hear from you.
 sharperMove: >-
   It builds the questions from what the panel said minutes ago, which proves real listening.
 avoid:
@@ -130,6 +130,6 @@ rubric:
     label: Closes well
     weight: 0.2
     ten:
-      - point: Close on a forward note, such as your interest, thanks or the next step
+      - point: After asking your questions, close with your interest, thanks or the next step
         ask: How will you finish?
     zero: Lets the interview trail off

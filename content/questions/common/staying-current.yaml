@@ -22,14 +22,25 @@ model: >-
   in the lung. I looked up our policy, which required an X-ray before first use, and brought the alert to
   huddle so the others could see it. Now I confirm that result myself and check the marking at the nose before
   anything goes in. If something I read disagreed with policy, I'd ask the educator before changing what I do.
+models:
+  experienced: >-
+    I let my patients set the reading list. During a shift I jot down anything I want to look into, and on my
+    first day off I spend half an hour on one of those topics. I go to a professional guideline or the journal
+    from my specialty association, and my certification keeps me in continuing education all year. A recent
+    example is penicillin allergies. I'd recorded them for years without much thought, and then I read that
+    most people with that label can really take the drug, and that the substitutes often carry more risk. I
+    talked it over with our pharmacist, who showed me the hospital's process for reviewing them. Now I ask on
+    admission what the reaction was and how long ago, and I flag the doubtful ones for pharmacy and the
+    provider to evaluate. I brought the article to huddle, and several coworkers ask the same questions. If
+    something I read disagrees with policy, I take it to our practice council before changing what I do.
 sharper: >-
   The most recent thing I changed my mind about was listening for air to check a feeding tube. I'd watched a
   good nurse do it and assumed it worked. It went on the list I keep during shifts, and on my day off I found
   a professional practice alert explaining that a tube in the lung can sound just the same. I checked that the
-  alert was current, then read our policy with my preceptor. Since then I've looked for the X-ray confirmation
+  alert was current, then read our policy with the educator. Since then I've looked for the X-ray confirmation
   before first use, and I check the external marking every time. That's my method in general: one question a
-  week from a real patient, answered from a guideline or journal, and run past the policy and my preceptor or
-  educator before it touches anyone.
+  week from a real patient, answered from a guideline or journal, and run past the policy and the educator
+  before it touches anyone.
 sharperMove: >-
   It opens with a belief the candidate actually changed, which proves the habit before describing it.
 avoid:

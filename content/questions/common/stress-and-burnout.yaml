@@ -23,6 +23,15 @@ model: >-
   calendar even when I'm busy. If the bad sleep lasted more than a couple of weeks, I'd make an appointment
   with a counselor.
 models:
+  student: >-
+    I've learned what my warning signs are. I get short with people at home, and I lie awake replaying the
+    day. Both showed up last semester, in a week when I had two exams and a patient I'd grown fond of died. At
+    my next clinical I caught myself reading the same line of the chart over and over. I stopped, took a few
+    slow breaths and told my instructor I was having trouble focusing. We sorted out what my patient needed
+    first, and I took the morning one task at a time. Later I talked with her about the death, which I'd been
+    avoiding, and I slept properly that night. So in the moment, my rule is to pause and say something early.
+    Outside school, I swim three mornings a week and have dinner with my brother on Sundays. I also close the
+    books at ten, even before an exam, because I need my sleep.
   experienced: >-
     Nine years of nursing have taught me to catch it early. My signs are dreading the drive in and feeling
     irritated by a call light. I had both two winters ago, when we were short for months and I kept saying yes
@@ -35,8 +44,8 @@ models:
 sharper: >-
   I use a rule, because I'm a poor judge of myself when I'm tired. Three bad nights of replaying a shift means
   I talk to someone. Two weeks means I book a counselor. My brother knows the rule and holds me to it. I made
-  it during my practicum, after a patient died in the same week as finals. I told everyone I was fine until I
-  found myself rereading one label again and again. I stopped, told my preceptor I was overloaded, and we
+  it last winter, after a patient died in an already hard week. I told everyone I was fine until I found
+  myself rereading one label again and again. I stopped, told the charge nurse I was overloaded, and we
   reordered the work and handed off a discharge. Talking with her about the death afterward is what let me
   sleep. Most weeks, swimming and a real lunch break are all I need, and the rule is there for the weeks when
   they aren't.

@@ -11,7 +11,8 @@ model: >-
   being too embarrassed to say so. I changed two things afterward. I lay out my whole month, with travel time,
   before I agree to anything, and I go to my supervisor as soon as I see a problem coming. I've now been at my
   current aide job for sixteen months without a late arrival, and I didn't miss an hour of my practicum. My
-  supervisor has offered to confirm that. With school finished, this position would be my only commitment.
+  supervisor has offered to confirm that. With school finished, this position would be my only commitment, so
+  I expect it to last.
 models:
   experienced: >-
     I was let go, at the end of my probation. After four years in med-surg I took a cath lab job, and I didn't
@@ -24,12 +25,12 @@ models:
     I've seen for myself, so I expect to stay.
 sharper: >-
   I was dismissed for lateness, and if you call that manager, she'll tell you I was good with patients and
-  late five times in four months. Both are true. I was in school, I'd accepted tech shifts I couldn't reach on
-  time from clinical, and I was too embarrassed to ask for a change. Coworkers stayed over because of me.
-  Since then I check every commitment against a calendar with the drive included, and I raise conflicts with
-  my supervisor weeks ahead. I'd ask you to make a second call too, to the manager I've had for the past
-  sixteen months. She's expecting it, and she has my time records, which show no late arrivals. That's the
-  attendance you'd get from me here, with no classes competing for my time.
+  late five times in four months. Both are true. I'd accepted shifts I couldn't reach on time from my classes,
+  and I was too embarrassed to ask for a change. Coworkers stayed over because of me. Since then I check every
+  commitment against a calendar with the drive included, and I raise conflicts with my supervisor weeks ahead.
+  I'd ask you to make a second call too, to the manager I've had for the past sixteen months. She's expecting
+  it, and she has my time records, which show no late arrivals. That's the attendance you'd get from me here,
+  with no classes competing for my time.
 sharperMove: >-
   It tells the panel what both references will say and invites them to check.
 avoid:

@@ -13,6 +13,16 @@ model: >-
   noticed. I worked harder for her than for anyone. In return, you can expect me to bring problems to you
   early, with an idea attached, and to tell you myself when I've made a mistake.
 models:
+  student: >-
+    Mostly I want a manager who tells me the truth and is easy to approach. Direct feedback matters to me
+    because I'm still forming my habits, and I can't fix what I don't know about. Being approachable matters
+    because I'll have questions, and patients are safer when I ask them right away. The best leader I've had
+    was my first clinical instructor, who checked in with each of us every morning. One day she took me aside
+    and said that I sounded rushed when I answered call lights, and that a patient had felt like a nuisance.
+    It stung, but she was kind about it, and I changed it that day. A few weeks later she made a point of
+    telling me she'd noticed. I worked harder for her than for anyone. In return, you can expect me to act on
+    what you tell me, to speak up when something's outside my role, and to tell you myself when I've made a
+    mistake.
   experienced: >-
     I do my best work for someone who trusts my judgment and follows through. After eight years I don't need
     much direction day to day, but when I say that something's unsafe, I need to know it'll be heard. I also

@@ -42,12 +42,12 @@ models:
     soon and make the shift calmer for everyone else. These are the patients I like best, and I want this job.
 sharper: >-
   You said earlier that your hardest hours are overnight, with confused patients trying to climb out of bed.
-  I've worked about two hundred of those nights as a nursing home aide. I know to look for a full bladder,
-  pain or thirst and to report anything new, and I can usually get someone settled by walking and talking with
-  them. In my practicum that experience told me one woman's confusion was different from her usual, so I took
-  her vital signs to my preceptor, and it proved to be an infection. I'm new as a nurse, and there's plenty
-  you'll have to teach me. I'll ask before I guess. But on the problem that's wearing your night staff out, I
-  can help in my first week, and I'd like the chance to.
+  I've worked about two hundred of those nights in a nursing home. I know to look for a full bladder, pain or
+  thirst and to report anything new, and I can usually get someone settled by walking and talking with them.
+  Last spring that experience told me one woman's confusion was different from her usual, so I took her vital
+  signs to the charge nurse, and it proved to be an infection. I'll have your unit's routines to learn, and
+  I'll ask before I guess. But on the problem that's wearing your night staff out, I can help in my first
+  week, and I'd like the chance to.
 sharperMove: >-
   It builds the whole case around the one problem the panel said it has.
 avoid:

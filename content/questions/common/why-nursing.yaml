@@ -36,9 +36,9 @@ sharper: >-
   visiting nurse taught us to feed him safely. We went from terrified to capable, and I wanted to be able to
   do that for people. I'll admit I pictured every day being like that one. Working as an aide showed me the
   real proportions: a lot of lifting, cleaning and charting, and some patients who don't want your help. I
-  applied to school anyway. In my practicum, with my preceptor nearby, I coached a frightened wife through
-  changing an ostomy pouch until she could talk me through it herself. That was twenty minutes of a hard
-  twelve-hour shift, and it was enough. I now plan my day so the teaching gets done before the discharge rush.
+  applied to school anyway. Last spring I coached a frightened wife through changing an ostomy pouch until she
+  could talk me through it herself. That was twenty minutes of a hard twelve-hour shift, and it was enough. I
+  now plan my day so the teaching gets done before the discharge rush.
 sharperMove: >-
   It admits the early picture was idealized and shows the choice surviving the real work.
 avoid:

@@ -42,8 +42,8 @@ models:
 sharper: >-
   When I shadowed here, I watched the day nurse and the night nurse do a neuro check side by side, disagree
   about a slight arm drift, and repeat it until they agreed. That's why I applied. I care about that detail
-  because of a stroke patient in my practicum who began losing words she'd had an hour earlier. I only caught
-  it because I'd heard her speak myself. I got my preceptor, the stroke team came, and I've wanted neuro ever
+  because of a stroke patient of mine who began losing words she'd had an hour earlier. I only caught it
+  because I'd heard her speak myself. I called for help, the stroke team came, and I've wanted neuro ever
   since, because so much rests on the nurse's exam. Your unit has made a routine out of something I learned by
   luck. I'd bring patience with slow speech and a liking for careful exams, and I'd hope to become dependable
   with the stroke scale by working next to those two.

@@ -72,7 +72,7 @@ rubric:
     ten:
       - point: Say plainly that you will not give the medication
         ask: What would you say to her?
-      - point: Say what could go wrong, such as harm to the patient or her license
+      - point: Say what could go wrong, such as harm to the patient or the nurse's license
         ask: What is at stake if you push it?
     zero: Hesitates, or leaves the answer unclear
     fails:

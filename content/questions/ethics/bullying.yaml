@@ -31,13 +31,13 @@ models:
     than feelings. If I'm scared of a nurse, I might hesitate to tell her a patient looks worse, and I can't
     let that happen.
 sharper: >-
-  I separate what's being said from how it's said, and I deal with both. A nurse in my practicum kept mocking
-  my reports in front of people. I asked my preceptor whether there was anything to it, and there was. I kept
-  leaving out lines and drains. So I fixed that, and then I caught the nurse alone. I said, "You were right
-  about the drains, and I've changed it. I also need the comments in front of others to stop. They make me
-  hesitate to ask you things, and that isn't safe for our patients." She had nothing left to argue with, and
-  it got much better. I'd kept a note of dates and exact words, and if it had gone on, the manager would've
-  had it that week. Through all of it I stayed civil and kept answering her call lights.
+  I separate what's being said from how it's said, and I deal with both. A nurse I worked with kept mocking my
+  reports in front of people. I asked someone I trusted whether there was anything to it, and there was. I
+  kept leaving out lines and drains. So I fixed that, and then I caught the nurse alone. I said, "You were
+  right about the drains, and I've changed it. I also need the comments in front of others to stop. They make
+  me hesitate to ask you things, and that isn't safe for our patients." She had nothing left to argue with,
+  and it got much better. I'd kept a note of dates and exact words, and if it had gone on, the manager
+  would've had it that week. Through all of it I stayed civil and kept answering her call lights.
 sharperMove: It accepts the valid criticism inside the insult before setting the limit, which shows you are
   both teachable and firm.
 avoid:

@@ -85,6 +85,8 @@ rubric:
         ask: Who is next if you get nowhere?
       - point: Call a rapid response if the patient is unstable or getting worse
         ask: What if the patient cannot wait?
+      - point: Keep monitoring the patient while you escalate
+        ask: What are you doing for the patient meanwhile?
     zero: Keeps paging the same person
     fails:
       - Leaving a worsening patient until morning because nobody called back

@@ -24,12 +24,12 @@ model: >-
   she'd refused, or I kept seeing it, I'd go to the charge nurse.
 sharper: >-
   I have two sentences ready, because in the moment there's no time to compose one. The first is an offer.
-  When a senior nurse in my practicum went to access a central line without scrubbing, I said, "I've got a pad
-  for that hub," and handed it over. She used it, and the patient never noticed. The second is for when the
-  offer doesn't work, and it's, "Please stop a second, I'm concerned about infection." I haven't needed that
-  yet, but I'd say it, and then I'd involve the charge nurse. Afterward I caught her alone and asked what was
-  going on, and she was just racing to an admission. I told her I'd want her to do the same for me. Two weeks
-  later she did, when I reached for a dressing without cleaning my hands.
+  When a senior nurse once went to access a central line without scrubbing, I said, "I've got a pad for that
+  hub," and handed it over. She used it, and the patient never noticed. The second is for when the offer
+  doesn't work, and it's, "Please stop a second, I'm concerned about infection." I haven't needed that yet,
+  but I'd say it, and then I'd involve the charge nurse. Afterward I caught her alone and asked what was going
+  on, and she was just racing to an admission. I told her I'd want her to do the same for me. Two weeks later
+  she did, when I reached for a dressing without cleaning my hands.
 sharperMove: It gives a gentle first line and a firm backup line, so the panel knows you would not stop at a hint.
 avoid:
   - trap: Saying that a senior nurse probably has her reasons

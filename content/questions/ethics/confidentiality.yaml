@@ -36,10 +36,10 @@ sharper: >-
   I lock my screen, shred my notes and keep patient talk out of hallways. But the easiest place to slip is at
   the bedside, with a friendly visitor sitting there. If I ask, "Is it okay to talk in front of her?" the
   patient can hardly say no. So I ask visitors to step out for my first assessment, and while we're alone I
-  find out who can hear what. In my preceptorship, a man told me his mother could know all about his pneumonia
-  and nothing about his HIV medication. I'd been about to name every pill out loud as I scanned it. We agreed
-  to go over his meds when she went for coffee, and I told the next nurse privately. Had I let it slip, I'd
-  have gone to my charge nurse and reported it. That one question in private kept it from happening.
+  find out who can hear what. One man told me his mother could know all about his pneumonia and nothing about
+  his HIV medication. I'd been about to name every pill out loud as I scanned it. We agreed to go over his
+  meds when she went for coffee, and I told the next nurse privately. Had I let it slip, I'd have gone to my
+  charge nurse and reported it. That one question in private kept it from happening.
 sharperMove: It spots that permission asked in front of a visitor is not freely given, and shows a habit that solves it.
 avoid:
   - trap: Saying only that you always follow HIPAA

@@ -27,10 +27,10 @@ sharper: >-
   choose was up against a real chance of pneumonia. The speech therapist was firmly against it, and she had a
   point. She'd seen his swallow study, and she'd watched patients die after aspirating. So I didn't treat her
   as the obstacle. I asked him why it mattered, and he said coffee with his wife was the last normal part of
-  his day. After talking with my preceptor, I raised it on rounds and asked her, "If he accepts the risk, what
-  would make it smallest?" She came up with the plan herself, upright and supervised, after mouth care. He
-  heard the risks, agreed, and the provider changed the order. He began drinking again. Since then I try to
-  state the other side's case fairly before I argue mine.
+  his day. After talking with the charge nurse, I raised it on rounds and asked the therapist, "If he accepts
+  the risk, what would make it smallest?" She came up with the plan herself, upright and supervised, after
+  mouth care. He heard the risks, agreed, and the provider changed the order. He began drinking again. Since
+  then I try to state the other side's case fairly before I argue mine.
 sharperMove: It gives the opposing view its full strength, which proves the dilemma was real.
 avoid:
   - trap: Choosing a story with an obvious right answer, such as catching someone stealing

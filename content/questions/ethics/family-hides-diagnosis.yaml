@@ -18,11 +18,11 @@ model: >-
   from love, and in some families, carrying bad news for a parent is what a good child does. I'd tell them I
   understand they're protecting her. I'd also be honest that I won't lie if she asks me, and that how much she
   hears is up to her. Then I'd talk with my charge nurse and call the provider, before anyone walks in with
-  results or a consent form. What I'd hope for is that we ask her, something like, "When we have information
-  about your health, do you want to hear it yourself, or would you prefer we talk with your family?" If she
-  picks her family, that's her right, and I'd document it so every shift knows. If she wants to know, the
-  provider tells her, with her children there if she likes, and I'd stay to support all of them. If the family
-  still objected, I'd ask for a meeting with social work or ethics.
+  results or a consent form. I'd make sure we ask her how much she wants to know, with something like, "When
+  we have information about your health, do you want to hear it yourself, or would you prefer we talk with
+  your family?" If she picks her family, that's her right, and I'd document it so every shift knows. If she
+  wants to know, the provider tells her, with her children there if she likes, and I'd stay to support all of
+  them. If the family still objected, I'd ask for a meeting with social work or ethics.
 models:
   student: >-
     I'd step into the hall with them and listen first. I might say, "You're trying to protect her. What are

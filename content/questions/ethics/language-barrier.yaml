@@ -36,9 +36,9 @@ sharper: >-
   I'd thank him and call a medical interpreter, because a teenager shouldn't have to carry the blame if a
   medication gets misunderstood. I'd face her, keep my sentences short, and ask if she'd like him in the room.
   Then I'd test my teaching against her actual morning. I'd set out her bottles and say through the
-  interpreter, "It's tomorrow at breakfast. Show me what you take." When I did that in my practicum, a woman
-  who'd nodded at everything picked up both her old blood pressure pill and the one replacing it. We'd never
-  have caught it by asking if she had questions. I'd keep the interpreter on until she got it right, give her
+  interpreter, "It's tomorrow at breakfast. Show me what you take." The last time I did that, a woman who'd
+  nodded at everything picked up both her old blood pressure pill and the one replacing it. We'd never have
+  caught it by asking if she had questions. I'd keep the interpreter on until she got it right, give her
   instructions in her own language, and document the interpreter. If that made the discharge late, I'd tell my
   charge nurse why.
 sharperMove: It has the patient act out the next morning's routine, and shows the error that this caught.

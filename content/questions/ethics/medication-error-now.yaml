@@ -21,7 +21,7 @@ sharper: >-
   extended-release blood pressure pill, the trouble may come after I've gone home. So I'd time my rechecks
   around that and give the next nurse the window and the numbers to call for. I'd tell the patient what
   happened, following our disclosure policy, chart the facts and file the safety report. Before my next shift
-  I'd work out with my preceptor which check I skipped, and fix it.
+  I'd work out which check I skipped, and fix it.
 sharperMove: It plans the monitoring around when the drug will peak, including the handoff to the next shift.
 avoid:
   - trap: Starting with the incident report
@@ -102,6 +102,8 @@ rubric:
         ask: What does the patient hear?
       - point: File a safety or incident report
         ask: How do you report it?
+      - point: Document the facts of what happened
+        ask: What goes in the chart?
     zero: Says as little as possible about it
     fails:
       - Keeping the error secret because the patient seems fine

@@ -8,10 +8,11 @@ model: >-
   profile says where she works, anyone who knows that family can figure it out. They might even learn how bad
   it was from her. So I wouldn't like it or comment on it. I'd contact her privately, right away, and say, "I
   don't think you meant to, but people could tell who that is. Please take it down." I'd also be upfront that
-  it has to go to our manager or the privacy office, and that I'd like her to go first. Deleting it doesn't
-  undo who's seen it, and whether the family needs to be told isn't for the two of us to decide. My own rule
-  is that nothing about patients goes online, including private groups. I don't take pictures at work, and I
-  don't accept friend requests from patients. After a hard shift I talk to someone on my team.
+  it has to go to our manager or the privacy office, and that I'd like her to go first. If she didn't, I'd
+  report it myself that day. Deleting it doesn't undo who's seen it, and whether the family needs to be told
+  isn't for the two of us to decide. My own rule is that nothing about patients goes online, including private
+  groups. I don't take pictures at work, and I don't accept friend requests from patients. After a hard shift
+  I talk to someone on my team.
 sharper: >-
   My test is whether the patient's mother would recognize him. With a post about a young motorcyclist on our
   unit last night, she would in a second, and she'd be reading about the worst night of her life between

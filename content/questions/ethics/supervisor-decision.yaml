@@ -13,15 +13,26 @@ model: >-
   She agreed to try it, the weights were still in on time, and patients got woken once. If she'd said no, I'd
   have kept doing it her way, with extra help for anyone unsteady. Since then I always ask for the reason
   before I make my case.
+models:
+  student: >-
+    Last semester my instructor moved our post-conference to noon. I thought it was a mistake. I had a stroke
+    patient who needed help eating, and I was leaving just as his tray arrived, so it sat there until an aide
+    was free. I let his nurse know, went to conference as I'd been told, and afterward asked my instructor for
+    five minutes in private. I started by asking what was behind the change, and she explained that it was the
+    only hour she could get a room where we could discuss patients privately. That was a real problem I hadn't
+    seen. I told her what I was noticing and asked whether those of us with patients to feed could join
+    fifteen minutes late. She agreed to try it, and he got his lunch hot. If she'd said no, I'd have kept to
+    her schedule and lined up the aide ahead of time. Since then I always ask for the reason before I make my
+    case.
 sharper: >-
-  I'll give you one I lost. As a tech, I disagreed when our manager moved daily weights to four in the
-  morning, because patients were exhausted. I asked to meet privately and started with her reasons. The
-  cardiologists needed weights before they adjusted diuretics. I suggested an hour later, with the lab draw,
-  and she said no, since the lab ran late too often. So I asked myself whether this was unsafe or just
-  something I didn't like. If it were unsafe, I'd go above her and tell her I was going. It wasn't, as long as
-  we steadied people on the scale. So I did it her way, and when other techs grumbled I explained her reason.
-  I also began warning patients at bedtime, which cut the complaints a lot. A few months later she asked my
-  opinion before changing the bath schedule.
+  I'll give you one I lost. I disagreed when our manager moved daily weights to four in the morning, because
+  patients were exhausted. I asked to meet privately and started with her reasons. The cardiologists needed
+  weights before they adjusted diuretics. I suggested an hour later, with the lab draw, and she said no, since
+  the lab ran late too often. So I asked myself whether this was unsafe or just something I didn't like. If it
+  were unsafe, I'd go above her and tell her I was going. It wasn't, as long as we steadied people on the
+  scale. So I did it her way, and when coworkers grumbled I explained her reason. I also began warning
+  patients at bedtime, which cut the complaints a lot. A few months later she asked my opinion before changing
+  the bath schedule.
 sharperMove: It tells of a disagreement you lost, which shows how you behave when the answer stays no.
 avoid:
   - trap: Claiming that you have never disagreed with a supervisor

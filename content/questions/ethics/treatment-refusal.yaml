@@ -33,12 +33,12 @@ models:
     listen, respect the answer and make sure the nurse hears quickly.
 sharper: >-
   The first thing I say is, "You can say no, and I'll take just as good care of you. Would you tell me what's
-  bothering you about it?" I tried that in clinical with a man refusing heparin after surgery. He'd been
-  braced for an argument, and instead he lifted his gown and showed me the bruises. Nobody had told him what
-  the shots were for. I explained the risk of a clot reaching his lungs, and he repeated it back clearly, so I
-  knew he understood. He still declined. My preceptor and I called the provider, who ordered compression
-  sleeves, and I charted his reason, my teaching and the call. The next morning he asked me whether we could
-  try the shot in a different spot. I doubt he'd have brought it up if I'd pushed him the day before.
+  bothering you about it?" I tried that with a man refusing heparin after surgery. He'd been braced for an
+  argument, and instead he lifted his gown and showed me the bruises. Nobody had told him what the shots were
+  for. I explained the risk of a clot reaching his lungs, and he repeated it back clearly, so I knew he
+  understood. He still declined. We called the provider, who ordered compression sleeves, and I charted his
+  reason, my teaching and the call. The next morning he asked me whether we could try the shot in a different
+  spot. I doubt he'd have brought it up if I'd pushed him the day before.
 sharperMove: It opens with the exact words that take the pressure off the patient, then shows what those words
   made possible.
 avoid:

@@ -15,22 +15,21 @@ keywords:
 model: >-
   I'd speak to the charge nurse before I take report, while it's still easy to change. And I'd be specific,
   because "this is too much" doesn't give her anything to work with. I'd say, "I have a patient on an insulin
-  drip with hourly checks, a fresh post-op and a transfusion, and I haven't been signed off on insulin drips.
-  Could I trade that one for a stable patient, or have someone manage it with me?" She may know something I
+  drip with hourly checks, a fresh post-op and a transfusion, and I can't watch all three closely enough.
+  Could I trade one for a stable patient, or have someone take the transfusion?" She may know something I
   don't, like a discharge that's about to happen. If nothing can change, I'd ask to bring in the house
-  supervisor, and I'd put my concern in writing using the hospital's process. I wouldn't run a drip I'm not
-  trained on by myself. But once I've accepted patients, I don't leave them. I'd see the sickest first, work
-  out with the aide what she can take on, and update charge every couple of hours so she knows early if I'm
+  supervisor, and I'd put my concern in writing using the hospital's process. I wouldn't take on care that I'm
+  not trained for. But once I've accepted patients, I don't leave them. I'd see the sickest first, work out
+  with the aide what she can take on, and update charge every couple of hours so she knows early if I'm
   falling behind.
 sharper: >-
   First I work out whether it's heavy or unsafe. Heavy means late baths and late charting, and I'll take my
   turn at that. Unsafe means I can name the thing that'll be missed and who it'll hurt. So before report I'd
-  tell the charge nurse, "The insulin drip needs hourly checks, I'm not signed off on it, and I'll be in
-  another room starting blood. I can safely take the other four. Could we swap that one, and I'll take the
-  first admission?" Now she has one problem and an offer. If she can't fix it, I'd ask for the supervisor and
-  file the staffing concern form, and I'd still need a qualified nurse on that drip. Then I'd get to work,
-  sickest patient first, and check back with her through the shift. I wouldn't walk out on anyone I'd
-  accepted.
+  tell the charge nurse, "The insulin drip needs hourly checks, and I'll be in another room starting blood. I
+  can safely take the other four. Could we swap that one, and I'll take the first admission?" Now she has one
+  problem and an offer. If she can't fix it, I'd ask for the supervisor and file the staffing concern form,
+  and I'd still ask for a nurse to cover those checks. Then I'd get to work, sickest patient first, and check
+  back with her through the shift. I wouldn't walk out on anyone I'd accepted.
 sharperMove: It separates a heavy assignment from an unsafe one, so the panel trusts that your objections will be real.
 avoid:
   - trap: Saying you would refuse and go home to protect your license
