@@ -21,12 +21,17 @@ import {
 } from './launch';
 
 jest.mock('expo-constants', () => ({
-  expoConfig: { scheme: 'app', version: '1.0.0', extra: { reportEmail: 'reports@example.com' } },
+  expoConfig: {
+    scheme: 'app',
+    version: '1.0.0',
+    extra: { reportEmail: 'reports@example.com', modelProvider: 'Example AI' },
+  },
 }));
 
 test('a newcomer reaches feedback, with the install id and the count in the secure store', async () => {
   await launch('/library');
   await press('Get started');
+  expect(screen.getByText(/third party.*Example AI/)).toBeOnTheScreen();
   await press('I understand and agree');
   await press(/Student/, 'radio');
   await press('ICU', 'radio');

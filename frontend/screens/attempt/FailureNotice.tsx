@@ -25,7 +25,7 @@ const FAILURES: Record<Failure, Wording> = {
   busy: { title: 'The coach is busy', advice: 'Try again in a minute.' },
   daily_cap: {
     title: 'The coach has reached its daily limit',
-    advice: 'Free reviews open again tomorrow, so try then.',
+    advice: 'Try again tomorrow.',
   },
   preparing: { icon: 'time-outline', title: 'No feedback yet', advice: 'Tap Retry once the coach is ready.' },
   unavailable: { title: "The coach isn't available right now", advice: 'Try again a little later.' },

@@ -12,7 +12,7 @@ export function CoachStatus(): ReactElement | null {
     <Banner
       icon="time-outline"
       title={`The coach is getting ready${percent === null ? '' : `: ${percent}%`}`}
-      message="This takes a few minutes. You can write meanwhile."
+      message="This takes a few minutes."
     >
       {percent !== null && <Bar label="Coach setup" value={percent} max={100} tone="purple" />}
     </Banner>

@@ -121,7 +121,7 @@ export function Settings(): ReactElement {
         <ConfirmSheet
           destructive
           title="Delete all data?"
-          message="Your answers, feedback, stories, saved questions, streak and reminder will be gone for good. Your purchase and the count of reviews used stay."
+          message="Your kept answers, drafts, feedback, stories, saved questions, streak and reminder will be gone for good. Your purchase and the count of reviews used stay."
           confirm="Delete everything"
           onConfirm={() => void deleteAllData()}
           onClose={close}
