@@ -1,4 +1,4 @@
-import { asSentence, capitalized, endsSentence, type Range } from './compose';
+import { asSentence, capitalized, endsSentence, type Range, withFullStop } from './compose';
 import { splitSentences } from './sentences';
 import { cleanText, countWords, splitAtBlanks } from './text';
 
@@ -17,9 +17,10 @@ const FRAME_WORDS = 12;
 const CLAUSE_WORDS = 4;
 const WORD = /[^\s,:]+/g;
 const ADDED_CLAUSE = /(?:,? +(?:and|but|so|because|which)\b[^,;:[\]]{0,40}|[;:] +)$/i;
-const LINK = /,? *(?:\b(?:and|or|but|so|because|by|for|in|on|at|with|after|like|such as) +)?$/i;
-/** Words that a keyboard capitalizes at the start of a field, and that are never names. */
-const PLAIN_OPENER = /^(?:The|An?|He|She|We|They|It|My|Our|His|Her|Their|That|There|To)\b/;
+const FOLLOWING_CLAUSE = /(?:, (?:and|but|so)|;) (.+)/s;
+const LINK = /,? *(?:\b(?:and|or|but|so|because|by|for|from|in|on|at|with|after|like|such as) +)?$/i;
+/** Words that a keyboard capitalizes at the start of a field, unless they begin a name. */
+const PLAIN_OPENER = /^(?:The|An?|He|She|We|They|It|My|Our|His|Her|Their|That|There|To)\b(?! \p{Lu}\p{Ll})/u;
 
 /** The text's [blanks], in order. */
 export function readBlanks(text: string): Blank[] {
@@ -39,7 +40,8 @@ export function readBlanks(text: string): Blank[] {
     const blank = { ...range, hint: span.slice(1, -1), sentence: range };
     blanks.push(blank);
     if (!isAlone) inSentences.push(blank);
-    masked += (isAlone ? '.' : '').padStart(span.length, 'X');
+    const closesQuote = /^["”](?:$|\n| \p{Lu})/u.test(text.slice(range.end));
+    masked += (isAlone || closesQuote ? '.' : '').padStart(span.length, 'X');
   }
 
   let end = 0;
@@ -66,10 +68,11 @@ function withoutEcho(words: string, before: string): string {
 /** Her words as they read between `before` and `after`, whether she gave a phrase or the whole sentence. */
 function fitted(words: string, before: string, after: string): string {
   const cased =
-    countWords(before) === 0
+    countWords(before) === 0 || /["“]$/.test(before)
       ? capitalized(words)
       : withoutEcho(words, before).replace(PLAIN_OPENER, (word) => word.toLowerCase());
-  return after === '' ? cased : cased.replace(/^[.!?]/.test(after) ? /[.!?,]+$/ : /(?<!\.\w)[.,]$/, '');
+  if (/^["”]?$/.test(after)) return withFullStop(cased);
+  return cased.replace(/^[.!?]/.test(after) ? /[.!?,]+$/ : /(?<!\.\w)[.,]$/, '');
 }
 
 function fillSentence(text: string, { start, end }: Range, blanks: (Blank & { fill: Fill })[]): string {
@@ -81,17 +84,19 @@ function fillSentence(text: string, { start, end }: Range, blanks: (Blank & { fi
     const after = text.slice(from, end);
     if (fill === null) filled = filled.replace(LINK, '');
     else if (!fill) filled += text.slice(blank.start, from);
-    else if (after === '') filled = asSentence(filled + fitted(fill, filled, after));
     else filled += fitted(fill, filled, after);
   }
   filled += text.slice(from, end);
-  if (blanks.some(({ fill }) => fill !== null) || !endsSentence(filled)) return filled;
+  if (blanks.some(({ fill }) => fill !== null)) return filled;
 
   const lead = text.slice(start, blanks[0]?.start);
+  // Unpunctuated dictation is no frame, though a blank may follow it.
+  if (from === end && !/[,:] *$/.test(lead)) return filled;
   const clause = lead.replace(ADDED_CLAUSE, '');
   if (clause !== lead && countWords(clause) >= CLAUSE_WORDS && countWords(text.slice(from, end)) === 0)
     return asSentence(clause);
-  return countWords(filled) > FRAME_WORDS ? capitalized(filled.replace(/^[\s,]+/, '')) : '';
+  if (countWords(filled) > FRAME_WORDS) return asSentence(filled.replace(/^[\s,]+/, ''));
+  return capitalized(FOLLOWING_CLAUSE.exec(text.slice(from, end))?.[1] ?? '');
 }
 
 /** The text with a fill for each blank, by position. A blank that is left out takes its lead-in with it. */

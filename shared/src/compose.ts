@@ -14,8 +14,12 @@ export function endsSentence(text: string): boolean {
   return /[.!?…]["'”’)]?$/.test(text);
 }
 
+export function withFullStop(text: string): string {
+  return endsSentence(text) ? text : `${text.replace(/[\s,;:]+$/, '')}.`;
+}
+
 export function asSentence(text: string): string {
-  return capitalized(endsSentence(text) ? text : `${text.replace(/[\s,;:]+$/, '')}.`);
+  return capitalized(withFullStop(text));
 }
 
 /** Her replies to the guide's steps as one answer, a paragraph each. No word is added or dropped. */

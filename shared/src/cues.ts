@@ -9,7 +9,7 @@ const CUE_WORDS = { least: 3, most: 10, whole: 12 };
 const FILLER = /^(?:(?:[-*•–]|\d{1,2}[.)]|(?:so|and|but|then|well|um|uh|okay|honestly|basically),?)\s+)+/i;
 /** A cue does not stop on one of these. */
 const DANGLING =
-  /^(?:the|an?|and|but|or|so|to|of|in|on|at|by|as|for|with|from|about|that|who|what|when|which|because|if|after|before|my|his|her|their|our|i|he|she|we|they|it|is|was|were|had|have|would|could)$/i;
+  /^(?:the|an?|and|but|or|so|to|of|in|on|at|by|as|for|with|from|about|that|who|what|when|which|because|if|after|before|my|his|her|their|our|i|he|she|we|they|it|it's|then|is|was|were|had|have|would|could)$/i;
 
 const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
 
@@ -33,8 +33,10 @@ function inEqualParts(text: string, count: number): string[] {
 
 /** Three to five reminders in her own words, spread from the answer's first sentence to its last. */
 export function cuesFrom(text: string): string[] {
-  const sentences = splitSentences(text).filter((sentence) => countWords(sentence) >= CUE_WORDS.least);
-  const pieces = sentences.length >= CUES.least ? sentences : inEqualParts(text, CUES.least);
+  const sentences = splitSentences(text).filter((sentence) => countWords(sentence) > 0);
+  const telling = sentences.filter((sentence) => countWords(sentence) >= CUE_WORDS.least);
+  const pieces =
+    [telling, sentences].find(({ length }) => length >= CUES.least) ?? inEqualParts(text, CUES.least);
   const count = Math.min(CUES.most, pieces.length);
   const picked = Array.from({ length: count }, (_, cue) =>
     Math.round((cue * (pieces.length - 1)) / (count - 1)),

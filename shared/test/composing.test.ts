@@ -25,6 +25,8 @@ describe('blanks', () => {
     ['At [when] I called.', ['9 a.m.'], 'At 9 a.m. I called.'],
     ['[Who] agreed.', ['my preceptor'], 'My preceptor agreed.'],
     ['I sat.\n[Add a result]\nI left.', ['he walked'], 'I sat.\nHe walked.\nI left.'],
+    ['I chose [where].', ['The Christ Hospital'], 'I chose The Christ Hospital.'],
+    ['I said, “[what]” Then I left.', ['we can wait'], 'I said, “We can wait.” Then I left.'],
     ['It cost [what].', ['$& and $1'], 'It cost $& and $1.'],
     ['I told [who] about [what].', [undefined, 'it'], 'I told [who] about it.'],
     ['I told [who].', ['  '], 'I told [who].'],
@@ -36,6 +38,9 @@ describe('blanks', () => {
     ['I sat.\n\n[One]\n[Two]\n\nI left.', [null, null], 'I sat.\n\nI left.'],
     ['I sat. [Add a result] I left.', [null], 'I sat. I left.'],
     ['I sat.\n- [One]\n- I left.', [null], 'I sat.\n- I left.'],
+    ['I said, “[what]” Then I left.', [null], 'Then I left.'],
+    ['I sat. The result: [what]', [null], 'I sat.'],
+    ['She [what she did], and he went home.', [null], 'He went home.'],
     ['i sat with him [Add a result]', [null], 'i sat with him'],
     ['I told the charge nurse, and she [what she did].', [null], 'I told the charge nurse.'],
     ['I told [who] and [who else].', ['my preceptor', null], 'I told my preceptor.'],
@@ -109,6 +114,9 @@ describe('cues', () => {
       'He was afraid of falling',
       'I told his nurse, and we planned a short walk…',
     ]));
+
+  it('are the items of a list', () =>
+    expect(cuesFrom('- vitals\n- oxygen\n- call provider')).toEqual(['Vitals', 'Oxygen', 'Call provider']));
 
   it('are three to five, in her own words, with or without punctuation', () => {
     fc.assert(

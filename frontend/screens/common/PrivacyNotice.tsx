@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Range } from '@nursing/shared/compose';
-import { findIdentifiers, type Identifier } from '@nursing/shared/privacy';
+import { findIdentifiers, type Identifier, IDENTIFIER_ADVICE } from '@nursing/shared/privacy';
 import { Banner } from '@/components/Banner';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -14,9 +14,10 @@ const quoted = ({ words }: Identifier): string => `“${words.slice(0, 60)}”`;
 /** The first words to change, why, and how to put them; then what follows. */
 export function whatToChange([first, ...others]: Identifier[]): string {
   if (!first) return '';
+  const { why, instead } = IDENTIFIER_ADVICE[first.kind];
   const more = others.length > MOST_SHOWN ? ` and ${others.length - MOST_SHOWN} more` : '';
   const next = others.length > 0 ? ` Then ${others.slice(0, MOST_SHOWN).map(quoted).join(', ')}${more}.` : '';
-  return `Change ${quoted(first)}.${next}`;
+  return `Change ${quoted(first)}: ${why.toLowerCase()}. ${instead}${next}`;
 }
 
 interface Props {
