@@ -170,6 +170,8 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
     await app.tap(/^Skip/);
   }
   await at('mock-summary', app.heading('Mock Summary'));
+  await app.tap(/^1\. /);
+  await at('mock-summary-open', app.button('Send to AI'));
   await page.goto('/confidence-scripts');
   await at('confidence-scripts', app.heading('Your mind goes blank'));
 }

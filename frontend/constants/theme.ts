@@ -27,9 +27,14 @@ export type Tone = keyof typeof color;
 
 export const space = { xs: 4, sm: 8, row: 12, md: 16, gutter: 20, section: 28 } as const;
 export const radius = { card: 16, pill: 28 } as const;
-export const size = { touch: 44, button: 56, column: 480, tabBar: 84, bar: 8 } as const;
+export const size = { touch: 44, button: 56, column: 480, tabBar: 84, bar: 8, shortScreen: 700 } as const;
 /** The look of what is chosen or featured. */
 export const accent = { borderColor: color.purple, backgroundColor: color.purpleWash } as const;
+/**
+ * A field that takes all the room over the keyboard. Its `height` keeps it from growing with its text, which
+ * `flexBasis` would not: a phone ignores that in a ScrollView.
+ */
+export const overKeyboard = { flexGrow: 1, height: size.touch, marginBottom: -space.gutter } as const;
 export const glow = '0 4px 16px rgba(168, 85, 247, 0.3)';
 
 export const typeface = {

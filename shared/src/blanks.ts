@@ -16,7 +16,8 @@ export type Fill = string | null | undefined;
 const FRAME_WORDS = 12;
 const CLAUSE_WORDS = 4;
 const WORD = /[^\s,:]+/g;
-const ADDED_CLAUSE = /(?:,? +(?:and|but|so|because|which)\b[^,;:[\]]{0,40}|[;:] +)$/i;
+const ADDED_CLAUSE =
+  /(?:, (?:and|but|so|which|\w+ing) [^,;:]*|,? because [^,;:]*| (?:and|but|so) [^,;:]{0,20}|[;:] +)$/i;
 const FOLLOWING_CLAUSE = /(?:, (?:and|but|so)|;) (.+)/s;
 const LINK = /,? *(?:\b(?:and|or|but|so|because|by|for|from|in|on|at|with|after|like|such as) +)?$/i;
 /** Words that a keyboard capitalizes at the start of a field, unless they begin a name. */
@@ -75,28 +76,31 @@ function fitted(words: string, before: string, after: string): string {
   return cased.replace(/^[.!?]/.test(after) ? /[.!?,]+$/ : /(?<!\.\w)[.,]$/, '');
 }
 
+/** What can stand of a sentence whose blanks are all left out. `bare` is the sentence with only those taken away. */
+function remainder(lead: string, rest: string, bare: string): string {
+  // Unpunctuated dictation is no frame, though a blank may follow it.
+  if (rest === '' && !/[,:] *$/.test(lead)) return bare;
+  const clause = lead.replace(ADDED_CLAUSE, '');
+  if (clause !== lead && countWords(clause) >= CLAUSE_WORDS)
+    return asSentence(clause + (FOLLOWING_CLAUSE.exec(rest)?.[0] ?? ''));
+  const needsBlank = countWords(rest) === 0 && countWords(bare) === countWords(lead);
+  if (countWords(bare) > FRAME_WORDS && !needsBlank) return asSentence(bare.replace(/^[\s,]+/, ''));
+  return capitalized(FOLLOWING_CLAUSE.exec(rest)?.[1] ?? '');
+}
+
 function fillSentence(text: string, { start, end }: Range, blanks: (Blank & { fill: Fill })[]): string {
   let filled = '';
   let from = start;
   for (const { fill, ...blank } of blanks) {
     filled += text.slice(from, blank.start);
     from = blank.end;
-    const after = text.slice(from, end);
     if (fill === null) filled = filled.replace(LINK, '');
-    else if (!fill) filled += text.slice(blank.start, from);
-    else filled += fitted(fill, filled, after);
+    else filled += fill ? fitted(fill, filled, text.slice(from, end)) : text.slice(blank.start, from);
   }
-  filled += text.slice(from, end);
-  if (blanks.some(({ fill }) => fill !== null)) return filled;
-
-  const lead = text.slice(start, blanks[0]?.start);
-  // Unpunctuated dictation is no frame, though a blank may follow it.
-  if (from === end && !/[,:] *$/.test(lead)) return filled;
-  const clause = lead.replace(ADDED_CLAUSE, '');
-  if (clause !== lead && countWords(clause) >= CLAUSE_WORDS && countWords(text.slice(from, end)) === 0)
-    return asSentence(clause);
-  if (countWords(filled) > FRAME_WORDS) return asSentence(filled.replace(/^[\s,]+/, ''));
-  return capitalized(FOLLOWING_CLAUSE.exec(text.slice(from, end))?.[1] ?? '');
+  const rest = text.slice(from, end);
+  return blanks.every(({ fill }) => fill === null)
+    ? remainder(text.slice(start, blanks[0]?.start), rest, filled + rest)
+    : filled + rest;
 }
 
 /** The text with a fill for each blank, by position. A blank that is left out takes its lead-in with it. */

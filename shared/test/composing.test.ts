@@ -41,6 +41,22 @@ describe('blanks', () => {
     ['I said, “[what]” Then I left.', [null], 'Then I left.'],
     ['I sat. The result: [what]', [null], 'I sat.'],
     ['She [what she did], and he went home.', [null], 'He went home.'],
+    [
+      "I've nursed adults for years, and the strongest skill I'd bring from that work is [a skill].",
+      [null],
+      "I've nursed adults for years.",
+    ],
+    ['We went one step at a time, starting with [the first].', [null], 'We went one step at a time.'],
+    [
+      'I want to be a good nurse, working in [where], and able to lead.',
+      [null],
+      'I want to be a good nurse, and able to lead.',
+    ],
+    [
+      'I sat. Ever since that night, whenever a patient of mine refuses a medication, I [what].',
+      [null],
+      'I sat.',
+    ],
     ['i sat with him [Add a result]', [null], 'i sat with him'],
     ['I told the charge nurse, and she [what she did].', [null], 'I told the charge nurse.'],
     ['I told [who] and [who else].', ['my preceptor', null], 'I told my preceptor.'],

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { size } from '@/constants/theme';
 
 function subscribe(notify: () => void): () => void {
   const subscriptions = [
@@ -11,4 +12,10 @@ function subscribe(notify: () => void): () => void {
 
 export function useKeyboardIsUp(): boolean {
   return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+}
+
+/** The keyboard is up on a short screen, which leaves room for little but the field. */
+export function useIsCramped(): boolean {
+  const { height } = useWindowDimensions();
+  return useKeyboardIsUp() && height < size.shortScreen;
 }

@@ -5,7 +5,7 @@ import { Column, Line } from '@/components/Stack';
 import { useLooksOffline } from '@/device/network';
 import { ButtonPair } from '../common/ButtonPair';
 import { ReviewsLeft } from '../common/ReviewsLeft';
-import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
+import { useIsCramped, useKeyboardIsUp } from '../common/useKeyboardIsUp';
 
 interface Props {
   /** What she most likely wants next. */
@@ -15,10 +15,11 @@ interface Props {
   onKeep: () => void;
 }
 
-/** The foot of the editor. */
-export function Actions({ lead, onStart, onSubmit, onKeep }: Props): ReactElement {
+/** The foot of the editor. On a short screen it gives its room to the text while she types. */
+export function Actions({ lead, onStart, onSubmit, onKeep }: Props): ReactElement | null {
   const looksOffline = useLooksOffline();
   const keyboardIsUp = useKeyboardIsUp();
+  if (useIsCramped()) return null;
   switch (lead) {
     case 'start':
       return (

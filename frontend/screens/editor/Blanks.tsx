@@ -7,7 +7,7 @@ import { Button, TextButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { BlankText } from '../common/BlankText';
 import { ButtonPair } from '../common/ButtonPair';
-import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
+import { useIsCramped, useKeyboardIsUp } from '../common/useKeyboardIsUp';
 import { Step } from './Step';
 
 interface Props {
@@ -24,6 +24,7 @@ export function Blanks({ text, onChangeText, onDone }: Props): ReactElement | nu
   const [position, setPosition] = useState(0);
   const [fills, setFills] = useState<Fill[]>([]);
   const keyboardIsUp = useKeyboardIsUp();
+  const face = useIsCramped() ? 'label' : 'row';
   const blank = blanks[position];
   if (!blank) return null;
 
@@ -72,9 +73,9 @@ export function Blanks({ text, onChangeText, onDone }: Props): ReactElement | nu
           {previous}
         </Text>
       )}
-      <Text face="row" testID="blank-sentence">
+      <Text face={face} testID="blank-sentence">
         {before}
-        <BlankText face="row">[{hint}]</BlankText>
+        <BlankText face={face}>[{hint}]</BlankText>
         {after}
       </Text>
     </Step>

@@ -6,14 +6,13 @@ import { Input } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import { Column, Line } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { size } from '@/constants/theme';
+import { overKeyboard, size } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
 import { Pinned } from '../common/Pinned';
-import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
+import { useIsCramped, useKeyboardIsUp } from '../common/useKeyboardIsUp';
 import { Counts } from './Counts';
 import { StoryPicker } from './StoryPicker';
 
-const SHORT_SCREEN = 700;
 /** From this many characters, the field takes the room of what is around it. */
 const LONG_TEXT = 300;
 
@@ -64,11 +63,11 @@ export function Composer({
 }: Props): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const keyboardIsUp = useKeyboardIsUp();
+  const isCramped = useIsCramped();
   const { height, fontScale } = useWindowDimensions();
-  const isShort = height < SHORT_SCREEN;
+  const isShort = height < size.shortScreen;
   const isLong = text.length >= LONG_TEXT;
-  const aside = notice || ((keyboardIsUp || isShort) && cue);
-  const fieldShare = (isLong ? 0.54 : 0.32) * (isShort ? 0.8 : 1);
+  const fieldShare = (isLong && !notice ? 0.54 : 0.32) * (isShort ? 0.8 : 1);
   const cursor = useRef(Infinity);
 
   // The field holds its own text, so that a keystroke does not render it. It starts afresh to take a story or a
@@ -109,8 +108,7 @@ export function Composer({
           releaseSelection();
           onChangeText(typed);
         }}
-        // In a ScrollView a phone ignores `flexBasis`, and a field with no height grows with its text.
-        style={{ flexGrow: 1, height: keyboardIsUp ? size.touch : height * fieldShare }}
+        style={keyboardIsUp ? overKeyboard : { flexGrow: 1, height: height * fieldShare }}
       />
       {!keyboardIsUp && (
         <Column gap="sm">
@@ -134,8 +132,8 @@ export function Composer({
         header={
           <>
             {topBar}
-            {!(keyboardIsUp && isShort && aside) && (
-              <Pinned share={keyboardIsUp || notice ? 0.11 : 0.22}>
+            {!isCramped && (
+              <Pinned share={keyboardIsUp || notice ? 0.072 : 0.22}>
                 <Text face={keyboardIsUp || isShort || isLong ? 'label' : 'row'}>{prompt}</Text>
               </Pinned>
             )}
@@ -143,7 +141,7 @@ export function Composer({
         }
         footer={
           <>
-            {aside}
+            {notice || ((keyboardIsUp || isShort) && cue)}
             <Counts text={text} />
             {actions}
           </>

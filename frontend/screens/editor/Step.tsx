@@ -4,7 +4,7 @@ import { Bar } from '@/components/Bar';
 import { Input } from '@/components/Field';
 import { Screen, TopBar } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { size, space } from '@/constants/theme';
+import { overKeyboard, space } from '@/constants/theme';
 import { PrivacyReminder } from '../common/Notices';
 import { Pinned } from '../common/Pinned';
 import { useKeyboardIsUp } from '../common/useKeyboardIsUp';
@@ -60,7 +60,7 @@ export function Step({
         key={position}
         multiline
         autoFocus
-        style={keyboardIsUp ? styles.squeezed : styles.field}
+        style={keyboardIsUp ? overKeyboard : styles.field}
         {...field}
       />
       {!keyboardIsUp && note && (
@@ -77,5 +77,4 @@ const styles = StyleSheet.create({
   progress: { marginHorizontal: space.gutter, marginBottom: space.sm },
   roomy: { marginBottom: space.gutter },
   field: { height: 152 },
-  squeezed: { flexGrow: 1, height: size.touch },
 });
