@@ -1,4 +1,5 @@
-import { asksFor } from '@nursing/shared/rubric';
+import { asksFor, readAnchors } from '@nursing/shared/rubric';
+import released from '../frontend/test/device-format-1.json' with { type: 'json' };
 import { ANSWER, expect, question, test } from './app';
 
 const ID = 'difficult-patient';
@@ -84,6 +85,24 @@ for (const plan of ['free', 'Pro']) {
     expect(app.sent).toHaveLength(1);
   });
 }
+
+test('feedback stored in format 1, without points, leads to a kept answer too', async ({ app, page }) => {
+  const { id, text, rubric, criterionScores } = Object.values(released.storage).find(
+    ({ data }) => data.status === 'graded',
+  ).data;
+  await page.addInitScript((storage) => {
+    for (const [key, record] of Object.entries(storage)) localStorage[key] = JSON.stringify(record);
+  }, released.storage);
+  await page.goto(`/attempt/${id}`);
+  await expect(app.text(readAnchors(rubric[0].description).ten[0])).toBeVisible();
+  await expect(app.text(`“${criterionScores[0].evidence}”`)).toBeVisible();
+  await app.tap('See stronger version');
+  await app.tap('Save rewrite as new attempt');
+  await app.role('textbox').fill('he walked');
+  await app.tap('Next');
+  await app.tap('Keep as my answer');
+  await expect.poll(() => keptTexts(app)).toEqual([`${text} He walked.`]);
+});
 
 test.describe('on the way', () => {
   test.beforeEach(({ app }) => app.onboard());

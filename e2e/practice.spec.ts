@@ -333,6 +333,8 @@ test.describe('a review', () => {
     await expect(app.text('1 free review left')).toBeVisible();
     await app.tap('Retry');
     await expect(app.field()).toHaveValue(/^On my medical rotation/);
+    expect(await app.records('attempt/')).toHaveLength(2);
+    await app.tap('Save draft');
     expect((await app.records('attempt/')).map(({ status }) => status).sort()).toEqual([
       'draft',
       'graded',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { isSent, isUnfinished, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
+import { isSent, newAttempt, newestFirst, withText } from '@nursing/shared/attempts';
 import type { Attempt, ById, SelfRated } from '@nursing/shared/records';
 import { cleanText } from '@nursing/shared/text';
 import { KINDS } from '@/storage/kinds';
@@ -41,27 +41,20 @@ export async function saveDraft(fresh: Attempt, typed: string): Promise<boolean>
   return attempts.keep(fresh.id, text === '' ? null : withText(stored ?? fresh, text, fresh, new Date()));
 }
 
-function beginDraft(earlier: Attempt, start: Pick<Attempt, 'text' | 'rewriteOf'>): string {
-  const id = randomUUID();
-  const question = { id: earlier.questionId, prompt: earlier.prompt, rubric: earlier.rubric };
-  void attempts.keep(id, { ...newAttempt(id, question, sourceFor(question.id), new Date()), ...start });
-  return id;
-}
-
-const findAttempt = (matches: (attempt: Attempt) => boolean): Attempt | undefined =>
-  Object.values(attempts.all()).find(matches);
-
-/** The id of a draft with this attempt's text, which is begun unless one is waiting. */
-export function draftForRetry(graded: Attempt): string {
-  const { questionId, text } = graded;
-  const waiting = findAttempt((other) => other.questionId === questionId && other.text === text && isUnfinished(other));
-  return waiting?.id ?? beginDraft(graded, { text, rewriteOf: null });
-}
-
 /** The id of the draft of this attempt's rewrite. Until that is sent, it is the same one, with her edits. */
-export function draftOfRewrite(graded: Attempt, rewrite: string): string {
-  const waiting = findAttempt((other) => other.rewriteOf === graded.id && !isSent(other));
-  return waiting?.id ?? beginDraft(graded, { text: rewrite, rewriteOf: graded.id });
+export function draftOfRewrite({ id: rewriteOf, questionId, prompt, rubric }: Attempt, text: string): string {
+  const waiting = Object.values(attempts.all()).find(
+    (other) => other.rewriteOf === rewriteOf && !isSent(other),
+  );
+  if (waiting) return waiting.id;
+  const fresh = newAttempt(
+    randomUUID(),
+    { id: questionId, prompt, rubric },
+    sourceFor(questionId),
+    new Date(),
+  );
+  void attempts.keep(fresh.id, { ...fresh, text, rewriteOf });
+  return fresh.id;
 }
 
 /** A sent attempt keeps its place in time, since its score is compared with the one before it. */

@@ -6,7 +6,7 @@ import { TextButton } from '@/components/Button';
 import { ConfirmSheet } from '@/components/Sheet';
 import { shareText } from '@/device/share';
 import { showToast } from '@/queries/toast';
-import { editKept } from '../common/navigation';
+import { editCopy, KEPT } from '../common/navigation';
 import { PRIVACY_TITLE, whatToChange } from '../common/PrivacyNotice';
 
 /** Shares kept answers as text, unless one of them could identify a patient. */
@@ -36,7 +36,7 @@ export function ShareButton({
           title={PRIVACY_TITLE}
           message={`Nothing was shared. ${whatToChange(findIdentifiers(refused.text))}\n\nIt is in your answer to: ${refused.prompt}`}
           confirm="Edit that answer"
-          onConfirm={() => editKept(refused.questionId)}
+          onConfirm={() => editCopy(refused.questionId, KEPT)}
           onClose={() => setRefused(undefined)}
         />
       )}

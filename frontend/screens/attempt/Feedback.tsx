@@ -10,10 +10,10 @@ import { Column, Line } from '@/components/Stack';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { draftForRetry, draftOfRewrite } from '@/queries/attempts';
+import { draftOfRewrite } from '@/queries/attempts';
 import { askForRatingOnce } from '@/queries/profile';
 import { Criteria } from '../common/Criteria';
-import { editorHref } from '../common/navigation';
+import { editCopy, editorHref } from '../common/navigation';
 import { FlagButton } from './FlagButton';
 import { Headline } from './Headline';
 import { ReportSheet } from './ReportSheet';
@@ -56,7 +56,8 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
   const [isAtRewrite, setIsAtRewrite] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const rewriteTop = useRef(0);
-  const edit = (draftId: string): void => router.navigate(editorHref(questionId, draftId));
+  const saveRewrite = (start: string): void =>
+    router.navigate(editorHref(questionId, draftOfRewrite(attempt, start)));
 
   useEffect(() => {
     if (score < GOOD_RESULT) return;
@@ -82,7 +83,7 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
       }
       footer={
         <Line gap="xs">
-          <Tap haptic="light" onPress={() => edit(draftForRetry(attempt))} style={styles.retry}>
+          <Tap haptic="light" onPress={() => editCopy(questionId, attempt.id)} style={styles.retry}>
             <Icon name="refresh" tone="lilac" size={22} />
             <Text face="caption" tone="lilac">
               Retry
@@ -94,7 +95,7 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
               grow
               label={isAtRewrite ? 'Save rewrite as new attempt' : 'See stronger version'}
               icon={isAtRewrite ? 'arrow-forward' : 'arrow-down'}
-              onPress={isAtRewrite ? () => edit(draftOfRewrite(attempt, rewrite)) : showRewrite}
+              onPress={isAtRewrite ? () => saveRewrite(rewrite) : showRewrite}
             />
           )}
         </Line>

@@ -25,9 +25,11 @@ export function openMyAnswers(): void {
   router.navigate('/answers');
 }
 
-/** Opens the editor on a copy. The kept answer changes only when she keeps that. */
-export function editKept(questionId: string): void {
-  router.navigate(`${editorHref(questionId)}?from=kept`);
+export const KEPT = 'kept';
+
+/** Opens the editor on a copy of an attempt, by its id, or of her `KEPT` answer. */
+export function editCopy(questionId: string, of: string): void {
+  router.navigate(`${editorHref(questionId)}?copyOf=${of}`);
 }
 
 /** Without a question, it rehearses every kept answer. */

@@ -5,13 +5,14 @@ import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
 import { findBlanks } from '@nursing/shared/text';
 import { TextButton } from '@/components/Button';
+import { attempts } from '@/queries/attempts';
 import { sourceFor, useCanSelfRate } from '@/queries/daily';
 import { keepAnswer, keptAnswers } from '@/queries/kept';
 import { CoachStatus } from '../common/CoachStatus';
 import { Expectations } from '../common/Expectations';
 import { FaultNotice } from '../common/HoldNotice';
 import { KeepButton } from '../common/KeepButton';
-import { openPaywall, openSelfCheck } from '../common/navigation';
+import { KEPT, openPaywall, openSelfCheck } from '../common/navigation';
 import { useSubmit } from '../common/useSubmit';
 import { WithQuestion } from '../common/WithBank';
 import { Actions } from './Actions';
@@ -47,13 +48,13 @@ type Stage = 'guide' | 'blanks' | 'text';
 interface Props {
   question: Question;
   attemptId: string;
-  /** Starts from her kept answer. */
-  fromKept: boolean;
+  /** What it starts from, as `editCopy` names it. */
+  copyOf: string;
 }
 
-function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
+function AnswerEditor({ question, attemptId, copyOf }: Props): ReactElement {
   const { id: questionId, prompt } = question;
-  const startText = fromKept ? keptAnswers.all()[questionId]?.text : undefined;
+  const startText = (copyOf === KEPT ? keptAnswers.all()[questionId] : attempts.all()[copyOf])?.text;
   const draft = useDraft(attemptId, question, sourceFor(questionId), undefined, startText);
   const { submit, notice } = useSubmit(attemptId, () => router.replace(`/attempt/${attemptId}`));
   const { text, fault, setText, submit: submitForm } = useAnswerForm(draft.opened.text, submit);
@@ -83,7 +84,7 @@ function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
   if (stage === 'guide')
     return <Guide question={question} onChangeText={write} onDone={() => setStage('text')} />;
   if (stage === 'blanks') return <Blanks text={text} onChangeText={write} onDone={() => setStage('text')} />;
-  const lead = isEmpty ? 'start' : isRewrite || fromKept ? 'keep' : 'submit';
+  const lead = isEmpty ? 'start' : isRewrite || copyOf === KEPT ? 'keep' : 'submit';
   return (
     <Composer
       ref={composer}
@@ -129,15 +130,19 @@ function AnswerEditor({ question, attemptId, fromKept }: Props): ReactElement {
 }
 
 export function Editor(): ReactElement {
-  const { questionId, attemptId, from } = useLocalSearchParams<{
+  const {
+    questionId,
+    attemptId,
+    copyOf = '',
+  } = useLocalSearchParams<{
     questionId: string;
     attemptId: string;
-    from?: string;
+    copyOf?: string;
   }>();
   return (
     <WithQuestion id={questionId}>
       {(question) => (
-        <AnswerEditor key={attemptId} question={question} attemptId={attemptId} fromKept={from === 'kept'} />
+        <AnswerEditor key={attemptId} question={question} attemptId={attemptId} copyOf={copyOf} />
       )}
     </WithQuestion>
   );

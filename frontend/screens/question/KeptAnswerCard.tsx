@@ -8,7 +8,7 @@ import { removeKept } from '@/queries/kept';
 import { KeptFacts } from '../answers/KeptFacts';
 import { ShareButton } from '../answers/ShareButton';
 import { CardTools } from '../common/CardTools';
-import { editKept } from '../common/navigation';
+import { editCopy, KEPT } from '../common/navigation';
 
 export function KeptAnswerCard({ kept }: { kept: KeptAnswer }): ReactElement {
   return (
@@ -21,7 +21,7 @@ export function KeptAnswerCard({ kept }: { kept: KeptAnswer }): ReactElement {
           label="Edit"
           hint="Edit my answer"
           icon="create-outline"
-          onPress={() => editKept(kept.questionId)}
+          onPress={() => editCopy(kept.questionId, KEPT)}
         />
         <ShareButton answers={[kept]} />
         <TextButton
