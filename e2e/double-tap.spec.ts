@@ -115,7 +115,7 @@ const controlsOf = (app: App) =>
     const listOf = (control) =>
       control.dataset.testid ??
       /radio|checkbox|locked$/.exec(`${control.role} ${control.ariaLabel}`)?.[0] ??
-      control;
+      (control.textContent.length > 40 ? control.className : control);
     return inReach
       .filter((control) => inReach.find((other) => listOf(other) === listOf(control)) === control)
       .map((control) => ({

@@ -1,6 +1,6 @@
 import { Textarea, TextareaInput } from '@gluestack-ui/themed/build/components/Textarea';
-import type { ReactElement } from 'react';
-import { StyleSheet, type TextInputProps, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { color, size, space, typeface } from '@/constants/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -21,6 +21,7 @@ interface InputProps extends Pick<
   | 'onSelectionChange'
   | 'onSubmitEditing'
 > {
+  ref?: Ref<TextInput>;
   label: string;
   invalid?: boolean;
   readOnly?: boolean;
@@ -30,6 +31,7 @@ interface InputProps extends Pick<
 
 /** It never cuts or rewrites what is typed: either would break dictation. */
 export function Input({
+  ref,
   label,
   invalid,
   readOnly,
@@ -40,6 +42,8 @@ export function Input({
   return (
     <Textarea isInvalid={invalid} isReadOnly={readOnly} style={style}>
       <TextareaInput
+        // gluestack forwards it to the TextInput, but types it as the props.
+        ref={ref as Ref<never>}
         aria-label={label}
         multiline={multiline}
         placeholderTextColor={color.faint}

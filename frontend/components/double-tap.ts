@@ -24,9 +24,8 @@ export function isSecondTap(press: GestureResponderEvent): boolean {
   current = undefined;
   if (!touch) return false;
   // The system counts a mouse's clicks itself, by the user's own setting.
-  const isFirstClick = touch.type?.startsWith('mouse') && (press as { detail?: number }).detail === 1;
+  if (touch.type?.startsWith('mouse')) return (press as { detail?: number }).detail === 2;
   const isSecond =
-    !isFirstClick &&
     lastActed !== undefined &&
     touch.timestamp - lastActed.timestamp <= WINDOW_MS &&
     Math.hypot(touch.pageX - lastActed.pageX, touch.pageY - lastActed.pageY) <= REACH;
