@@ -103,7 +103,7 @@ test.describe('the editor', () => {
   });
 
   test('selects the words to change when the privacy message is tapped', async ({ app, page }) => {
-    await app.write('teamwork', `😀  I met Mr. Okafor in room\u00A012. ${ANSWER}`);
+    await app.write('teamwork', `${ANSWER.repeat(5)} 😀  I met Mr. Okafor in room\u00A012.`);
     await app.tap('Submit');
     for (const [words, instead] of [
       ['Mr. Okafor', 'a man'],
@@ -111,9 +111,10 @@ test.describe('the editor', () => {
     ]) {
       await app.role('alert').click();
       await expect.poll(() => selectedIn(app.field())).toBe(words);
+      expect(await app.field().evaluate(({ scrollTop }) => scrollTop)).toBeGreaterThan(0);
       await page.keyboard.type(instead);
     }
-    await expect(app.field()).toHaveValue(`😀  I met a man in his room. ${ANSWER}`);
+    await expect(app.field()).toHaveValue(`${ANSWER.repeat(5)} 😀  I met a man in his room.`);
     await expect(app.role('alert')).toHaveCount(0);
   });
 

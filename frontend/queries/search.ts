@@ -21,6 +21,6 @@ export function useSearch<Item>(
 ): readonly Item[] | undefined {
   const { data } = useQuery(searchQuery);
   const search = useMemo(() => items && data?.createSearch(items, fields), [data, items, fields]);
-  useEffect(() => search && runWhenIdle([search.prepare]), [search]);
+  useEffect(() => search && runWhenIdle(search.preparation), [search]);
   return useMemo(() => (query.trim() === '' ? items : search?.find(query)), [items, search, query]);
 }

@@ -5,23 +5,29 @@ import { countWords } from './text';
 
 export const CUES = { least: 3, most: 5 } as const;
 
-const CUE_WORDS = { least: 3, most: 10, whole: 12 };
+const CUE_WORDS = { least: 3, phrase: 6, most: 12 };
 const FILLER = /^(?:(?:[-*•–]|\d{1,2}[.)]|(?:so|and|but|then|well|um|uh|okay|honestly|basically),?)\s+)+/i;
-/** A cue does not stop on one of these. */
-const DANGLING =
+const PAUSE = /[,;:]$/;
+/** Words that begin a phrase. */
+const JOINER =
   /^(?:the|an?|and|but|or|so|to|of|in|on|at|by|as|for|with|from|about|that|who|what|when|which|because|if|after|before|my|his|her|their|our|i|he|she|we|they|it|it's|then|is|was|were|had|have|would|could)$/i;
 
+const isTelling = (sentence: string): boolean => countWords(sentence) >= CUE_WORDS.least;
 const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
 
-/** A short sentence, or a longer one's first words, up to a pause where there is one. */
+function endsPhrase(words: string[], index: number): boolean {
+  const [before = '', word = '', next = ''] = [words[index - 1], words[index], words[index + 1]];
+  return (
+    PAUSE.test(word) || (!PAUSE.test(before) && !JOINER.test(word) && JOINER.test(next) && next !== 'of')
+  );
+}
+
+/** A short sentence, or a longer one's first words, up to the end of a phrase where there is one. */
 function cueFor(sentence: string): string {
   const words = wordsOf(sentence.replace(FILLER, ''));
-  const kept = words.slice(0, words.length > CUE_WORDS.whole ? CUE_WORDS.most : undefined);
-  if (words.length > kept.length) {
-    const pause = kept.findLastIndex((word) => /[,;:]$/.test(word));
-    if (pause > CUE_WORDS.least) kept.length = pause + 1;
-    while (kept.length > CUE_WORDS.least && DANGLING.test(kept.at(-1) ?? '')) kept.pop();
-  }
+  const kept = words.slice(0, CUE_WORDS.most);
+  const phrase = 1 + kept.findLastIndex((_, index) => endsPhrase(words, index));
+  if (kept.length < words.length && phrase >= CUE_WORDS.phrase) kept.length = phrase;
   return capitalized(kept.join(' ').replace(/(?<=.)[.,;:]$/, '')) + (kept.length < words.length ? '…' : '');
 }
 
@@ -31,12 +37,15 @@ function inEqualParts(text: string, count: number): string[] {
   return Array.from({ length: count }, (_, part) => words.slice(cut(part), cut(part + 1)).join(' '));
 }
 
-/** Three to five reminders in her own words, spread from the answer's first sentence to its last. */
+/** Three to five reminders in her own words, spread over the answer's paragraphs or, where those are few, its sentences. */
 export function cuesFrom(text: string): string[] {
   const sentences = splitSentences(text).filter((sentence) => countWords(sentence) > 0);
-  const telling = sentences.filter((sentence) => countWords(sentence) >= CUE_WORDS.least);
+  const openers = text
+    .split(/\n\s*\n/)
+    .flatMap((paragraph) => splitSentences(paragraph).find(isTelling) ?? []);
   const pieces =
-    [telling, sentences].find(({ length }) => length >= CUES.least) ?? inEqualParts(text, CUES.least);
+    [openers, sentences.filter(isTelling), sentences].find(({ length }) => length >= CUES.least) ??
+    inEqualParts(text, CUES.least);
   const count = Math.min(CUES.most, pieces.length);
   const picked = Array.from({ length: count }, (_, cue) =>
     Math.round((cue * (pieces.length - 1)) / (count - 1)),

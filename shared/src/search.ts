@@ -91,13 +91,18 @@ export interface SearchField<Item> {
 }
 
 export interface Search<Item> {
-  /** Builds the index now, and not at the first query. */
-  prepare(): void;
+  /** Short steps that build the index ahead of the first query. */
+  preparation: (() => void)[];
   /** The items that match, best first. A query with no words matches all, in their own order. */
   find(query: string): readonly Item[];
 }
 
-function buildIndex<Item>(items: readonly Item[], fields: readonly SearchField<Item>[]): MiniSearch {
+const ITEMS_PER_STEP = 10;
+
+export function createSearch<Item>(
+  items: readonly Item[],
+  fields: readonly SearchField<Item>[],
+): Search<Item> {
   const index = new MiniSearch({
     fields: Object.keys(fields),
     tokenize: wordsOf,
@@ -106,25 +111,21 @@ function buildIndex<Item>(items: readonly Item[], fields: readonly SearchField<I
       boost: Object.fromEntries(fields.map(({ boost = 1 }, name) => [name, boost])),
     },
   });
-  index.addAll(items.map((item, id) => ({ id, ...fields.map(({ text }) => text(item)) })));
-  return index;
-}
-
-export function createSearch<Item>(
-  items: readonly Item[],
-  fields: readonly SearchField<Item>[],
-): Search<Item> {
-  let index: MiniSearch | undefined;
-  const prepare = (): MiniSearch => (index ??= buildIndex(items, fields));
+  function indexNext(count: number): void {
+    for (const item of items.slice(index.documentCount, index.documentCount + count))
+      index.add({ id: index.documentCount, ...fields.map(({ text }) => text(item)) });
+  }
   return {
-    prepare,
+    preparation: Array.from(
+      { length: Math.ceil(items.length / ITEMS_PER_STEP) },
+      () => () => indexNext(ITEMS_PER_STEP),
+    ),
     find(query) {
       const words = [...new Set(wordsOf(query))];
       if (words.length === 0) return items;
       const subject = words.filter((word) => !STOP_WORDS.has(word));
-      return rank(prepare(), subject.length > 0 ? subject : words).flatMap(
-        (position) => items[position] ?? [],
-      );
+      indexNext(items.length);
+      return rank(index, subject.length > 0 ? subject : words).flatMap((position) => items[position] ?? []);
     },
   };
 }

@@ -131,6 +131,11 @@ describe('cues', () => {
       'I told his nurse, and we planned a short walk…',
     ]));
 
+  it('open each paragraph', () =>
+    expect(
+      cuesFrom('A man fell. He was hurt.\n\nSo I called for help. It came fast.\n\nHe went home.'),
+    ).toEqual(['A man fell', 'I called for help', 'He went home']));
+
   it('are the items of a list', () =>
     expect(cuesFrom('- vitals\n- oxygen\n- call provider')).toEqual(['Vitals', 'Oxygen', 'Call provider']));
 

@@ -5,7 +5,6 @@ import { findBlanks, splitAtBlanks } from '@nursing/shared/text';
 import { Card } from '@/components/Card';
 import { Tabs } from '@/components/Tabs';
 import { Text } from '@/components/Text';
-import { plural } from '@/constants/labels';
 import { color } from '@/constants/theme';
 import { BlankText } from '../common/BlankText';
 
@@ -43,9 +42,10 @@ function Changes({ from, to }: { from: string; to: string }): ReactElement {
 
 export function Rewrite({ answer, rewrite }: { answer: string; rewrite: string }): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['name']>('Rewrite');
-  const blanks = findBlanks(rewrite).length;
+  const aboutBlanks =
+    findBlanks(rewrite).length > 0 ? 'Save it to fill each blank with what is true for you. ' : '';
   const notes = {
-    Rewrite: `${blanks > 0 ? `Save it to fill the ${plural(blanks, 'blank')} with what is true for you. ` : ''}Check every line before you say it to a panel.`,
+    Rewrite: `${aboutBlanks}Check every line before you say it to a panel.`,
     Changes: 'Underlined words were added. Struck-out words were removed.',
     Yours: 'Your answer as it was graded.',
   };

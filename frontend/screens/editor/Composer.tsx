@@ -1,5 +1,13 @@
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type TextInput, useWindowDimensions } from 'react-native';
 import { insertPassage, type Range } from '@nursing/shared/compose';
 import { TextButton } from '@/components/Button';
 import { Input } from '@/components/Field';
@@ -68,6 +76,7 @@ export function Composer({
   const isShort = height < size.shortScreen;
   const isLong = text.length >= LONG_TEXT;
   const fieldShare = (isLong && !notice ? 0.54 : 0.32) * (isShort ? 0.8 : 1);
+  const input = useRef<TextInput>(null);
   const cursor = useRef(Infinity);
 
   // The field holds its own text, so that a keystroke does not render it. It starts afresh to take a story or a
@@ -79,6 +88,10 @@ export function Composer({
     setField((held) => (held.selection ? { ...held, selection: undefined } : held));
   if (field.fontScale !== fontScale) restart(text);
   useImperativeHandle(ref, () => ({ select: (range) => restart(text, range) }));
+  // Focus comes after the selection, which it then scrolls into view.
+  useEffect(() => {
+    if (field.selection) input.current?.focus();
+  }, [field.selection]);
 
   function insert(story: string): void {
     const inserted = insertPassage(text, cursor.current, story);
@@ -93,12 +106,12 @@ export function Composer({
       {!keyboardIsUp && !isLong && <PrivacyReminder />}
       <Input
         key={field.key}
+        ref={input}
         multiline
         readOnly={readOnly}
         label="Your answer"
         placeholder="Type your answer, or tap the microphone on your keyboard and say it."
         defaultValue={field.text}
-        autoFocus={field.selection !== undefined}
         selection={field.selection}
         onSelectionChange={({ nativeEvent }) => {
           cursor.current = nativeEvent.selection.end;
