@@ -16,18 +16,9 @@ await buildIfChanged(
 
 await buildIfChanged(
   {
-    inputs: ['content', 'backend/src/services/coach', ...COMMON],
-    output: 'backend/assets/wording.json',
-    stamp: '.cache/build/wording',
-  },
-  () => run('npm run wording'),
-);
-
-await buildIfChanged(
-  {
     inputs: ['frontend', 'package.json', ...COMMON],
     settings: Object.entries(process.env)
-      .filter(([name]) => /^(?:EXPO_PUBLIC|APP|REPORT|PRO)_/.test(name))
+      .filter(([name]) => /^(?:(?:EXPO_PUBLIC|APP|REPORT|PRO)_|MODEL_PROVIDER$)/.test(name))
       .sort(),
     output: 'dist/web',
     stamp: '.cache/build/web',

@@ -9,7 +9,7 @@ const SUBJECT = /^(?:i|we|she|he|they)(?:['’]\w+)?$|^(?:it|that)['’]s$/i;
 const OPENER = /^(?:so|but|then|and|now|afterwards?|once|when|if|after)$/i;
 /** A clause after one of these belongs to the clause before it. */
 const BINDER =
-  /^(?:that|what|when|where|why|how|who|which|if|because|until|before|after|while|as|whether|than|even|so|and|but|then|or|once|since|said|say|think|thought|know|knew|sure|time|things?|way|guess|anything|everything|something)$/i;
+  /^(?:is|was|does|that|what|when|where|why|how|who|which|if|because|until|before|after|while|as|whether|than|even|so|and|but|then|or|once|since|said|say|think|thought|know|knew|sure|time|things?|way|guess|anything|everything|something)$/i;
 
 /** How good a place the start of `words[index]` is for a break. */
 function breakStrength(words: string[], index: number): number {

@@ -1,9 +1,11 @@
+import { readFileSync } from 'node:fs';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
-import { SPOKEN } from '../../src/services/coach/calibration';
-import type { Grader } from '../../src/services/coach/judge';
-import type { Verdict } from '../../src/services/models/engine';
+import { openCoach } from '../../src/services/coach/open';
+import { aRequest, post } from '../support/requests';
+import { testServer } from '../support/servers';
 
 export const PROMPT = 'Your patient says that his chest feels tight. What do you do?';
 export const RUBRIC = [
@@ -26,32 +28,11 @@ export const ANSWER =
 export const SUBMISSION = { prompt: PROMPT, rubric: RUBRIC, answer: ANSWER };
 export const LIMITS = { signal: new AbortController().signal, deadline: Infinity };
 
-/** A yes that points at a passage, counted from 0. */
-export const yes = (passage: number | null = 0): Verdict => ({ logOdds: 6, passage });
-export const NO: Verdict = { logOdds: -6, passage: null };
-
-/** A capable model that says no unless a key of `verdicts` is in the question, and that records what it read. */
-export function scriptedGrader(
-  verdicts: Record<string, Verdict>,
-  rewrite: string,
-): Grader & { read: string[] } {
-  const script = Object.entries({ 'about the question': yes(), ...verdicts });
-  const read: string[] = [];
-  return {
-    read,
-    calibration: SPOKEN,
-    engine: {
-      lanes: 1,
-      async ask({ material }, questions) {
-        read.push(material);
-        return questions.map((question) => script.findLast(([key]) => question.includes(key))?.[1] ?? NO);
-      },
-      write: async () => rewrite,
-      fault: async () => null,
-      close: async () => undefined,
-    },
-  };
-}
+export const fixtureLines = (name: string) =>
+  readFileSync(new URL(`../fixtures/${name}.jsonl`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 
 /** Serves on loopback until the test ends. */
 export async function serve(listener: RequestListener) {
@@ -62,4 +43,28 @@ export async function serve(listener: RequestListener) {
     server.close();
   });
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+export const completion = (content, choice = {}) => ({
+  body: { choices: [{ finish_reason: 'stop', message: { content }, ...choice }] },
+});
+
+/** The real server and coach, in front of a chat server that answers its nth request with `respond`. */
+export async function hosted(respond, options = {}) {
+  const requests = [];
+  const url = await serve(async (request, response) => {
+    requests.push(await json(request));
+    const { status = 200, headers, body } = await respond(requests.at(-1), requests.length);
+    response
+      .writeHead(request.url === '/v1/chat/completions' ? status : 404, headers)
+      .end(JSON.stringify(body));
+  });
+  const coach = openCoach({ modelUrl: `${url}/v1`, modelName: 'capable' }, () => undefined);
+  const server = await testServer({ coach, ...options });
+  return {
+    requests,
+    lines: server.lines,
+    review: (changes = {}) => post(server.url, aRequest({ ...SUBMISSION, ...changes })),
+    health: () => fetch(`${server.url}/healthz`),
+  };
 }

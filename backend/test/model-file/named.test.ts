@@ -53,7 +53,8 @@ test('without a model the coach says why, offers ways out and fails reviews', as
   const lines: string[] = [];
   const coach = openCoach({ model: NAME }, (line) => lines.push(line));
   onTestFinished(() => coach.close());
-  expect(await coach.health()).toEqual({ ready: false, cause: 'Loading the model.' });
+  expect(await coach.health()).toMatchObject({ ready: false, details: { reason: 'preparing' } });
+  await expect(coach.review(SUBMISSION, LIMITS)).rejects.toMatchObject({ details: { reason: 'preparing' } });
   await vi.waitFor(() => expect(lines.join(' ')).toMatch(/^The model hub refused.*MODEL_URL/), 25_000);
   expect(await coach.health()).toEqual({ ready: false, cause: lines[0] });
   await expect(coach.review(SUBMISSION, LIMITS)).rejects.toMatchObject({ code: 'model_unavailable' });
