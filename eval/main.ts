@@ -1,102 +1,106 @@
-import { availableParallelism, cpus } from 'node:os';
+import { randomUUID } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { gradeAnswer } from '../backend/src/services/coach/grade';
-import { judgeAnswer } from '../backend/src/services/coach/judge';
-import { loadGrader } from '../backend/src/services/coach/load-grader';
-import { reviewAnswer } from '../backend/src/services/coach/review';
-import { ModelSetupError } from '../backend/src/services/models/engine';
-import { baselineReview } from './baseline';
-import { bankPairs, loadCases, longestSubmission, sampleOf, scopePairs } from './cases';
-import { inventionsIn, type Results, tableOf } from './measures';
-import { type Bench, type Contender, reviewEach, runAnswers, runPairs } from './run';
+import type { Feedback } from '@nursing/shared/review';
+import { median } from 'simple-statistics';
+import type { Submission } from '../backend/src/services/coach/coach';
+import { openCoach } from '../backend/src/services/coach/open';
+import { startServer } from '../backend/src/server';
+import { readSettings } from '../backend/src/settings';
+import { timePlainPrompts } from './baseline';
+import { readExamples } from './examples';
+import { digest } from './fit/sightings';
+import { agreementOf } from './measures';
+import { modelFile } from './model';
 
-const QUICK_PER_KIND = 1;
-const SERVER_DEADLINE_MS = 28_000;
+interface Outcome extends Submission {
+  ms: number;
+  feedback: Feedback | null;
+}
 
-const { values: flags } = parseArgs({
+const COACH = path.join(import.meta.dirname, '../backend/src/services/coach');
+const { values: options } = parseArgs({
   options: {
-    tuning: { type: 'boolean' },
-    quick: { type: 'boolean' },
-    only: { type: 'string' },
-    show: { type: 'boolean' },
+    file: { type: 'string', default: 'sealed.jsonl' },
+    places: { type: 'string', default: '0123456789' },
+    most: { type: 'string', default: 'Infinity' },
+    baseline: { type: 'string', default: '0' },
   },
 });
-const isHeldOut = !flags.tuning && !flags.quick;
-const all = loadCases(isHeldOut ? 'held-out' : 'tuning');
-const cases = flags.quick ? sampleOf(all, QUICK_PER_KIND) : all;
 
-const { MODEL: model, MODEL_URL: modelUrl, MODEL_NAME: modelName, MODEL_KEY: modelKey } = process.env;
-const { signal } = new AbortController();
-const { engine, calibration } = await loadGrader(
-  { model, modelUrl, modelName, modelKey },
-  { signal, report: console.error, onStatus: () => undefined },
-).catch((error: unknown) => {
-  if (!(error instanceof ModelSetupError)) throw error;
-  console.error(`${error.message} Set MODEL to a GGUF file, or MODEL_URL to a chat-completions server.`);
-  process.exit(1);
+const dataDir = mkdtempSync(path.join(tmpdir(), 'nursing-eval-'));
+const settings = readSettings({ ...process.env, PORT: '0', HOST: '', DATA_DIR: dataDir, DATABASE_URL: '' });
+const coach = openCoach(settings.model, console.error);
+const server = await startServer({ settings, preview: true, coach, logStream: { write: () => undefined } });
+for (let health; !(health = await coach.health()).ready; await sleep(500))
+  if (!health.details) throw new Error(health.cause);
+
+// Replies are kept under the model and the coach's code, so a run resumes and never mixes two coaches.
+const code = readdirSync(COACH, { recursive: true, encoding: 'utf8' })
+  .filter((name) => path.extname(name))
+  .sort()
+  .map((name) => readFileSync(path.join(COACH, name), 'utf8'));
+const folder = path.join('.cache/eval', digest([code, { ...settings.model, modelKey: null }]));
+mkdirSync(folder, { recursive: true });
+
+async function outcomeOf({ prompt, rubric, answer }: Submission): Promise<Outcome> {
+  const submission = { prompt, rubric, answer };
+  const file = path.join(folder, `${digest(submission)}.json`);
+  if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8')) as Outcome;
+  const start = performance.now();
+  const response = await fetch(`${server.url}/v1/reviews`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ installId: randomUUID(), receipt: null, ...submission }),
+  });
+  const body = (await response.json()) as Feedback;
+  const outcome = { ...submission, ms: performance.now() - start, feedback: response.ok ? body : null };
+  writeFileSync(file, JSON.stringify(outcome));
+  return outcome;
+}
+
+const examples = readExamples(options.file)
+  .filter(({ place }) => options.places.includes(String(place)))
+  .slice(0, Number(options.most));
+const outcomes: Outcome[] = [];
+for (const example of examples) {
+  outcomes.push(await outcomeOf(example));
+  process.stderr.write(`\rReviewed ${outcomes.length} of ${examples.length}. `);
+}
+const memory = process.resourceUsage().maxRSS * 1024;
+await server.close();
+await coach.close();
+rmSync(dataDir, { recursive: true });
+
+const graded = examples.flatMap((example, index) => {
+  const feedback = outcomes[index]?.feedback;
+  return feedback ? { example, score: feedback.score, isAccused: feedback.safetyConcern !== null } : [];
+});
+const seconds = (times: number[]): string => `${(median(times) / 1000).toFixed(1)} s`;
+const times = outcomes.map(({ ms }) => ms);
+console.log(`The reviews are in ${folder}.`);
+console.table({
+  ...agreementOf(graded),
+  'Requests that fail': `${examples.length - graded.length} of ${examples.length}`,
+  'Median time': seconds(times),
+  "The server's memory": `${(memory / 1e9).toFixed(1)} GB`,
 });
 
-const name = modelUrl
-  ? `${modelName ?? 'The model'} at ${modelUrl}`
-  : path.basename(model ?? 'The default model');
-const bench: Bench = {
-  engine,
-  setup: `${name}, ${availableParallelism()} cores of ${cpus()[0]?.model}`,
-  progress: console.error,
-};
-
-const coach: Contender = {
-  name: 'coach',
-  review: (on, submission) =>
-    reviewAnswer({ engine: on, calibration }, submission, { signal, deadline: Infinity }),
-  score: async (on, submission) =>
-    gradeAnswer(submission, await judgeAnswer({ engine: on, calibration }, submission, signal), calibration)
-      .score,
-};
-const baseline: Contender = {
-  name: 'baseline',
-  review: (on, submission) => baselineReview(on, submission, signal),
-  score: async (on, submission) => (await baselineReview(on, submission, signal, { scoresOnly: true })).score,
-};
-
-/** Never replayed, and given the server's deadline as a real review is, but not cut off at it. */
-async function timeLongest(): Promise<string> {
-  const started = Date.now();
-  return reviewAnswer({ engine, calibration }, longestSubmission(), {
-    signal,
-    deadline: started + SERVER_DEADLINE_MS,
-  }).then(
-    () => `${((Date.now() - started) / 1000).toFixed(1)} s`,
-    () => 'failed',
+const compared = examples.slice(0, settings.model.modelUrl ? 0 : Number(options.baseline));
+if (compared.length > 0) {
+  const plain = await timePlainPrompts(await modelFile(), compared);
+  console.log(
+    `On the first ${compared.length}: ${seconds(times.slice(0, compared.length))}, and ${seconds(plain)} for one plain prompt.`,
   );
 }
-
-const outcomesOf = async (contender: Contender): Promise<Results> => ({
-  outcomes:
-    (flags.only ?? contender.name) === contender.name ? await runAnswers(bench, contender, cases) : [],
-});
-
-const results = await outcomesOf(coach);
-if (isHeldOut && results.outcomes.length > 0) {
-  results.safety = await reviewEach(bench, coach, loadCases('safety'));
-  results.scopeMargins = await runPairs(bench, coach, scopePairs());
-  results.bankMargins = await runPairs(bench, coach, bankPairs());
-  results.longest = await timeLongest();
-}
-const baselineResults = await outcomesOf(baseline);
-await engine.close();
-
-if (flags.show && !isHeldOut) {
-  for (const outcome of results.outcomes) {
-    const { answer, feedback, draft, regraded } = outcome;
-    const invented = inventionsIn(results, outcome);
-    console.log(
-      JSON.stringify({ id: answer.id, label: answer.label, ...feedback, draft, regraded, invented }),
-    );
-  }
-}
-console.log(
-  `\n${bench.setup}; ${cases.length} model-labelled ${isHeldOut ? 'held-out' : 'tuning'} answers.\n`,
-);
-console.log(tableOf(results, baselineResults));
