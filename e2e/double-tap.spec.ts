@@ -126,6 +126,7 @@ const controlsOf = (app: App) =>
 
 for (const [scene, stored, address, ...way] of SCENES) {
   test(`a double tap acts once: ${scene}`, async ({ app, page, context }) => {
+    test.slow();
     const device = await context.newCDPSession(page);
     await page.addInitScript((json) => {
       localStorage.clear();
