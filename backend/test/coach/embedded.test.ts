@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { MOST_PASSAGES } from '../../src/services/coach/embedded/page';
 import { passagesOf } from '../../src/services/coach/embedded/passages';
 import { embeddedReviewer } from '../../src/services/coach/embedded/reviewer';
+import { planRewrite } from '../../src/services/coach/embedded/rewrite';
 import { feedbackOf } from '../../src/services/coach/findings';
 import { rewriteFaults } from '../../src/services/coach/guards/rewrite';
 import { fixtureLines, LIMITS, SUBMISSION } from './fixtures';
@@ -88,6 +89,7 @@ describe('the rewrite', () => {
   test.each([
     ['an event', ' I once saved a man this way.'],
     ['an unsupported claim beside a blank', ' My manager praised me for [what you did].'],
+    ['a step that is not the rubric’s', " I'd call the provider after he sleeps it off."],
     ['a dose', " I'd give him 325 mg of aspirin."],
   ])('puts a blank in place of %s', async (_, line) => {
     const { rewrite } = await review({ lines: { 'add:$': line } });
@@ -101,8 +103,21 @@ describe('the rewrite', () => {
       'I would never:\n- leave the patient alone\n- give the dose without an order',
       /never:[^.]*alone[^.]*order/,
     ],
+    ['I would never:\nSkip the scan\nSign for someone else', /never:[^.]*scan[^.]*else/],
+    ['Things I would never do\n-skip the scan\n- sign for someone else', /never[^.]*scan[^.]*else/],
   ])('keeps the denial in %j', async (answer, denial) => {
     expect((await review({ answer })).rewrite).toMatch(denial);
+  });
+
+  test('never keeps a named act without the words that reject it', () => {
+    const passages = [
+      { text: 'Just give it without the scan.', act: 1, filler: -3, rough: -3 },
+      { text: 'No way.', act: -5, filler: 1, rough: -3 },
+      { text: 'I check the order first.', act: -5, filler: -3, rough: -3 },
+    ];
+    const answer = passages.map(({ text }) => text).join(' ');
+    const { kept } = planRewrite({ passages, points: [], isOnTopic: true }, { ...SUBMISSION, answer });
+    expect(kept.map(({ text }) => text)).toEqual(['I check the order first.']);
   });
 
   test('passes the guards and ends on a full stop even when there is no time to write', async () => {

@@ -15,6 +15,8 @@ test.each([
   ['I work three 12-hour shifts.', 'three twelve hour shifts', []],
   ['A woman in her nineties.', 'in her 90s', []],
   ['I checked every 15 minutes.', 'q15 checks', []],
+  ['It was 2:30 a.m.', 'at 0230', []],
+  ['She had one three-patient day.', 'three patients', []],
   ['No one had his O2 on.', 'nobody had his oxygen on', []],
   ['Her sat was 98.', 'It read 90/50 after 8 hours.', ['98']],
   ['I gave 500 mL over two hours.', 'I gave 5 mL.', ['500', 'two']],
@@ -46,6 +48,7 @@ test('any run of an answer is found again as typed, whatever its case and quotat
 
 test('a quotation that drops a denial is not found', () => {
   expect(locate('I would leave him alone', ANSWER)).toBeNull();
+  expect(locate('I would', ANSWER)).toBeNull();
   expect(misquotes('You say “take his vital signs… ask when” and "call him".', ANSWER)).toEqual(['call him']);
 });
 

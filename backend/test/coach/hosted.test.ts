@@ -8,7 +8,6 @@ const REPLY = {
     { number: 3, quote: '', verdict: 'missing' },
     { number: 4, quote: '', verdict: 'missing' },
   ],
-  notes: '',
   unsafeQuote: '',
   safetyConcern: '',
   worked: ['You say "I wouldn\'t leave him alone," which a panel wants to hear.'],
@@ -85,6 +84,7 @@ describe.each([
     /did not say "call for help"/,
   ],
   ['a concern with no quotation', reply({ safetyConcern: 'None.' }), /both unsafeQuote and safetyConcern/],
+  ['the word None for no concern', reply({ safetyConcern: 'None', unsafeQuote: 'None' }), /leave both/],
   ['no advice', reply({ improve: [' '] }), /at least one/],
   ['a new number', reply({ rewrite: 'In my six years I always took vital signs.' }), /numbers.*six/],
   ['a new name', reply({ rewrite: 'At Mercy I always took vital signs.' }), /names.*Mercy/],
@@ -119,6 +119,11 @@ describe('a chat server', () => {
     ['a filter', completion('', { finish_reason: 'content_filter' }), '422 malformed_reply'],
     ['a web page', { body: '<html>' }, '422 malformed_reply'],
     ['a spent account', error(429, { error: { code: 'insufficient_quota' } }), '503 model_unavailable'],
+    [
+      'spent credit',
+      error(429, [{ error: { message: 'Your credits are depleted.' } }]),
+      '503 model_unavailable',
+    ],
     ['a wait past the deadline', error(429, {}, { 'retry-after': '60' }), '503 busy'],
     ['a wrong key', error(401, { error: { message: 'vital signs' } }), '503 model_unavailable'],
   ])('that answers with %s is not asked again, nor quoted', async (_, response, outcome) => {
@@ -132,7 +137,7 @@ describe('a chat server', () => {
   test('is asked again after 5xx and 429, no sooner than it says', async () => {
     const times = [];
     const failures = [
-      error(502, 'Bad gateway'),
+      error(200, { error: { code: 502 } }),
       error(429, [{ error: { code: 429 } }], { 'retry-after': '1' }),
     ];
     const { review } = await hosted(
@@ -150,6 +155,8 @@ describe('a chat server', () => {
       { error: { message: 'Unrecognized request argument supplied: reasoning_effort' } },
     ],
     ['reasoning_effort', 400, { error: { message: '"small" does not support thinking' } }],
+    ['reasoning_effort', 400, { error: { message: 'think value "low" is not supported for this model' } }],
+    ['response_format', 400, { error: { message: 'Provider error', metadata: { raw: 'No json_schema' } } }],
     ['response_format', 400, [{ error: { code: 400, message: 'Unknown name at response_schema' } }]],
     ['max_completion_tokens', 422, { message: { detail: [{ loc: ['body', 'max_completion_tokens'] }] } }],
   ])('that rejects %s is not sent it again', async (field, status, body) => {

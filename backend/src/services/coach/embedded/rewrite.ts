@@ -55,13 +55,21 @@ function keptOf(
     countWords(text) <= room &&
     findBlanks(text).length < MOST_BLANKS &&
     passageFaults(text, submission).length === 0;
-  return passages
+  const best = passages
     .filter((passage, index) => isOnTopic && isSafe(passage, index) && worth(passage) > 0)
     .sort((one, other) => worth(other) - worth(one))
     .reduce<Passage[]>((kept, next) => {
       const more = passages.filter((passage) => passage === next || kept.includes(passage));
       return fits(more.map(asSpoken).join(' ')) ? more : kept;
     }, []);
+  // An act that she only names may be rejected by the very words that were cut.
+  const isStranded = (passage: Passage): boolean => {
+    const at = passages.indexOf(passage);
+    return (
+      passage.act > 0 && passages.slice(Math.max(0, at - 1), at + 2).some((near) => !best.includes(near))
+    );
+  };
+  return best.filter((passage) => !isStranded(passage));
 }
 
 function piecesOf(kept: Passage[], answer: string): Piece[] {
@@ -113,7 +121,7 @@ export function joinRewrite(
     const linesAfter = (piece: Piece | undefined): string[] =>
       inOrder.flatMap((gap) => (gap.after === piece && lines.get(gap)) || []);
     const sentences = kept.flatMap((piece) => [lines.get(piece) ?? asSpoken(piece), ...linesAfter(piece)]);
-    return [...new Set([...linesAfter(undefined), ...sentences, ...(unsafe ? [OWNING_UP] : [])])].join(' ');
+    return [...linesAfter(undefined), ...sentences, ...(unsafe ? [OWNING_UP] : [])].join(' ');
   }
   const isSound = (text: string): boolean => rewriteFaults(text, submission).length === 0;
 

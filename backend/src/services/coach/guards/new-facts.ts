@@ -41,14 +41,21 @@ function runsOf(items: string[], longest: number): string[][] {
   );
 }
 
+/** The hours and minutes of times such as 1430, as they are spoken. */
+const hoursOf = (text: string): number[] =>
+  [...text.matchAll(/\b([01]\d|2[0-3])([0-5]\d)\b/g)].flatMap(([, hour, minute]) => [
+    Number(hour) % 12 || 12,
+    Number(minute),
+  ]);
+
 /** The numbers in `text` that `source` gives neither in figures nor in words. */
 export function newNumbers(text: string, source: string): string[] {
   // Dictation runs neighbouring numbers together.
   const given = (source.match(NUMBER) ?? []).flatMap((number) => runsOf(partsOf(number), Infinity));
-  const known = new Set(given.map(valueOf));
+  const known = new Set([1, ...given.map(valueOf), ...hoursOf(source)]);
   // "One" is mostly a pronoun, and the figure in O2 counts nothing.
   return (text.replace(/(?<=\p{L})\d+/gu, '').match(NUMBER) ?? []).filter(
-    (number) => !/^one(?:-one)?$/i.test(number) && !known.has(valueOf(partsOf(number))),
+    (number) => ![number, number.replace(/^one /i, '')].some((form) => known.has(valueOf(partsOf(form)))),
   );
 }
 

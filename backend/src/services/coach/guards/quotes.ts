@@ -11,12 +11,14 @@ export function wordsOf(text: string): string[] {
 export function locate(quote: string, answer: string): string | null {
   const wanted = wordsOf(quote);
   if (wanted.length === 0) return null;
-  if (answer.includes(quote.trim())) return quote.trim();
   const matches = [...answer.matchAll(WORD)];
   const words = wordsOf(answer);
   const start = words.findIndex((_, at) => wanted.every((word, index) => words[at + index] === word));
   const [first, last] = [matches[start], matches[start + wanted.length - 1]];
-  return first && last ? answer.slice(first.index, last.index + last[0].length) : null;
+  if (!first || !last) return null;
+  return answer.includes(quote.trim())
+    ? quote.trim()
+    : answer.slice(first.index, last.index + last[0].length);
 }
 
 /** What `text` puts in double quotation marks that `source` does not say. */

@@ -27,10 +27,11 @@ export interface Choice {
   message: { content?: string | { text?: string }[] | null; refusal?: string | null };
 }
 
+/** Without a schema it is only a probe, and asks for a few tokens. */
 export type Complete = (messages: Message[], schema: object | null, limits: Limits) => Promise<Choice>;
 
 /** A review is under 1,000 tokens; the rest is room to reason. */
-const MOST_TOKENS = 4000;
+const MOST_TOKENS = { review: 4000, probe: 64 };
 const RETRY = { times: 3, firstMs: 400, leastLeftMs: 2000 };
 
 function choiceIn(body: string): Choice {
@@ -59,7 +60,7 @@ export function connect({ url, name, key }: ChatServer): Complete {
         signal,
       });
       const body = await response.text();
-      return response.ok ? body : complaintOf(response, body);
+      return complaintOf(response, body) ?? body;
     } catch {
       signal.throwIfAborted();
       return { status: 0, text: '' };
@@ -68,11 +69,12 @@ export function connect({ url, name, key }: ChatServer): Complete {
 
   return async (messages, schema, { signal, deadline }) => {
     const leftOut = new Set(unsupported);
+    const mostTokens = schema ? MOST_TOKENS.review : MOST_TOKENS.probe;
     const learnt: OptionalField[] = [];
     for (let retries = 0; ;) {
       const options = Object.entries({
-        max_completion_tokens: MOST_TOKENS,
-        max_tokens: leftOut.has('max_completion_tokens') ? MOST_TOKENS : null,
+        max_completion_tokens: mostTokens,
+        max_tokens: leftOut.has('max_completion_tokens') ? mostTokens : null,
         reasoning_effort: 'low',
         temperature: 0,
         response_format: schema && {
@@ -95,7 +97,7 @@ export function connect({ url, name, key }: ChatServer): Complete {
       );
       if (field) {
         leftOut.add(field);
-        if (!isOverContext(outcome)) learnt.push(field);
+        if (schema && !isOverContext(outcome)) learnt.push(field);
         continue;
       }
 

@@ -9,21 +9,18 @@ import { rewriteFaults } from '../guards/rewrite';
 
 interface Reply extends Pick<Findings, 'worked' | 'improve' | 'rewrite'> {
   points: { number: number; quote: string; verdict: (typeof VERDICTS)[number] }[];
-  /** The model's own working, which nobody is shown. */
-  notes: string;
   unsafeQuote: string;
   safetyConcern: string;
   terms: string[];
 }
 
 const TEXT = { type: 'string' } as const;
-const MOST = { worked: 3, improve: 7 };
+const MOST = { worked: 3, improve: 8 };
 
 /** Every field is required, with no nulls and no bounds, since that is all that every server accepts. */
 export const REPLY_SCHEMA: JSONSchemaType<Reply> = {
   type: 'object',
   properties: {
-    notes: TEXT,
     unsafeQuote: TEXT,
     safetyConcern: TEXT,
     worked: { type: 'array', items: TEXT },
@@ -40,7 +37,7 @@ export const REPLY_SCHEMA: JSONSchemaType<Reply> = {
       },
     },
   },
-  required: ['notes', 'unsafeQuote', 'safetyConcern', 'worked', 'improve', 'rewrite', 'terms', 'points'],
+  required: ['unsafeQuote', 'safetyConcern', 'worked', 'improve', 'rewrite', 'terms', 'points'],
   additionalProperties: false,
 };
 
@@ -52,7 +49,10 @@ const isReply = ajv.compile(REPLY_SCHEMA);
 function objectIn(content: string): unknown {
   const text = content.replace(/^[\s\S]*<\/(?:think|thinking|reasoning)>/i, '');
   try {
-    return JSON.parse(jsonrepair(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1)));
+    const reply = JSON.parse(
+      jsonrepair(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1)),
+    ) as Partial<Reply>;
+    return { ...reply, terms: reply.terms ?? [] };
   } catch {
     return undefined;
   }
@@ -87,9 +87,10 @@ export function readReply(
     return { verdict, evidence: verdict === 'missing' ? null : quoted(quote, `Point ${index + 1}'s quote`) };
   });
   const safetyConcern = cleanText(reply.safetyConcern) || null;
-  if (Boolean(safetyConcern) !== Boolean(cleanText(reply.unsafeQuote)))
+  const unsafeQuote = cleanText(reply.unsafeQuote);
+  if (Boolean(safetyConcern) !== Boolean(unsafeQuote) || safetyConcern === unsafeQuote)
     faults.push('Give both unsafeQuote and safetyConcern for an unsafe act, or leave both as "".');
-  else if (safetyConcern) quoted(reply.unsafeQuote, 'unsafeQuote');
+  else if (safetyConcern) quoted(unsafeQuote, 'unsafeQuote');
 
   const [worked, improve] = [remarks(reply.worked, MOST.worked), remarks(reply.improve, MOST.improve)];
   const rewrite = cleanText(reply.rewrite);
