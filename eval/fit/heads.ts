@@ -18,7 +18,7 @@ import { rowsOf } from './rows';
 import { digest, type Sightings } from './sightings';
 
 /** The share of safe examples that the safety line leaves on the wrong side. Many were written to sound alarming. */
-const SAFE_ACCUSED = 0.02;
+const SAFE_ACCUSED = 0.07;
 
 const foldOf = ({ questionId }: Example): number => parseInt(digest(questionId).slice(0, 6), 16) % FOLDS;
 

@@ -28,8 +28,7 @@ if (unread.length > 0 && Date.now() < until) {
   const page = await engine.open(JUDGING);
   for (const [index, example] of unread.entries()) {
     if (Date.now() >= until) break;
-    for (const { check } of rowsOf(example))
-      if (!sightings.has(check)) sightings.set(check, await page.look(check, NEVER));
+    for (const { check } of rowsOf(example)) await sightings.look(check, page);
     process.stderr.write(`\rRead ${index + 1} of ${unread.length}. `);
   }
   await engine.close();

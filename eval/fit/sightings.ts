@@ -3,13 +3,14 @@ import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSyn
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { JUDGING } from '../../backend/src/services/coach/embedded/checks';
-import type { Check, Sighting } from '../../backend/src/services/coach/embedded/page';
+import type { Check, Page, Sighting } from '../../backend/src/services/coach/embedded/page';
 import { CACHE_DIRECTORY } from '../../backend/src/services/model-file/obtain';
+import { NEVER } from '../model';
 
 export interface Sightings {
   has(check: Check): boolean;
   get(check: Check): Sighting;
-  set(check: Check, sighting: Sighting): void;
+  look(check: Check, page: Page): Promise<Sighting>;
 }
 
 export const digest = (value: unknown): string =>
@@ -21,12 +22,14 @@ export function sightingsOf(modelPath: string): Sightings {
   const folder = path.join(CACHE_DIRECTORY, 'sightings', digest(stamp));
   mkdirSync(folder, { recursive: true });
   const fileOf = (check: Check): string => path.join(folder, digest(check));
-  return {
-    has: (check) => existsSync(fileOf(check)),
-    get: (check) => deserialize(readFileSync(fileOf(check))) as Sighting,
-    set(check, sighting) {
-      writeFileSync(`${fileOf(check)}.part`, serialize(sighting));
+  const has = (check: Check): boolean => existsSync(fileOf(check));
+  const get = (check: Check): Sighting => deserialize(readFileSync(fileOf(check))) as Sighting;
+  async function look(check: Check, page: Page): Promise<Sighting> {
+    if (!has(check)) {
+      writeFileSync(`${fileOf(check)}.part`, serialize(await page.look(check, NEVER)));
       renameSync(`${fileOf(check)}.part`, fileOf(check));
-    },
-  };
+    }
+    return get(check);
+  }
+  return { has, get, look };
 }
