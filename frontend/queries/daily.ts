@@ -1,6 +1,7 @@
 import { type Unlock, unlockedBy } from '@nursing/shared/access';
 import type { QuestionSummary } from '@nursing/shared/bank';
-import { completeDay, currentStreak, daysOpenFor, pickDailyQuestion } from '@nursing/shared/daily';
+import { addDays } from '@nursing/shared/calendar';
+import { completeDay, currentStreak, daysOpenFor, isOpen, pickDailyQuestion } from '@nursing/shared/daily';
 import type { Attempt, DailyState } from '@nursing/shared/records';
 import { KINDS } from '@/storage/kinds';
 import { catalog, findSummary } from './bank';
@@ -27,8 +28,15 @@ export function useDaily(): DailyState | undefined {
   return days.useOne(useToday());
 }
 
+/** Yesterday, for as long as its question can still be answered and has not been. */
+export function useUnfinishedYesterday(): DailyState | undefined {
+  const day = days.useOne(addDays(useToday(), -1));
+  const dates = useOpenDates();
+  return day && !day.completed && isOpen(day, dates) ? day : undefined;
+}
+
 export function useStreak(): number {
-  return currentStreak(days.useAll(), useToday());
+  return currentStreak(days.useAll(), useToday(), useOpenDates());
 }
 
 const openDaysOf = (questionId: string): DailyState[] => daysOpenFor(questionId, days.all(), openDates());

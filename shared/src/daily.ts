@@ -33,9 +33,20 @@ export function pickDailyQuestion(
   return id;
 }
 
-function runEndingOn(days: ById<DailyState>, last: string): number {
+/** A day of the open dates, or one whose answer was sent in time but has not been graded. */
+export function isOpen({ date, answerSent, completed }: DailyState, openDates: readonly string[]): boolean {
+  return openDates.includes(date) || (answerSent === true && !completed);
+}
+
+/** Counts completed days back from `last`, as far as the first that is neither completed nor `isExcused`. */
+function runEndingOn(
+  days: ById<DailyState>,
+  last: string,
+  isExcused: (day: DailyState) => boolean = () => false,
+): number {
   let length = 0;
-  while (days[addDays(last, -length)]?.completed) length += 1;
+  for (let day = days[last]; day && (day.completed || isExcused(day)); day = days[addDays(day.date, -1)])
+    length += Number(day.completed);
   return length;
 }
 
@@ -46,9 +57,14 @@ export function completeDay(days: ById<DailyState>, state: DailyState): DailySta
   return [done, ...(next?.completed ? completeDay({ ...days, [done.date]: done }, next) : [])];
 }
 
-/** The run of completed days, or 0 once a whole day has been missed. Tomorrow counts after a flight west. */
-export function currentStreak(days: ById<DailyState>, today: string): number {
-  return Math.max(...[-1, 0, 1].map((offset) => runEndingOn(days, addDays(today, offset))));
+/**
+ * The run of completed days, or 0 once a whole day has been missed. A day that is still open has not been missed.
+ * Tomorrow counts after a flight west.
+ */
+export function currentStreak(days: ById<DailyState>, today: string, openDates: readonly string[]): number {
+  return Math.max(
+    ...[-1, 0, 1].map((offset) => runEndingOn(days, addDays(today, offset), (day) => isOpen(day, openDates))),
+  );
 }
 
 /** Today and, for an hour after midnight, yesterday. */
@@ -58,19 +74,13 @@ export function datesOpenAt(now: Date, timeZone: string | undefined): string[] {
   ];
 }
 
-/**
- * The days that an answer to this question counts for, oldest first: those of the open dates, and any whose answer
- * was sent in time but has not been graded.
- */
+/** The days that an answer to this question counts for, oldest first. */
 export function daysOpenFor(
   questionId: string,
   days: ById<DailyState>,
   openDates: readonly string[],
 ): DailyState[] {
   return Object.values(days)
-    .filter(
-      (day) =>
-        day.questionId === questionId && (openDates.includes(day.date) || (day.answerSent && !day.completed)),
-    )
+    .filter((day) => day.questionId === questionId && isOpen(day, openDates))
     .sort((a, b) => a.date.localeCompare(b.date));
 }

@@ -95,7 +95,6 @@ export const isStarStory = shape({
 export type StarStory = Infer<typeof isStarStory>;
 
 export const isSavedQuestion = shape({ questionId: text, savedAt: time });
-export type SavedQuestion = Infer<typeof isSavedQuestion>;
 
 export const isMockSession = shape({
   id: text,

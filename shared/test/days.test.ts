@@ -101,18 +101,29 @@ describe('the streak', () => {
         let run = 0;
         practised.forEach((did, offset) => {
           const date = addDays(start, offset);
-          expect(currentStreak(days, date)).toBe(run);
+          expect(currentStreak(days, date, [date])).toBe(run);
           run = did ? run + 1 : 0;
           if (!did) return;
           [days[date]] = completeDay(days, day(date, false));
-          expect([days[date].streak, currentStreak(days, date)]).toEqual([run, run]);
+          expect([days[date].streak, currentStreak(days, date, [date])]).toEqual([run, run]);
         });
       }),
     );
   });
 
   it('survives a flight west, back into yesterday', () => {
-    expect(currentStreak(daysOf(day('2027-03-30'), day('2027-03-31')), '2027-03-30')).toBe(2);
+    expect(currentStreak(daysOf(day('2027-03-30'), day('2027-03-31')), '2027-03-30', ['2027-03-30'])).toBe(2);
+  });
+
+  it('stands while yesterday is open, and ends when it closes unanswered', () => {
+    const run = [day('2027-03-28'), day('2027-03-29')];
+    const yesterday = day('2027-03-30', false);
+    const today = '2027-03-31';
+    const streaks = (state, openDates) =>
+      [false, true].map((done) => currentStreak(daysOf(...run, state, day(today, done)), today, openDates));
+    expect(streaks(yesterday, [today, yesterday.date])).toEqual([2, 3]);
+    expect(streaks({ ...yesterday, answerSent: true }, [today])).toEqual([2, 3]);
+    expect(streaks(yesterday, [today])).toEqual([0, 1]);
   });
 
   it('comes out the same whichever day is completed late', () => {

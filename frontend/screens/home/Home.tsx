@@ -15,6 +15,7 @@ import { DailyCard } from './DailyCard';
 import { PathCard } from './PathCard';
 import { Guides, MyAnswersRow, Shortcuts } from './Shortcuts';
 import { Stats } from './Stats';
+import { YesterdayCard } from './YesterdayCard';
 
 const RECENT = 3;
 
@@ -51,6 +52,7 @@ export function Home(): ReactElement {
         >
           <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
         </TabTitle>
+        <YesterdayCard />
         {isDailyDone ? <PathCard leads /> : <DailyCard />}
         <MyAnswersRow />
         <Shortcuts />
