@@ -20,6 +20,9 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['name'];
 
+/** These have one text for all tracks, which may show acts that only a licensed nurse does. */
+const SHARED_EXAMPLES: Tab[] = ['Sharper', 'Makeover'];
+
 function Trap({ entry }: { entry: string }): ReactElement {
   const [trap, heard] = entry.split(PANEL_HEARS);
   return (
@@ -79,6 +82,7 @@ function TabContent({ tab, question }: { tab: Tab; question: Question }): ReactE
 /** Locked text is never rendered. The tab that led to a purchase opens by itself afterwards. */
 export function Coaching({ question }: { question: Question }): ReactElement {
   const isUnlocked = useIsUnlocked(question);
+  const isStudent = useProfile().track === 'student';
   const [wanted, setWanted] = useState<Tab>('Model');
   const isLocked = (tab: Tab): boolean => !isUnlocked && tab !== 'Model';
   const shown = isLocked(wanted) ? 'Model' : wanted;
@@ -92,6 +96,11 @@ export function Coaching({ question }: { question: Question }): ReactElement {
           if (isLocked(tab)) openPaywall();
         }}
       />
+      {isStudent && SHARED_EXAMPLES.includes(shown) && (
+        <Text face="caption" tone="gold">
+          As a student, keep to your own scope.
+        </Text>
+      )}
       <Card testID="coaching">
         <TabContent tab={shown} question={question} />
       </Card>
