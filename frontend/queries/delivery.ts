@@ -32,7 +32,8 @@ export async function deliver(
   const request = { installId: installId(), receipt, prompt, rubric, answer: text };
   const result = await requestReview(named.length > 0 ? { ...request, undelivered: named } : request, id);
 
-  if ('failure' in result && result.failure !== 'quota') {
+  // A host or proxy can answer 402 too. Only the server's own spends her reviews, since no reply gives them back.
+  if ('failure' in result && (result.failure !== 'quota' || result.mayBeCounted)) {
     await undelivered.keep(id, result.mayBeCounted ? sentAt : (earlier[id] ?? null));
     return result;
   }

@@ -81,9 +81,9 @@ export async function launch(initialUrl = '/') {
   await settle();
 }
 
-export async function launchOnboarded(initialUrl = '/') {
+export async function launchOnboarded(initialUrl = '/', track = 'newGrad') {
   const data = {
-    track: 'newGrad',
+    track,
     specialty: null,
     disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
     reminderTime: null,
