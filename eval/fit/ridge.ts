@@ -15,7 +15,7 @@ export interface Fit {
 
 export const FOLDS = 6;
 /** The penalty, for each standardised feature. */
-const RIDGE = 0.5;
+const RIDGE = 0.3;
 const STEPS = { ridge: 40, odds: 25 };
 
 function dot(one: Float32Array, other: Float32Array): number {

@@ -29,7 +29,8 @@ export interface Plan {
 /** The model's sentence for a gap, or its rewording of a piece. */
 export type Written = Map<Gap | Piece, string>;
 
-const MOST_GAPS = 4;
+const LEAD_INS = ['Specifically,', 'Also,', 'On top of that,', 'Finally,'];
+const MOST_GAPS = LEAD_INS.length;
 const WORDS = { gap: 12, piece: 60 };
 /** In an unsafe answer, a passage with these log-odds may be part of the act. */
 const DOUBTFUL = -2;
@@ -125,7 +126,9 @@ export function joinRewrite(
   }
   const isSound = (text: string): boolean => rewriteFaults(text, submission).length === 0;
 
-  const blanks = gaps.map((gap) => [gap, `I would add this: [${lowerFirst(gap.point.text)}].`] as const);
+  const blanks = gaps.map(
+    (gap) => [gap, `${LEAD_INS[inOrder.indexOf(gap)]} [${lowerFirst(gap.point.text)}].`] as const,
+  );
   const lines: Written = new Map();
   for (const [place, line] of new Map<Gap | Piece, string>([...blanks, ...written]))
     if (!isSound(textWith(lines.set(place, line)))) lines.delete(place);
