@@ -17,7 +17,7 @@ const FRAME_WORDS = 12;
 const CLAUSE_WORDS = 4;
 const WORD = /[^\s,:]+/g;
 const ADDED_CLAUSE =
-  /(?:, (?:and|but|so|which|\w+ing) [^,;:]*|,? because [^,;:]*| (?:and|but|so) [^,;:]{0,20}|[;:] +)$/i;
+  /(?:, (?:and|but|so|which|\w+ing) [^,;:]*|,? because [^,;:]*| (?:and|but|so) (?:[^,;:]{0,20}|(?:I|we|s?he|they|his|her|\w+ed) (?!.* and )[^,;:]*)|[;:] +)$/i;
 const FOLLOWING_CLAUSE = /(?:, (?:and|but|so)|;) (.+)/s;
 const LINK = /,? *(?:\b(?:and|or|but|so|because|by|for|from|in|on|at|with|after|like|such as) +)?$/i;
 /** Words that a keyboard capitalizes at the start of a field, unless they begin a name. */

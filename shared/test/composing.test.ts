@@ -57,6 +57,17 @@ describe('blanks', () => {
       [null],
       'I sat.',
     ],
+    ['I held the dose and rechecked her glucose after [how long].', [null], 'I held the dose.'],
+    [
+      'I saw that he was confused and his pressure had dropped to [what].',
+      [null],
+      'I saw that he was confused.',
+    ],
+    [
+      'I held the dose and called the provider and told [who].',
+      [null],
+      'I held the dose and called the provider.',
+    ],
     ['i sat with him [Add a result]', [null], 'i sat with him'],
     ['I told the charge nurse, and she [what she did].', [null], 'I told the charge nurse.'],
     ['I told [who] and [who else].', ['my preceptor', null], 'I told my preceptor.'],
