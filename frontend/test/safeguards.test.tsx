@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
-import { launchOnboarded, post, press, refusal, returnToApp, submitAnswer } from './launch';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { ANSWER, launchOnboarded, post, press, refusal, returnToApp, settle, submitAnswer } from './launch';
+
+const field = () => screen.getByLabelText('Your answer');
+
+async function type(text) {
+  fireEvent.changeText(field(), text);
+  await settle(500);
+}
 
 test("Home keeps the streak and leads to yesterday's question until that closes", async () => {
   for (const [date, completed] of [
@@ -34,6 +41,28 @@ test.each([
     if (screen.queryByText('As a student, keep to your own scope.')) cautioned.push(tab);
   }
   expect(cautioned).toEqual(expected);
+});
+
+describe('an editor left under another on the same draft', () => {
+  const LONGER = `${ANSWER} She went home two days later.`;
+
+  beforeEach(async () => {
+    await launchOnboarded('/answer/teamwork/draft');
+    await type(ANSWER);
+    for (const label of ['Keep', 'Kept', /I stayed with/, /I stayed with/]) await press(label);
+    await type(LONGER);
+  });
+
+  test('comes back with the newer text', async () => {
+    for (let step = 0; step < 3; step += 1) await press('Back');
+    expect(field().props.defaultValue).toBe(LONGER);
+  });
+
+  test('gives way to the feedback once the draft is sent', async () => {
+    await press('Submit');
+    for (let step = 0; step < 3; step += 1) await press('Back');
+    expect(screen.getByTestId('first-fix')).toBeOnTheScreen();
+  });
 });
 
 test.each([

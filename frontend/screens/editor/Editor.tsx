@@ -22,6 +22,7 @@ import { Cue } from './Cue';
 import { EditorBar } from './EditorBar';
 import { Guide } from './Guide';
 import { useAnswerForm } from './useAnswerForm';
+import { useChangesElsewhere } from './useChangesElsewhere';
 import { type Draft, useDraft } from './useDraft';
 
 function RateButton({ draft }: { draft: Draft }): ReactElement {
@@ -139,11 +140,10 @@ export function Editor(): ReactElement {
     attemptId: string;
     copyOf?: string;
   }>();
+  const key = `${attemptId}/${useChangesElsewhere(attemptId)}`;
   return (
     <WithQuestion id={questionId}>
-      {(question) => (
-        <AnswerEditor key={attemptId} question={question} attemptId={attemptId} copyOf={copyOf} />
-      )}
+      {(question) => <AnswerEditor key={key} question={question} attemptId={attemptId} copyOf={copyOf} />}
     </WithQuestion>
   );
 }
