@@ -17,9 +17,7 @@ interface InputProps extends Pick<
   | 'returnKeyType'
   | 'autoFocus'
   | 'autoCapitalize'
-  | 'selection'
   | 'onSelectionChange'
-  | 'onSubmitEditing'
 > {
   ref?: Ref<TextInput>;
   label: string;

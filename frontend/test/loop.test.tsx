@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, Share, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Share, StyleSheet, TextInput } from 'react-native';
 import { asksFor } from '@nursing/shared/rubric';
 import bank from '@/assets/question-bank.json';
 import { ANSWER, launch, launchOnboarded, post, press, replyWith, settle, stored } from './launch';
@@ -74,13 +74,11 @@ test('the field has a height of its own, so that a long answer scrolls inside it
   expect(StyleSheet.flatten(box.props.style)).toMatchObject({ flexGrow: 1, height: expect.any(Number) });
 });
 
-test('the privacy message selects the words, then leaves the cursor to her', async () => {
+test('the privacy message selects the words', async () => {
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
   await launchOnboarded(EDITOR);
   await type('Your answer', `In room 12 she fell. ${ANSWER}`);
   await press('Submit');
   await press(/Remove identifying details/);
-  const selection = { start: 3, end: 10 };
-  expect(field().props).toMatchObject({ autoFocus: true, selection });
-  fireEvent(field(), 'selectionChange', { nativeEvent: { selection } });
-  expect(field().props.selection).toBeUndefined();
+  expect(setSelection).toHaveBeenCalledWith(3, 10);
 });

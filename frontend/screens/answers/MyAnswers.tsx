@@ -36,7 +36,8 @@ export function MyAnswers(): ReactElement {
         !isSearching && <Button main label="Rehearse all" icon="play" onPress={() => openRehearsal()} />
       }
       data={matches}
-      initialNumToRender={4}
+      initialNumToRender={3}
+      windowSize={3}
       keyExtractor={({ questionId }) => questionId}
       renderItem={({ item }) => <KeptCard kept={item} />}
       ListHeaderComponent={

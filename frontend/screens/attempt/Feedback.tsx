@@ -73,9 +73,11 @@ export function Feedback({ attempt, score }: { attempt: Attempt; score: number }
   return (
     <Screen
       scrollRef={scroller}
-      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
-        setIsAtRewrite(contentOffset.y + layoutMeasurement.height >= rewriteTop.current + REWRITE_IN_VIEW)
-      }
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        const { height } = layoutMeasurement;
+        // A browser reports the end of a scroll even once this screen is covered and has no height.
+        if (height > 0) setIsAtRewrite(contentOffset.y + height >= rewriteTop.current + REWRITE_IN_VIEW);
+      }}
       header={
         <TopBar title="Feedback">
           <FlagButton attempt={attempt} />

@@ -84,12 +84,12 @@ export function Criteria({
   scores,
 }: {
   rubric: readonly Criterion[];
-  scores: readonly Scored[] | null;
+  scores: readonly Scored[];
 }): ReactElement {
   return (
     <Column gap="md">
       {rubric.map((criterion) => {
-        const scored = scores?.find(({ criterionId }) => criterionId === criterion.id);
+        const scored = scores.find(({ criterionId }) => criterionId === criterion.id);
         return (
           scored && (
             <Column key={criterion.id} gap="sm">

@@ -1,14 +1,6 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import { type TextInput, useWindowDimensions } from 'react-native';
-import { insertPassage, type Range } from '@nursing/shared/compose';
+import { type ReactElement, type ReactNode, type Ref, useRef, useState } from 'react';
+import { ScrollView, type TextInput, useWindowDimensions } from 'react-native';
+import { insertPassage } from '@nursing/shared/compose';
 import { TextButton } from '@/components/Button';
 import { Input } from '@/components/Field';
 import { Screen } from '@/components/Screen';
@@ -24,12 +16,8 @@ import { StoryPicker } from './StoryPicker';
 /** From this many characters, the field takes the room of what is around it. */
 const LONG_TEXT = 300;
 
-export interface ComposerHandle {
-  select(range: Range): void;
-}
-
 interface Props {
-  ref?: Ref<ComposerHandle>;
+  fieldRef?: Ref<TextInput>;
   text: string;
   onChangeText: (text: string) => void;
   readOnly?: boolean;
@@ -47,16 +35,9 @@ interface Props {
   actions: ReactNode;
 }
 
-interface FieldStart {
-  key: number;
-  text: string;
-  fontScale: number;
-  selection?: Range;
-}
-
 /** The writing surface of the editor and the mock. With the keyboard up, only the prompt, the text and a cue share the room. */
 export function Composer({
-  ref,
+  fieldRef,
   text,
   onChangeText,
   readOnly,
@@ -76,22 +57,13 @@ export function Composer({
   const isShort = height < size.shortScreen;
   const isLong = text.length >= LONG_TEXT;
   const fieldShare = (isLong && !notice ? 0.54 : 0.32) * (isShort ? 0.8 : 1);
-  const input = useRef<TextInput>(null);
   const cursor = useRef(Infinity);
 
-  // The field holds its own text, so that a keystroke does not render it. It starts afresh to take a story or a
-  // selection, and when the text size changes, at which iOS would go back to the text that it started with.
-  const [field, setField] = useState<FieldStart>({ key: 0, text, fontScale });
-  const restart = (from: string, selection?: Range): void =>
-    setField({ key: field.key + 1, text: from, fontScale, selection });
-  const releaseSelection = (): void =>
-    setField((held) => (held.selection ? { ...held, selection: undefined } : held));
+  // The field holds its own text, so that a keystroke does not render it. It starts afresh when a story is
+  // inserted, and when the text size changes, at which iOS would go back to the text that it started with.
+  const [field, setField] = useState({ key: 0, text, fontScale });
+  const restart = (from: string): void => setField({ key: field.key + 1, text: from, fontScale });
   if (field.fontScale !== fontScale) restart(text);
-  useImperativeHandle(ref, () => ({ select: (range) => restart(text, range) }));
-  // Focus comes after the selection, which it then scrolls into view.
-  useEffect(() => {
-    if (field.selection) input.current?.focus();
-  }, [field.selection]);
 
   function insert(story: string): void {
     const inserted = insertPassage(text, cursor.current, story);
@@ -103,24 +75,19 @@ export function Composer({
   const body = (
     <>
       {!keyboardIsUp && status}
-      {!keyboardIsUp && !isLong && <PrivacyReminder />}
+      {!keyboardIsUp && !isLong && !notice && <PrivacyReminder />}
       <Input
         key={field.key}
-        ref={input}
+        ref={fieldRef}
         multiline
         readOnly={readOnly}
         label="Your answer"
         placeholder="Type your answer, or tap the microphone on your keyboard and say it."
         defaultValue={field.text}
-        selection={field.selection}
         onSelectionChange={({ nativeEvent }) => {
           cursor.current = nativeEvent.selection.end;
-          releaseSelection();
         }}
-        onChangeText={(typed) => {
-          releaseSelection();
-          onChangeText(typed);
-        }}
+        onChangeText={onChangeText}
         style={keyboardIsUp ? overKeyboard : { flexGrow: 1, height: height * fieldShare }}
       />
       {!keyboardIsUp && (
@@ -154,7 +121,12 @@ export function Composer({
         }
         footer={
           <>
-            {notice || ((keyboardIsUp || isShort) && cue)}
+            {!notice && (keyboardIsUp || isShort) && cue}
+            {notice && (
+              <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: height * 0.27 }}>
+                {notice}
+              </ScrollView>
+            )}
             <Counts text={text} />
             {actions}
           </>

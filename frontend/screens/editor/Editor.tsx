@@ -1,10 +1,11 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { isSent } from '@nursing/shared/attempts';
 import type { Question } from '@nursing/shared/bank';
 import { findBlanks } from '@nursing/shared/text';
 import { TextButton } from '@/components/Button';
+import { selectIn } from '@/device/selection';
 import { attempts } from '@/queries/attempts';
 import { sourceFor, useCanSelfRate } from '@/queries/daily';
 import { keepAnswer, keptAnswers } from '@/queries/kept';
@@ -17,7 +18,7 @@ import { useSubmit } from '../common/useSubmit';
 import { WithQuestion } from '../common/WithBank';
 import { Actions } from './Actions';
 import { Blanks } from './Blanks';
-import { Composer, type ComposerHandle } from './Composer';
+import { Composer } from './Composer';
 import { Cue } from './Cue';
 import { EditorBar } from './EditorBar';
 import { Guide } from './Guide';
@@ -59,7 +60,7 @@ function AnswerEditor({ question, attemptId, copyOf }: Props): ReactElement {
   const draft = useDraft(attemptId, question, sourceFor(questionId), undefined, startText);
   const { submit, notice } = useSubmit(attemptId, () => router.replace(`/attempt/${attemptId}`));
   const { text, fault, setText, submit: submitForm } = useAnswerForm(draft.opened.text, submit);
-  const composer = useRef<ComposerHandle>(null);
+  const field = useRef<TextInput>(null);
   const isRewrite = draft.opened.rewriteOf !== null;
   const hasBlanks = findBlanks(text).length > 0;
   const isEmpty = text.trim() === '';
@@ -88,7 +89,7 @@ function AnswerEditor({ question, attemptId, copyOf }: Props): ReactElement {
   const lead = isEmpty ? 'start' : isRewrite || copyOf === KEPT ? 'keep' : 'submit';
   return (
     <Composer
-      ref={composer}
+      fieldRef={field}
       text={text}
       onChangeText={write}
       prompt={prompt}
@@ -113,7 +114,11 @@ function AnswerEditor({ question, attemptId, copyOf }: Props): ReactElement {
       cue={lead !== 'keep' && <Cue question={question} />}
       notice={
         fault ? (
-          <FaultNotice fault={fault} text={text} onSelect={(range) => composer.current?.select(range)} />
+          <FaultNotice
+            fault={fault}
+            text={text}
+            onSelect={(range) => field.current && selectIn(field.current, range)}
+          />
         ) : (
           notice
         )
