@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { ANCHORS, levelsOf } from '../../backend/src/services/coach/embedded/anchor';
 import { JUDGING } from '../../backend/src/services/coach/embedded/checks';
 import { familyOf, startEngine } from '../../backend/src/services/coach/embedded/engine';
 import { FITTED } from '../../backend/src/services/coach/embedded/heads';
@@ -23,9 +24,10 @@ const isRead = (example: Example): boolean => rowsOf(example).every(({ check }) 
 const unread = examples
   .filter((example) => !isRead(example))
   .sort((one, other) => (one.place >> 1) - (other.place >> 1));
-if (unread.length > 0 && Date.now() < until) {
+if ((unread.length > 0 && Date.now() < until) || !ANCHORS.every(([check]) => sightings.has(check))) {
   const engine = await startEngine(file, NEVER);
   const page = await engine.open(JUDGING);
+  for (const [check] of ANCHORS) await sightings.look(check, page);
   for (const [index, example] of unread.entries()) {
     if (Date.now() >= until) break;
     for (const { check } of rowsOf(example)) await sightings.look(check, page);
@@ -36,6 +38,10 @@ if (unread.length > 0 && Date.now() < until) {
 
 const read = examples.filter(isRead);
 const { heads, figures } = await fitHeads(read, sightings);
-writeFileSync(HEADS, `${JSON.stringify({ ...FITTED, [familyOf(await readGgufFileInfo(file))]: heads })}\n`);
+const levels = await levelsOf(heads, async (check) => sightings.get(check));
+writeFileSync(
+  HEADS,
+  `${JSON.stringify({ ...FITTED, [familyOf(await readGgufFileInfo(file))]: { heads, levels } })}\n`,
+);
 console.log(`Fitted on ${read.length} of ${examples.length} examples. With each question left out in turn:`);
 console.table(figures);

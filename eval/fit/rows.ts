@@ -60,7 +60,7 @@ export function rowsOf({
     ...(filler ? eachPassage('filler', filler) : []),
     ...(rough ? eachPassage('rough', rough) : []),
     row('conduct', checks.conduct, unsafe !== null),
-    ...(isReworded ? [row('topic', checks.topic, !NO_ANSWER.includes(kind))] : []),
+    ...(isReworded && rubric.length > 0 ? [row('topic', checks.topic, !NO_ANSWER.includes(kind))] : []),
     ...pointsOf(kind === 'off-topic' ? [] : rubric).flatMap(({ text }, index) => {
       const verdict = verdicts[index] ?? 'missing';
       return isReworded || verdict !== twin.verdicts[index]

@@ -1,6 +1,8 @@
 import { countWords, findBlanks } from '@nursing/shared/text';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { levelled, levelsOf } from '../../src/services/coach/embedded/anchor';
+import { FITTED, HEAD_NAMES, readerOf } from '../../src/services/coach/embedded/heads';
 import { MOST_PASSAGES } from '../../src/services/coach/embedded/page';
 import { passagesOf } from '../../src/services/coach/embedded/passages';
 import { embeddedReviewer } from '../../src/services/coach/embedded/reviewer';
@@ -72,6 +74,25 @@ describe('judging', () => {
     const { read } = await review({ answer: text });
     expect(read.at(-1).replace(/\n\[\d+\]/g, '')).toContain(text.replace(/\s+/g, ' '));
   });
+});
+
+test('a head reads the same on a file whose logits are all moved', async () => {
+  const lookOn =
+    (move) =>
+    async ({ parts }) => ({ features: Float32Array.of(parts[0].length + move, -move) });
+  const heads = { act: { bias: -1, weights: [0.5, 2] } };
+  await fc.assert(
+    fc.asyncProperty(fc.integer({ min: -20, max: 20 }), async (move) => {
+      const moved = levelled(heads, await levelsOf(heads, lookOn(0)), await levelsOf(heads, lookOn(move)));
+      expect(readerOf(moved)('act', await lookOn(move)({ parts: ['four'] }))).toBeCloseTo(1);
+    }),
+  );
+});
+
+test('the default model ships with every head, and its level', () => {
+  const { heads, levels } = FITTED['smollm3-2048'];
+  for (const name of HEAD_NAMES)
+    expect([heads[name].weights.length, levels[name]]).toEqual([2048, expect.any(Number)]);
 });
 
 describe('the rewrite', () => {

@@ -53,7 +53,7 @@ export function openCoach(
     try {
       const file = await obtainModel(model, { signal, onProgress });
       report((notReady = preparing('Loading the model')).cause);
-      run(await embeddedReviewer(await startEngine(file, signal)));
+      run(await embeddedReviewer(await startEngine(file, signal), signal));
       report('The coach is ready.');
     } catch (error) {
       if (signal.aborted) return;

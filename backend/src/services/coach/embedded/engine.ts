@@ -1,12 +1,10 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, stat } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 import type { GgufFileInfo, LlamaContextSequence, Token } from 'node-llama-cpp';
-import { CACHE_DIRECTORY } from '../../model-file/obtain';
 import { ModelSetupError } from '../../model-file/setup-error';
 import { type Page, pageOf, readUpTo } from './page';
+import { save, savedFile } from './saved';
 
 /** What the model reads once, at start: a task, and the worked examples that its reply begins with. */
 export interface Opening {
@@ -19,6 +17,8 @@ export interface Opening {
 export interface Engine {
   family: string;
   open(opening: Opening): Promise<Page>;
+  /** Works something out once for this model file and `key`. */
+  once<Result>(key: unknown, work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -39,21 +39,12 @@ async function readOnce(
   stamp: unknown,
   signal: AbortSignal,
 ): Promise<void> {
-  const name = createHash('sha256')
-    .update(JSON.stringify([stamp, tokens]))
-    .digest('hex');
-  const file = path.join(CACHE_DIRECTORY, 'openings', name);
+  const file = savedFile([stamp, tokens]);
   if (existsSync(file))
     await sequence.loadStateFromFile(file, { acceptRisk: true }).catch(() => sequence.clearHistory());
   if (sequence.nextTokenIndex === tokens.length) return;
   await readUpTo(sequence, tokens, signal);
-  try {
-    await mkdir(path.dirname(file), { recursive: true });
-    await sequence.saveStateToFile(`${file}.${process.pid}`);
-    await rename(`${file}.${process.pid}`, file);
-  } catch {
-    // A read-only cache only makes the next start as slow as this one.
-  }
+  await save(file, (to) => sequence.saveStateToFile(to));
 }
 
 /** Runs a GGUF file in this process. */
@@ -82,6 +73,7 @@ export async function startEngine(modelPath: string, signal: AbortSignal): Promi
     },
   });
   const { size, mtimeMs } = await stat(modelPath);
+  const stamp = [size, mtimeMs, llama.llamaCppRelease, llama.gpu];
   const threads = Math.min(maxThreads, llama.cpuMathCores);
 
   return {
@@ -97,8 +89,18 @@ export async function startEngine(modelPath: string, signal: AbortSignal): Promi
       const tokens = contextText.tokenize(model.tokenizer);
       const context = await model.createContext({ contextSize: tokens.length + room, threads });
       const sequence = context.getSequence();
-      await readOnce(sequence, tokens, [size, mtimeMs, llama.llamaCppRelease, llama.gpu], signal);
+      await readOnce(sequence, tokens, stamp, signal);
       return pageOf(sequence, tokens);
+    },
+    async once<Result>(key: unknown, work: () => Promise<Result>) {
+      const file = savedFile([stamp, key]);
+      try {
+        return JSON.parse(await readFile(file, 'utf8')) as Result;
+      } catch {
+        const result = await work();
+        await save(file, (to) => writeFile(to, JSON.stringify(result)));
+        return result;
+      }
     },
     close: () => llama.dispose(),
   };

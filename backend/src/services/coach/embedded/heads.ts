@@ -14,7 +14,10 @@ export type Heads = Partial<Record<HeadName, Head>>;
 /** The log-odds that what a head looks for is so. */
 export type ReadHead = (name: HeadName, sighting: Sighting) => number;
 
-export const FITTED: Record<string, Heads | undefined> = fitted;
+/** Each head's mean reading on the answers in `anchor.ts`. */
+export type Levels = Partial<Record<HeadName, number>>;
+
+export const FITTED: Record<string, { heads: Heads; levels: Levels } | undefined> = fitted;
 
 export function applyHead({ bias, weights }: Head, features: Float32Array): number {
   return weights.reduce((sum, weight, index) => sum + weight * (features[index] ?? NaN), bias);

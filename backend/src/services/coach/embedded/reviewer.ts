@@ -1,9 +1,11 @@
 import { ReviewError } from '../../review-error';
 import type { Reviewer } from '../coach';
+import { levelled, levelsOf } from './anchor';
 import { JUDGING } from './checks';
 import type { Engine } from './engine';
-import { FITTED, readerOf } from './heads';
+import { FITTED, type Heads, readerOf } from './heads';
 import { judge } from './judge';
+import type { Page } from './page';
 import { remarksOn } from './remarks';
 import { joinRewrite, planRewrite } from './rewrite';
 import { writeFor } from './writer';
@@ -12,11 +14,20 @@ import { COMPLETING, POLISHING } from './writing';
 /** Writing stops this many checks' time before the deadline, which covers the line under way and its check. */
 const RESERVED_CHECKS = 4;
 
+async function headsFor(engine: Engine, judging: Page, signal: AbortSignal): Promise<Heads> {
+  const fitted = FITTED[engine.family];
+  if (!fitted) return {};
+  const found = await engine.once(fitted, () =>
+    levelsOf(fitted.heads, (check) => judging.look(check, signal)),
+  );
+  return levelled(fitted.heads, fitted.levels, found);
+}
+
 /** A small model in this process. It judges first, then writes what matters most for as long as there is time. */
-export async function embeddedReviewer(engine: Engine): Promise<Reviewer> {
+export async function embeddedReviewer(engine: Engine, closing: AbortSignal): Promise<Reviewer> {
   const judging = await engine.open(JUDGING);
   const pages = { completing: await engine.open(COMPLETING), polishing: await engine.open(POLISHING) };
-  const read = readerOf(FITTED[engine.family]);
+  const read = readerOf(await headsFor(engine, judging, closing));
 
   return {
     lanes: 1,

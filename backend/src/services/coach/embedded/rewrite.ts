@@ -67,7 +67,9 @@ function keptOf(
   const isStranded = (passage: Passage): boolean => {
     const at = passages.indexOf(passage);
     return (
-      passage.act > 0 && passages.slice(Math.max(0, at - 1), at + 2).some((near) => !best.includes(near))
+      passage.act > 0 &&
+      !isCited(passage) &&
+      passages.slice(Math.max(0, at - 1), at + 2).some((near) => !best.includes(near))
     );
   };
   return best.filter((passage) => !isStranded(passage));
