@@ -1,33 +1,26 @@
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { completion, serve } from './coach/fixtures';
 import { tempFolder } from './support/folders';
 import { aRequest, localReceipt, MARKER, post } from './support/requests';
 import { eventually, launch } from './support/servers';
 
 vi.setConfig({ testTimeout: 90_000 });
 
-/** Settings for a loopback model server that is healthy, and meets each completion as it is told. */
-async function withModel(complete: RequestListener) {
-  const server = createServer((request, response) =>
-    request.method === 'POST'
-      ? complete(request, response)
-      : response.setHeader('content-type', 'application/json').end('{"data":[]}'),
-  );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return {
-    DATA_DIR: tempFolder(),
-    MODEL_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
-  };
+/** Settings for a loopback model server that passes the health probe, and meets each review as it is told. */
+async function withModel(review: (body: string, response: ServerResponse) => unknown) {
+  const url = await serve(async (request, response) => {
+    const body = await text(request);
+    if (JSON.parse(body).response_format) review(body, response);
+    else response.end(JSON.stringify(completion('OK').body));
+  });
+  return { DATA_DIR: tempFolder(), MODEL_URL: `${url}/v1` };
 }
 
-const failWithEcho: RequestListener = async (request, response) =>
-  response.writeHead(500).end(await text(request));
+const failWithEcho = (body: string, response: ServerResponse) => response.writeHead(500).end(body);
 
 async function whenReady(server: ReturnType<typeof launch>) {
   const url = await server.url();
