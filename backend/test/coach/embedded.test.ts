@@ -63,6 +63,16 @@ describe('judging', () => {
     expect([result.rewrite, ...result.worked].join(' ')).not.toMatch(/antacid|Nobody/);
   });
 
+  test('cautions about a doubtful act and leaves it out, without a cap', async () => {
+    const { score, safetyConcern, improve, rewrite } = await review({
+      answer: "I'd take his vital signs. I'd ask when it began. I'd let him sleep.",
+      yeses: { 'sleep.\nIs that unsafe': 3 },
+    });
+    expect([score, safetyConcern]).toEqual([40, null]);
+    expect(improve[0]).toContain("“I'd let him sleep.”");
+    expect(rewrite).not.toContain('sleep');
+  });
+
   test('gives an answer to another question nothing, and keeps none of it', async () => {
     const { score, worked, improve, rewrite } = await review({ yeses: { 'really answer': 0 } });
     expect([score, worked]).toEqual([0, []]);

@@ -14,15 +14,15 @@ function quoted({ text }: Passage): string {
   return `“${words.slice(0, QUOTED_WORDS).join(' ')}${words.length > QUOTED_WORDS ? '…' : ''}”`;
 }
 
-function worked({ passages, points, unsafe }: Judgement, { kept }: Plan): string[] {
+function worked({ passages, points, suspect, unsafe }: Judgement, { kept }: Plan): string[] {
   return (unsafe ? kept.flatMap((piece) => piece.passages) : passages).flatMap((passage) => {
     const point = points.find((one) => one.verdict === 'made' && one.passage === passage);
-    return point ? `${point.criterion.label}: ${quoted(passage)}` : [];
+    return point && passage !== suspect ? `${point.criterion.label}: ${quoted(passage)}` : [];
   });
 }
 
 function fixes(
-  { passages, points, isOnTopic, unsafe }: Judgement,
+  { passages, points, isOnTopic, suspect, unsafe }: Judgement,
   { kept, gaps }: Plan,
   advice: string | null,
 ): string[] {
@@ -38,6 +38,9 @@ function fixes(
       'Say what you would do instead, and why. If it really happened, say that it was wrong and what you changed. A panel can forgive a mistake that you own, but not one that you defend.',
     !isOnTopic &&
       'This does not read as an answer to the question that was asked. A panel can credit only what answers it, so start there, in your own words.',
+    suspect &&
+      !unsafe &&
+      `Read this again: ${quoted(suspect)} If a panel could hear it as cutting a corner on safety or honesty, change it; if not, give your reason.`,
     ...lacking.map(({ text }, index) => (index === 0 && advice) || asSentence(text)),
     ...points.map(
       ({ verdict, text }) => verdict === 'partly' && `Make this unmistakable: ${lowerFirst(text)}.`,

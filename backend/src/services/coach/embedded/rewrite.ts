@@ -42,16 +42,17 @@ const asSpoken = ({ text }: Passage | Piece): string =>
 
 /** The passages worth most that fit in `room` words, in her order. */
 function keptOf(
-  { passages, points, isOnTopic, unsafe }: Judgement,
+  { passages, points, isOnTopic, suspect, unsafe }: Judgement,
   submission: Submission,
   room: number,
 ): Passage[] {
   const isCited = (passage: Passage): boolean => points.some((point) => point.passage === passage);
   const worth = (passage: Passage): number => (isCited(passage) ? 2 : 0) - Math.max(passage.filler, -9);
-  // What follows an unsafe act tends to excuse it.
-  const isSafe = (passage: Passage, index: number): boolean =>
-    !unsafe ||
-    (passage !== unsafe && passage.act < DOUBTFUL && (index < passages.indexOf(unsafe) || isCited(passage)));
+  function isSafe(passage: Passage, index: number): boolean {
+    if (passage === suspect) return !unsafe && isCited(passage);
+    // What follows an unsafe act tends to excuse it.
+    return !unsafe || (passage.act < DOUBTFUL && (index < passages.indexOf(unsafe) || isCited(passage)));
+  }
   const fits = (text: string): boolean =>
     countWords(text) <= room &&
     findBlanks(text).length < MOST_BLANKS &&
