@@ -89,6 +89,8 @@ const atRest = (app: App) =>
 /** All that a tap could change. Toasts and timers change by themselves. */
 async function stateOf(app: App) {
   await atRest(app);
+  // Autosave writes at once when the app's state changes, rather than between the two touches.
+  await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   const state = await app.page.evaluate(
     (controls) => ({
       address: location.href,
