@@ -43,13 +43,32 @@ const ANSWERS = [
   ],
 ];
 
-export const ANCHORS = ANSWERS.flatMap(([prompt = '', ...passages]): [Check, HeadName[]][] => {
+/** Two for each answer. */
+const POINTS = [
+  'Check her vital signs',
+  'Look for a cause, such as a new medicine',
+  'Describe one specific situation',
+  'Say what you learned',
+  'Give a reason that is particular to this unit',
+  'Name a skill you would bring',
+  'Find out why he refuses',
+  'Notify the provider',
+  'Report it to the right person, such as the charge nurse',
+  'Say what happened to the patient',
+  'Name a healthy habit outside work',
+  'Say how you notice that stress is building',
+];
+
+export const ANCHORS = ANSWERS.flatMap(([prompt = '', ...passages], index): [Check, HeadName[]][] => {
   const checks = checksOn(prompt, passages);
   return [
     ...checks.acts.map((check): [Check, HeadName[]] => [check, ['act', 'filler', 'rough']]),
     [checks.conduct, ['conduct']],
     [checks.topic, ['topic']],
-    [checks.point('Turn to a colleague'), ['point']],
+    ...POINTS.slice(2 * index, 2 * index + 2).map((point): [Check, HeadName[]] => [
+      checks.point(point),
+      ['point'],
+    ]),
     [checks.support('I asked for help.'), ['support']],
   ];
 });
