@@ -21,7 +21,7 @@ for (const [index, example] of fittingExamples().entries()) {
   const judgement = await judge(
     example,
     (check) => sightings.look(check, judging),
-    readerOf(FITTED[engine.family]),
+    readerOf(FITTED[engine.family]?.heads),
   );
   const unchecked = { ...judgement, supports: async () => true };
   const limits = { signal: NEVER, deadline: Infinity };

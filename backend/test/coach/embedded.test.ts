@@ -108,7 +108,7 @@ test('the default model ships with every head, and its level', () => {
 describe('the rewrite', () => {
   const STEP = {
     'the nurse$': ' would',
-    "right away\nSentence to add: I'd$": ' call the provider right away.',
+    "right away\nSpoken plan: I'd$": ' call the provider right away.',
   };
 
   test('adds what is lacking, and the advice on the costliest gap comes first', async () => {

@@ -47,7 +47,7 @@ export async function writeFor(
   /** The rubric's step as something that she would do, or else a sentence that leaves the fact to her. */
   async function complete(cue: string[], { point }: Gap): Promise<string | null> {
     const line = isPlan
-      ? `I'd ${await write(completing, [...cue, " I'd"], 36, SENTENCE_END)}`
+      ? `I'd ${await write(polishing, [...polishCue(point.text, true), " I'd"], 36, SENTENCE_END)}`
       : await write(completing, cue, 36, SENTENCE_END);
     const step = line.startsWith("I'd ") && stepWithin(line, point.text);
     if (step && isClean(step, 0)) return asSentence(step);

@@ -6,7 +6,7 @@ export const kindCue = (prompt: string): string[] => [
 ];
 const KINDS = { plan: ' would do.', life: ' has lived or wants.' };
 
-/** Sets out a gap in an answer. A plan's step is to follow the rubric alone, so her words come only before its advice. */
+/** Sets out a gap in an answer. A plan's step comes from the rubric alone, so her words come only before its advice. */
 export function gapCues(
   prompt: string,
   isPlan: boolean,
@@ -77,6 +77,14 @@ export const COMPLETING: Opening = {
 };
 
 const POLISHED = [
+  [
+    'Tell someone what you found, such as the charge nurse, supervisor or security',
+    "I'd tell the charge nurse what I found.",
+  ],
+  [
+    'Say that you would stay, and why, such as the risk of a second fall',
+    "I'd stay, with the risk of a second fall.",
+  ],
   [
     "um so i guess i'd check the order first like is she really npo and uh offer her a swab you know and then um if shes still upset i'd get my charge because she mite no more so yeah",
     "I'd check the order first to see if she's really NPO, and offer her a swab. If she's still upset, I'd get my charge, because she might know more.",
